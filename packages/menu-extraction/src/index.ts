@@ -1,0 +1,1 @@
+export { extractMenu, loadMenuExtraction, type MenuSource } from './extractMenu';
