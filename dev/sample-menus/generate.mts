@@ -1,4 +1,4 @@
-/** Writes the sample menus beside this file: `npx tsx dev/sample-menus/generate.ts`. */
+/** Writes the sample menus beside this file: `npx tsx dev/sample-menus/generate.mts`. */
 import { join } from 'node:path';
 
 import sharp from 'sharp';
