@@ -1,1 +1,2 @@
-export {};
+export * from './mergeProfile';
+export * from './softDislikes';
