@@ -24,6 +24,11 @@ export interface TextLine {
   slant: number;
   /** True when the text runs from top to bottom. */
   isVertical: boolean;
+  /**
+   * The corners of `box` in the photo after its EXIF orientation is applied, clockwise from the top
+   * left. Absent for a PDF text layer.
+   */
+  sourceCorners?: { x: number; y: number }[];
 }
 
 /** The input of layout analysis, from OCR or from a PDF text layer. */

@@ -1,0 +1,125 @@
+import { calculateWeightedQuantile, sumBy } from './statistics';
+import {
+  getAspectRatio,
+  type Point,
+  QUARTER_TURN,
+  rotatePoint,
+  type TextRegion,
+  turnRegion,
+  wrapAngle,
+} from './textRegion';
+
+const MIN_PIXEL_PROBABILITY = 0.3;
+const MIN_MEAN_PROBABILITY = 0.5;
+const MIN_PIXEL_COUNT = 8;
+/** The detector marks a shrunken core; the margin is this ratio × area / perimeter. */
+const UNCLIP_RATIO = 1.6;
+/** The principal axis of a shorter component does not show the direction of its text. */
+const MIN_DIRECTED_ASPECT_RATIO = 5;
+
+/** The detector's output: for each pixel, the probability that it is in the core of a line. */
+export interface ProbabilityMap {
+  probabilities: Float32Array;
+  width: number;
+  height: number;
+  /** Image pixels per map pixel. */
+  scale: Point;
+}
+
+/** Returns the 4-connected components of `map`, each as pixel centers in image coordinates. */
+function findComponents({ probabilities, width, scale }: ProbabilityMap): Point[][] {
+  const isVisited = new Uint8Array(probabilities.length);
+  const components: Point[][] = [];
+  const stack: number[] = [];
+  const visitPixel = (index: number): void => {
+    if (isVisited[index] !== 0 || probabilities[index]! < MIN_PIXEL_PROBABILITY) return;
+    isVisited[index] = 1;
+    stack.push(index);
+  };
+  for (let seedIndex = 0; seedIndex < probabilities.length; seedIndex++) {
+    visitPixel(seedIndex);
+    if (stack.length === 0) continue;
+    const points: Point[] = [];
+    let probabilitySum = 0;
+    for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
+      const column = index % width;
+      points.push({ x: (column + 0.5) * scale.x, y: ((index - column) / width + 0.5) * scale.y });
+      probabilitySum += probabilities[index]!;
+      if (column > 0) visitPixel(index - 1);
+      if (column < width - 1) visitPixel(index + 1);
+      if (index >= width) visitPixel(index - width);
+      if (index + width < probabilities.length) visitPixel(index + width);
+    }
+    const isConfident = probabilitySum / points.length >= MIN_MEAN_PROBABILITY;
+    if (isConfident && points.length >= MIN_PIXEL_COUNT) components.push(points);
+  }
+  return components;
+}
+
+function calculatePrincipalAngle(points: readonly Point[]): number {
+  const meanX = sumBy(points, ({ x }) => x) / points.length;
+  const meanY = sumBy(points, ({ y }) => y) / points.length;
+  let covariance = 0;
+  let varianceDifference = 0;
+  for (const { x, y } of points) {
+    covariance += (x - meanX) * (y - meanY);
+    varianceDifference += (x - meanX) ** 2 - (y - meanY) ** 2;
+  }
+  return Math.atan2(2 * covariance, varianceDifference) / 2;
+}
+
+/** Returns the bounding rectangle of `points` at `angle`, directed along its longer side. */
+function fitRectangle(points: readonly Point[], angle: number, pixelSize: number): TextRegion {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  let [start, end, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
+  for (const { x, y } of points) {
+    start = Math.min(start, x * cosine + y * sine);
+    end = Math.max(end, x * cosine + y * sine);
+    top = Math.min(top, y * cosine - x * sine);
+    bottom = Math.max(bottom, y * cosine - x * sine);
+  }
+  const region = {
+    center: rotatePoint({ x: (start + end) / 2, y: (top + bottom) / 2 }, angle),
+    length: end - start + pixelSize,
+    thickness: bottom - top + pixelSize / 2,
+    angle,
+  };
+  return getAspectRatio(region) >= 1 ? region : turnRegion(region, 1);
+}
+
+/** Returns the direction, modulo 90°, of the `directedRegions` that are nearest to `center`. */
+function estimateLocalAngle(center: Point, directedRegions: readonly TextRegion[]): number {
+  return calculateWeightedQuantile(
+    directedRegions,
+    0.5,
+    (region) => wrapAngle(region.angle, QUARTER_TURN),
+    (region) =>
+      region.length /
+      (region.length + Math.hypot(region.center.x - center.x, region.center.y - center.y)) ** 2
+  );
+}
+
+function unclipRegion(region: TextRegion): TextRegion {
+  const { length, thickness } = region;
+  const padding = (UNCLIP_RATIO * length * thickness) / (length + thickness);
+  return { ...region, length: length + padding, thickness: thickness + padding };
+}
+
+/** Converts the detector's output to rectangles, each directed along its longer side. */
+export function extractRegions(map: ProbabilityMap): TextRegion[] {
+  const components = findComponents(map).map((points) => ({
+    points,
+    core: fitRectangle(points, calculatePrincipalAngle(points), map.scale.x),
+  }));
+  const isDirected = (core: TextRegion): boolean =>
+    getAspectRatio(core) >= MIN_DIRECTED_ASPECT_RATIO;
+  const directedRegions = components.map(({ core }) => core).filter(isDirected);
+  return components.map(({ points, core }) =>
+    unclipRegion(
+      isDirected(core)
+        ? core
+        : fitRectangle(points, estimateLocalAngle(core.center, directedRegions), map.scale.x)
+    )
+  );
+}

@@ -1,0 +1,22 @@
+/** Returns the value at which the cumulative weight reaches `fraction`; 0 for no items. */
+export function calculateWeightedQuantile<Item>(
+  items: readonly Item[],
+  fraction: number,
+  getValue: (item: Item) => number,
+  getWeight: (item: Item) => number
+): number {
+  let remainingWeight = fraction * sumBy(items, getWeight);
+  for (const item of items.toSorted((left, right) => getValue(left) - getValue(right))) {
+    remainingWeight -= getWeight(item);
+    if (remainingWeight <= 0) return getValue(item);
+  }
+  return 0;
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}

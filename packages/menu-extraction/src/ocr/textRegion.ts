@@ -1,0 +1,51 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** A rotated rectangle around one line of text, in pixels of the decoded image. */
+export interface TextRegion {
+  center: Point;
+  /** Extent along the reading direction. */
+  length: number;
+  /** Extent across the reading direction. */
+  thickness: number;
+  /** The reading direction in radians, clockwise from the x axis. */
+  angle: number;
+}
+
+export const QUARTER_TURN = Math.PI / 2;
+
+export function rotatePoint({ x, y }: Point, angle: number): Point {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+/** Converts offsets from the center of `region`, along and across it, to image coordinates. */
+export function getRegionPoint(region: TextRegion, along: number, across: number): Point {
+  const offset = rotatePoint({ x: along, y: across }, region.angle);
+  return { x: region.center.x + offset.x, y: region.center.y + offset.y };
+}
+
+/** Returns the same rectangle with its reading direction rotated clockwise by `turnCount` × 90°. */
+export function turnRegion(region: TextRegion, turnCount: number): TextRegion {
+  const angle = region.angle + turnCount * QUARTER_TURN;
+  return turnCount % 2 === 0
+    ? { ...region, angle }
+    : { ...region, angle, length: region.thickness, thickness: region.length };
+}
+
+/** Returns the same rectangle with the reading direction that is nearest to `angle`. */
+export function alignRegion(region: TextRegion, angle: number): TextRegion {
+  return turnRegion(region, Math.round((angle - region.angle) / QUARTER_TURN));
+}
+
+/** Returns the angle in [-period / 2, period / 2] that equals `angle` modulo `period`. */
+export function wrapAngle(angle: number, period: number): number {
+  return angle - period * Math.round(angle / period);
+}
+
+export function getAspectRatio(region: TextRegion): number {
+  return region.length / region.thickness;
+}
