@@ -1,0 +1,18 @@
+export { Badge } from './Badge';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chip } from './Chip';
+export { ConfirmDialog } from './ConfirmDialog';
+export { EmptyState } from './EmptyState';
+export { GradientFill } from './GradientFill';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { IconTile } from './IconTile';
+export { Notice } from './Notice';
+export { Ring } from './Ring';
+export { SearchField } from './SearchField';
+export { SegmentedTabs } from './SegmentedTabs';
+export { Text } from './Text';
+export { TextField } from './TextField';
+export { Touchable } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';

@@ -1,0 +1,2 @@
+export { Screen } from './Screen';
+export { ScreenHeader } from './ScreenHeader';
