@@ -7,3 +7,10 @@ export function formatList(items: readonly string[], conjunction = 'and'): strin
   if (items.length < 2) return items.join('');
   return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
 }
+
+/** Rounds `value` and groups its thousands: 1250.4 gives "1,250". */
+export function formatInteger(value: number): string {
+  return INTEGER_FORMAT.format(value);
+}
+
+const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });

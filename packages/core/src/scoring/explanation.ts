@@ -1,0 +1,103 @@
+import { isPresent } from '../model/allergen';
+import type { DishAnalysis } from '../model/analysis';
+import type { Exclusion, Verdict } from '../model/dish';
+import type { ProfileFields } from '../model/profile';
+import { capitalize, formatInteger, formatList } from '../text/sentences';
+import { isPlantBasedDiet } from './dietConflicts';
+import { listFoodNames } from './exclusions';
+import type { Factor } from './factor';
+import { getMealKcalTarget } from './nutritionFigures';
+import {
+  describeMacroFit,
+  describeStrengths,
+  listHighNutrients,
+  listMainIngredientNames,
+} from './nutritionNotes';
+
+export interface Assessment {
+  analysis: DishAnalysis;
+  profile: ProfileFields;
+  verdict: Verdict;
+  exclusions: Exclusion[];
+  uncertainties: string[];
+  factors: Factor[];
+}
+
+function describeExclusions(exclusions: Exclusion[]): string {
+  const allergies = exclusions.filter(({ allergen }) => allergen !== null);
+  const described = allergies.length > 0 ? allergies : exclusions;
+  const verb = described.every(({ level }) => level === 'typical') ? 'Usually has' : 'Contains';
+  const consequence = allergies.length > 0 ? "you're allergic to" : "you don't eat";
+  return `${verb} ${formatList(listFoodNames(described))}, which ${consequence}.`;
+}
+
+/** Returns what to say of a dish with no nutritional strength. */
+function describePlainFit({ analysis, profile }: Assessment): string {
+  const names = formatList(listMainIngredientNames(analysis).slice(0, 2));
+  if (isPlantBasedDiet(profile.dietStyle)) return names || 'no conflict with your profile';
+  const fit = profile.calorieTarget === null ? 'within your diet' : 'within your calories';
+  return names ? `mostly ${names}, ${fit}` : fit;
+}
+
+function describeFit(assessment: Assessment, drawback: string | undefined): string {
+  const { analysis, profile, factors } = assessment;
+  const [like] = factors.filter(({ kind }) => kind === 'like');
+  const strengths = [...describeStrengths(analysis, profile)];
+  if (like) strengths.splice(1, 0, like.clause);
+  const summary = formatList(strengths.slice(0, drawback ? 1 : 2));
+  if (!summary && drawback) return drawback;
+
+  const prefix = isPlantBasedDiet(profile.dietStyle) ? `usually ${profile.dietStyle}, with ` : '';
+  const [highNutrient] = listHighNutrients(analysis);
+  const caveat = drawback ?? (highNutrient && `likely high in ${highNutrient}`);
+  return `${prefix}${summary || describePlainFit(assessment)}${caveat ? `, but ${caveat}` : ''}`;
+}
+
+/** Returns the one line on a dish card: the fact that decided its verdict. */
+export function buildReason(assessment: Assessment): string {
+  const { profile, verdict, exclusions, uncertainties, factors } = assessment;
+  const presentExclusions = exclusions.filter(isPresent);
+  if (presentExclusions.length > 0) return describeExclusions(presentExclusions);
+
+  const drawbacks = [
+    ...new Set(factors.filter(({ points }) => points < 0).map(({ clause }) => clause)),
+  ];
+  const isOutsideDiet =
+    isPlantBasedDiet(profile.dietStyle) && factors.some(({ kind }) => kind === 'diet_conflict');
+  if (isOutsideDiet || verdict === 'avoid') {
+    return `${capitalize(drawbacks.slice(0, isOutsideDiet ? 1 : 2).join(', and '))}.`;
+  }
+  return uncertainties[0] ?? `${capitalize(describeFit(assessment, drawbacks[0]))}.`;
+}
+
+function describeNutrition({ analysis, profile, factors }: Assessment): string[] {
+  const strengths = describeStrengths(analysis, profile);
+  const highNutrients = listHighNutrients(analysis);
+  const targetKcal = getMealKcalTarget(profile);
+  return [
+    strengths.length > 0 && `It has ${formatList(strengths)}.`,
+    targetKcal !== null &&
+      !factors.some(({ kind }) => kind === 'calories') &&
+      `It is within your ${formatInteger(targetKcal)} kcal a meal.`,
+    highNutrients.length > 0 && `It is likely to be high in ${formatList(highNutrients)}.`,
+    profile.macroTargets && describeMacroFit(analysis, profile.macroTargets),
+  ].flatMap((sentence) => sentence || []);
+}
+
+/** Returns the sentences of the full explanation, most important first. */
+export function buildExplanation(assessment: Assessment): string[] {
+  const { analysis, exclusions, uncertainties, factors } = assessment;
+  const presentExclusions = exclusions.filter(isPresent);
+  const sentences =
+    presentExclusions.length > 0
+      ? [
+          describeExclusions(presentExclusions),
+          ...factors.filter(({ kind }) => kind === 'diet_conflict').map(({ sentence }) => sentence),
+        ]
+      : [
+          ...uncertainties,
+          ...factors.map(({ sentence }) => sentence),
+          ...(analysis.isRecognized ? describeNutrition(assessment) : []),
+        ];
+  return sentences.length > 0 ? [...new Set(sentences)] : [buildReason(assessment)];
+}

@@ -1,0 +1,86 @@
+import { isPresent } from '../model/allergen';
+import type { IngredientFinding, Modification } from '../model/analysis';
+import type { AnalyzedDish, Exclusion } from '../model/dish';
+import type { ResolvedProfile } from '../model/profile';
+import { formatInteger, formatList } from '../text/sentences';
+import { findExcludedFoodNames, findExcludedIngredients } from './dietConflicts';
+import { findTermIngredients } from './termMatching';
+
+const MAX_OPTIONAL_TIP_COUNT = 3;
+const MIN_SAVED_KCAL = 50;
+const MIN_SAVED_CARBS_G = 8;
+
+function findRemovals(changes: Modification[], ingredients: IngredientFinding[]) {
+  return ingredients
+    .filter(isPresent)
+    .map(({ id }) => changes.find(({ removedIngredientIds }) => removedIngredientIds.includes(id)));
+}
+
+/** Returns the changes that bring the dish inside a vegetarian or vegan diet, if any set does. */
+function buildDietTips(
+  changes: Modification[],
+  excludedIngredients: IngredientFinding[]
+): string[] {
+  const removals = findRemovals(changes, excludedIngredients);
+  return removals.every((removal) => removal !== undefined) ? removals.map(({ text }) => text) : [];
+}
+
+function buildSavingTips(changes: Modification[], profile: ResolvedProfile): string[] {
+  if (profile.dietStyle === 'keto') {
+    return changes
+      .filter(({ savedCarbsG }) => savedCarbsG >= MIN_SAVED_CARBS_G)
+      .sort((left, right) => right.savedCarbsG - left.savedCarbsG)
+      .map(({ text, savedCarbsG }) => `${text} That saves about ${savedCarbsG} g of carbs.`);
+  }
+  return changes
+    .filter(({ savedKcal }) => savedKcal >= MIN_SAVED_KCAL)
+    .sort((left, right) => right.savedKcal - left.savedKcal)
+    .map(
+      ({ text, savedKcal }) =>
+        `${text} That saves about ${formatInteger(Math.round(savedKcal / 10) * 10)} kcal.`
+    );
+}
+
+function buildChangeTips(dish: AnalyzedDish, profile: ResolvedProfile): string[] {
+  const { analysis } = dish;
+  const changes = analysis.modifications.filter(({ kind }) => kind !== 'offer');
+  if (findExcludedFoodNames(analysis, profile.dietStyle).present.length > 0) {
+    return buildDietTips(changes, findExcludedIngredients(analysis, profile.dietStyle));
+  }
+  const dislikedIngredients = profile.dislikeTerms.flatMap((term) =>
+    findTermIngredients(dish, term)
+  );
+  const removals = findRemovals(changes, dislikedIngredients);
+  const otherChanges = changes.filter((change) => !removals.includes(change));
+  return [
+    ...removals.flatMap((removal) => removal?.text ?? []),
+    ...buildSavingTips(otherChanges, profile),
+  ].slice(0, MAX_OPTIONAL_TIP_COUNT);
+}
+
+/**
+ * A dish with any of `exclusions` gets no change of ours, only the menu's own offers: omitting an
+ * ingredient does not remove it from the sauce, the pan or the fryer.
+ */
+export function buildTips(
+  dish: AnalyzedDish,
+  profile: ResolvedProfile,
+  exclusions: Exclusion[],
+  possibleFoodNames: string[]
+): string[] {
+  const { analysis } = dish;
+  const offers = analysis.modifications
+    .filter(({ kind }) => kind === 'offer')
+    .map(({ text }) => text);
+  if (exclusions.some(isPresent)) return offers;
+  if (!analysis.isRecognized) return ['Ask what is in it and how it is cooked.', ...offers];
+
+  const changes = [...offers, ...(exclusions.length > 0 ? [] : buildChangeTips(dish, profile))];
+  const isOutsideDiet = findExcludedFoodNames(analysis, profile.dietStyle).present.length > 0;
+  if (isOutsideDiet && changes.length === 0) return [];
+  const questions =
+    possibleFoodNames.length > 0
+      ? [`Ask whether it has ${formatList(possibleFoodNames, 'or')}.`]
+      : [];
+  return [...new Set(isOutsideDiet ? [...changes, ...questions] : [...questions, ...changes])];
+}

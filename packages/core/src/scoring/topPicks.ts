@@ -1,0 +1,54 @@
+import type { Course } from '../model/analysis';
+import type { Dish } from '../model/dish';
+
+const MAX_TOP_PICK_COUNT = 5;
+const MAX_NEAREST_DISH_COUNT = 4;
+
+/** From most to least substantial. Sauces never make a meal. */
+const COURSE_GROUPS: Course[][] = [['main'], ['starter', 'side'], ['dessert'], ['drink']];
+
+export function sortByRank(dishes: readonly Dish[]): Dish[] {
+  return [...dishes].sort((left, right) => left.rank - right.rank);
+}
+
+/** Returns the courses of the most substantial group that the menu has. */
+function findMealCourses(dishes: readonly Dish[]): Course[] {
+  const courses = new Set(
+    dishes.filter(({ isRecognized }) => isRecognized).map(({ analysis }) => analysis.course)
+  );
+  return COURSE_GROUPS.find((group) => group.some((course) => courses.has(course))) ?? [];
+}
+
+/**
+ * Returns up to five `top_pick` dishes that make a meal, best first. `dishes` is the whole menu;
+ * `isEligible` applies the diner's filter before the cut to five.
+ */
+export function selectTopPicks(
+  dishes: readonly Dish[],
+  isEligible: (dish: Dish) => boolean = () => true
+): Dish[] {
+  const courses = findMealCourses(dishes);
+  const candidates = dishes.filter(
+    (dish) => dish.verdict === 'top_pick' && courses.includes(dish.analysis.course)
+  );
+  return sortByRank(candidates.filter(isEligible)).slice(0, MAX_TOP_PICK_COUNT);
+}
+
+/**
+ * Returns what to show when there is no top pick: the best mains and small plates that have no
+ * possible allergen or restriction of the diner's, and that are acceptable or can be changed.
+ */
+export function selectNearestDishes(
+  dishes: readonly Dish[],
+  isEligible: (dish: Dish) => boolean = () => true
+): Dish[] {
+  const courses: Course[] = [...findMealCourses(dishes), 'starter', 'side'];
+  const candidates = dishes.filter(
+    (dish) =>
+      dish.isRecognized &&
+      dish.exclusions.length === 0 &&
+      courses.includes(dish.analysis.course) &&
+      (dish.verdict !== 'avoid' || dish.tips.length > 0)
+  );
+  return sortByRank(candidates.filter(isEligible)).slice(0, MAX_NEAREST_DISH_COUNT);
+}
