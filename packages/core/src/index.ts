@@ -14,3 +14,4 @@ export * from './text/userText';
 export * from './api';
 export * from './scoring';
 export * from './sync';
+export * from './staff/staffQuestion';

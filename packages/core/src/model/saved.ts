@@ -45,7 +45,8 @@ export const feedbackSchema = z.object({
   userId: z.string(),
   dishId: z.string(),
   value: feedbackValueSchema,
-  /** Copied from the dish, so that the vote outlives its scan. */
+  /** The name and the ingredients are copied from the dish, so that the vote outlives its scan. */
+  dishName: z.string(),
   mainIngredientIds: z.array(z.string()),
   createdAt: z.iso.datetime(),
 });
