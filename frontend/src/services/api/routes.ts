@@ -1,0 +1,13 @@
+export const API_ROUTES = {
+  health: '/health',
+  codeRequest: '/auth/code/request',
+  codeVerify: '/auth/code/verify',
+  session: '/auth/session',
+  account: '/me',
+  scans: '/scans',
+  scan: (scanId: string) => `/scans/${encodeURIComponent(scanId)}`,
+  scanCancel: (scanId: string) => `/scans/${encodeURIComponent(scanId)}/cancel`,
+  billingVerify: '/billing/verify',
+  syncEdits: '/sync/edits',
+  syncChanges: '/sync/changes',
+} as const;

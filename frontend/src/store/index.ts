@@ -1,0 +1,7 @@
+export { createAppStores, type AppStores } from './createAppStores';
+export type { Message } from './messageStore';
+export type { ScanSummary } from './scanStore';
+export type { ThemePreference } from './settingsStore';
+export * from './StoreProvider';
+export { useCurrentSnapshot, useDishSnapshot } from './useDishSnapshot';
+export { useScan } from './useScan';
