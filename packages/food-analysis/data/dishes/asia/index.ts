@@ -1,0 +1,1 @@
+export const ASIAN_DISH_FILES = [];
