@@ -2,6 +2,17 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { ProfileSectionId } from '@/forms/profileForm';
+
+export type SignInStackParamList = {
+  Welcome: undefined;
+  SignInCode: { email: string };
+};
+
+export type OnboardingStackParamList = {
+  OnboardingStep: { sectionId: ProfileSectionId };
+};
+
 export type TabParamList = {
   Home: undefined;
   History: undefined;
@@ -16,6 +27,8 @@ export type MainStackParamList = {
   Analyzing: undefined;
   Results: { scanId: string };
   DishDetail: { dishId: string; scanId: string };
+  EditProfile: { sectionId: ProfileSectionId };
+  OrderForm: { orderId: string } | undefined;
   Paywall: undefined;
 };
 

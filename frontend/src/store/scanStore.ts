@@ -1,9 +1,10 @@
-import { foldText, type ProfileFields, type Scan } from '@dishvane/core';
+import type { ProfileFields, Scan } from '@dishvane/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AccountSession } from '../services/offline/accountSession';
 import { getCurrentScan } from '../services/offline/currentScores';
 import { getBestPickName, getScoringKey, type ScanEntry } from '../services/offline/scanEntry';
+import { createSearchText } from '../services/offline/searchText';
 import type { AccountStore } from './accountStore';
 import type { SavedStore } from './savedStore';
 import type { StoreContext } from './storeContext';
@@ -45,7 +46,7 @@ function getSummary(entry: ScanEntry, profile: ProfileFields): ScanSummary {
   const { bestPick, pendingProfile, ...fields } = entry;
   const summary = {
     ...fields,
-    restaurantSearchText: foldText(entry.restaurantName ?? ''),
+    restaurantSearchText: createSearchText(entry.restaurantName ?? ''),
     bestPickName: isBestPickCurrent(entry, profile) ? bestPick.dishName : undefined,
   };
   summaryCache.set(entry, { profile, summary });

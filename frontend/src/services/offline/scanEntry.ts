@@ -1,11 +1,7 @@
-import {
-  foldText,
-  scanSchema,
-  selectTopPicks,
-  type ProfileFields,
-  type Scan,
-} from '@dishvane/core';
+import { scanSchema, selectTopPicks, type ProfileFields, type Scan } from '@dishvane/core';
 import { z } from 'zod';
+
+import { createSearchText } from './searchText';
 
 /** What lists and search need of a scan. Start-up loads these instead of the scans. */
 export const scanEntrySchema = scanSchema
@@ -43,7 +39,7 @@ export function createScanEntry(scan: Scan): ScanEntry {
     language,
     createdAt,
     dishCount: dishes.length,
-    dishSearchText: foldText(dishNames.join(' ')),
+    dishSearchText: createSearchText(dishNames.join(' ')),
     bestPick: { dishName: getBestPickName(scan), scoringKey: getScoringKey(scan.scoredProfile) },
   };
 }
