@@ -6,7 +6,7 @@ import { scanSchema } from '../model/scan';
 
 export const changesQuerySchema = z.object({
   /** The `cursor` of the previous page; 0 for all records. */
-  cursor: z.coerce.number().int().min(0).default(0),
+  cursor: z.coerce.number().pipe(z.int32().min(0)).default(0),
 });
 
 /**
