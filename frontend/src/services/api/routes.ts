@@ -7,6 +7,7 @@ export const API_ROUTES = {
   scans: '/scans',
   scan: (scanId: string) => `/scans/${encodeURIComponent(scanId)}`,
   scanCancel: (scanId: string) => `/scans/${encodeURIComponent(scanId)}/cancel`,
+  uploadCancel: '/scans/cancel',
   billingVerify: '/billing/verify',
   syncEdits: '/sync/edits',
   syncChanges: '/sync/changes',

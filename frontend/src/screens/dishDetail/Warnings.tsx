@@ -1,0 +1,28 @@
+import { isPresent, type Dish } from '@dishvane/core';
+
+import { Notice, Text } from '@/components/base';
+
+import { Evidence } from './Evidence';
+
+/** The diner's own allergies and restrictions that the dish has or may have. */
+export function Warnings({ dish }: { dish: Dish }) {
+  const exclusions = [...dish.exclusions].sort(
+    (left, right) => Number(isPresent(right)) - Number(isPresent(left))
+  );
+  return exclusions.map((exclusion, index) => {
+    const { foodName, restriction } = exclusion;
+    const [tone, verb] = isPresent(exclusion)
+      ? (['danger', 'Contains'] as const)
+      : (['warning', 'May have'] as const);
+    return (
+      <Notice key={index} tone={tone} title={`${verb} ${foodName}`}>
+        <Evidence dish={dish} finding={exclusion} tone={tone} />
+        <Text variant="label">
+          {restriction === null
+            ? `You're allergic to ${foodName}.`
+            : `Your profile says “${restriction}”.`}
+        </Text>
+      </Notice>
+    );
+  });
+}

@@ -1,0 +1,48 @@
+import { Button, EmptyState } from '@/components/base';
+
+import type { ResultTab } from './resultRows';
+
+interface EmptyResultsProps {
+  tab: ResultTab;
+  isFiltered: boolean;
+  onResetFilter: () => void;
+  onShowAll: () => void;
+}
+
+export function EmptyResults({ tab, isFiltered, onResetFilter, onShowAll }: EmptyResultsProps) {
+  if (isFiltered) {
+    return (
+      <EmptyState icon="options-outline" title="No dishes here match your filter">
+        <Button label="Reset filter" variant="secondary" onPress={onResetFilter} />
+      </EmptyState>
+    );
+  }
+  switch (tab) {
+    case 'all':
+      return (
+        <EmptyState
+          icon="search"
+          title="No dish found"
+          message="Try an ingredient or a shorter word."
+        />
+      );
+    case 'avoid':
+      return (
+        <EmptyState
+          icon="chatbubble-ellipses-outline"
+          title="Nothing flagged to avoid"
+          message="Menus don't list every ingredient, so tell the staff about any allergy."
+        />
+      );
+    case 'topPicks':
+      return (
+        <EmptyState
+          icon="restaurant-outline"
+          title="No top pick on this menu"
+          message="Nothing here clearly suits you. Open any dish and use Show the staff to ask what the kitchen can do."
+        >
+          <Button label="See all dishes" variant="secondary" onPress={onShowAll} />
+        </EmptyState>
+      );
+  }
+}

@@ -1,0 +1,77 @@
+import {
+  getMidpoint,
+  hasConflictOrUncertainty,
+  isKcalKnown,
+  selectNearestDishes,
+  selectTopPicks,
+  sortByRank,
+  type Dish,
+} from '@dishvane/core';
+
+import { createSearchText } from '@/services/offline/searchText';
+
+export type ResultTab = 'topPicks' | 'all' | 'avoid';
+export type ResultRow = { key: string; heading: string } | { key: string; dish: Dish };
+
+export interface DishFilter {
+  hidesConflicts: boolean;
+  maxKcal: number | null;
+}
+
+export const EMPTY_FILTER: DishFilter = { hidesConflicts: false, maxKcal: null };
+
+export function countActiveFilters({ hidesConflicts, maxKcal }: DishFilter): number {
+  return Number(hidesConflicts) + Number(maxKcal !== null);
+}
+
+/** A calorie limit also hides the dishes whose calories are unknown. */
+function matchesFilter(dish: Dish, { hidesConflicts, maxKcal }: DishFilter): boolean {
+  if (hidesConflicts && hasConflictOrUncertainty(dish)) return false;
+  const { analysis } = dish;
+  return (
+    maxKcal === null || (isKcalKnown(analysis) && getMidpoint(analysis.nutrition.kcal) <= maxKcal)
+  );
+}
+
+/** Returns the dishes of each tab. `nearest` replaces `topPicks` when that is empty. */
+export function groupDishesByTab(
+  dishes: Dish[],
+  filter: DishFilter
+): Record<ResultTab | 'nearest', Dish[]> {
+  const isVisible = (dish: Dish) => matchesFilter(dish, filter);
+  const all = dishes.filter(isVisible);
+  const topPicks = selectTopPicks(dishes, isVisible);
+  return {
+    topPicks,
+    nearest: topPicks.length === 0 ? selectNearestDishes(dishes, isVisible) : [],
+    all,
+    avoid: all.filter(({ verdict }) => verdict === 'avoid'),
+  };
+}
+
+export function searchDishes(dishes: Dish[], query: string): Dish[] {
+  const words = createSearchText(query).split(' ').filter(Boolean);
+  if (words.length === 0) return dishes;
+  return dishes.filter(({ name, translatedName, alternateName, description, section }) => {
+    const text = createSearchText(
+      [name, translatedName, alternateName, description, section].join(' ')
+    );
+    return words.every((word) => text.includes(word));
+  });
+}
+
+export function createDishRow(dish: Dish): ResultRow {
+  return { key: dish.id, dish };
+}
+
+/** Returns the sections in menu order, each with its dishes best first. */
+export function createSectionRows(dishes: Dish[]): ResultRow[] {
+  const sections = [...new Set(dishes.map(({ section }) => section))];
+  return sections.flatMap((section, index) => {
+    const heading = section ?? (index > 0 ? 'Other dishes' : null);
+    return [
+      ...(heading === null ? [] : [{ key: `section:${section}`, heading }]),
+      ...sortByRank(dishes.filter((dish) => dish.section === section)).map(createDishRow),
+    ];
+  });
+}
