@@ -7,12 +7,18 @@ import { Touchable } from './Touchable';
 interface CardProps extends ViewProps {
   /** Makes the whole card a button. */
   onPress?: () => void;
+  disabled?: boolean;
 }
 
-export function Card({ onPress, style, ...props }: CardProps) {
+export function Card({ onPress, disabled, style, ...props }: CardProps) {
   const styles = useStyles(createStyles);
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={[styles.card, style]} {...props} />
+    <Touchable
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.card, style]}
+      {...props}
+    />
   ) : (
     <View style={[styles.card, style]} {...props} />
   );

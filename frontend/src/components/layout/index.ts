@@ -1,2 +1,4 @@
+export { DiscardChangesDialog } from './DiscardChangesDialog';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
+export { ScreenTitle } from './ScreenTitle';

@@ -1,0 +1,34 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/base';
+import { LegalUrlsContext } from '@/config/legalUrls';
+
+const LINKS = [
+  { name: 'terms', label: 'Terms of use' },
+  { name: 'privacy', label: 'Privacy policy' },
+] as const;
+
+export function LegalLinks() {
+  const legalUrls = use(LegalUrlsContext);
+  if (!legalUrls) throw new Error('LegalLinks requires a LegalUrlsContext ancestor.');
+  return (
+    <View style={styles.row}>
+      {LINKS.map(({ name, label }) => (
+        <Button
+          key={name}
+          role="link"
+          label={label}
+          variant="text"
+          size="small"
+          onPress={() => void openBrowserAsync(legalUrls[name])}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/base';
+import { useStyles, type Theme } from '@/theme';
+
+export function FieldGroup({ title, children }: { title: string; children: ReactNode }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.group}>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) => StyleSheet.create({ group: { gap: spacing.md } });

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, EmptyState, Text } from '@/components/base';
+import { ScanRow } from '@/components/scan/ScanRow';
+import { useScanStore, useSyncStore } from '@/store';
+import { useStyles, type Theme } from '@/theme';
+
+const RECENT_SCAN_COUNT = 3;
+
+export function RecentScans() {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const summaries = useScanStore((state) => state.summaries);
+  const hasCompletedSync = useSyncStore((state) => state.hasCompletedSync);
+  return (
+    <>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading">
+          Recent scans
+        </Text>
+        <Button
+          label="Favorites"
+          icon="heart"
+          variant="text"
+          size="small"
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Saved', params: { tab: 'favorites' } })
+          }
+          style={styles.link}
+        />
+      </View>
+      {summaries.length > 0 ? (
+        <View style={styles.list}>
+          {summaries.slice(0, RECENT_SCAN_COUNT).map((summary) => (
+            <ScanRow
+              key={summary.id}
+              summary={summary}
+              onPress={() => navigation.navigate('Results', { scanId: summary.id })}
+            />
+          ))}
+        </View>
+      ) : hasCompletedSync ? (
+        <EmptyState
+          icon="restaurant"
+          title="No scans yet — try your first menu."
+          message="Your menus will be here, ready to reopen even offline."
+        />
+      ) : (
+        <EmptyState icon="cloud-download-outline" title="Getting your scans…" />
+      )}
+    </>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    header: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: spacing.md,
+    },
+    link: { paddingHorizontal: 0 },
+    list: { gap: spacing.md },
+  });
