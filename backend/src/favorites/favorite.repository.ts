@@ -1,4 +1,5 @@
 import type { Favorite } from '@dishvane/core';
+import { sql } from 'kysely';
 
 import { serializeJsonb } from '../database/jsonb';
 import type { Database } from '../database/schema';
@@ -35,5 +36,19 @@ export async function deleteFavorite(
     .deleteFrom('favorites')
     .where('userId', '=', userId)
     .where('dishId', '=', dishId)
+    .execute();
+}
+
+export async function renameFavoritesOfScan(
+  database: Database,
+  userId: string,
+  scanId: string,
+  restaurantName: string | null
+): Promise<void> {
+  await database
+    .updateTable('favorites')
+    .set({ data: sql`data || ${serializeJsonb({ restaurantName })}::jsonb` })
+    .where('userId', '=', userId)
+    .where((builder) => builder.ref('data', '->>').key('dish').key('scanId'), '=', scanId)
     .execute();
 }

@@ -11,14 +11,13 @@ import { lockUser } from '../account/account.repository';
 import type { DatabaseTransaction } from '../database/schema';
 import { deleteFavorite, insertFavorite } from '../favorites/favorite.repository';
 import { changeVote } from '../feedback/feedback.service';
-import { ApiError } from '../http/apiError';
 import type { RouteContext } from '../http/routePlugin';
 import { deleteOrder, saveOrder } from '../orders/order.repository';
 import { updateOrder } from '../orders/order.service';
-import { deleteScan, renameScan } from '../scans/scan.repository';
+import { deleteScan } from '../scans/scan.repository';
 import { applyProfileEdit } from './profileEdit.service';
 import { enforceRecordLimit } from './recordLimit';
-import { rescoreScan } from './scanEdit.service';
+import { renameRestaurant, rescoreScan } from './scanEdit.service';
 import { insertAppliedEdit } from './sync.repository';
 
 export type EditDependencies = Pick<RouteContext, 'database' | 'clock'>;
@@ -35,8 +34,7 @@ async function applyEdit(
     case 'update_profile':
       return applyProfileEdit(transaction, edit, context, now);
     case 'rename_scan':
-      if (await renameScan(transaction, userId, edit.scanId, edit.restaurantName)) return;
-      throw new ApiError('not_found');
+      return renameRestaurant(transaction, userId, edit);
     case 'rescore_scan':
       return rescoreScan(transaction, userId, edit, now);
     case 'delete_scan':

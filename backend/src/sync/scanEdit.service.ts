@@ -3,10 +3,22 @@ import { resolveProfile } from '@dishvane/food-analysis/profile';
 
 import { getUser } from '../account/account.repository';
 import type { DatabaseTransaction } from '../database/schema';
+import { renameFavoritesOfScan } from '../favorites/favorite.repository';
 import { listLikedDishes } from '../feedback/feedback.service';
 import { ApiError } from '../http/apiError';
-import { findScans } from '../scans/scan.repository';
+import { findScans, renameScan } from '../scans/scan.repository';
 import { replaceScores } from './sync.repository';
+
+/** Renames the restaurant of a scan and of the favorites that were saved from it. */
+export async function renameRestaurant(
+  transaction: DatabaseTransaction,
+  userId: string,
+  { scanId, restaurantName }: Omit<EditOfKind<'rename_scan'>, 'kind'>
+): Promise<void> {
+  if (!(await renameScan(transaction, userId, scanId, restaurantName)))
+    throw new ApiError('not_found');
+  await renameFavoritesOfScan(transaction, userId, scanId, restaurantName || null);
+}
 
 /** The premium options of `edit.scoredProfile` apply only if the account is premium at `now`. */
 export async function rescoreScan(

@@ -56,6 +56,11 @@ export async function openAccountSession(options: AccountSessionOptions): Promis
   const replica = new Replica(storage, { ...storedReplica, account }, (state) => {
     if (!signal.aborted) options.onChange(state);
   });
+
+  async function downloadScan(scanId: string): Promise<Scan | undefined> {
+    return isOnline() ? fetchScan(apiClient, scanId, signal).catch(() => undefined) : undefined;
+  }
+
   return {
     ...createSyncEngine({
       apiClient,
@@ -65,8 +70,7 @@ export async function openAccountSession(options: AccountSessionOptions): Promis
       onEditRejected: (edit, error) => onMessage(getRejectionMessage(edit, error)),
     }),
     replica,
-    readScan: (scanId) =>
-      replica.readScan(scanId, () => fetchScan(apiClient, scanId, signal)).catch(() => undefined),
+    readScan: (scanId) => replica.readScan(scanId, downloadScan),
     close(rowDisposition) {
       abortController.abort();
       return rowDisposition === 'erase' ? storage.erase() : storage.close();

@@ -33,6 +33,18 @@ function applyProfileEdit(data: AccountData, edit: EditOfKind<'update_profile'>)
   };
 }
 
+function applyRename(data: AccountData, edit: EditOfKind<'rename_scan'>): AccountData {
+  const restaurantName = edit.restaurantName || null;
+  const renamedFavorites = Object.values(data.favorites)
+    .filter(({ dish }) => dish.scanId === edit.scanId)
+    .map((favorite) => [favorite.dishId, { ...favorite, restaurantName }] as const);
+  return {
+    ...data,
+    scans: updateRecord(data.scans, edit.scanId, { restaurantName }),
+    favorites: mergeRecords(data.favorites, Object.fromEntries(renamedFavorites)),
+  };
+}
+
 function applyVote(data: AccountData, dishId: string, nextVote?: Feedback): AccountData {
   const { [dishId]: previousVote, ...otherFeedback } = data.feedback;
   const otherVotes = Object.values(otherFeedback);
@@ -56,10 +68,7 @@ export function applyEdit(data: AccountData, { id, createdAt, edit }: QueuedEdit
     case 'update_profile':
       return applyProfileEdit(data, edit);
     case 'rename_scan':
-      return {
-        ...data,
-        scans: updateRecord(scans, edit.scanId, { restaurantName: edit.restaurantName || null }),
-      };
+      return applyRename(data, edit);
     case 'rescore_scan':
       return {
         ...data,

@@ -139,7 +139,10 @@ export class Replica {
    * Resolves to the stored scan, or to undefined if it is deleted. A missing or corrupt row is
    * replaced with the result of `downloadScan`.
    */
-  async readScan(scanId: string, downloadScan: () => Promise<Scan>): Promise<Scan | undefined> {
+  async readScan(
+    scanId: string,
+    downloadScan: (scanId: string) => Promise<Scan | undefined>
+  ): Promise<Scan | undefined> {
     const entry = this.serverData.scans[scanId];
     const cachedScan = this.state.cachedScans[scanId];
     if (!entry || cachedScan) return cachedScan;
@@ -148,10 +151,10 @@ export class Replica {
       .readRows([getRowKey('scanBodies', scanId)])
       .then(([row]) => decodeScan(row?.[1] ?? ''))
       .catch(() => undefined);
-    const scan = storedScan ?? (await downloadScan());
+    const scan = storedScan ?? (await downloadScan(scanId));
     // A sync can replace or delete the scan during the read.
     if (this.serverData.scans[scanId] !== entry) return this.readScan(scanId, downloadScan);
-    if (!storedScan) this.writeScanBodies({ [scanId]: scan });
+    if (scan && !storedScan) this.writeScanBodies({ [scanId]: scan });
     return scan;
   }
 

@@ -9,12 +9,7 @@ const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Responses that a retry cannot change. After any other failure the edit stays queued. */
-const REJECTION_CODES: ErrorCode[] = [
-  'invalid_request',
-  'not_found',
-  'payload_too_large',
-  'limit_reached',
-];
+const REJECTION_CODES: ErrorCode[] = ['invalid_request', 'not_found', 'payload_too_large'];
 
 interface SyncEngineOptions {
   apiClient: ApiClient;
