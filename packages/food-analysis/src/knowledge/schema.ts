@@ -9,13 +9,13 @@ import {
 import { z } from 'zod';
 
 /** Ingredients and recipes share one namespace of singular snake_case ids. */
-const foodIdSchema = z.string().regex(/^[a-z0-9]+(_[a-z0-9]+)*$/);
+export const foodIdSchema = z.string().regex(/^[a-z0-9]+(_[a-z0-9]+)*$/);
 
 /**
  * Names as menus print them, in lower case except for proper nouns. The first English name is the
  * one that the app displays; romanizations are further English names. `zh` holds both scripts.
  */
-const namesSchema = z
+export const namesSchema = z
   .partialRecord(z.enum(LANGUAGE_CODES), z.array(z.string().min(1)).min(1))
   .refine((names) => names.en !== undefined, 'names.en is required');
 

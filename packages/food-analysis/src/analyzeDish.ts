@@ -1,0 +1,53 @@
+import {
+  createAnalyzedDish,
+  isPresent,
+  type AnalyzedMenu,
+  type DishAnalysis,
+  type ExtractedMenu,
+  type MenuItem,
+} from '@dishvane/core';
+
+import { removeDuplicates } from './collections';
+import { composeDish } from './composition/composeDish';
+import { flattenParts, type Part } from './composition/parts';
+import { findKnownAllergens } from './findings/allergenFindings';
+import { findIngredients, findMainIngredientIds } from './findings/ingredientFindings';
+import { findModifications } from './findings/modifications';
+import { isRecipe } from './knowledge/foods';
+import { estimateNutrition } from './nutrition/estimateNutrition';
+import { findSummary, translateName } from './translation/translateName';
+
+function listRecipeIds(parts: readonly Part[]): string[] {
+  return removeDuplicates(
+    parts.flatMap(({ food }) => (isRecipe(food) ? [food.id, ...food.ancestorIds] : []))
+  );
+}
+
+/** Analyzes one menu item. `language` is a hint, which the item's own words can outvote. */
+export function analyzeDish(item: MenuItem, language?: string): DishAnalysis {
+  const dish = composeDish(item, language);
+  const parts = flattenParts(dish.parts);
+  const recipeIds = listRecipeIds(parts.filter(isPresent));
+  return {
+    isRecognized: dish.isRecognized,
+    englishName: translateName(dish),
+    summary: findSummary(dish),
+    recipeIds,
+    possibleRecipeIds: listRecipeIds(parts).filter((id) => !recipeIds.includes(id)),
+    ingredients: findIngredients(dish.leaves),
+    mainIngredientIds: findMainIngredientIds(dish.leaves),
+    allergens: findKnownAllergens(dish),
+    unknownWords: dish.unknownWords,
+    hasUnreadText: (item.hasUnreadText ?? false) || dish.parsed.isTruncated,
+    cuisine: dish.cuisine,
+    course: dish.course,
+    methods: dish.methods,
+    nutrition: estimateNutrition(dish),
+    modifications: findModifications(dish),
+  };
+}
+
+export function analyzeMenu({ items, ...menu }: ExtractedMenu): AnalyzedMenu {
+  const dishes = items.map((item) => createAnalyzedDish(item, analyzeDish(item, menu.language)));
+  return { ...menu, dishes };
+}

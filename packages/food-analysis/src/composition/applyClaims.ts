@@ -1,0 +1,91 @@
+import { isRecipe } from '../knowledge/foods';
+import { CLAIMS } from '../lexicon/terms';
+import { createClaimExclusion, type Exclusion } from '../parsing/exclusions';
+import { hasConnector, type Phrase } from '../parsing/phrases';
+import { applyExclusion, isContradicted } from './applyExclusions';
+import type { Mention } from './mentions';
+import type { Part } from './parts';
+
+function hasFood(phrase: Phrase): boolean {
+  return phrase.words.some((word) => word.food);
+}
+
+/** Returns the phrase that a bare claim in brackets refers to: "cheese (vegan)". */
+function findBracketOwner(phrases: readonly Phrase[], phraseIndex: number): Phrase | undefined {
+  const [previous, phrase] = [phrases[phraseIndex - 1], phrases[phraseIndex]];
+  if (!phrase || previous?.field !== phrase.field || hasFood(phrase)) return undefined;
+  const isLast = phrases[phraseIndex + 1]?.field !== phrase.field;
+  const refersToDish = phrase.field === 'name' ? previous !== phrases[0] : isLast;
+  return hasConnector(phrase, 'bracket') && !refersToDish ? previous : undefined;
+}
+
+/** Returns the exclusions that modify the printed food itself. */
+function listOwnExclusions(
+  { word, phrase, food }: Mention,
+  phrases: readonly Phrase[]
+): Exclusion[] {
+  const phraseIndex = phrases.indexOf(phrase);
+  if (phraseIndex < 0) return [];
+  const lastFoodStart = phrase.words.findLast((other) => other.food)?.start ?? 0;
+  const attributes = phrase.exclusions.filter(
+    ({ start }) => start <= word.start || start > lastFoodStart
+  );
+  const isBracketed = findBracketOwner(phrases, phraseIndex + 1) === phrase;
+  const bracketed = isBracketed ? (phrases[phraseIndex + 1]?.exclusions ?? []) : [];
+  const claim = word.isSubstitute && CLAIMS.get('vegan');
+  return [
+    ...[...attributes, ...bracketed].filter(
+      (exclusion) =>
+        (!exclusion.isMark ||
+          (exclusion.start < word.start && !bracketed.includes(exclusion) && !exclusion.diet)) &&
+        !(isRecipe(food) && exclusion.foodIds.includes(food.id))
+    ),
+    ...(claim ? [createClaimExclusion({ ...word, claim })] : []),
+  ];
+}
+
+function applyOwnExclusions(parts: Part[], phrases: readonly Phrase[]): Part[] {
+  return parts.flatMap((part) => {
+    part.parts = applyOwnExclusions(part.parts, phrases);
+    const exclusions = part.mention ? listOwnExclusions(part.mention, phrases) : [];
+    return exclusions.reduce(
+      (rest, exclusion) => applyExclusion(rest, exclusion, 'override'),
+      [part]
+    );
+  });
+}
+
+/** Returns the exclusions that stand alone, in the heading, or beside the name of the dish. */
+export function listDishExclusions(
+  phrases: readonly Phrase[],
+  head: Mention | undefined
+): Exclusion[] {
+  return phrases.flatMap((phrase, phraseIndex) => {
+    const owner = findBracketOwner(phrases, phraseIndex) ?? phrase;
+    const namesDish = owner.words.some((word) => word.food && word.food === head?.food);
+    // A claim beside a noun such as "base" or "dressing" is about that part alone.
+    const namesPart =
+      hasFood(owner) ||
+      (owner !== phrases[0] && owner.words.some(({ modifier }) => modifier?.role !== undefined));
+    return phrase.exclusions.filter((exclusion) => {
+      const isTrailingMark =
+        exclusion.isMark && !phrase.words.some((word) => word.food && word.start > exclusion.start);
+      return (
+        namesDish || (!exclusion.needsFood && (!namesPart || (isTrailingMark && owner === phrase)))
+      );
+    });
+  });
+}
+
+/** Applies the claims, negations and substitutes of `phrases` to the foods in their scope. */
+export function applyClaims(
+  parts: Part[],
+  phrases: readonly Phrase[],
+  dishExclusions: readonly Exclusion[]
+): Part[] {
+  return dishExclusions.reduce(
+    (rest, exclusion) =>
+      applyExclusion(rest, exclusion, isContradicted(rest, exclusion) ? 'doubt' : 'remove'),
+    applyOwnExclusions(parts, phrases)
+  );
+}

@@ -1,0 +1,85 @@
+import { isPresent, type Course } from '@dishvane/core';
+
+import { clampValue, findMaxBy, sumBy } from '../collections';
+import { hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
+import type { ModifierRecord } from '../lexicon/schema';
+import type { Quantity } from '../parsing/quantity';
+import { flattenParts, getWeightG, scaleParts, setWeightG, type Part } from './parts';
+
+/** Menus give the raw weight of meat and fish. */
+const COOKED_WEIGHT_SHARE = 0.78;
+const STANDARD_PIZZA_DIAMETER_CM = 30;
+const MIN_SCALE = 0.1;
+const MAX_SCALE = 6;
+/** The size of a main dish when it is served as another course. */
+const COURSE_SIZE_FACTORS: Partial<Record<Course, number>> = { starter: 0.65, side: 0.6 };
+const PIECE_WEIGHTS_G = {
+  chicken_wing: 35,
+  chicken_leg: 90,
+  chicken_thigh: 90,
+  chicken: 70,
+  egg: 50,
+  oyster: 15,
+  shrimp: 18,
+  scallop: 25,
+  snail: 7,
+  sausage: 60,
+  bacon: 20,
+  lamb_chop: 60,
+  bread: 40,
+};
+
+function getPieceWeightG(food: Food): number | undefined {
+  if (isRecipe(food)) return food.pieceCount && food.portionG / food.pieceCount;
+  return Object.entries(PIECE_WEIGHTS_G).find(([foodId]) => isKindOf(food, foodId))?.[1];
+}
+
+function findMainProtein(parts: readonly Part[]): Part | undefined {
+  const proteins = flattenParts(parts).filter(
+    (part) => isPresent(part) && hasRole(part.food, 'protein')
+  );
+  return findMaxBy(proteins, getWeightG);
+}
+
+/** Scales `parts` to `quantity`, and returns whether it determined their size. */
+function applyQuantity(parts: readonly Part[], head: Part, quantity: Quantity): boolean {
+  const { weightG, isVolume, pieceCount, diameterCm } = quantity;
+  const scaleDish = (factor: number) => scaleParts(parts, clampValue(factor, MIN_SCALE, MAX_SCALE));
+  const pieceWeightG = getPieceWeightG(head.food);
+  const isSoldByProtein = hasRole(head.food, 'protein') || isKindOf(head.food, 'burger', 'steak');
+  const protein = isSoldByProtein && !isVolume ? findMainProtein([head]) : undefined;
+  if (weightG && protein) setWeightG(protein, weightG * COOKED_WEIGHT_SHARE);
+  else if (weightG) scaleDish(weightG / (sumBy(parts, getWeightG) || weightG));
+  else if (diameterCm && isKindOf(head.food, 'pizza')) {
+    scaleDish((diameterCm / STANDARD_PIZZA_DIAMETER_CM) ** 2);
+  } else if (pieceCount && pieceWeightG) {
+    const countedParts = parts.filter((part) => part.mention?.isInTitle ?? true);
+    const factor = (pieceCount * pieceWeightG) / (getWeightG(head) || pieceWeightG);
+    scaleParts(
+      countedParts.includes(head) ? countedParts : parts,
+      clampValue(factor, MIN_SCALE, MAX_SCALE)
+    );
+  } else return false;
+  return true;
+}
+
+/** Scales `parts` by the printed quantity, or else by the size words and the course. */
+export function applySize(
+  parts: readonly Part[],
+  modifiers: readonly ModifierRecord[],
+  quantity: Quantity,
+  courses: { usual: Course; served: Course }
+): void {
+  const [head] = parts;
+  const pieceCount = quantity.pieceCount ?? modifiers.find(({ count }) => count)?.count;
+  if (!head || applyQuantity(parts, head, { ...quantity, pieceCount })) return;
+
+  const protein = findMainProtein(parts);
+  const proteinFactor = modifiers.find((modifier) => modifier.proteinFactor)?.proteinFactor;
+  if (protein && proteinFactor) scaleParts([protein], proteinFactor);
+  const courseFactor = courses.usual === 'main' ? COURSE_SIZE_FACTORS[courses.served] : undefined;
+  scaleParts(
+    parts,
+    modifiers.find(({ sizeFactor }) => sizeFactor)?.sizeFactor ?? courseFactor ?? 1
+  );
+}

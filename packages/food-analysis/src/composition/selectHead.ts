@@ -1,0 +1,113 @@
+import { findMaxBy } from '../collections';
+import { containsFood } from '../knowledge/contents';
+import { getFood, hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
+import { hasConnector, hasOperator } from '../parsing/phrases';
+import { isHeadInitial } from '../parsing/words';
+import type { Mention } from './mentions';
+
+/** How strongly a food claims to be the dish itself rather than a part of it. */
+const HEAD_RANKS = { dish: 6, bread: 5, centre: 4, other: 3, sauce: 2, seasoning: 1 };
+/** The head noun of a phrase outranks an attribute up to one rank above it: "bacon fries". */
+const HEAD_NOUN_BONUS = 1.2;
+
+function getHeadRank({ food, role }: Mention): number {
+  if (role === 'seasoning' || role === 'fat') return HEAD_RANKS.seasoning;
+  if (role === 'sauce' || role === 'stock') return HEAD_RANKS.sauce;
+  if (food.kind === 'dish') return food.course === 'side' ? HEAD_RANKS.centre : HEAD_RANKS.dish;
+  if (role === 'bread') return HEAD_RANKS.bread;
+  const isCentre = role === 'protein' || role === 'starch' || role === 'drink';
+  return isCentre ? HEAD_RANKS.centre : HEAD_RANKS.other;
+}
+
+function isHeadNoun({ word, phrase }: Mention): boolean {
+  const foodWords = phrase.words.filter((other) => other.food);
+  const isFirst = isHeadInitial(phrase.language) || hasOperator(phrase, 'a_la');
+  return word === foodWords.at(isFirst ? 0 : -1);
+}
+
+/** Returns the head of the first phrase, unless a later one completes it: "steak & ale pie". */
+function selectTitleHead(mentions: readonly Mention[]): Mention | undefined {
+  const phraseHeads = [...new Set(mentions.map(({ phrase }) => phrase))].flatMap(
+    (phrase) =>
+      findMaxBy(
+        mentions.filter((mention) => mention.phrase === phrase),
+        (mention) => getHeadRank(mention) + (isHeadNoun(mention) ? HEAD_NOUN_BONUS : 0)
+      ) ?? []
+  );
+  const [first] = phraseHeads;
+  if (!first) return undefined;
+  const getRank = (mention: Mention) => {
+    const isProtein = mention.role === 'protein';
+    const rank = isProtein ? HEAD_RANKS.centre : getHeadRank(mention);
+    if (mention === first) return rank;
+    const hasAttribute = mention.phrase.words.filter((word) => word.food).length > 1;
+    const completesList = hasAttribute && hasConnector(mention.phrase, 'and');
+    if (completesList && !isHeadInitial(mention.phrase.language))
+      return rank + (isProtein ? 0 : 0.5);
+    // After a protein, a further dish is a side: "salmon, potato salad".
+    return first.role === 'protein' ? 0 : rank - 1;
+  };
+  return findMaxBy(phraseHeads, getRank);
+}
+
+/** Returns whether `food` is, or has as one of its own parts, a bread or a starch. */
+export function hasBase(food: Food): boolean {
+  const parts = isRecipe(food) ? [...food.typical].filter(([, grams]) => grams >= 40) : [];
+  return [food, ...parts.flatMap(([id]) => getFood(id) ?? [])].some((part) =>
+    hasRole(part, 'bread', 'starch')
+  );
+}
+
+/** Returns whether `filling` under the heading `container` is one: "Carnitas" under "Tacos". */
+function isFillingOf(filling: Food, container: Food): boolean {
+  if (isKindOf(filling, container.id)) return false;
+  const isDrink = (food: Food) =>
+    hasRole(food, 'drink') || (isRecipe(food) && food.course === 'drink');
+  if (isDrink(filling)) return isRecipe(container) && container.course === 'dessert';
+  if (filling.kind !== 'dish') return !hasRole(filling, 'bread') || isKindOf(container, 'sandwich');
+  if (isDrink(container) || isKindOf(container, 'ice_cream')) return filling.course === 'dessert';
+  return (
+    (hasBase(container) || isKindOf(container, 'salad')) &&
+    !hasBase(filling) &&
+    ['main', 'starter'].includes(filling.course ?? '') &&
+    !isKindOf(filling, 'soup', 'salad') &&
+    !containsFood(filling, 'chicken_wing')
+  );
+}
+
+/** Returns the mention of the food that the item is, from its name, heading or description. */
+export function selectHead(mentions: readonly Mention[]): Mention | undefined {
+  const statedMentions = mentions.filter(({ phrase }) => phrase.status === 'stated');
+  const selectField = (field: string) =>
+    statedMentions.filter(({ phrase }) => phrase.field === field);
+  const selectFirstPhrase = (field: string) =>
+    selectField(field).filter(({ phrase }, _, [first]) => phrase === first?.phrase);
+
+  const titleHead = selectTitleHead(statedMentions.filter(({ isInTitle }) => isInTitle));
+  const alternateHead = selectTitleHead(selectFirstPhrase('alternateName'));
+  const nameHead = findMaxBy([titleHead ?? [], alternateHead ?? []].flat(), getHeadRank);
+
+  const sectionHead = selectTitleHead(selectField('section'));
+  const isContainer =
+    sectionHead &&
+    (sectionHead.food.kind === 'dish' || hasRole(sectionHead.food, 'bread', 'starch', 'drink'));
+  if (isContainer && (!nameHead || isFillingOf(nameHead.food, sectionHead.food)))
+    return sectionHead;
+
+  const describedHead = selectTitleHead(selectFirstPhrase('description'));
+  const isDescribedDish =
+    describedHead?.food.kind === 'dish' &&
+    describedHead.phrase.connectors.length === 1 &&
+    hasConnector(describedHead.phrase, 'sentence');
+  const isRefinement = nameHead && describedHead?.food.ancestorIds.includes(nameHead.food.id);
+  if (isDescribedDish && (!nameHead || isRefinement || getHeadRank(nameHead) < HEAD_RANKS.other)) {
+    return describedHead;
+  }
+  const getFallbackRank = (mention: Mention) =>
+    mention.role === 'protein' ? HEAD_RANKS.bread : getHeadRank(mention);
+  return (
+    nameHead ??
+    findMaxBy([...selectField('name'), ...selectField('description')], getFallbackRank) ??
+    sectionHead
+  );
+}

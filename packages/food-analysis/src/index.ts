@@ -1,0 +1,2 @@
+export { analyzeDish, analyzeMenu } from './analyzeDish';
+export { findAllergensInText, getFoodTextFeatures, type FoodTextFeatures } from './textFeatures';

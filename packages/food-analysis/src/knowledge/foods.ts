@@ -1,0 +1,86 @@
+import type { CookingMethod, Course, CuisineId } from '@dishvane/core';
+
+import { COMPONENT_FILES } from '../../data/components';
+import { DISH_FILES } from '../../data/dishes';
+import { sumBy } from '../collections';
+import type { Names } from '../matching/termIndex';
+import { createLazyGetter, memoizeByKey } from '../memoize';
+import { getIngredient, type Ingredient } from './ingredients';
+import { mergeFiles } from './mergeFiles';
+import type { RecipeRecord, Role } from './schema';
+
+/** A `RecipeRecord` with its inherited fields filled in. */
+export interface Recipe {
+  kind: 'component' | 'dish';
+  id: string;
+  name: string;
+  names: Names;
+  /** Nearest first. */
+  ancestorIds: string[];
+  course: Course | undefined;
+  cuisine: CuisineId | undefined;
+  role: Role | undefined;
+  methods: CookingMethod[];
+  /** Grams by food id. */
+  typical: Map<string, number>;
+  possibleIds: string[];
+  replaceableIds: string[];
+  pieceCount: number | undefined;
+  summary: string;
+  portionG: number;
+}
+
+export type Food = Ingredient | Recipe;
+
+const getComponentRecords = createLazyGetter(() => mergeFiles<RecipeRecord>(COMPONENT_FILES));
+export const getRecipeRecords = createLazyGetter(() =>
+  mergeFiles<RecipeRecord>([...COMPONENT_FILES, ...DISH_FILES])
+);
+
+const getRecipe = memoizeByKey((id: string): Recipe | undefined => {
+  const record = getRecipeRecords().get(id);
+  if (!record) return undefined;
+  const parent = record.parent ? getRecipe(record.parent) : undefined;
+  const weights = new Map([...(parent?.typical ?? []), ...Object.entries(record.typical ?? {})]);
+  const typical = new Map([...weights].filter(([, weightG]) => weightG > 0));
+  return {
+    kind: getComponentRecords().has(id) ? 'component' : 'dish',
+    id,
+    name: record.names.en?.[0] ?? id,
+    names: record.names,
+    ancestorIds: parent ? [parent.id, ...parent.ancestorIds] : [],
+    course: record.course ?? parent?.course,
+    cuisine: record.cuisine ?? parent?.cuisine,
+    role: record.role ?? parent?.role,
+    methods: record.methods ?? parent?.methods ?? [],
+    typical,
+    possibleIds: [...new Set([...(parent?.possibleIds ?? []), ...(record.possible ?? [])])].filter(
+      (foodId) => !weights.has(foodId) || record.possible?.includes(foodId)
+    ),
+    replaceableIds: [
+      ...(record.replaceable ?? []),
+      // A food that the record weighs itself is replaceable only where the record says so.
+      ...(parent?.replaceableIds ?? []).filter((foodId) => !record.typical?.[foodId]),
+    ],
+    pieceCount: record.pieceCount ?? parent?.pieceCount,
+    summary: record.summary,
+    portionG: sumBy([...typical.values()], (weightG) => weightG),
+  };
+});
+
+export function getFood(id: string): Food | undefined {
+  return getIngredient(id) ?? getRecipe(id);
+}
+
+export function isRecipe(food: Food): food is Recipe {
+  return food.kind !== 'ingredient';
+}
+
+/** Returns whether `food` is one of `foodIds` or descends from one. */
+export function isKindOf(food: Food, ...foodIds: string[]): boolean {
+  return foodIds.some((foodId) => food.id === foodId || food.ancestorIds.includes(foodId));
+}
+
+export function hasRole(food: Food, ...roles: Role[]): boolean {
+  return food.role !== undefined && roles.includes(food.role);
+}

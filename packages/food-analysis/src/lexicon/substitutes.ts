@@ -1,0 +1,10 @@
+import substituteData from '../../data/lexicon/substitutes.json';
+import { isKindOf, type Food } from '../knowledge/foods';
+import type { SubstituteRecord } from './schema';
+
+const SUBSTITUTES: SubstituteRecord[] = substituteData;
+
+/** Returns the first record that covers `food`; the file lists narrower foods first. */
+export function findSubstituteRecord(food: Food): SubstituteRecord | undefined {
+  return SUBSTITUTES.find(({ foodIds }) => isKindOf(food, ...foodIds));
+}

@@ -1,0 +1,68 @@
+import { LANGUAGE_CODES, type LanguageCode } from '@dishvane/core';
+
+import { createKey, hasUnspacedScript } from './tokenize';
+
+export type Names = Partial<Record<LanguageCode, string[]>>;
+
+/** One meaning of a key in one language. */
+export interface Sense<Value> {
+  value: Value;
+  language: LanguageCode;
+  /** The name as the data file spells it. */
+  name: string;
+  wordCount: number;
+}
+
+/** A bit set over `LANGUAGE_CODES`. */
+export type LanguageMask = number;
+
+export interface TermIndex<Value = unknown> {
+  /** By the name's words joined without spaces. Senses are in the order of the entries. */
+  senses: Map<string, Sense<Value>[]>;
+  /** The joined leading words of every name that has further words. */
+  prefixes: Set<string>;
+  /** The languages in which each word occurs in a name. */
+  vocabulary: Map<string, LanguageMask>;
+}
+
+export function getLanguageMask(language: LanguageCode): LanguageMask {
+  return 1 << LANGUAGE_CODES.indexOf(language);
+}
+
+function addName<Value>(
+  index: TermIndex<Value>,
+  value: Value,
+  language: LanguageCode,
+  name: string
+): void {
+  const words = createKey(name)
+    .replace('&', ' and ')
+    .split(/[ '’.,/()!・·-]+/);
+  const isSpaced = !hasUnspacedScript(name);
+  const languageMask = getLanguageMask(language);
+  let key = '';
+  for (const word of words) {
+    if (isSpaced) {
+      if (key) index.prefixes.add(key);
+      index.vocabulary.set(word, (index.vocabulary.get(word) ?? 0) | languageMask);
+    }
+    key += word;
+  }
+  const sense = { value, language, name, wordCount: words.length };
+  const senses = index.senses.get(key);
+  if (senses) senses.push(sense);
+  else index.senses.set(key, [sense]);
+}
+
+/** Indexes `entries` by name. Where two entries share a name, the earlier one has priority. */
+export function createTermIndex<Value>(
+  entries: readonly { names: Names; value: Value }[]
+): TermIndex<Value> {
+  const index: TermIndex<Value> = { senses: new Map(), prefixes: new Set(), vocabulary: new Map() };
+  for (const { names, value } of entries) {
+    for (const language of LANGUAGE_CODES) {
+      for (const name of names[language] ?? []) addName(index, value, language, name);
+    }
+  }
+  return index;
+}

@@ -1,0 +1,59 @@
+import { foldText } from '@dishvane/core';
+
+export interface Token {
+  /** A `character` is one grapheme of a script whose words are not separated reliably. */
+  kind: 'character' | 'word' | 'number' | 'punctuation';
+  /** The lookup key; see `createKey`. */
+  key: string;
+  /** Offsets in the tokenized text. */
+  start: number;
+  end: number;
+}
+
+/** Thai, kana, Han and Hangul. */
+const UNSPACED_RANGES =
+  '\\u0e01-\\u0e30\\u0e32\\u0e33\\u0e40-\\u0e46\\u3005\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc' +
+  '\\u3400-\\u9fff\\uac00-\\ud7af\\uf900-\\ufaff\\uff66-\\uff9d';
+const CHARACTER = `[${UNSPACED_RANGES}][\\p{M}\\uff9e\\uff9f]*|[\\u1100-\\u115f][\\u1160-\\u11ff]+`;
+const LETTER = `(?:(?![${UNSPACED_RANGES}])[\\p{L}\\p{M}])`;
+/** OCR reads o, l and s as 0, 1 and 5, so these digits can be part of a word. */
+const WORD =
+  `(?:[015](?=${LETTER}{4}))?${LETTER}(?:${LETTER}|\\p{Cf}|[015]{1,2}(?=${LETTER})|[|!](?=\\p{Ll}))*` +
+  `(?:['’\`´][sS](?!${LETTER})|0(?![\\d.,]))?`;
+const NUMBER = '\\p{N}+(?:[.,/]\\p{N}+)?';
+/** A hyphen or apostrophe that touches a word is not a token. */
+const PUNCTUATION = '[,.;:!?()[\\]/|&+•·\\n、。，；：！？（）【】／＆＋・–—$€£¥]|\\s-(?=\\s)';
+const TOKEN_PATTERN = new RegExp(`(${CHARACTER})|(${WORD})|(${NUMBER})|${PUNCTUATION}`, 'gu');
+const UNSPACED_PATTERN = new RegExp(`[${UNSPACED_RANGES}]`);
+/** Text that `createKey` leaves unchanged. */
+const FOLDED_PATTERN = /^[a-z \u3041-\u3096\u4e00-\u9fff\uac00-\ud7af-]*$/;
+const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+
+export function hasUnspacedScript(text: string): boolean {
+  return UNSPACED_PATTERN.test(text);
+}
+
+/** Returns `text` folded, with katakana as hiragana and without the apostrophe of a possessive. */
+export function createKey(text: string): string {
+  if (FOLDED_PATTERN.test(text)) return text;
+  return foldText(text.replace(/['’`´](?=s\b)|\p{Cf}/giu, '')).replace(/[\u30a1-\u30f6]/g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET)
+  );
+}
+
+/** Returns the letters of `text` with their accents, which separate "bò" from "bơ". */
+export function getSpelling(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}]/gu, '');
+}
+
+export function tokenizeText(text: string): Token[] {
+  return Array.from(text.matchAll(TOKEN_PATTERN), (match) => {
+    const [printedText, character, word, number] = match;
+    const kind = character ? 'character' : word ? 'word' : number ? 'number' : 'punctuation';
+    const key = printedText === '\n' ? ',' : createKey(printedText).trim();
+    return { kind, key, start: match.index, end: match.index + printedText.length };
+  });
+}

@@ -1,0 +1,63 @@
+import { findMaxBy, sumBy } from '../collections';
+import { getTypicalDietRank, listTypicalAllergens } from '../knowledge/contents';
+import { hasConnector, type Phrase } from './phrases';
+
+/** One step of diet class outweighs any number of allergens. */
+const DIET_RANK_WEIGHT = 20;
+
+function listFoods(phrase: Phrase) {
+  return phrase.words.flatMap((word) => word.food ?? []);
+}
+
+function haveCommonRole(left: Phrase, right: Phrase): boolean {
+  const roles = listFoods(left).map((food) => food.role);
+  return listFoods(right).some((food) => roles.includes(food.role));
+}
+
+/** Returns the options of the choice that ends with `lastOption`: "chicken, beef or tofu". */
+function findOptions(phrases: Phrase[], lastOption: Phrase, lastIndex: number): Phrase[] {
+  const options = [lastOption];
+  for (let phraseIndex = lastIndex - 1; ; phraseIndex--) {
+    const phrase = phrases[phraseIndex];
+    if (phrase?.status !== 'stated' || listFoods(phrase).length === 0) return options;
+    const isOption =
+      hasConnector(options[0], 'or') ||
+      (options[0]?.connectors.every((connector) => ['comma', 'slash'].includes(connector)) &&
+        haveCommonRole(phrase, lastOption));
+    if (!isOption) return options;
+    options.unshift(phrase);
+  }
+}
+
+/**
+ * Of each choice, keeps the option that excludes the fewest diners and marks the others as
+ * alternatives. A dish that follows the last option belongs to all: "chicken or tofu curry".
+ */
+export function applyChoices(phrases: Phrase[]): void {
+  phrases.forEach((phrase, phraseIndex) => {
+    const isLastOption =
+      hasConnector(phrase, 'or') && !hasConnector(phrases[phraseIndex + 1], 'or');
+    if (!isLastOption || phrase.status !== 'stated' || listFoods(phrase).length === 0) return;
+    const options = findOptions(phrases, phrase, phraseIndex);
+    const sharedWords = options
+      .filter((option) => option.field === 'name' && listFoods(option).length > 1)
+      .flatMap((option) => option.words.filter((word) => word.food?.kind === 'dish'));
+    for (const option of options) {
+      option.words = option.words.filter((word) => !sharedWords.includes(word));
+      option.status = 'alternative';
+    }
+    const chosenOption = findMaxBy(
+      options,
+      (option) =>
+        -sumBy(
+          listFoods(option),
+          (food) => DIET_RANK_WEIGHT * getTypicalDietRank(food) + listTypicalAllergens(food).length
+        )
+    );
+    if (!chosenOption) return;
+    chosenOption.status = 'stated';
+    chosenOption.words = [...chosenOption.words, ...sharedWords].sort(
+      (left, right) => left.start - right.start
+    );
+  });
+}

@@ -1,0 +1,104 @@
+import { hasConnector, hasOperator, isFoodOrAllergen, type Phrase } from './phrases';
+
+/** Wording that offers a variant or an addition: "vegan cheese on request", "add bacon +2". */
+export interface Offer {
+  phrases: Phrase[];
+}
+
+const MAX_OFFER_PHRASE_COUNT = 8;
+
+function isEmptyPhrase(phrase: Phrase): boolean {
+  return !phrase.words.some(isFoodOrAllergen) && phrase.exclusions.length === 0;
+}
+
+function isSurcharge(phrase: Phrase): boolean {
+  const firstWord = phrase.words.find((word) => word.kind !== 'punctuation');
+  return hasConnector(phrase, 'plus') && firstWord?.kind === 'number' && isEmptyPhrase(phrase);
+}
+
+/** Returns the phrases from the one at `startIndex` to the end of its sentence or bracket. */
+function takeRestOfSentence(phrases: Phrase[], startIndex: number): Phrase[] {
+  const endIndex = phrases.findIndex(
+    (phrase, phraseIndex) =>
+      phraseIndex > startIndex &&
+      (hasConnector(phrase, 'sentence', 'but', 'contains') ||
+        (hasConnector(phrase, 'comma') && hasConnector(phrase, 'with')) ||
+        (hasConnector(phrases[startIndex], 'bracket') &&
+          phrase.fieldText.slice(phrases[phraseIndex - 1]?.end, phrase.start).includes(')')))
+  );
+  return phrases.slice(startIndex, endIndex < 0 ? undefined : endIndex);
+}
+
+/** Returns the phrases that a trailing "on request" or surcharge at `endIndex` refers to. */
+function takeOfferedPhrases(phrases: Phrase[], endIndex: number): Phrase[] {
+  const offeredPhrases = phrases.slice(endIndex, endIndex + 1);
+  const earlierPhrases = phrases.slice(Math.max(0, endIndex - MAX_OFFER_PHRASE_COUNT), endIndex);
+  for (const phrase of earlierPhrases.reverse()) {
+    if (hasConnector(offeredPhrases[0], 'sentence')) break;
+    const isBareClaim = phrase.exclusions.length > 0 && !phrase.words.some(isFoodOrAllergen);
+    const isListed = hasConnector(offeredPhrases[0], 'and', 'or', 'slash');
+    const isOffered =
+      offeredPhrases.every(isEmptyPhrase) ||
+      isBareClaim ||
+      (isListed && phrase.exclusions.length > 0);
+    if (!isOffered) break;
+    offeredPhrases.unshift(phrase);
+  }
+  return offeredPhrases;
+}
+
+function findOfferedPhrases(phrases: Phrase[], phrase: Phrase, phraseIndex: number): Phrase[] {
+  if (phrase.words.some((word) => word.claim?.isOffer)) return [phrase];
+  if (hasConnector(phrase, 'add_on', 'offer')) return takeRestOfSentence(phrases, phraseIndex);
+  if (isSurcharge(phrase)) return takeOfferedPhrases(phrases, phraseIndex);
+  if (!hasOperator(phrase, 'offer_postfix')) return [];
+  // "Auf Wunsch mit Speck" and "on request: vegan" put the marker first.
+  const next = phrases[phraseIndex + 1];
+  const isLeading =
+    isEmptyPhrase(phrase) &&
+    next &&
+    !hasConnector(next, 'sentence') &&
+    !hasConnector(phrase, 'bracket', 'continuation');
+  return isLeading
+    ? takeRestOfSentence(phrases, phraseIndex)
+    : takeOfferedPhrases(phrases, phraseIndex);
+}
+
+/**
+ * Marks the phrases that are offers. Their claims exclude nothing. Their foods are not in the dish
+ * where the offer is an addition or a variant, and are uncertain after a mere "optional".
+ */
+export function applyOffers(phrases: Phrase[]): Offer[] {
+  const offers: Offer[] = [];
+  phrases.forEach((phrase, phraseIndex) => {
+    if (offers.at(-1)?.phrases.includes(phrase)) return;
+    const offeredPhrases = findOfferedPhrases(phrases, phrase, phraseIndex);
+    if (offeredPhrases.length === 0) return;
+    const isAddition = isSurcharge(phrase) || hasConnector(phrase, 'add_on');
+    for (const item of offeredPhrases) {
+      const isDishName = item === phrases[0] && item.field === 'name';
+      if (isDishName || item.words.some((word) => word.claim?.isOffer)) continue;
+      item.status = isAddition || item.exclusions.length > 0 ? 'offered' : 'uncertain';
+    }
+    offers.push({ phrases: offeredPhrases });
+  });
+  return offers;
+}
+
+/** Marks the phrases in the scope of "may contain". */
+export function applyTraces(phrases: Phrase[]): void {
+  phrases.forEach((phrase, phraseIndex) => {
+    let tracePhrases: Phrase[] = [];
+    if (hasConnector(phrase, 'trace') && phrase.status !== 'trace') {
+      tracePhrases = takeRestOfSentence(phrases, phraseIndex);
+    } else if (hasOperator(phrase, 'trace_postfix')) {
+      const clause = phrases.slice(
+        Math.max(0, phraseIndex - MAX_OFFER_PHRASE_COUNT),
+        phraseIndex + 1
+      );
+      const startIndex = clause.findLastIndex((item) => hasConnector(item, 'sentence', 'bracket'));
+      tracePhrases = clause.slice(Math.max(0, startIndex));
+    }
+    for (const item of tracePhrases) item.status = 'trace';
+  });
+}

@@ -1,0 +1,78 @@
+import { isLanguageCode, LANGUAGE_CODES, type MenuItem } from '@dishvane/core';
+
+import { getMenuTermIndex } from '../lexicon/terms';
+import { countLanguageVotes, type LanguageVotes } from '../matching/languageVotes';
+import { tokenizeText } from '../matching/tokenize';
+import { applyChoices } from './choices';
+import { disambiguateWords } from './disambiguation';
+import { applyNegations } from './negations';
+import { applyOffers, applyTraces, type Offer } from './offers';
+import { splitPhrases, type Field, type Phrase } from './phrases';
+import { applySubstitutes } from './substitutes';
+import { readWords, type WordList } from './words';
+
+export interface ParsedItem {
+  /** The words of the name before negations and substitutes changed them. */
+  nameWords: WordList;
+  phrases: Phrase[];
+  offers: Offer[];
+  /** True when a field exceeded `MAX_FIELD_LENGTH`, so that its end was not read. */
+  isTruncated: boolean;
+}
+
+const MAX_FIELD_LENGTH = 2000;
+/** The menu's language outvotes one word of a field, but not two. */
+const MENU_LANGUAGE_VOTES = 1.2;
+/** The most that the other fields of an item add to the votes of a field. */
+const ITEM_LANGUAGE_VOTES = 0.9;
+
+function getPriorVotes(text: string, language: string | undefined): LanguageVotes {
+  const itemVotes = countLanguageVotes(getMenuTermIndex(), tokenizeText(text));
+  const scale = ITEM_LANGUAGE_VOTES / Math.max(6, ...Object.values(itemVotes));
+  const votes: LanguageVotes = {};
+  for (const code of LANGUAGE_CODES) votes[code] = (itemVotes[code] ?? 0) * scale;
+  const menuLanguage = language?.slice(0, 2).toLowerCase() ?? '';
+  if (isLanguageCode(menuLanguage)) {
+    votes[menuLanguage] = (votes[menuLanguage] ?? 0) + MENU_LANGUAGE_VOTES;
+  }
+  return votes;
+}
+
+function listFields(item: MenuItem): { field: Field; text: string }[] {
+  const statements = [...(item.dietMarks ?? []), ...(item.sharedStatements ?? [])];
+  return [
+    { field: 'alternateName' as const, text: item.alternateName ?? '' },
+    { field: 'description' as const, text: item.description ?? '' },
+    ...statements.map((text) => ({ field: 'statement' as const, text })),
+  ].filter(({ text }) => text);
+}
+
+/** Reads every text of `item` into phrases, and resolves the scope of its operators. */
+export function parseItem(item: MenuItem, language: string | undefined): ParsedItem {
+  const fields = listFields(item);
+  const texts = [item.name, item.section ?? '', ...fields.map(({ text }) => text)];
+  const priorVotes = getPriorVotes(texts.join(' ').slice(0, MAX_FIELD_LENGTH), language);
+  const readField = (text: string) => readWords(text.slice(0, MAX_FIELD_LENGTH), priorVotes);
+  const section = readField(item.section ?? '');
+  const name = readField(item.name);
+  const wordLists = [
+    { field: 'name' as const, wordList: name },
+    ...fields.map(({ field, text }) => ({ field, wordList: readField(text) })),
+    { field: 'section' as const, wordList: section },
+  ];
+  for (const { field, wordList } of wordLists) disambiguateWords(wordList, field, section);
+  const nameWords = { ...name, words: name.words.map((word) => ({ ...word })) };
+
+  const offers: Offer[] = [];
+  const phrases = wordLists.flatMap(({ field, wordList }) => {
+    const fieldPhrases = splitPhrases(wordList, field);
+    applyNegations(fieldPhrases);
+    offers.push(...applyOffers(fieldPhrases));
+    applyTraces(fieldPhrases);
+    applySubstitutes(fieldPhrases);
+    if (field !== 'section') applyChoices(fieldPhrases);
+    return fieldPhrases;
+  });
+  const isTruncated = texts.some((text) => text.length > MAX_FIELD_LENGTH);
+  return { nameWords, phrases, offers, isTruncated };
+}

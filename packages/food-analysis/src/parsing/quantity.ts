@@ -1,0 +1,94 @@
+import type { MenuItem } from '@dishvane/core';
+
+export interface Quantity {
+  kcal?: number;
+  /** A volume counts as 1 g per ml. */
+  weightG?: number;
+  isVolume: boolean;
+  pieceCount?: number;
+  diameterCm?: number;
+}
+
+const NUMBER = String.raw`(?<![\d.,/])(\d{1,2}/\d|\d{1,4}(?:[.,]\d{1,3})?)[ -]?`;
+const WORD_END = '(?![a-zà-ÿа-я])';
+const PIECE_UNITS =
+  'pieces?|pcs?|pces?|ct|count|x|uds?|unidades|piezas|pzas?|pièces?|stück|stk|st|pezzi|pz|peças|' +
+  'stuks|adet|cái|cuốn|miếng|шт|τεμ|ชิ้น|个|個|只|隻|件|粒|本|貫|枚|ヶ|ピース|개|조각';
+
+function createPattern(units: string): RegExp {
+  return new RegExp(`${NUMBER}(?:${units})${WORD_END}`, 'iu');
+}
+
+const KCAL_PATTERN = createPattern(
+  'k?cals?|calories|calorías|kalorien|ккал|大卡|千卡|キロカロリー|칼로리'
+);
+const PER_WEIGHT_PATTERN = /(?:per|\/|pro|por|pour|на) ?100 ?[gг]|a day|per day|daily/i;
+const WEIGHT_UNITS = [
+  {
+    pattern: createPattern('g|gr|grs|gm|grams?|gramm|gramos|grammi|г|гр|γρ|克|グラム|กรัม'),
+    factor: 1,
+  },
+  { pattern: createPattern('kg|кг'), factor: 1000 },
+  { pattern: createPattern('oz|ounces?'), factor: 28.35 },
+  { pattern: createPattern('lbs?|pounds?'), factor: 453.6 },
+];
+const VOLUME_UNITS = [
+  { pattern: createPattern('ml|cc|мл|毫升'), factor: 1 },
+  { pattern: createPattern('cl'), factor: 10 },
+  { pattern: createPattern('dl'), factor: 100 },
+  { pattern: createPattern('l|lt|ltr|litres?|liters?|litros?|л'), factor: 1000 },
+  { pattern: createPattern(String.raw`fl\.? ?oz`), factor: 29.6 },
+];
+const DIAMETER_UNITS = [
+  { pattern: createPattern('cm|см'), factor: 1 },
+  { pattern: createPattern(`inch|inches|"|”|''|′′|寸`), factor: 2.54 },
+];
+const COUNT_PATTERNS = [
+  createPattern(PIECE_UNITS),
+  /(?<![a-z])[x×] ?(\d{1,2})(?![\d.,]| ?(?:oz|g)\b)/i,
+  /^(\d{1,2}) (?!(?:oz|g|lb|in|inch|cm|hours?|hr|days?|years?|spices?|beans?|veg)\b)\p{L}/iu,
+  /\((\d{1,2})\)/,
+];
+const KCAL_LIMITS = { min: 1, max: 6000 };
+const WEIGHT_LIMITS_G = { min: 15, max: 2500 };
+const DIAMETER_LIMITS_CM = { min: 10, max: 60 };
+const COUNT_LIMITS = { min: 1, max: 50 };
+
+/** A separator before three digits marks thousands, unless the integer part is 0. */
+function parseNumber(text: string): number {
+  const [numerator, denominator] = text.split('/');
+  if (denominator) return Number(numerator) / Number(denominator);
+  return Number(text.replace(/^([1-9]\d*)[.,](\d{3})$/, '$1$2').replace(',', '.'));
+}
+
+function findAmount(
+  text: string,
+  units: readonly { pattern: RegExp; factor?: number }[],
+  limits: { min: number; max: number }
+): number | undefined {
+  return units
+    .map(({ pattern, factor = 1 }) => parseNumber(pattern.exec(text)?.[1] ?? '0') * factor)
+    .find((amount) => amount >= limits.min && amount <= limits.max);
+}
+
+/** Reads the printed calories, weight, volume, count and diameter of `item`. */
+export function parseQuantity({ name, quantityText, description }: MenuItem): Quantity {
+  const normalizeText = (text: string) => text.normalize('NFKC').replaceAll('⁄', '/');
+  const title = normalizeText(`${quantityText ?? ''} ${name}`).trim();
+  const text = `${title} ; ${normalizeText(description ?? '')}`;
+  if (!/\d/.test(text)) return { isVolume: false };
+
+  const kcalText = PER_WEIGHT_PATTERN.test(text) ? '' : text;
+  const weightG = findAmount(text, WEIGHT_UNITS, WEIGHT_LIMITS_G);
+  const volumeMl = findAmount(title, VOLUME_UNITS, WEIGHT_LIMITS_G);
+  const countUnits = COUNT_PATTERNS.map((pattern) => ({ pattern }));
+  return {
+    kcal: findAmount(kcalText, [{ pattern: KCAL_PATTERN }], KCAL_LIMITS),
+    weightG: kcalText ? (weightG ?? volumeMl) : undefined,
+    isVolume: weightG === undefined && volumeMl !== undefined,
+    pieceCount:
+      findAmount(title, countUnits, COUNT_LIMITS) ??
+      findAmount(text, countUnits.slice(0, 1), COUNT_LIMITS),
+    diameterCm: findAmount(title, DIAMETER_UNITS, DIAMETER_LIMITS_CM),
+  };
+}

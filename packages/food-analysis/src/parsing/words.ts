@@ -1,0 +1,81 @@
+import type { LanguageCode } from '@dishvane/core';
+
+import { removeDuplicates } from '../collections';
+import { getFood, type Food } from '../knowledge/foods';
+import {
+  operatorIdSchema,
+  type AllergenWordRecord,
+  type ClaimRecord,
+  type ModifierRecord,
+  type OperatorId,
+} from '../lexicon/schema';
+import { ALLERGEN_WORDS, CLAIMS, getMenuTermIndex, MODIFIERS, type Term } from '../lexicon/terms';
+import type { LanguageVotes } from '../matching/languageVotes';
+import { matchTerms, type Match } from '../matching/matchTerms';
+
+/** A match with the record of its first sense. At most one of the first four records is set. */
+export interface Word extends Match<Term> {
+  operator: OperatorId | undefined;
+  claim: ClaimRecord | undefined;
+  modifier: ModifierRecord | undefined;
+  food: Food | undefined;
+  /** Every food that the word can name, whatever its first sense is. */
+  foods: Food[];
+  allergenWord: AllergenWordRecord | undefined;
+  /** Set where a plant beside the word makes it a substitute, as in "soy chorizo". */
+  isSubstitute?: boolean;
+}
+
+export interface WordList {
+  text: string;
+  language: LanguageCode;
+  words: Word[];
+}
+
+const ALLERGEN_WORDS_BY_FOOD_ID = new Map(
+  [...ALLERGEN_WORDS.values()].flatMap((record) =>
+    (record.foodIds ?? []).map((foodId) => [foodId, record] as const)
+  )
+);
+/** In these languages the first noun of a phrase is its head: "sopa de pollo" is a soup. */
+const HEAD_INITIAL_LANGUAGES: LanguageCode[] = ['es', 'fr', 'it', 'pt', 'vi', 'th', 'el'];
+
+export function isHeadInitial(language: LanguageCode): boolean {
+  return HEAD_INITIAL_LANGUAGES.includes(language);
+}
+
+function createWord(match: Match<Term>): Word {
+  const terms = match.senses.map((sense) => sense.value);
+  const listIds = (kind: Term['kind']) =>
+    terms.flatMap((term) => (term.kind === kind ? term.id : []));
+  const { kind, id = '' } = terms[0] ?? {};
+  const foodIds = removeDuplicates(listIds('food'));
+  // A group such as `nut` carries no allergens itself; printed on a menu, it means a mixture.
+  const foods = foodIds.flatMap((foodId) => getFood(`mixed_${foodId}`) ?? getFood(foodId) ?? []);
+  return Object.assign(match, {
+    operator:
+      kind === 'operator' ? operatorIdSchema.options.find((option) => option === id) : undefined,
+    claim: kind === 'claim' ? CLAIMS.get(id) : undefined,
+    modifier: kind === 'modifier' || kind === 'heading' ? MODIFIERS.get(id) : undefined,
+    food: kind === 'food' ? foods[0] : undefined,
+    foods,
+    allergenWord:
+      ALLERGEN_WORDS.get(listIds('allergen')[0] ?? '') ??
+      ALLERGEN_WORDS_BY_FOOD_ID.get(foodIds[0] ?? ''),
+  });
+}
+
+export function readWords(text: string, priorVotes?: LanguageVotes): WordList {
+  const { language, matches } = matchTerms(getMenuTermIndex(), text, priorVotes);
+  return { text, language, words: matches.map(createWord) };
+}
+
+/** Returns whether `word` has no meaning and is long enough to be the name of a food. */
+export function isUnknownWord(word: Word): boolean {
+  if (word.senses.length > 0 || word.food) return false;
+  if (word.kind === 'character') return !/^[\u3041-\u3096ー]$/.test(word.text);
+  return (
+    word.kind === 'word' &&
+    (word.key.length > 2 || (word.key.length === 2 && /[^ -~]/.test(word.text)))
+  );
+}

@@ -1,0 +1,62 @@
+import { isLanguageCode } from '@dishvane/core';
+
+import { COMPONENT_FILES } from '../../data/components';
+import allergenWordData from '../../data/lexicon/allergens.json';
+import preferenceData from '../../data/lexicon/preferences.json';
+import profileWordData from '../../data/lexicon/profile-words.json';
+import { getIngredientRecords } from '../knowledge/ingredients';
+import { mergeFiles } from '../knowledge/mergeFiles';
+import type { RecipeRecord } from '../knowledge/schema';
+import type { AllergenWordRecord, PreferenceRecord } from '../lexicon/schema';
+import { createTermIndex, type Names } from '../matching/termIndex';
+import { createLazyGetter } from '../memoize';
+
+/** What a word of a restriction, like or dislike means. */
+export interface ProfileTerm extends Omit<PreferenceRecord, 'names'> {
+  /** `filler`: "I don't eat". `exception`: "except", which ends the list. `allowance`: "is fine". */
+  kind: 'food' | keyof typeof profileWordData;
+  name: string;
+}
+
+/** The dishes stay out of the phone's bundle: preferences.json names their families. */
+const getFoodRecords = createLazyGetter(
+  () =>
+    new Map<string, { names: Names }>([
+      ...getIngredientRecords(),
+      ...mergeFiles<RecipeRecord>(COMPONENT_FILES),
+    ])
+);
+
+/** Returns the name of the food `id` in `language`, or else in English. */
+export function getFoodName(id: string, language = 'en'): string {
+  const names = getFoodRecords().get(id)?.names;
+  const localName = isLanguageCode(language) ? names?.[language]?.[0] : undefined;
+  return localName ?? names?.en?.[0] ?? id.replaceAll('_', ' ');
+}
+
+function createEntry(
+  { names, foodIds, allergens, methods }: PreferenceRecord,
+  kind: ProfileTerm['kind'] = 'food'
+) {
+  return { names, value: { kind, name: names.en?.[0] ?? '', foodIds, allergens, methods } };
+}
+
+export const getProfileTermIndex = createLazyGetter(() => {
+  const allergenWords = [...mergeFiles<AllergenWordRecord>([allergenWordData]).values()];
+  const foodEntries = Array.from(getFoodRecords(), ([id, { names }]) => {
+    // "Eggs" also covers a dish whose only evidence of egg is an allergen code.
+    const word = allergenWords.find(({ foodIds }) => foodIds?.includes(id));
+    return createEntry({ names, foodIds: [id], allergens: word?.allergens });
+  });
+  return createTermIndex<ProfileTerm>([
+    ...Array.from(mergeFiles<PreferenceRecord>([preferenceData]).values(), (record) =>
+      createEntry(record)
+    ),
+    createEntry(profileWordData.exception, 'exception'),
+    createEntry(profileWordData.allowance, 'allowance'),
+    createEntry(profileWordData.negation, 'negation'),
+    ...foodEntries,
+    ...allergenWords.map((record) => createEntry(record)),
+    createEntry(profileWordData.filler, 'filler'),
+  ]);
+});

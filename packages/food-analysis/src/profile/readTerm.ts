@@ -1,0 +1,73 @@
+import { matchTerms, type Match } from '../matching/matchTerms';
+import { memoizeByKey } from '../memoize';
+import { getProfileTermIndex, type ProfileTerm } from './profileTerms';
+
+interface TermReading {
+  terms: ProfileTerm[];
+  literals: string[];
+}
+
+/** The app's language decides only where a word is a word of several languages. */
+const PRIOR_VOTES = { en: 0.9 };
+
+function getKind(match: Match<ProfileTerm>): ProfileTerm['kind'] | undefined {
+  return match.senses[0]?.value.kind;
+}
+
+function splitClauses(matches: readonly Match<ProfileTerm>[]): Match<ProfileTerm>[][] {
+  const clauses: Match<ProfileTerm>[][] = [[]];
+  for (const match of matches) {
+    if (/^[,.;!(-]$/.test(match.key) || getKind(match) === 'exception') clauses.push([]);
+    clauses.at(-1)?.push(match);
+  }
+  return clauses;
+}
+
+/** Returns whether `clause` names what the diner does eat: "except chicken", "fish is fine". */
+function isAllowance(clause: readonly Match<ProfileTerm>[]): boolean {
+  const kinds = clause.map(getKind);
+  return (
+    (kinds.includes('exception') || kinds.includes('allowance')) && !kinds.includes('negation')
+  );
+}
+
+/** Returns each run of unknown words as it was typed. */
+function listLiterals(text: string, clause: readonly Match<ProfileTerm>[]): string[] {
+  const runs: { start: number; end: number }[] = [];
+  let isInRun = false;
+  for (const { kind, senses, start, end, isApproximate } of clause) {
+    const isMisreadFiller = isApproximate && senses[0]?.value.kind !== 'food' && end - start < 7;
+    const isUnknown = (senses.length === 0 || isMisreadFiller) && kind !== 'punctuation';
+    const run = runs.at(-1);
+    if (isUnknown && isInRun && run) run.end = end;
+    else if (isUnknown) runs.push({ start, end });
+    isInRun = isUnknown;
+  }
+  return runs
+    .map(({ start, end }) => text.slice(start, end))
+    .filter((literal) => !/^(?:[a-z]|\d+)$/i.test(literal));
+}
+
+/** Reads a restriction, like or dislike as the diner typed it. */
+export const readTerm = memoizeByKey((text: string): TermReading => {
+  const clauses = splitClauses(matchTerms(getProfileTermIndex(), text, PRIOR_VOTES).matches);
+  const readClauses = (selectedClauses: Match<ProfileTerm>[][]): TermReading => ({
+    terms: selectedClauses
+      .flat()
+      .flatMap(({ senses }) => senses[0]?.value ?? [])
+      .filter(({ kind }) => kind === 'food'),
+    literals: selectedClauses.flatMap((clause) => listLiterals(text, clause)),
+  });
+  const isEmpty = ({ terms, literals }: TermReading) => terms.length + literals.length === 0;
+  // In "anything but pork", the exception is the restriction.
+  const readings = [
+    readClauses(clauses.filter((clause) => !isAllowance(clause))),
+    readClauses(clauses),
+  ];
+  return (
+    readings.find((reading) => !isEmpty(reading)) ?? {
+      terms: [],
+      literals: text.trim() ? [text.trim()] : [],
+    }
+  );
+});
