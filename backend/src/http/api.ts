@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+
+import compress from '@fastify/compress';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { registerAuthentication } from '../auth/authentication';
+import { UPLOAD_TIMEOUT_MS } from '../scans/photoUpload';
+import { ApiError } from './apiError';
+import { registerBodyParsers } from './bodyParsers';
+import { handleError } from './errorHandler';
+import { registerOpenApi } from './openApi';
+import type { RouteContext } from './routePlugin';
+import { ROUTE_PLUGINS } from './routes';
+
+const HANDLER_TIMEOUT_MS = 25_000;
+
+export type ApiExtension = (app: FastifyInstance) => unknown;
+
+function registerResponseHooks(app: FastifyInstance): void {
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+    // A connection that stayed open after its last response would block the shutdown.
+    if (!app.server.listening) reply.header('connection', 'close');
+    done();
+  });
+  // Replaces Fastify's request log, which has the URL and the client's address.
+  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    const durationMs = Math.round(elapsedTime);
+    log.info({ method, route: routeOptions.url, statusCode, durationMs }, 'request completed');
+    done();
+  });
+}
+
+export async function createApi(
+  context: RouteContext,
+  logger: FastifyBaseLogger,
+  extendApi?: ApiExtension
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: context.config.TRUSTED_PROXIES ?? false,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
+    handlerTimeout: HANDLER_TIMEOUT_MS,
+    return503OnClosing: false,
+    frameworkErrors: (error, request, reply) => void handleError(error, request, reply),
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found');
+  });
+  registerBodyParsers(app);
+  registerResponseHooks(app);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await extendApi?.(app);
+  registerAuthentication(app, context);
+  await registerOpenApi(app);
+  for (const routePlugin of ROUTE_PLUGINS) await app.register(routePlugin, context);
+  return app;
+}

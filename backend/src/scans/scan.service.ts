@@ -1,0 +1,123 @@
+import {
+  DEFAULT_PROFILE,
+  getEffectiveProfile,
+  POLL_INTERVAL_MS,
+  type Scan,
+  type ScanStage,
+} from '@dishvane/core';
+import { subDays } from 'date-fns/subDays';
+
+import { lockUser } from '../account/account.repository';
+import { getAccount, hasReachedScanLimit } from '../account/account.service';
+import type { AnalysisInput } from '../analysis/analyzer';
+import { serializeJsonb } from '../database/jsonb';
+import type { Database, DatabaseTransaction } from '../database/schema';
+import { ApiError } from '../http/apiError';
+import type { RouteContext } from '../http/routePlugin';
+import {
+  deleteUnsuccessfulScansBefore,
+  findScans,
+  findScanState,
+  finishScan,
+  insertScan,
+} from './scan.repository';
+import { admitScan } from './scanAdmission';
+import { enqueueScan } from './scanQueue.repository';
+
+const UNSUCCESSFUL_SCAN_RETENTION_DAYS = 7;
+
+interface ScanRequest {
+  userId: string;
+  input: AnalysisInput;
+  idempotencyKey?: string;
+}
+
+/** Stores and enqueues a scan, and returns its id. A known `idempotencyKey` returns the first id. */
+export async function createScan(
+  transaction: DatabaseTransaction,
+  { userId, input, idempotencyKey }: ScanRequest,
+  now: Date
+): Promise<string> {
+  await lockUser(transaction, userId);
+  if (idempotencyKey) {
+    const existingScan = await findScanState(transaction, userId, { idempotencyKey });
+    if (existingScan) return existingScan.id;
+  }
+
+  const account = await getAccount(transaction, userId, now);
+  if (hasReachedScanLimit(account, now)) throw new ApiError('limit_reached');
+
+  const values = {
+    userId,
+    idempotencyKey,
+    source: input.source,
+    url: input.source === 'link' ? input.url : null,
+    scoredProfile: serializeJsonb(getEffectiveProfile(account.profile, account.user.tier)),
+    createdAt: now,
+    queuedAt: await admitScan(transaction, input.source, account.user.tier),
+  };
+  const images = input.source === 'photo' ? input.images : [];
+  const scanId = await insertScan(transaction, values, images);
+  await enqueueScan(transaction, scanId);
+  return scanId;
+}
+
+async function getScan(database: Database, userId: string, scanId: string): Promise<Scan> {
+  const [scan] = await findScans(database, userId, [scanId]);
+  if (!scan) throw new ApiError('not_found');
+  return scan;
+}
+
+/** Returns an analyzing scan after its next change or POLL_INTERVAL_MS, and any other at once. */
+export async function pollScan(
+  { database, scanProgress }: Pick<RouteContext, 'database' | 'scanProgress'>,
+  userId: string,
+  scanId: string,
+  knownStage?: ScanStage
+): Promise<Scan> {
+  // Subscribing before the first read catches a change that commits during that read.
+  const subscription = scanProgress.subscribe(scanId);
+  try {
+    const scan = await getScan(database, userId, scanId);
+    if (scan.status !== 'analyzing' || (knownStage && knownStage !== scan.stage)) return scan;
+    await subscription.waitForChange(POLL_INTERVAL_MS);
+    return await getScan(database, userId, scanId);
+  } finally {
+    subscription.unsubscribe();
+  }
+}
+
+/** Idempotent. Returns false for a scan that is done, which has been counted and stays done. */
+export async function cancelScan(database: Database, userId: string, id: string): Promise<boolean> {
+  if (!(await findScanState(database, userId, { id }))) throw new ApiError('not_found');
+  if (await finishScan(database, id, { status: 'cancelled' })) return true;
+  return (await findScanState(database, userId, { id }))?.status !== 'done';
+}
+
+/**
+ * Returns the id of the scan with `idempotencyKey`. If its upload has not ended yet, stores a
+ * cancelled scan under the key, so that the upload starts no analysis.
+ */
+export async function reserveIdempotencyKey(
+  transaction: DatabaseTransaction,
+  userId: string,
+  idempotencyKey: string,
+  now: Date
+): Promise<string> {
+  await lockUser(transaction, userId);
+  const existingScan = await findScanState(transaction, userId, { idempotencyKey });
+  if (existingScan) return existingScan.id;
+  return insertScan(transaction, {
+    userId,
+    idempotencyKey,
+    source: 'photo',
+    status: 'cancelled',
+    stage: null,
+    scoredProfile: serializeJsonb(DEFAULT_PROFILE),
+    createdAt: now,
+  });
+}
+
+export function deleteOldUnsuccessfulScans(database: Database, now: Date): Promise<void> {
+  return deleteUnsuccessfulScansBefore(database, subDays(now, UNSUCCESSFUL_SCAN_RETENTION_DAYS));
+}

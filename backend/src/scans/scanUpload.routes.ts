@@ -1,0 +1,88 @@
+import { cancelledUploadSchema, createdScanSchema, linkScanRequestSchema } from '@dishvane/core';
+import multipart from '@fastify/multipart';
+import { z } from 'zod';
+
+import type { AnalysisInput } from '../analysis/analyzer';
+import { ApiError } from '../http/apiError';
+import type { RoutePlugin } from '../http/routePlugin';
+import { getClientKey } from '../rateLimits/rateLimiter';
+import {
+  photoFormSchema,
+  readPhotoUpload,
+  UPLOAD_TIMEOUT_MS,
+  UploadMemoryBudget,
+} from './photoUpload';
+import { cancelScan, createScan, reserveIdempotencyKey } from './scan.service';
+
+const LINK_BODY_MESSAGE = 'Send photos as multipart/form-data, or {"source": "link", "url": "…"}.';
+
+const headersSchema = z.looseObject({ 'idempotency-key': z.string().min(1).max(255) });
+
+function parseLinkInput(body: unknown): AnalysisInput {
+  const result = linkScanRequestSchema.safeParse(body);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const message = issue?.path[0] === 'url' ? issue.message : LINK_BODY_MESSAGE;
+  throw new ApiError('invalid_request', { message });
+}
+
+export const scanUploadRoutes: RoutePlugin = (app, context, done) => {
+  const { config, database, clock, rateLimiter } = context;
+  const memoryBudget = new UploadMemoryBudget(config.UPLOAD_MEMORY_MB * 2 ** 20);
+  app.register(multipart);
+
+  app.post(
+    '/scans',
+    {
+      handlerTimeout: UPLOAD_TIMEOUT_MS,
+      config: {
+        bodySchemas: {
+          'multipart/form-data': photoFormSchema,
+          'application/json': linkScanRequestSchema,
+        },
+      },
+      schema: {
+        summary: 'Start the analysis of menu photos or a link',
+        headers: headersSchema.partial(),
+        response: { 202: createdScanSchema },
+      },
+    },
+    async (request, reply) => {
+      const { userId, ip, headers } = request;
+      await rateLimiter.consume('scansPerUser', userId);
+      await rateLimiter.consume('scansPerClient', getClientKey(ip));
+
+      const id = await memoryBudget.withReservation(async (reserveBytes) => {
+        const input: AnalysisInput = request.isMultipart()
+          ? { source: 'photo', images: await readPhotoUpload(request, reserveBytes) }
+          : parseLinkInput(request.body);
+        const scanRequest = { userId, input, idempotencyKey: headers['idempotency-key'] };
+        return database
+          .transaction()
+          .execute((transaction) => createScan(transaction, scanRequest, clock.now()));
+      });
+      return reply.code(202).send({ id });
+    }
+  );
+
+  app.post(
+    '/scans/cancel',
+    {
+      schema: {
+        summary: 'Cancel the scan with an Idempotency-Key, even before its upload has ended',
+        headers: headersSchema,
+        response: { 200: cancelledUploadSchema },
+      },
+    },
+    async ({ userId, headers }) => {
+      await rateLimiter.consume('cancellationsPerUser', userId);
+      const key = headers['idempotency-key'];
+      const scanId = await database
+        .transaction()
+        .execute((transaction) => reserveIdempotencyKey(transaction, userId, key, clock.now()));
+      return { scanId: (await cancelScan(database, userId, scanId)) ? null : scanId };
+    }
+  );
+
+  done();
+};

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { addAbortListener } from 'node:events';
+
+import { run } from 'graphile-worker';
+import { z } from 'zod';
+
+import { startPeriodicTask } from '../runtime/periodicTask';
+import { combineCloseables, type Closeable } from '../runtime/shutdown';
+import type { ScanSource } from '../scans/scan.tables';
+import {
+  ANALYSIS_TASK_PREFIX,
+  claimScan,
+  upsertWorkerCapacity,
+} from '../scans/scanQueue.repository';
+import { processScan } from './processScan';
+import { createQueueLogger } from './queueLogger';
+import type { WorkerContext } from './workerContext';
+
+/** Jobs normally arrive by LISTEN; polling covers the time without that connection. */
+const JOB_POLL_INTERVAL_MS = 2000;
+const RUNNER_RESTART_DELAY_MS = 1000;
+const CAPACITY_REPORT_INTERVAL_MS = 2000;
+const INITIAL_PAGE_DURATION_MS = 2000;
+/** Weight of the latest scan in the moving average of the duration per page. */
+const SMOOTHING_FACTOR = 0.15;
+
+const jobPayloadSchema = z.object({ scanId: z.uuid() });
+
+/**
+ * Analyzes up to `concurrency` scans of `source` at a time, and reports the measured throughput,
+ * from which the API estimates the wait. `close` waits for the scans in progress.
+ */
+export function startScanConsumer(
+  context: WorkerContext,
+  source: ScanSource,
+  concurrency: number
+): Closeable {
+  const { database, logger, pool } = context;
+  const id = randomUUID();
+  let pageDurationMs = INITIAL_PAGE_DURATION_MS;
+
+  async function runJob(payload: unknown): Promise<void> {
+    const scan = await claimScan(database, jobPayloadSchema.parse(payload).scanId);
+    if (!scan) return;
+    const startedAtMs = performance.now();
+    const outcome = await processScan(context, scan);
+    const durationMs = Math.round(performance.now() - startedAtMs);
+    const pageCount = Math.max(1, scan.imageCount);
+    logger.info({ scanId: scan.id, source, pageCount, outcome, durationMs }, 'scan processed');
+    if (outcome === 'aborted') return;
+    pageDurationMs += SMOOTHING_FACTOR * (durationMs / pageCount - pageDurationMs);
+  }
+
+  /** The runner also stops by itself after a long database outage, and is then started again. */
+  async function runJobsUntilStopped(stopSignal: AbortSignal): Promise<void> {
+    const runner = await run({
+      pgPool: pool,
+      logger: createQueueLogger(logger),
+      concurrency,
+      pollInterval: JOB_POLL_INTERVAL_MS,
+      noHandleSignals: true,
+      parsedCronItems: [],
+      taskList: { [ANALYSIS_TASK_PREFIX + source]: runJob },
+      // Only batched job updates are retried; an unbatched one that fails ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    const stopListener = addAbortListener(stopSignal, () => void runner.stop());
+    await runner.promise.finally(() => stopListener[Symbol.dispose]());
+  }
+
+  function reportCapacity(): Promise<void> {
+    const pagesPerSecond = (concurrency * 1000) / pageDurationMs;
+    return upsertWorkerCapacity(database, { id, source, pagesPerSecond });
+  }
+
+  return combineCloseables([
+    startPeriodicTask('job runner', RUNNER_RESTART_DELAY_MS, logger, runJobsUntilStopped),
+    startPeriodicTask('capacity report', CAPACITY_REPORT_INTERVAL_MS, logger, reportCapacity),
+  ]);
+}
