@@ -1,0 +1,3 @@
+import { runDevEnvironment } from './runDevEnvironment';
+
+await runDevEnvironment('Menu photos to try are in dev/sample-menus.');
