@@ -1,6 +1,6 @@
 /** Digits, optionally in groups of three, then an optional zero fraction and an optional unit. */
 const WHOLE_NUMBER_PATTERN =
-  /^(\d+|[1-9]\d{0,2}(?:[,.'’\s]\d{3})+)(?:[.,]0{0,2})?\s*(?:k?cals?|calories|g|grams)?$/i;
+  /^(\d+|[1-9]\d{0,2}(?:[,.'’\u066c\s]\d{3})+)(?:[.,]0{0,2})?\s*(?:k?cals?|calories|g|grams)?$/i;
 
 /**
  * Parses a number as people type it: "1800", "1,800", "1.800", "1 800" or "1800 kcal".
