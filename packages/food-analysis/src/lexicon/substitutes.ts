@@ -1,4 +1,4 @@
-import substituteData from '../../data/lexicon/substitutes.json';
+import substituteData from '../../data/lexicon/substitutes.json' with { type: 'json' };
 import { isKindOf, type Food } from '../knowledge/foods';
 import type { SubstituteRecord } from './schema';
 

@@ -1,6 +1,6 @@
 import { LANGUAGE_CODES, type LanguageCode } from '@dishvane/core';
 
-import inflectionData from '../../data/lexicon/inflections.json';
+import inflectionData from '../../data/lexicon/inflections.json' with { type: 'json' };
 import { getLanguageMask, type LanguageMask, type TermIndex } from './termIndex';
 
 /** A vocabulary word that a printed word can stand for. */

@@ -1,4 +1,4 @@
-import nutrientData from '../../data/nutrients.json';
+import nutrientData from '../../data/nutrients.json' with { type: 'json' };
 import { flattenParts, type Part } from '../composition/parts';
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 

@@ -1,9 +1,9 @@
 import { isLanguageCode } from '@dishvane/core';
 
 import { COMPONENT_FILES } from '../../data/components';
-import allergenWordData from '../../data/lexicon/allergens.json';
-import preferenceData from '../../data/lexicon/preferences.json';
-import profileWordData from '../../data/lexicon/profile-words.json';
+import allergenWordData from '../../data/lexicon/allergens.json' with { type: 'json' };
+import preferenceData from '../../data/lexicon/preferences.json' with { type: 'json' };
+import profileWordData from '../../data/lexicon/profile-words.json' with { type: 'json' };
 import { getIngredientRecords } from '../knowledge/ingredients';
 import { mergeFiles } from '../knowledge/mergeFiles';
 import type { RecipeRecord } from '../knowledge/schema';
