@@ -10,7 +10,9 @@ import desserts from './desserts.json';
 import drinks from './drinks.json';
 import dutchAndBelgian from './dutch-and-belgian.json';
 import easternEuropean from './eastern-european.json';
+import fastFood from './fast-food.json';
 import french from './french.json';
+import garnishes from './garnishes.json';
 import generic from './generic.json';
 import german from './german.json';
 import greek from './greek.json';
@@ -39,7 +41,9 @@ export const DISH_FILES = [
   drinks,
   dutchAndBelgian,
   easternEuropean,
+  fastFood,
   french,
+  garnishes,
   generic,
   german,
   greek,
