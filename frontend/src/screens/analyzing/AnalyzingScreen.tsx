@@ -1,4 +1,4 @@
-import { CommonActions, useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { Button } from '@/components/base';
@@ -22,15 +22,11 @@ export function AnalyzingScreen({ navigation }: MainScreenProps<'Analyzing'>) {
   useEffect(() => {
     if (!isFocused) return;
     if (analysis.status === 'done') {
-      navigation.dispatch((state) =>
-        CommonActions.reset({
-          index: 1,
-          routes: [
-            ...state.routes.slice(0, 1),
-            { name: 'Results', params: { scanId: analysis.scanId } },
-          ],
-        })
-      );
+      // Reusing the key keeps the tabs mounted.
+      const tabsRoute = { key: navigation.getState().routes[0]?.key, name: 'Tabs' } as const;
+      navigation.reset({
+        routes: [tabsRoute, { name: 'Results', params: { scanId: analysis.scanId } }],
+      });
     } else if (analysis.status === 'cancelled') {
       navigation.popTo('Tabs', { screen: 'Home' });
     } else if (analysis.status === 'failed' && analysis.failure.code === 'limit_reached') {

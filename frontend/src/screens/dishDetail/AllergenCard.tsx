@@ -6,7 +6,7 @@ import { AllergenBadge } from '@/components/dish/AllergenBadge';
 import { useStyles, type Theme } from '@/theme';
 
 import { DetailCard } from './DetailCard';
-import { Evidence } from './Evidence';
+import { MenuQuote } from './MenuQuote';
 
 /** The allergens that `Warnings` does not show, and the menu's general notice. */
 export function AllergenCard({ snapshot: { dish, notices } }: { snapshot: DishSnapshot }) {
@@ -14,17 +14,27 @@ export function AllergenCard({ snapshot: { dish, notices } }: { snapshot: DishSn
   const findings = dish.analysis.allergens
     .filter((finding) => !dish.exclusions.some(({ allergen }) => allergen === finding.allergen))
     .sort((left, right) => Number(isPresent(right)) - Number(isPresent(left)));
+  const menuTexts = [...new Set(findings.map(({ menuText }) => menuText))];
   const hasOwnAllergen = findings.length < dish.analysis.allergens.length;
   return (
     <DetailCard title={hasOwnAllergen ? 'Other allergens' : 'Allergens'}>
-      {findings.map((finding) => (
-        <View key={finding.allergen} style={styles.finding}>
-          <AllergenBadge
-            foodName={getAllergenName(finding.allergen)}
-            level={finding.level}
-            isExcluded={false}
-          />
-          <Evidence dish={dish} finding={finding} tone="neutral" />
+      {menuTexts.map((menuText) => (
+        <View key={menuText} style={styles.group}>
+          <MenuQuote dish={dish} menuText={menuText} tone="neutral" />
+          {findings
+            .filter((finding) => finding.menuText === menuText)
+            .map(({ allergen, level, explanation }) => (
+              <View key={allergen} accessible style={styles.finding}>
+                <AllergenBadge
+                  foodName={getAllergenName(allergen)}
+                  level={level}
+                  isExcluded={false}
+                />
+                <Text variant="bodySmall" color="textSecondary" style={styles.explanation}>
+                  {explanation}
+                </Text>
+              </View>
+            ))}
         </View>
       ))}
       {(findings.length === 0 || !dish.isRecognized) && (
@@ -44,7 +54,19 @@ export function AllergenCard({ snapshot: { dish, notices } }: { snapshot: DishSn
   );
 }
 
-const createStyles = ({ spacing }: Theme) =>
+const createStyles = ({ colors, spacing }: Theme) =>
   StyleSheet.create({
-    finding: { alignItems: 'flex-start', gap: spacing.xs, marginBottom: spacing.xs },
+    group: {
+      gap: spacing.sm,
+      paddingBottom: spacing.md,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.divider,
+    },
+    finding: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
+    explanation: { flexGrow: 1, flexBasis: 160 },
   });

@@ -2,7 +2,7 @@ import { isPresent, type Dish } from '@dishvane/core';
 
 import { Notice, Text } from '@/components/base';
 
-import { Evidence } from './Evidence';
+import { MenuQuote } from './MenuQuote';
 
 /** The diner's own allergies and restrictions that the dish has or may have. */
 export function Warnings({ dish }: { dish: Dish }) {
@@ -16,7 +16,10 @@ export function Warnings({ dish }: { dish: Dish }) {
       : (['warning', 'May have'] as const);
     return (
       <Notice key={index} tone={tone} title={`${verb} ${foodName}`}>
-        <Evidence dish={dish} finding={exclusion} tone={tone} />
+        <Text variant="bodySmall">
+          <MenuQuote dish={dish} menuText={exclusion.menuText} tone={tone} />.{' '}
+          {exclusion.explanation}
+        </Text>
         <Text variant="label">
           {restriction === null
             ? `You're allergic to ${foodName}.`

@@ -30,13 +30,20 @@ export function Viewfinder({ hint, ...cameraProps }: ViewfinderProps) {
 
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
-    container: { flex: 1, gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
+    container: {
+      flex: 1,
+      overflow: 'hidden',
+      gap: spacing.md,
+      padding: spacing.xl,
+      paddingBottom: spacing.md,
+    },
     guide: {
       flex: 1,
       borderWidth: 3,
       borderColor: colors.white,
       borderRadius: radii.card,
-      opacity: 0.7,
+      // Dims everything outside the guide.
+      boxShadow: '0 0 0 200px rgba(0, 0, 0, 0.4)',
     },
     hint: {
       alignSelf: 'center',

@@ -42,7 +42,7 @@ function describePlainFit({ analysis, profile }: Assessment): string {
 function describeFit(assessment: Assessment, drawback: string | undefined): string {
   const { analysis, profile, factors } = assessment;
   const [like] = factors.filter(({ kind }) => kind === 'like');
-  const strengths = [...describeStrengths(analysis, profile)];
+  const strengths = describeStrengths(analysis, profile);
   if (like) strengths.splice(1, 0, like.clause);
   const summary = formatList(strengths.slice(0, drawback ? 1 : 2));
   if (!summary && drawback) return drawback;
@@ -75,7 +75,7 @@ function describeNutrition({ analysis, profile, factors }: Assessment): string[]
   const highNutrients = listHighNutrients(analysis);
   const targetKcal = getMealKcalTarget(profile);
   return [
-    strengths.length > 0 && `It has ${formatList(strengths)}.`,
+    strengths.length > 0 && `You get ${formatList(strengths)}.`,
     targetKcal !== null &&
       !factors.some(({ kind }) => kind === 'calories') &&
       `It is within your ${formatInteger(targetKcal)} kcal a meal.`,

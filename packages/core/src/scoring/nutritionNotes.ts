@@ -47,7 +47,7 @@ export function describeStrengths(analysis: DishAnalysis, profile: ProfileFields
     protein: proteinG >= HIGH_PROTEIN_G && `about ${proteinG} g of ${isLean ? 'lean ' : ''}protein`,
     produce: isSavoury && nutrition.produceG >= HIGH_PRODUCE_G && 'plenty of vegetables',
     fibre: nutrition.fibreG >= HIGH_FIBRE_G && 'lots of fibre',
-    lowKcal: course === 'main' && kcal <= LOW_KCAL && 'few calories for a main',
+    lowKcal: course === 'main' && kcal <= LOW_KCAL && 'few calories',
     lowCarbs: carbsG <= LOW_CARBS_G && `only about ${carbsG} g of carbs`,
     lowSodium: course === 'main' && nutrition.sodiumMg <= LOW_SODIUM_MG && 'little salt',
   };

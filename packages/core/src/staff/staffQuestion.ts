@@ -1,7 +1,7 @@
 import type { AllergenId } from '../model/allergen';
 import type { LanguageCode } from '../model/language';
 import type { DietStyle, ResolvedProfile } from '../model/profile';
-import staffPhrases from './staffPhrases.json';
+import staffPhrases from './staffPhrases.json' with { type: 'json' };
 
 /** Model-written. Every sentence avoids the speaker's grammatical gender. */
 interface StaffPhrases extends Record<Exclude<DietStyle, 'balanced'>, string> {
