@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -8,6 +9,11 @@ const CORES_PER_PHOTO_SCAN = 2;
 
 const requiredTextSchema = z.string('is required');
 const countSchema = z.coerce.number().int().min(1);
+
+function isAddressOrRange(entry: string): boolean {
+  // A bare number, meant as a hop count, would parse as an IPv4 address.
+  return /[.:]/.test(entry) && (ipaddr.isValid(entry.trim()) || ipaddr.isValidCIDR(entry.trim()));
+}
 
 const environmentSchema = z.object({
   DATABASE_URL: requiredTextSchema.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -21,7 +27,13 @@ const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .refine(
+      (list) => list.split(',').every(isAddressOrRange),
+      'must list IP addresses or CIDR ranges'
+    )
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_POOL_SIZE: countSchema.min(4).default(10),
   PHOTO_CONCURRENCY: countSchema.default(

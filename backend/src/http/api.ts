@@ -8,6 +8,7 @@ import { registerAuthentication } from '../auth/authentication';
 import { UPLOAD_TIMEOUT_MS } from '../scans/photoUpload';
 import { ApiError } from './apiError';
 import { registerBodyParsers } from './bodyParsers';
+import { registerConnectionDraining } from './connectionDraining';
 import { handleError } from './errorHandler';
 import { registerOpenApi } from './openApi';
 import type { RouteContext } from './routePlugin';
@@ -20,8 +21,6 @@ export type ApiExtension = (app: FastifyInstance) => unknown;
 function registerResponseHooks(app: FastifyInstance): void {
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
-    // A connection that stayed open after its last response would block the shutdown.
-    if (!app.server.listening) reply.header('connection', 'close');
     done();
   });
   // Replaces Fastify's request log, which has the URL and the client's address.
@@ -53,6 +52,7 @@ export async function createApi(
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found');
   });
+  registerConnectionDraining(app);
   registerBodyParsers(app);
   registerResponseHooks(app);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });

@@ -3,7 +3,8 @@ import { scanPollQuerySchema, scanSchema, scanUpdateSchema } from '@dishvane/cor
 import { withUserLock } from '../account/account.service';
 import { ApiError } from '../http/apiError';
 import { idParamsSchema, NO_CONTENT_RESPONSE, type RoutePlugin } from '../http/routePlugin';
-import { deleteScan, renameScan } from './scan.repository';
+import { renameRestaurant } from '../sync/scanEdit.service';
+import { deleteScan } from './scan.repository';
 import { cancelScan, pollScan } from './scan.service';
 
 const ACTION_SCHEMA = { params: idParamsSchema, response: NO_CONTENT_RESPONSE };
@@ -38,10 +39,9 @@ export const scanRoutes: RoutePlugin = (app, context, done) => {
     '/scans/:id',
     { schema: { ...ACTION_SCHEMA, summary: "Rename a scan's restaurant", body: scanUpdateSchema } },
     async ({ userId, params, body }, reply) => {
-      const isRenamed = await withUserLock(database, userId, (transaction) =>
-        renameScan(transaction, userId, params.id, body.restaurantName)
+      await withUserLock(database, userId, (transaction) =>
+        renameRestaurant(transaction, userId, { scanId: params.id, ...body })
       );
-      if (!isRenamed) throw new ApiError('not_found');
       return reply.code(204).send();
     }
   );

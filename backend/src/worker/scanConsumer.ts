@@ -18,6 +18,8 @@ import type { WorkerContext } from './workerContext';
 
 /** Jobs normally arrive by LISTEN; polling covers the time without that connection. */
 const JOB_POLL_INTERVAL_MS = 2000;
+/** Without batching, a job update that fails is an unhandled rejection, which ends the process. */
+const JOB_UPDATE_BATCHING = { completeJobBatchDelay: 50, failJobBatchDelay: 50 };
 const RUNNER_RESTART_DELAY_MS = 1000;
 const CAPACITY_REPORT_INTERVAL_MS = 2000;
 const INITIAL_PAGE_DURATION_MS = 2000;
@@ -51,7 +53,7 @@ export function startScanConsumer(
     pageDurationMs += SMOOTHING_FACTOR * (durationMs / pageCount - pageDurationMs);
   }
 
-  /** The runner also stops by itself after a long database outage, and is then started again. */
+  /** The runner also stops when it cannot record the end of a job, and is then started again. */
   async function runJobsUntilStopped(stopSignal: AbortSignal): Promise<void> {
     const runner = await run({
       pgPool: pool,
@@ -61,8 +63,7 @@ export function startScanConsumer(
       noHandleSignals: true,
       parsedCronItems: [],
       taskList: { [ANALYSIS_TASK_PREFIX + source]: runJob },
-      // Only batched job updates are retried; an unbatched one that fails ends the process.
-      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      preset: { worker: JOB_UPDATE_BATCHING },
     });
     const stopListener = addAbortListener(stopSignal, () => void runner.stop());
     await runner.promise.finally(() => stopListener[Symbol.dispose]());

@@ -1,10 +1,10 @@
-import { buildAnalyzedDish } from '@dishvane/core/testing';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, expect, vi } from 'vitest';
 
 import { queryDatabase } from '../../../../dev/server/databases';
 import { startDevServer } from '../../../../dev/server/devServer';
 import { createLogger } from '../../runtime/logger';
+import { buildMenu } from './buildMenu';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -15,17 +15,6 @@ export function createImage(width = 32, height = 32) {
 }
 
 export const PHOTO = await createImage().jpeg().toBuffer();
-
-export function buildMenu(overrides = {}) {
-  return {
-    restaurantName: 'Thai Kitchen',
-    language: 'en',
-    notices: [],
-    hardToReadPages: [],
-    dishes: [buildAnalyzedDish()],
-    ...overrides,
-  };
-}
 
 /** Retries `assertion` until it passes, with a timeout that suits a busy machine. */
 export function waitFor(assertion) {
@@ -42,6 +31,10 @@ export function createErrorResponse(status, code, message = expect.any(String)) 
 
 export async function getScansUsed(client) {
   return (await client.request('GET', '/me')).body.usage.scansUsed;
+}
+
+export async function getTier(client) {
+  return (await client.request('GET', '/me')).body.user.tier;
 }
 
 /** Returns the text of every row of the public schema, by table. */

@@ -16,7 +16,7 @@ const SCANS_PER_USER = 60;
 const directServer = useTestServer(() => ({ settings: { RATE_LIMIT_MULTIPLIER: 1 } }));
 const proxiedServer = useTestServer(() => ({
   databaseUrl: directServer.databaseUrl,
-  settings: { RATE_LIMIT_MULTIPLIER: 1, PROCESS_ROLE: 'api', TRUSTED_PROXIES: 'loopback' },
+  settings: { RATE_LIMIT_MULTIPLIER: 1, PROCESS_ROLE: 'api', TRUSTED_PROXIES: '127.0.0.0/8' },
 }));
 
 function requestCode(server, email, forwardedFor = '198.51.100.1') {
