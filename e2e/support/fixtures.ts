@@ -32,6 +32,8 @@ export const test = baseTest.extend<TestFixtures, { workerServer: DevServer }>({
   context: async ({ context, server }, provide) => {
     const uncaughtErrors: Error[] = [];
     context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+    // When E2E_APP_URL is an Expo dev server, a saved file would reload the page during a test.
+    await context.routeWebSocket(/\/(hot|message)\b/, () => undefined);
     await setApiUrl(context, server.url);
     await provide(context);
     expect(uncaughtErrors).toEqual([]);

@@ -2,7 +2,6 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type StyleProp,
@@ -11,6 +10,8 @@ import {
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles, type Theme } from '@/theme';
+
+import { ScreenScrollView } from './ScreenScrollView';
 
 const MAX_CONTENT_WIDTH = 600;
 
@@ -46,12 +47,12 @@ export function Screen({ header, footer, scrollable = true, contentStyle, childr
       >
         {header}
         {scrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, hasTabBar && styles.tabContent, contentStyle]}
+          <ScreenScrollView
+            hasFooter={Boolean(footer)}
+            contentStyle={[styles.content, hasTabBar && styles.tabContent, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </ScreenScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}

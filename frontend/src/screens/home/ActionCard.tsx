@@ -49,8 +49,10 @@ export function ActionCard({
         </Text>
       </View>
       {isPrimary || isOffline ? (
-        <View style={[styles.tile, hasGradient && styles.gradientTile]}>
-          <Icon name={icon} size={28} color={hasGradient ? 'white' : 'outline'} />
+        <View
+          style={[styles.tile, isPrimary && styles.primaryTile, hasGradient && styles.gradientTile]}
+        >
+          <Icon name={icon} size={isPrimary ? 28 : 24} color={hasGradient ? 'white' : 'outline'} />
         </View>
       ) : (
         <IconTile icon={icon} />
@@ -74,9 +76,10 @@ const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
     tile: {
       alignItems: 'center',
       justifyContent: 'center',
-      width: 56,
-      height: 56,
+      width: 48,
+      height: 48,
       borderRadius: radii.card,
     },
+    primaryTile: { width: 56, height: 56 },
     gradientTile: { backgroundColor: colors.whiteOverlay },
   });

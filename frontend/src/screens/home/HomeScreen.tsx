@@ -1,3 +1,4 @@
+import { MAX_IMAGE_COUNT } from '@dishvane/core';
 import { StyleSheet, View } from 'react-native';
 
 import { BrandLogo, Text } from '@/components/base';
@@ -27,7 +28,7 @@ export function HomeScreen() {
         </Text>
         <ActionCard
           title="Scan menu"
-          description="Photograph up to 4 pages"
+          description={`Photograph up to ${MAX_IMAGE_COUNT} pages`}
           icon="camera"
           variant="primary"
           isOffline={isOffline}

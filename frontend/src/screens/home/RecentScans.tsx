@@ -44,7 +44,7 @@ export function RecentScans() {
         <EmptyState
           icon="restaurant"
           title="No scans yet — try your first menu."
-          message="Your menus will be here, ready to reopen even offline."
+          message="You can reopen it here, even offline."
         />
       ) : (
         <EmptyState icon="cloud-download-outline" title="Getting your scans…" />

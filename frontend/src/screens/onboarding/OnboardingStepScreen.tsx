@@ -1,8 +1,9 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import { useFormikContext } from 'formik';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, SegmentedProgress, Text } from '@/components/base';
+import { Button, ConfirmDialog, SegmentedProgress, Text } from '@/components/base';
 import { Screen, ScreenHeader } from '@/components/layout';
 import { ProfileSectionForm } from '@/components/profile/ProfileSectionForm';
 import { ONBOARDING_SECTION_IDS } from '@/components/profile/profileSections';
@@ -21,6 +22,7 @@ export function OnboardingStepScreen({
   const styles = useStyles(createStyles);
   const form = useFormikContext<ProfileFormValues>();
   const signOut = useAuthStore((state) => state.signOut);
+  const [isSignOutDialogOpen, setIsSignOutDialogOpen] = useState(false);
   const { sectionId } = route.params;
   const stepIndex = ONBOARDING_SECTION_IDS.indexOf(sectionId);
   const nextSectionId = ONBOARDING_SECTION_IDS[stepIndex + 1];
@@ -41,7 +43,9 @@ export function OnboardingStepScreen({
   return (
     <Screen
       header={
-        <ScreenHeader onBack={() => (stepIndex > 0 ? navigation.goBack() : void signOut())}>
+        <ScreenHeader
+          onBack={() => (stepIndex > 0 ? navigation.goBack() : setIsSignOutDialogOpen(true))}
+        >
           <View style={styles.progress}>
             <SegmentedProgress value={stepIndex + 1} total={STEP_COUNT} style={styles.segments} />
             <Text variant="bodySmall" color="textSecondary">
@@ -64,6 +68,14 @@ export function OnboardingStepScreen({
       }
     >
       <ProfileSectionForm sectionId={sectionId} />
+      <ConfirmDialog
+        visible={isSignOutDialogOpen}
+        title="Sign out?"
+        message="You can set up your profile the next time you sign in."
+        confirmLabel="Sign out"
+        onConfirm={() => void signOut()}
+        onCancel={() => setIsSignOutDialogOpen(false)}
+      />
     </Screen>
   );
 }

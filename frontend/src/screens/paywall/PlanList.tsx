@@ -4,6 +4,8 @@ import { Badge, RadioCard, Text } from '@/components/base';
 import type { Plan } from '@/services/billing/billing';
 import { useStyles, type Theme } from '@/theme';
 
+import { formatPlanPrice } from './formatPlanPrice';
+
 const PLAN_NAMES = { month: 'Monthly', year: 'Yearly' };
 const MONTHS_PER_YEAR = 12;
 
@@ -37,9 +39,7 @@ export function PlanList({ plans, selectedPlan, onSelect }: PlanListProps) {
                 <Text variant="bodySmall" color="textSecondary">
                   {PLAN_NAMES[plan.period]}
                 </Text>
-                <Text variant="heading">
-                  {plan.displayPrice} a {plan.period}
-                </Text>
+                <Text variant="heading">{formatPlanPrice(plan)}</Text>
               </View>
               {savingPercent > 0 && <Badge label={`Save ${savingPercent}%`} tone="success" />}
             </View>

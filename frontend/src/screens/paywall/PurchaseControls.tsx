@@ -5,6 +5,8 @@ import type { BillingStatus } from '@/store/billingStore';
 import { useBillingStore } from '@/store/useBillingStore';
 import type { Tone } from '@/theme';
 
+import { formatPlanPrice } from './formatPlanPrice';
+
 const BUSY_LABELS: Partial<Record<BillingStatus, string>> = {
   loadingPlans: 'Loading plans…',
   purchasing: 'Waiting for the store…',
@@ -55,7 +57,7 @@ export function PurchaseControls({ plan }: { plan: Plan | undefined }) {
   const outcome = OUTCOMES[status];
   const mainAction = outcome?.canRetry
     ? { label: 'Retry', run: retryOperation }
-    : plan && { label: 'Subscribe', run: () => purchasePlan(plan.id) };
+    : plan && { label: `Subscribe for ${formatPlanPrice(plan)}`, run: () => purchasePlan(plan.id) };
   return (
     <>
       {outcome && <Notice role="alert" tone={outcome.tone} message={outcome.message} />}

@@ -12,9 +12,11 @@ export function AccountCard() {
   if (!user) return null;
   return (
     <Card style={styles.card}>
-      <IconTile icon="person" size={56} />
+      <IconTile icon="person" />
       <View style={styles.details}>
-        <Text variant="button">{user.email}</Text>
+        <Text variant="button" numberOfLines={1} ellipsizeMode="middle" selectable>
+          {user.email}
+        </Text>
         <Text variant="bodySmall" color="textSecondary">
           Joined {format(user.createdAt, 'MMMM yyyy')}
         </Text>
@@ -36,7 +38,7 @@ export function AccountCard() {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     details: { flex: 1 },
     tier: { flexDirection: 'row', marginTop: spacing.xs },
   });

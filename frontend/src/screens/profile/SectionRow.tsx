@@ -24,8 +24,8 @@ import { SettingsRow } from './SettingsRow';
 interface SectionSummary {
   label: string;
   icon: IconName;
-  /** Returns the parts of the summary. Empty parts are left out. */
-  getParts: (profile: ProfileFields) => (string | null)[];
+  /** Returns the lines of the summary. Empty lines are left out. */
+  getLines: (profile: ProfileFields) => (string | null)[];
 }
 
 function describeList(prefix: string, items: string[]): string | null {
@@ -36,12 +36,12 @@ const SECTION_SUMMARIES: Record<ProfileSectionId, SectionSummary> = {
   diet: {
     label: 'Diet style',
     icon: 'restaurant-outline',
-    getParts: ({ dietStyle }) => [DIET_OPTIONS[dietStyle].label],
+    getLines: ({ dietStyle }) => [DIET_OPTIONS[dietStyle].label],
   },
   allergies: {
     label: 'Allergies and restrictions',
     icon: 'warning-outline',
-    getParts: ({ allergens, restrictions }) => [
+    getLines: ({ allergens, restrictions }) => [
       capitalize(formatList(allergens.map(getAllergenName))) || 'No allergies',
       describeList('Restrictions:', restrictions),
     ],
@@ -49,7 +49,7 @@ const SECTION_SUMMARIES: Record<ProfileSectionId, SectionSummary> = {
   goal: {
     label: 'Goal',
     icon: 'flag-outline',
-    getParts: ({ goal, calorieTarget }) => [
+    getLines: ({ goal, calorieTarget }) => [
       GOAL_OPTIONS[goal].label,
       calorieTarget === null ? null : `${formatInteger(calorieTarget)} kcal a day`,
     ],
@@ -57,7 +57,7 @@ const SECTION_SUMMARIES: Record<ProfileSectionId, SectionSummary> = {
   tastes: {
     label: 'Tastes',
     icon: 'happy-outline',
-    getParts: ({ likes, dislikes }) => [
+    getLines: ({ likes, dislikes }) => [
       describeList('Likes', likes),
       describeList(
         'Dislikes',
@@ -68,25 +68,25 @@ const SECTION_SUMMARIES: Record<ProfileSectionId, SectionSummary> = {
   frequency: {
     label: 'Eating out',
     icon: 'calendar-clear-outline',
-    getParts: ({ eatOutFrequency }) => [FREQUENCY_OPTIONS[eatOutFrequency].label],
+    getLines: ({ eatOutFrequency }) => [FREQUENCY_OPTIONS[eatOutFrequency].label],
   },
   macros: {
     label: 'Macro targets',
     icon: 'pie-chart-outline',
-    getParts: ({ macroTargets: targets }) =>
+    getLines: ({ macroTargets: targets }) =>
       targets
-        ? [`Protein ${targets.proteinG} g`, `Carbs ${targets.carbsG} g`, `Fat ${targets.fatG} g`]
+        ? [`Protein ${targets.proteinG} g · Carbs ${targets.carbsG} g · Fat ${targets.fatG} g`]
         : [],
   },
   cuisines: {
     label: 'Cuisine dislikes',
     icon: 'earth-outline',
-    getParts: ({ cuisineDislikes }) => [formatList(cuisineDislikes.map((id) => CUISINE_NAMES[id]))],
+    getLines: ({ cuisineDislikes }) => [formatList(cuisineDislikes.map((id) => CUISINE_NAMES[id]))],
   },
   strictness: {
     label: 'Strictness',
     icon: 'options-outline',
-    getParts: ({ strictness }) => [STRICTNESS_OPTIONS[strictness].label],
+    getLines: ({ strictness }) => [STRICTNESS_OPTIONS[strictness].label],
   },
 };
 
@@ -100,8 +100,8 @@ interface SectionRowProps {
 export function SectionRow({ sectionId, locked = false }: SectionRowProps) {
   const navigation = useNavigation();
   const profile = useAccountStore((state) => state.profile);
-  const { label, icon, getParts } = SECTION_SUMMARIES[sectionId];
-  const summary = getParts(profile).filter(Boolean).join(' · ') || 'Not set';
+  const { label, icon, getLines } = SECTION_SUMMARIES[sectionId];
+  const summary = getLines(profile).filter(Boolean).join('\n') || 'Not set';
   return (
     <SettingsRow
       icon={icon}

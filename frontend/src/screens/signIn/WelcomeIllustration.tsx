@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, GradientFill, Icon, Ring, Text } from '@/components/base';
 import { useStyles, useTheme, type Theme } from '@/theme';
@@ -10,7 +10,15 @@ const EXAMPLE_DISHES = [
     icon: 'checkmark-circle',
     score: 95,
     color: 'success',
-    rotation: '-2.5deg',
+    minWindowHeight: 0,
+  },
+  {
+    name: 'Tarta de chocolate',
+    finding: 'May have nuts · Ask staff',
+    icon: 'help-circle',
+    score: 60,
+    color: 'warning',
+    minWindowHeight: 780,
   },
   {
     name: 'Satay de pollo',
@@ -18,21 +26,23 @@ const EXAMPLE_DISHES = [
     icon: 'warning',
     score: 0,
     color: 'danger',
-    rotation: '2deg',
+    minWindowHeight: 640,
   },
 ] as const;
 
-/** A picture of two results. Its text is decorative, so it ignores the font scale. */
+/** A picture of scored dishes. Its text is decorative, so it ignores the font scale. */
 export function WelcomeIllustration() {
   const { radii } = useTheme();
   const styles = useStyles(createStyles);
+  const { height } = useWindowDimensions();
+  const dishes = EXAMPLE_DISHES.filter(({ minWindowHeight }) => height >= minWindowHeight);
   return (
     <View aria-hidden style={styles.panel}>
       <GradientFill borderRadius={radii.sheet} />
       <View style={[styles.circle, styles.topCircle]} />
       <View style={[styles.circle, styles.bottomCircle]} />
-      {EXAMPLE_DISHES.map(({ name, finding, icon, score, color, rotation }) => (
-        <Card key={name} style={[styles.card, { transform: [{ rotate: rotation }] }]}>
+      {dishes.map(({ name, finding, icon, score, color }, index) => (
+        <Card key={name} style={[styles.card, index % 2 === 0 ? styles.evenCard : styles.oddCard]}>
           <View style={styles.text}>
             <Text variant="heading" allowFontScaling={false}>
               {name}
@@ -57,7 +67,7 @@ const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
       flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      gap: spacing.lg,
+      gap: spacing.xl,
       padding: spacing.lg,
       borderRadius: radii.sheet,
       overflow: 'hidden',
@@ -81,6 +91,8 @@ const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
       paddingVertical: spacing.md,
       boxShadow: shadows.primary,
     },
+    evenCard: { transform: [{ rotate: '-2deg' }, { translateX: -spacing.xs }] },
+    oddCard: { transform: [{ rotate: '1.5deg' }, { translateX: spacing.xs }] },
     text: { flex: 1, gap: spacing.xs },
     finding: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   });

@@ -41,7 +41,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<SignInStackParamL
           <TextField
             label="Email"
             placeholder="name@example.com"
-            hint="New or returning, you sign in with a code. No password."
+            hint="Sign in or join. No password needed."
             error={form.touched.email ? form.errors.email : null}
             value={form.values.email}
             onChangeText={form.handleChange('email')}

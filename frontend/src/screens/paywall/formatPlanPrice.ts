@@ -1,0 +1,5 @@
+import type { Plan } from '@/services/billing/billing';
+
+export function formatPlanPrice({ displayPrice, period }: Plan): string {
+  return `${displayPrice} a ${period}`;
+}
