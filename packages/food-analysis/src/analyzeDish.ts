@@ -14,6 +14,9 @@ import { findKnownAllergens } from './findings/allergenFindings';
 import { findIngredients, findMainIngredientIds } from './findings/ingredientFindings';
 import { findModifications } from './findings/modifications';
 import { isRecipe } from './knowledge/foods';
+import { addLikelyAllergens } from './model/allergenModel';
+import allergenNetwork from './model/allergens.weights.json' with { type: 'json' };
+import nutritionModel from './model/nutrition.weights.json' with { type: 'json' };
 import { estimateNutrition } from './nutrition/estimateNutrition';
 import { findSummary, translateName } from './translation/translateName';
 
@@ -36,13 +39,13 @@ export function analyzeDish(item: MenuItem, language?: string): DishAnalysis {
     possibleRecipeIds: listRecipeIds(parts).filter((id) => !recipeIds.includes(id)),
     ingredients: findIngredients(dish.leaves),
     mainIngredientIds: findMainIngredientIds(dish.leaves),
-    allergens: findKnownAllergens(dish),
+    allergens: addLikelyAllergens(allergenNetwork, dish, findKnownAllergens(dish)),
     unknownWords: dish.unknownWords,
     hasUnreadText: (item.hasUnreadText ?? false) || dish.parsed.isTruncated,
     cuisine: dish.cuisine,
     course: dish.course,
     methods: dish.methods,
-    nutrition: estimateNutrition(dish),
+    nutrition: estimateNutrition(nutritionModel, dish),
     modifications: findModifications(dish),
   };
 }
