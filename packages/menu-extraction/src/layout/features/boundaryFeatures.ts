@@ -1,0 +1,158 @@
+import { foldText } from '@dishvane/core';
+import { getFoodTextFeatures } from '@dishvane/food-analysis';
+
+import { calculateMean } from '../../collections';
+import { extractAnnotations } from '../../text/annotations';
+import {
+  countLetters,
+  countMatches,
+  getBracketDepth,
+  getMainScript,
+  getUpperCaseShare,
+} from '../../text/characters';
+import { endsWithCue, hasCue, hasOnlyCues, startsWithCue } from '../../text/cues';
+import type { ItemBlock } from '../itemBlocks';
+import { getRowPrice, measureSpan, type Segment } from '../segments';
+import { createFeatureVector, type FeatureList, type FeatureVector } from '../treeEnsemble';
+import { compareStyles, getChromaDistance, getLanguageSimilarity } from './relations';
+
+const MAX_CANDIDATE_COUNT = 10;
+/** A word start, an opening bracket, or a change of case or script where OCR lost the space. */
+const BOUNDARY_PATTERN =
+  /[(（[【]|(?<=[ ,.:：/|•·–—)）、，-])[\p{L}\p{N}&"“]|(?<=\p{Lu}{3})\p{Lu}?\p{Ll}|(?<=[\u0e00-\ud7af])(?<![\u1e00-\u1eff])[A-Za-z]|(?<=[a-z])[\u0e00-\u0e7f\u3041-\ud7af]/gu;
+
+/** A position in a name line at which the name may end. */
+export interface BoundaryCandidate {
+  segment: Segment;
+  /** An offset in `segment.text`. */
+  offset: number;
+  features: FeatureVector;
+}
+
+export function findBoundaryOffsets(text: string): number[] {
+  return [...text.matchAll(BOUNDARY_PATTERN)]
+    .map((match) => match.index)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .filter(
+      (offset) =>
+        countLetters(text.slice(0, offset)) >= 2 &&
+        countLetters(extractAnnotations(text.slice(offset)).text) >= 2
+    );
+}
+
+function describeSide(text: string, food: ReturnType<typeof getFoodTextFeatures>): FeatureList {
+  return [
+    countLetters(text),
+    countMatches(text.trim(), / /g),
+    countMatches(text, /[,，、]/g),
+    countMatches(text, /[/|•·]/g),
+    countMatches(text, /\d/g),
+    getUpperCaseShare(text),
+    getUpperCaseShare((text.match(/(?<=^| )\S(?=\S{3})/g) ?? []).join('')),
+    hasCue(foldText(text), 'connector'),
+    food.foodCoverage,
+    food.dishTermCount,
+    food.ingredientTermCount,
+  ];
+}
+
+function describeBoundary(block: ItemBlock, segment: Segment, offset: number) {
+  const { text, line, textStart } = segment;
+  const [head, tail] = [text.slice(0, offset), text.slice(offset)];
+  const lastWord = /[\p{L}\p{M}]+(?=[^\p{L}\p{M}]*$)/u.exec(head.slice(-30))?.[0] ?? '';
+  const nextWord = /[\p{L}\p{M}]+/u.exec(tail)?.[0] ?? '';
+  const measureText = (start: number, end: number) =>
+    measureSpan(line, textStart + start, textStart + end);
+  const headStyle = measureText(0, head.trimEnd().length);
+  const tailStyle = measureText(offset, text.length);
+  const [headFood, tailFood] = [getFoodTextFeatures(head), getFoodTextFeatures(tail)];
+  const nextLine = block.members.find(
+    ({ index, profile }) => index > segment.index && profile.letterCount >= 2
+  );
+  const signals = [
+    /^[(（[【]/.test(tail),
+    /(?: -|- |[–—]) ?$/.test(head),
+    /[:：] ?$/.test(head),
+    /[/|•·] ?$/.test(head),
+    /^[^,]*[,.] ?$/.test(head),
+    getUpperCaseShare(head) > 0.8 && getUpperCaseShare(nextWord) < 0.6,
+    getMainScript(head) !== getMainScript(nextWord),
+    startsWithCue(foldText(tail), 'connector'),
+    /^\p{Ll}/u.test(nextWord) && !/ \p{Ll}{4}/u.test(head),
+    headStyle.logStrokeWidth - tailStyle.logStrokeWidth > 0.2,
+    headStyle.logAdvance - tailStyle.logAdvance > 0.2,
+    getChromaDistance(headStyle.inkColor, tailStyle.inkColor) > 40,
+  ];
+  const features = createFeatureVector(
+    signals,
+    describeSide(head, headFood),
+    describeSide(tail, tailFood),
+    compareStyles(headStyle, tailStyle),
+    compareStyles(
+      measureText(head.lastIndexOf(lastWord), head.trimEnd().length),
+      measureText(offset, offset + tail.indexOf(nextWord) + nextWord.length)
+    ),
+    compareStyles(tailStyle, nextLine?.style ?? tailStyle),
+    [
+      (tailStyle.box.left - headStyle.box.right) / line.fontSize,
+      head.endsWith(' '),
+      /\S-$/.test(head),
+      /^\d/.test(tail),
+      /[)）]$/.test(tail),
+      /[(（:：–—|]| -/.test(head.slice(0, -3)),
+      getBracketDepth(head),
+      getBracketDepth(tail),
+      getUpperCaseShare(lastWord),
+      getUpperCaseShare(nextWord),
+      lastWord.length,
+      nextWord.length,
+      tail.search(/[,，、]/),
+      endsWithCue(foldText(head), 'connector'),
+      hasOnlyCues(foldText(tail), 'size'),
+      getLanguageSimilarity(headFood, tailFood),
+      segment === block.name,
+      getRowPrice(segment) !== undefined,
+      segment.profile.endsWithComma || segment.profile.endsWithConnector,
+      nextLine ? Number(nextLine.profile.startsLowerCase) : -1,
+    ]
+  );
+  return {
+    segment,
+    offset,
+    signals,
+    features,
+    strokeDrop: headStyle.logStrokeWidth - tailStyle.logStrokeWidth,
+  };
+}
+
+/** Returns the positions in the name lines of `blocks` at which a description or second name may start. */
+export function findBoundaryCandidates(blocks: readonly ItemBlock[]): BoundaryCandidate[] {
+  const lines = blocks.flatMap((block) =>
+    block.nameLines.map((segment) =>
+      findBoundaryOffsets(segment.text).map((offset) => describeBoundary(block, segment, offset))
+    )
+  );
+  const signalShares = (lines.flat()[0]?.signals ?? []).map((_, index) =>
+    calculateMean(lines, (boundaries) => boundaries.some(({ signals }) => signals[index]))
+  );
+  const pageFeatures = [
+    calculateMean(blocks, ({ members, nameLines }) => members.length >= nameLines.length),
+    calculateMean(blocks, ({ name }) => name.profile.letterCount),
+  ];
+  return lines.flatMap((boundaries) => {
+    const maxStrokeDrop = Math.max(...boundaries.map(({ strokeDrop }) => strokeDrop));
+    return boundaries.map(({ segment, offset, signals, features, strokeDrop }) => ({
+      segment,
+      offset,
+      features: createFeatureVector(
+        features,
+        pageFeatures,
+        [strokeDrop - maxStrokeDrop],
+        signalShares.map((share, index) => (signals[index] ? share : -share)),
+        signals.map((_, index) =>
+          boundaries.some((other) => other.offset > offset && other.signals[index])
+        )
+      ),
+    }));
+  });
+}

@@ -1,0 +1,205 @@
+import { calculateMean, calculateMedian, findMinimum } from '../../collections';
+import {
+  getAlignmentOffset,
+  getCenterX,
+  getCenterY,
+  getOverlapX,
+  getOverlapY,
+  getRowOverlap,
+} from '../geometry';
+import type { ItemBlock } from '../itemBlocks';
+import { getRoleProbability, type RoleProbabilities } from '../roles';
+import { getRowPrice, getWordNeighbor, isPriceOnly, type Segment } from '../segments';
+import { createFeatureVector, type FeatureList, type FeatureVector } from '../treeEnsemble';
+import { MISSING } from './relations';
+
+const CANDIDATE_COUNT = 6;
+const MAX_DISTANCE_EM = 9;
+/** A price is often far to the side of its item, and seldom far above or below it. */
+const HORIZONTAL_DISTANCE_FACTOR = 0.06;
+const COLUMN_TOLERANCE_EM = 1.5;
+const RUN_GAP_FACTOR = 1.7;
+
+export interface PriceCandidate {
+  block: ItemBlock;
+  segment: Segment;
+  features: FeatureVector;
+}
+
+/** The position of a segment among the aligned segments of its kind. */
+interface ColumnPosition {
+  previous?: Segment;
+  next?: Segment;
+  /** Counts of segments before and after: in the whole column, then in the evenly spaced run. */
+  ranks: number[];
+}
+
+function findColumnPositions(segments: readonly Segment[]): Map<Segment, ColumnPosition> {
+  const countRun = (start: Segment, others: Segment[], pitch: number) => {
+    const breakIndex = others.findIndex(
+      ({ box }, index) =>
+        Math.abs(getCenterY(box) - getCenterY((others[index - 1] ?? start).box)) >
+        RUN_GAP_FACTOR * pitch
+    );
+    return breakIndex < 0 ? others.length : breakIndex;
+  };
+  return new Map(
+    segments.map((segment) => {
+      const column = segments.filter(
+        ({ box }) =>
+          getOverlapX(box, segment.box) > 0 &&
+          getAlignmentOffset(box, segment.box) < COLUMN_TOLERANCE_EM * segment.line.fontSize
+      );
+      const before = column.filter(({ index }) => index < segment.index).reverse();
+      const after = column.filter(({ index }) => index > segment.index);
+      const [previous, next] = [before[0], after[0]];
+      const pitch = Math.min(
+        ...[previous, next].map((other) =>
+          other ? Math.abs(getCenterY(other.box) - getCenterY(segment.box)) : Infinity
+        )
+      );
+      const ranks = [
+        before.length,
+        after.length,
+        countRun(segment, before, pitch),
+        countRun(segment, after, pitch),
+      ];
+      return [segment, { previous, next, ranks }];
+    })
+  );
+}
+
+function getDistanceEm({ box, name }: ItemBlock, segment: Segment): number {
+  const gapX = Math.max(0, -getOverlapX(box, segment.box)) * (segment.box.right < box.left ? 3 : 1);
+  const offsetY = Math.abs(getCenterY(segment.box) - getCenterY(name.box));
+  return (
+    (Math.max(0, -getOverlapY(box, segment.box)) +
+      HORIZONTAL_DISTANCE_FACTOR * gapX +
+      0.1 * offsetY) /
+    name.line.fontSize
+  );
+}
+
+/** The ways in which a menu can place a price relative to its item. */
+function getPlacements({ name, members }: ItemBlock, segment: Segment): boolean[] {
+  const lastMember = members.at(-1) ?? name;
+  return [
+    segment === name,
+    segment !== name && getRowPrice(name) === segment,
+    name.left === segment,
+    name.priceBelow === segment,
+    name.priceAbove === segment,
+    members.includes(segment),
+    members.some((member) => member !== segment && getRowPrice(member) === segment),
+    getRowPrice(lastMember) === segment,
+    lastMember.priceBelow === segment,
+  ];
+}
+
+function describeOffset({ name, box, members }: ItemBlock, segment: Segment): FeatureList {
+  const em = name.line.fontSize;
+  return [
+    (getCenterY(segment.box) - getCenterY(name.box)) / em,
+    (getCenterY(segment.box) - getCenterY(box)) / em,
+    (segment.box.bottom - box.bottom) / em,
+    (segment.box.left - name.box.right) / em,
+    (segment.box.left - box.right) / em,
+    (segment.box.left - name.box.left) / em,
+    Math.abs(getCenterX(segment.box) - getCenterX(name.box)) / em,
+    getRowOverlap(segment.box, name.box),
+    segment.style.logFontSize - name.style.logFontSize,
+    members.length,
+    [name, ...members].filter((member) => member.index < segment.index && member.prices.length > 0)
+      .length,
+    getRowPrice(name) !== undefined,
+  ];
+}
+
+/** Returns the nearest prices of each of `blocks`, with the features of each pair. */
+export function findPriceCandidates(
+  blocks: readonly ItemBlock[],
+  segments: readonly Segment[],
+  probabilities: RoleProbabilities
+): PriceCandidate[] {
+  const pricedSegments = segments.filter(({ prices }) => prices.length > 0);
+  const firstPrices = pricedSegments.flatMap(({ prices }) => prices.slice(0, 1));
+  const medianValue = calculateMedian(firstPrices.map((price) => price.value));
+  const currencyShare = calculateMean(firstPrices, (price) => price.hasCurrency);
+  const separatorShare = calculateMean(firstPrices, (price) => price.hasSeparator);
+  const namePositions = findColumnPositions(blocks.map(({ name }) => name));
+  const pricePositions = findColumnPositions(pricedSegments);
+  const pairs = blocks.flatMap((block) =>
+    pricedSegments
+      .map((segment) => ({ segment, distanceEm: getDistanceEm(block, segment) }))
+      .filter(({ distanceEm }) => distanceEm < MAX_DISTANCE_EM)
+      .sort((first, second) => first.distanceEm - second.distanceEm)
+      .slice(0, CANDIDATE_COUNT)
+      .map(({ segment, distanceEm }, rank) => ({
+        block,
+        segment,
+        distanceEm,
+        rank,
+        placements: getPlacements(block, segment),
+      }))
+  );
+  const placementShares = (pairs[0]?.placements ?? []).map(
+    (_, index) => pairs.filter(({ placements }) => placements[index]).length / blocks.length
+  );
+
+  return pairs.map(({ block, segment, distanceEm, rank, placements }) => {
+    const { name } = block;
+    const em = name.line.fontSize;
+    const [price] = segment.prices;
+    const namePosition = namePositions.get(name);
+    const pricePosition = pricePositions.get(segment);
+    const getOffsetEm = (from?: Segment, to?: Segment) =>
+      from && to ? (getCenterY(to.box) - getCenterY(from.box)) / em : MISSING;
+    const isBetween = ({ box }: Segment) =>
+      box.left > name.box.right &&
+      box.right < segment.box.left + em &&
+      getOverlapY(box, segment.box) > -2 * em;
+    const rival = findMinimum(blocks, (other) =>
+      other === block ? Infinity : getDistanceEm(other, segment)
+    );
+    const label = isPriceOnly(segment) ? getWordNeighbor(segment, 'left') : segment;
+    const features = createFeatureVector(
+      placements,
+      placementShares,
+      describeOffset(block, segment),
+      namePosition?.ranks.map((nameRank, index) => nameRank - (pricePosition?.ranks[index] ?? 0)) ??
+        [],
+      [
+        Math.max(0, ...placementShares.filter((_, index) => placements[index])),
+        distanceEm,
+        rank,
+        rival ? getDistanceEm(rival, segment) - distanceEm : MISSING,
+        getOffsetEm(namePosition?.previous, segment),
+        getOffsetEm(namePosition?.next, segment),
+        getOffsetEm(name, pricePosition?.previous),
+        getOffsetEm(name, pricePosition?.next),
+        getOffsetEm(namePosition?.previous, pricePosition?.previous) - getOffsetEm(name, segment),
+        getOffsetEm(namePosition?.next, pricePosition?.next) - getOffsetEm(name, segment),
+        blocks.filter((other) => isBetween(other.name)).length,
+        pricedSegments.filter(isBetween).length,
+        (pricePosition?.ranks[0] ?? 0) + (pricePosition?.ranks[1] ?? 0),
+        segment.left && segment.left.prices.length > 0
+          ? (segment.box.left - segment.left.box.right) / em
+          : MISSING,
+        segment.right ? (segment.right.box.left - segment.box.right) / em : MISSING,
+        segment.right !== undefined && isPriceOnly(segment.right),
+        segment.profile.letterCount,
+        segment.line.confidence,
+        label === name,
+        label?.profile.hasAddOn ?? false,
+        getRoleProbability(probabilities, label, 'name'),
+        getRoleProbability(probabilities, label, 'heading'),
+        getRoleProbability(probabilities, segment.above, 'heading'),
+        price?.isSurcharge ?? false,
+        Number(price?.hasCurrency) - currencyShare,
+        Number(price?.hasSeparator) - separatorShare,
+        Math.log((0.1 + (price?.value ?? 0)) / (0.1 + medianValue)),
+      ]
+    );
+    return { block, segment, features };
+  });
+}

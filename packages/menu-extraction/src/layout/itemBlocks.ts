@@ -1,0 +1,105 @@
+import type { Box } from '../textPage';
+import { getGapEm } from './features/relations';
+import { getUnionBox, isSameRow } from './geometry';
+import { getRoleProbability, type Role, type RoleProbabilities } from './roles';
+import { getWordNeighbor, type Segment } from './segments';
+import { completesHyphenatedWord, isMenuNote, selectRole } from './selectRoles';
+
+/** The segments of one dish or drink. */
+export interface ItemBlock {
+  name: Segment;
+  /** `name` and its continuations. */
+  nameLines: Segment[];
+  /** Every segment of the item except `name` and separate prices, in reading order. */
+  members: Segment[];
+  box: Box;
+}
+
+export interface Link {
+  parent: Segment;
+  probability: number;
+}
+
+/** A description that is left out hides its allergens, so a weak link suffices for it. */
+const MIN_LINK_PROBABILITIES: Partial<Record<Role, number>> = {
+  continuation: 0.1,
+  alternate: 0.1,
+  description: 0.1,
+  other: 0.5,
+};
+const MIN_NOTE_LINK_PROBABILITY = 0.9;
+const MIN_ORPHAN_NAME_PROBABILITY = 0.2;
+const MAX_MARK_GAP_EM = 1.2;
+
+export function sortByReadingOrder(segments: readonly Segment[]): Segment[] {
+  return segments.toSorted((first, second) =>
+    isSameRow(first.box, second.box) ? first.box.left - second.box.left : first.index - second.index
+  );
+}
+
+/** Returns the segment that a code list, quantity or unread line follows. */
+function findMarkParent(segment: Segment): Segment | undefined {
+  const left = getWordNeighbor(segment, 'left');
+  const above = getGapEm(segment, segment.above) < MAX_MARK_GAP_EM ? segment.above : undefined;
+  const startsLine =
+    above && Math.abs(above.box.left - segment.box.left) < 2 * segment.line.fontSize;
+  return startsLine ? above : (left ?? above);
+}
+
+/** Groups `segments` into items. `findLink` returns the most probable parent of a segment. */
+export function buildItemBlocks(
+  segments: readonly Segment[],
+  probabilities: RoleProbabilities,
+  findLink: (segment: Segment) => Link | undefined
+): { blocks: ItemBlock[]; roles: Role[] } {
+  const roles = segments.map((segment) => selectRole(segment, probabilities));
+  const blocksBySegment = new Map<Segment, ItemBlock | undefined>();
+
+  const findParent = (segment: Segment, role: Role) => {
+    if (segment.profile.letterCount < 2) {
+      return segment.text === '' && segment.prices.length > 0 ? undefined : findMarkParent(segment);
+    }
+    if (completesHyphenatedWord(segment)) return segment.above;
+    const minProbability = isMenuNote(segment)
+      ? MIN_NOTE_LINK_PROBABILITY
+      : MIN_LINK_PROBABILITIES[role];
+    const link = minProbability && findLink(segment);
+    return link && link.probability >= minProbability ? link.parent : undefined;
+  };
+
+  const resolveBlock = (segment: Segment): ItemBlock | undefined => {
+    if (blocksBySegment.has(segment)) return blocksBySegment.get(segment);
+    // The placeholder ends a cycle of parents.
+    blocksBySegment.set(segment, undefined);
+    const role = roles[segment.index] ?? 'other';
+    const parent = findParent(segment, role);
+    let block = parent && resolveBlock(parent);
+    const isItemText = role === 'continuation' || role === 'alternate' || role === 'description';
+    if (parent && block) {
+      block.members.push(segment);
+      if (role === 'continuation' && block.nameLines.includes(parent))
+        block.nameLines.push(segment);
+      else if (role !== 'alternate') roles[segment.index] = 'description';
+    } else if (
+      role === 'name' ||
+      (isItemText &&
+        getRoleProbability(probabilities, segment, 'name') >= MIN_ORPHAN_NAME_PROBABILITY)
+    ) {
+      roles[segment.index] = 'name';
+      block = { name: segment, nameLines: [segment], members: [], box: segment.box };
+    }
+    blocksBySegment.set(segment, block);
+    return block;
+  };
+
+  const blocks = [...new Set(segments.map(resolveBlock))].filter((block) => block !== undefined);
+  for (const block of blocks) {
+    block.members = sortByReadingOrder(block.members);
+    block.box = getUnionBox(
+      [block.name, ...block.members.filter(({ profile }) => profile.letterCount >= 2)].map(
+        ({ box }) => box
+      )
+    );
+  }
+  return { blocks: blocks.sort((first, second) => first.name.index - second.name.index), roles };
+}

@@ -1,0 +1,8 @@
+import '../textPage';
+
+declare module '../textPage' {
+  interface TextLine {
+    words?: (Pick<TextLine, 'text' | 'fontSize' | 'strokeRatio' | 'inkColor' | 'slant'> &
+      Pick<Box, 'left' | 'right'>)[];
+  }
+}

@@ -1,0 +1,106 @@
+import { foldText } from '@dishvane/core';
+import { findAllergensInText, getFoodTextFeatures } from '@dishvane/food-analysis';
+
+import { countLetters } from '../text/characters';
+import { findCues, hasCue, hasOnlyCues, startsWithCue } from '../text/cues';
+import { isLegendText } from '../text/legend';
+import type { DraftItem, DraftNote } from './menuDraft';
+
+const MAX_NOTICE_COUNT = 8;
+const MAX_STATEMENT_COUNT = 40;
+const MAX_SENTENCE_LENGTH = 400;
+const MIN_NOTICE_LETTER_COUNT = 14;
+const STEM_LENGTH = 4;
+
+/** A statement of ingredients, such as "All curries are served with naan". */
+export interface SharedStatement {
+  text: string;
+  appliesTo: (item: DraftItem) => boolean;
+}
+
+function splitSentences(text: string): string[] {
+  return text.split(/(?<=\p{L}{3}[.!]) (?=\p{Lu})|(?<=。)| (?=\*)/u).map((sentence) =>
+    sentence
+      .replace(/^[*•· ]+/, '')
+      .slice(0, MAX_SENTENCE_LENGTH)
+      .trim()
+  );
+}
+
+/** Returns the items that the subject of `foldedText` names: "curries" in "all curries come with". */
+function findSubjectItems(foldedText: string, items: readonly DraftItem[]): Set<DraftItem> {
+  const [verb] = findCues(foldedText, 'serving');
+  const stems = (
+    foldedText.slice(0, verb ? foldedText.indexOf(verb) : 0).match(/\p{L}{4,}/gu) ?? []
+  )
+    .filter((word) => !hasOnlyCues(word, 'universal') && !hasOnlyCues(word, 'anyDish'))
+    .map((word) => word.slice(0, Math.max(STEM_LENGTH, word.length - 3)));
+  if (stems.length === 0) return new Set();
+  return new Set(
+    items.filter(({ name, section, description }) =>
+      stems.some((stem) => foldText([name, section, description].join(' ')).includes(stem))
+    )
+  );
+}
+
+function createStatement(
+  { text, section }: DraftNote,
+  items: readonly DraftItem[]
+): SharedStatement {
+  const subjectItems = findSubjectItems(foldText(text), items);
+  const isMenuWide = section === null && subjectItems.size === 0;
+  return {
+    text,
+    appliesTo: (item) =>
+      isMenuWide || subjectItems.has(item) || (section !== null && item.section === section),
+  };
+}
+
+function isStatement({ text, section }: DraftNote): boolean {
+  const foldedText = foldText(text);
+  const { dishTermCount, ingredientTermCount, foodCoverage } = getFoodTextFeatures(text);
+  if (
+    dishTermCount + ingredientTermCount === 0 ||
+    hasCue(foldedText, 'addOn') ||
+    hasCue(foldedText, 'hours')
+  )
+    return false;
+  if (section !== null)
+    return (
+      hasCue(foldedText, 'serving') ||
+      startsWithCue(foldedText, 'connector') ||
+      (foodCoverage > 0.5 && /[,、，]/.test(text))
+    );
+  return (
+    startsWithCue(foldedText, 'serving') ||
+    (hasCue(foldedText, 'universal') && hasCue(foldedText, 'serving'))
+  );
+}
+
+/** Sorts the sentences of `notes` into warnings for the whole menu and statements about items. */
+export function interpretNotes(notes: readonly DraftNote[], items: readonly DraftItem[]) {
+  const notices = new Set<string>();
+  const statements: SharedStatement[] = [];
+  for (const note of notes) {
+    const warnings: string[] = [];
+    for (const text of splitSentences(note.text).filter((sentence) => !isLegendText(sentence))) {
+      const foldedText = foldText(text);
+      const mentionsTraces = hasCue(foldedText, 'traces');
+      if (hasCue(foldedText, 'warning') || (mentionsTraces && note.section === null))
+        warnings.push(text);
+      else if (mentionsTraces || isStatement({ ...note, text })) {
+        if (statements.length < MAX_STATEMENT_COUNT)
+          statements.push(createStatement({ ...note, text }, items));
+      } else if (
+        hasCue(foldedText, 'serving') &&
+        hasCue(foldedText, 'allergenName') &&
+        findAllergensInText(text).length > 0
+      ) {
+        // The scope is unknown, but the diner must still see the allergen.
+        warnings.push(text);
+      }
+    }
+    if (countLetters(warnings.join('')) >= MIN_NOTICE_LETTER_COUNT) notices.add(warnings.join(' '));
+  }
+  return { notices: [...notices].slice(0, MAX_NOTICE_COUNT), statements };
+}

@@ -1,0 +1,65 @@
+import { findMinimum } from '../../../src/collections';
+import { findBoundaryOffsets } from '../../../src/layout/features/boundaryFeatures';
+import { createSegments, type Segment } from '../../../src/layout/segments';
+import { createRandom } from '../random';
+import type { SegmentLabel, TrainingPage } from '../trainingPage';
+import { composeMenu } from './composeMenu';
+import { type SimulatedLine, simulateOcr } from './simulateOcr';
+import type { PlacedWord } from './typesetter';
+
+/** Returns a function that gives the composed words within a range of offsets in `segment`'s line. */
+function createWordFinder({ line }: Segment, lines: SimulatedLine[]) {
+  const characterWords = lines
+    .filter((source) => line.words?.some((word) => word === source.line.words?.[0]))
+    .sort((first, second) => first.line.box.left - second.line.box.left)
+    .flatMap(({ words }) =>
+      words.flatMap((word) => Array.from(word.text.replaceAll(' ', ''), () => word))
+    );
+  const countCharacters = (offset: number) => line.text.slice(0, offset).replaceAll(' ', '').length;
+  return (start: number, end: number): PlacedWord[] =>
+    characterWords.slice(countCharacters(start), countCharacters(end));
+}
+
+function labelSegment(
+  { text, textStart }: Segment,
+  findWords: ReturnType<typeof createWordFinder>
+): SegmentLabel {
+  const [word] = findWords(textStart, textStart + text.length).flatMap(({ role, itemIndex }) =>
+    role === 'price' || role === 'mark' ? [] : [{ role, itemIndex }]
+  );
+  if (!word) return { roles: ['other', 'description'] };
+  const label = { roles: [word.role], itemIndex: word.itemIndex };
+  if (word.role !== 'name' && word.role !== 'continuation') return label;
+  const getRole = (offset: number) =>
+    findWords(textStart + offset, textStart + offset + 1)[0]?.role;
+  const boundaries = findBoundaryOffsets(text).flatMap((offset) => {
+    const kind = getRole(offset);
+    return kind === 'description' || kind === 'alternate' ? [{ offset, kind }] : [];
+  });
+  const boundary = findMinimum(boundaries, ({ offset }) => offset);
+  return { ...label, boundaries: boundary ? [boundary] : [] };
+}
+
+/** Returns a generated menu page whose labels are all known. */
+export function createSyntheticPage(seed: number): TrainingPage {
+  const random = createRandom(seed);
+  const menu = composeMenu(random, random.getNumber(0, 0.35));
+  const { page, lines } = simulateOcr(menu, random);
+  const segments = createSegments(page);
+  const labels: TrainingPage['labels'] = new Map();
+  const prices: TrainingPage['prices'] = new Map(
+    menu.dishes.map((_, itemIndex) => [itemIndex, null])
+  );
+  for (const segment of segments) {
+    const findWords = createWordFinder(segment, lines);
+    labels.set(
+      segment,
+      segment.line.words ? labelSegment(segment, findWords) : { roles: ['other'], itemIndex: null }
+    );
+    const priceWord = segment.prices
+      .flatMap(({ start, end }) => findWords(start, end))
+      .find(({ role }) => role === 'price');
+    if (typeof priceWord?.itemIndex === 'number') prices.set(priceWord.itemIndex, segment);
+  }
+  return { segments, labels, prices };
+}
