@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -26,7 +26,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Dishvane API', version },
+      info: { title: 'Dishvane API', version: manifest.version },
       components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (input) => {
