@@ -47,9 +47,9 @@ export const test = baseTest.extend<TestFixtures, { workerServer: DevServer }>({
       return diner;
     }),
 
-  openApp: ({ page, baseURL = '' }, provide) =>
+  openApp: ({ page, baseURL }, provide) =>
     provide(async (diner) => {
-      await storeToken(page, baseURL, diner.token);
+      await storeToken(page, baseURL ?? '', diner.token);
       await page.goto('/');
       await expect(page.getByRole('heading', { name: "What's on the menu?" })).toBeVisible();
     }),
