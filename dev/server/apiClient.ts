@@ -67,6 +67,11 @@ export class ApiClient {
     return { status, headers: response.headers, body: text ? JSON.parse(text) : undefined };
   }
 
+  /** Returns the response's body, and rejects unless its status is 2xx. */
+  async fetchBody(method: string, path: string, body?: unknown): Promise<unknown> {
+    return getSuccessBody(await this.request(method, path, body));
+  }
+
   postScan(input: ScanInput, headers?: RequestHeaders): Promise<ApiResponse> {
     return this.request('POST', '/scans', createScanBody(input), headers);
   }
@@ -78,7 +83,7 @@ export class ApiClient {
 
   /** Polls until the scan is done, failed or cancelled. */
   async waitForScan(scanId: string): Promise<Scan> {
-    const scan = scanSchema.parse(getSuccessBody(await this.request('GET', `/scans/${scanId}`)));
+    const scan = scanSchema.parse(await this.fetchBody('GET', `/scans/${scanId}`));
     return scan.status === 'analyzing' ? this.waitForScan(scanId) : scan;
   }
 
@@ -90,7 +95,7 @@ export class ApiClient {
   async buyPremium(expiresAt = new Date(Date.now() + PREMIUM_DURATION_MS)): Promise<void> {
     const productId = PREMIUM_PRODUCT_IDS.monthly;
     const receipt = JSON.stringify({ purchaseId: randomUUID(), productId, expiresAt });
-    getSuccessBody(await this.request('POST', '/billing/verify', { platform: 'ios', receipt }));
+    await this.fetchBody('POST', '/billing/verify', { platform: 'ios', receipt });
   }
 }
 
@@ -103,9 +108,8 @@ export async function signInWithInbox(
   email = `diner-${randomUUID()}@example.com`
 ): Promise<SignedInClient> {
   const client = new ApiClient(url);
-  getSuccessBody(await client.request('POST', '/auth/code/request', { email }));
+  await client.fetchBody('POST', '/auth/code/request', { email });
   const code = await inbox.waitForCode(email);
-  const response = await client.request('POST', '/auth/code/verify', { email, code });
-  const session = sessionSchema.parse(getSuccessBody(response));
-  return Object.assign(new ApiClient(url), session);
+  const session = await client.fetchBody('POST', '/auth/code/verify', { email, code });
+  return Object.assign(new ApiClient(url), sessionSchema.parse(session));
 }

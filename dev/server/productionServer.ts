@@ -40,7 +40,7 @@ export interface Deployment extends Closeable {
 async function linkProductionDependencies(directory: string): Promise<void> {
   const { stdout } = await promisify(execFile)(
     'npm',
-    ['ls', '--omit=dev', '--workspace=backend', '--all', '--parseable'],
+    ['ls', '--package-lock-only', '--omit=dev', '--workspace=backend', '--all', '--parseable'],
     { cwd: ROOT_DIRECTORY }
   );
   const locations = stdout.split('\n').map((line) => path.relative(ROOT_DIRECTORY, line));
@@ -104,13 +104,15 @@ export function createDeployment(analysisModulePath?: string): Promise<Deploymen
       DATABASE_URL: databaseUrl,
       SMTP_URL: inbox.smtpUrl,
       HOST: '127.0.0.1',
-      // Keeps a linked package from resolving its imports in the checkout's node_modules.
-      NODE_OPTIONS: '--preserve-symlinks',
     };
 
     async function startProcess(settings: Environment = {}, commandPrefix: string[] = []) {
       const command = [...commandPrefix, process.execPath, path.join(outputDirectory, 'main.js')];
-      return resources.add(await spawnServer(command, { ...environment, ...settings }, inbox));
+      // Keeps a linked package from resolving its imports in the checkout's node_modules.
+      const NODE_OPTIONS = `--preserve-symlinks ${settings.NODE_OPTIONS ?? ''}`;
+      return resources.add(
+        await spawnServer(command, { ...environment, ...settings, NODE_OPTIONS }, inbox)
+      );
     }
     return { databaseUrl, startProcess };
   });

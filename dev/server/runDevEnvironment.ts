@@ -5,7 +5,7 @@ import { networkInterfaces } from 'node:os';
 import { closeOnSignal, exitWithStartupError, type Analyzer } from '@dishvane/backend';
 import qrcode from 'qrcode-terminal';
 
-import { getDevDatabaseUrl } from './databases';
+import { ensureDatabase, getDevDatabaseUrl } from './databases';
 import { startDevServer } from './devServer';
 import { startExpoServer } from './expoServer';
 import { ResourceStack } from './resourceStack';
@@ -54,19 +54,24 @@ export async function runDevEnvironment(usageHint: string, analyzer?: Analyzer):
   try {
     const apiPort = await getFreePort('PORT');
     const appPort = await getFreePort('APP_PORT');
-    resources.add(
-      await startDevServer({
+    const databaseUrl = getDevDatabaseUrl();
+    await ensureDatabase(databaseUrl);
+
+    printLine('Starting the server and the app…');
+    const [expoServer] = await Promise.all([
+      startExpoServer(appPort, apiPort).then((server) => resources.add(server)),
+      startDevServer({
         port: apiPort,
-        databaseUrl: getDevDatabaseUrl(),
+        databaseUrl,
         analyzer,
         // A phone reaches the API over the local network.
         settings: { HOST: '0.0.0.0' },
         onCode: (email, code) => printLine(`Sign-in code for ${email}: ${code}`),
-      })
-    );
-    const expoServer = resources.add(await startExpoServer(appPort, apiPort));
+      }).then((server) => resources.add(server)),
+    ]);
     printInstructions(appPort, apiPort, usageHint);
     await expoServer.exited;
+    // Stops the rest if the Expo dev server ends first.
     process.kill(process.pid, 'SIGTERM');
   } catch (error) {
     await resources.close();

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { MAX_IMAGE_BYTES } from '@dishvane/core';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { ApiClient } from '../../../dev/server/apiClient';
@@ -42,6 +43,19 @@ describe('the built server, with production dependencies only', () => {
       'no_menu_detected'
     );
     expect((await client.runScan([truncatedPhoto])).errorCode).toBe('invalid_image');
+    expect(await getScansUsed(client)).toBe(0);
+  });
+
+  it('refuses a burst of bad uploads under a 128 MB heap limit', async () => {
+    const settings = { PROCESS_ROLE: 'api', NODE_OPTIONS: '--max-old-space-size=128' };
+    const client = await (await deployment.startProcess(settings)).signIn();
+    const files = [0, 20, MAX_IMAGE_BYTES, 3 * MAX_IMAGE_BYTES].map((byteCount) =>
+      Buffer.alloc(byteCount, 'menu')
+    );
+    const responses = await repeatInParallel(20, (index) =>
+      client.postScan([files[index % files.length]])
+    );
+    expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([400, 413]));
     expect(await getScansUsed(client)).toBe(0);
   });
 

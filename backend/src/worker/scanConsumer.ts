@@ -25,6 +25,8 @@ const CAPACITY_REPORT_INTERVAL_MS = 2000;
 const INITIAL_PAGE_DURATION_MS = 2000;
 /** Weight of the latest scan in the moving average of the duration per page. */
 const SMOOTHING_FACTOR = 0.15;
+/** Limits the effect of one hung scan on that average. */
+const MAX_SAMPLE_RATIO = 4;
 
 const jobPayloadSchema = z.object({ scanId: z.uuid() });
 
@@ -49,8 +51,14 @@ export function startScanConsumer(
     const durationMs = Math.round(performance.now() - startedAtMs);
     const pageCount = Math.max(1, scan.imageCount);
     logger.info({ scanId: scan.id, source, pageCount, outcome, durationMs }, 'scan processed');
-    if (outcome === 'aborted') return;
-    pageDurationMs += SMOOTHING_FACTOR * (durationMs / pageCount - pageDurationMs);
+    recordPageDuration(durationMs / pageCount, outcome === 'done');
+  }
+
+  /** A scan that ended early gives only a lower bound, so it can raise the average but not lower it. */
+  function recordPageDuration(durationMs: number, isComplete: boolean): void {
+    if (!isComplete && durationMs < pageDurationMs) return;
+    const sampleMs = Math.min(durationMs, MAX_SAMPLE_RATIO * pageDurationMs);
+    pageDurationMs += SMOOTHING_FACTOR * (sampleMs - pageDurationMs);
   }
 
   /** The runner also stops when it cannot record the end of a job, and is then started again. */
