@@ -77,7 +77,7 @@ export function createScanSubmission(
   }
 
   async function runScan(options: RunOptions): Promise<Scan> {
-    const isResumed = attempt !== null;
+    const isResumed = Boolean(attempt?.scanId);
     const currentAttempt = (attempt ??= { idempotencyKey: generateId(), scanId: null });
     currentAttempt.scanId ??= await uploadInput(currentAttempt.idempotencyKey, options);
     const scan = await pollUntilEnded(currentAttempt.scanId, options);
