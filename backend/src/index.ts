@@ -1,9 +1,9 @@
 export type { AnalysisInput, Analyzer } from './analysis/analyzer';
-export { startAnalyzerPool, type AnalysisProgram } from './analysis/analyzerPool';
+export { startAnalyzerPool } from './analysis/analyzerPool';
 export type { ReceiptVerifier } from './billing/receiptVerifier';
 export { parseConfig, type Config } from './config';
 export { ApiError } from './http/apiError';
-export { systemClock, type Clock } from './runtime/clock';
+export { systemClock } from './runtime/clock';
 export { createLogger } from './runtime/logger';
 export { closeOnSignal, exitWithStartupError, type Closeable } from './runtime/shutdown';
 export { createServer, type ServerDependencies } from './server';

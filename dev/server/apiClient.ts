@@ -13,7 +13,7 @@ import type { Inbox } from './inbox';
 
 const PREMIUM_DURATION_MS = 30 * 86_400_000;
 
-export interface ApiResponse {
+interface ApiResponse {
   status: number;
   headers: Headers;
   body: unknown;

@@ -33,7 +33,7 @@ const CORS_OPTIONS = {
 };
 
 /** Without `analyzer`, child processes run the real analysis. */
-export interface DevServerOptions extends Partial<Omit<ServerDependencies, 'config'>> {
+interface DevServerOptions extends Partial<Omit<ServerDependencies, 'config'>> {
   /** Default: a free port. */
   port?: number;
   /** Created if it is missing. Default: a temporary database that `close` drops. */

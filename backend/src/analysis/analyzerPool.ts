@@ -15,7 +15,7 @@ const CLOSE_TIMEOUT_MS = 2000;
 /** A lone scan uses this many cores; more threads add little speed. */
 const MAX_DEFAULT_THREAD_COUNT = 4;
 
-export interface AnalysisProgram {
+interface AnalysisProgram {
   /** A module that calls `serveAnalyzer`. */
   moduleUrl: URL;
   nodeArguments?: string[];

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const apiErrorCodeSchema = z.enum([
+const apiErrorCodeSchema = z.enum([
   'invalid_request',
   'invalid_image',
   'too_many_images',
