@@ -6,13 +6,7 @@ export interface Box {
   bottom: number;
 }
 
-/** A run of text on one baseline with no column-sized gap inside. */
-export interface TextLine {
-  /** Empty when text was detected in `box` but could not be recognized. */
-  text: string;
-  box: Box;
-  /** From 0 to 1; 1 for a PDF text layer. */
-  confidence: number;
+export interface TextStyle {
   /** Estimated em size in pixels. */
   fontSize: number;
   /** Stroke width divided by `fontSize`: about 0.08 for regular type and 0.14 for bold. */
@@ -22,8 +16,23 @@ export interface TextLine {
   backgroundColor: [number, number, number];
   /** Horizontal shear of the strokes: 0 for upright type and about 0.2 for italics. */
   slant: number;
+}
+
+interface TextWord extends Omit<TextStyle, 'backgroundColor'>, Pick<Box, 'left' | 'right'> {
+  text: string;
+}
+
+/** A run of text on one baseline with no column-sized gap inside. */
+export interface TextLine extends TextStyle {
+  /** Empty when text was detected in `box` but could not be recognized. */
+  text: string;
+  box: Box;
+  /** From 0 to 1; 1 for a PDF text layer. */
+  confidence: number;
   /** True when the text runs from top to bottom. */
   isVertical: boolean;
+  /** The words of `text`, if their styles were measured separately. Absent for vertical text. */
+  words?: TextWord[];
   /**
    * The corners of `box` in the photo after its EXIF orientation is applied, clockwise from the top
    * left. Absent for a PDF text layer.

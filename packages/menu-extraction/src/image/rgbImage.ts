@@ -1,6 +1,7 @@
 import { MAX_IMAGE_PIXELS } from '@dishvane/core';
 import sharp, { type Sharp } from 'sharp';
 
+import type { Box } from '../textPage';
 import { createDamagedImageError, validateImage } from './validateImage';
 
 /** Larger images are reduced while decoding. The app uploads at most 1,600 pixels. */
@@ -35,7 +36,17 @@ export async function decodeImage(image: Buffer): Promise<RgbImage> {
   });
 }
 
-export function resizeImage(image: RgbImage, width: number, height: number): Promise<RgbImage> {
+/** Resizes a box of `image` with integer bounds to exactly `width` × `height`. */
+export function resizeImageArea(
+  image: RgbImage,
+  { left, top, right, bottom }: Box,
+  width: number,
+  height: number
+): Promise<RgbImage> {
   const raw = { width: image.width, height: image.height, channels: 3 } as const;
-  return readPixels(sharp(image.pixels, { raw }).resize(width, height, { fit: 'fill' }));
+  return readPixels(
+    sharp(image.pixels, { raw })
+      .extract({ left, top, width: right - left, height: bottom - top })
+      .resize(width, height, { fit: 'fill' })
+  );
 }

@@ -20,3 +20,12 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
 export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
+
+/** Returns the first item with the highest value. */
+export function findMaxBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number
+): Item | undefined {
+  const values = items.map(getValue);
+  return items[values.indexOf(Math.max(...values))];
+}

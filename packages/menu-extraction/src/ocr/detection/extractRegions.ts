@@ -1,4 +1,5 @@
-import { calculateWeightedQuantile, sumBy } from './statistics';
+import type { Box } from '../../textPage';
+import { calculateWeightedQuantile, sumBy } from '../statistics';
 import {
   getAspectRatio,
   type Point,
@@ -7,7 +8,7 @@ import {
   type TextRegion,
   turnRegion,
   wrapAngle,
-} from './textRegion';
+} from '../geometry/textRegion';
 
 const MIN_PIXEL_PROBABILITY = 0.3;
 const MIN_MEAN_PROBABILITY = 0.5;
@@ -18,16 +19,17 @@ const UNCLIP_RATIO = 1.6;
 const MIN_DIRECTED_ASPECT_RATIO = 5;
 
 /** The detector's output: for each pixel, the probability that it is in the core of a line. */
-export interface ProbabilityMap {
+interface ProbabilityMap {
   probabilities: Float32Array;
   width: number;
   height: number;
-  /** Image pixels per map pixel. */
-  scale: Point;
+  /** The part of the image that the map covers. */
+  area: Box;
 }
 
 /** Returns the 4-connected components of `map`, each as pixel centers in image coordinates. */
-function findComponents({ probabilities, width, scale }: ProbabilityMap): Point[][] {
+function findComponents({ probabilities, width, height, area }: ProbabilityMap): Point[][] {
+  const scale = { x: (area.right - area.left) / width, y: (area.bottom - area.top) / height };
   const isVisited = new Uint8Array(probabilities.length);
   const components: Point[][] = [];
   const stack: number[] = [];
@@ -43,7 +45,10 @@ function findComponents({ probabilities, width, scale }: ProbabilityMap): Point[
     let probabilitySum = 0;
     for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
       const column = index % width;
-      points.push({ x: (column + 0.5) * scale.x, y: ((index - column) / width + 0.5) * scale.y });
+      points.push({
+        x: area.left + (column + 0.5) * scale.x,
+        y: area.top + ((index - column) / width + 0.5) * scale.y,
+      });
       probabilitySum += probabilities[index]!;
       if (column > 0) visitPixel(index - 1);
       if (column < width - 1) visitPixel(index + 1);
@@ -82,7 +87,7 @@ function fitRectangle(points: readonly Point[], angle: number, pixelSize: number
   const region = {
     center: rotatePoint({ x: (start + end) / 2, y: (top + bottom) / 2 }, angle),
     length: end - start + pixelSize,
-    thickness: bottom - top + pixelSize / 2,
+    thickness: Math.max(pixelSize, bottom - top),
     angle,
   };
   return getAspectRatio(region) >= 1 ? region : turnRegion(region, 1);
@@ -108,9 +113,10 @@ function unclipRegion(region: TextRegion): TextRegion {
 
 /** Converts the detector's output to rectangles, each directed along its longer side. */
 export function extractRegions(map: ProbabilityMap): TextRegion[] {
+  const pixelSize = (map.area.right - map.area.left) / map.width;
   const components = findComponents(map).map((points) => ({
     points,
-    core: fitRectangle(points, calculatePrincipalAngle(points), map.scale.x),
+    core: fitRectangle(points, calculatePrincipalAngle(points), pixelSize),
   }));
   const isDirected = (core: TextRegion): boolean =>
     getAspectRatio(core) >= MIN_DIRECTED_ASPECT_RATIO;
@@ -119,7 +125,7 @@ export function extractRegions(map: ProbabilityMap): TextRegion[] {
     unclipRegion(
       isDirected(core)
         ? core
-        : fitRectangle(points, estimateLocalAngle(core.center, directedRegions), map.scale.x)
+        : fitRectangle(points, estimateLocalAngle(core.center, directedRegions), pixelSize)
     )
   );
 }

@@ -1,3 +1,5 @@
+import type { Box } from '../../textPage';
+
 export interface Point {
   x: number;
   y: number;
@@ -48,4 +50,36 @@ export function wrapAngle(angle: number, period: number): number {
 
 export function getAspectRatio(region: TextRegion): number {
   return region.length / region.thickness;
+}
+
+/** Returns the corners clockwise, from the top left of the text. */
+export function getCorners(region: TextRegion): Point[] {
+  const [along, across] = [region.length / 2, region.thickness / 2];
+  return [
+    getRegionPoint(region, -along, -across),
+    getRegionPoint(region, along, -across),
+    getRegionPoint(region, along, across),
+    getRegionPoint(region, -along, across),
+  ];
+}
+
+export function getBounds(points: readonly Point[]): Box {
+  const xs = points.map(({ x }) => x);
+  const ys = points.map(({ y }) => y);
+  return {
+    left: Math.min(...xs),
+    top: Math.min(...ys),
+    right: Math.max(...xs),
+    bottom: Math.max(...ys),
+  };
+}
+
+/** Returns the part of `region` between two offsets from its center along its direction. */
+export function sliceRegion(region: TextRegion, start: number, end: number): TextRegion {
+  return { ...region, center: getRegionPoint(region, (start + end) / 2, 0), length: end - start };
+}
+
+/** Returns true if `region` is nearer to parallel than to perpendicular to `angle`. */
+export function isParallel(region: TextRegion, angle: number): boolean {
+  return Math.abs(wrapAngle(region.angle - angle, Math.PI)) < QUARTER_TURN / 2;
 }

@@ -1,0 +1,83 @@
+import { resizeImageArea, type RgbImage } from '../../image/rgbImage';
+import type { Box } from '../../textPage';
+import { getBounds, getCorners, type TextRegion } from '../geometry/textRegion';
+import type { Detector } from '../inference/models';
+import { calculateWeightedQuantile } from '../statistics';
+import { extractRegions } from './extractRegions';
+
+const DETECTOR_STRIDE_PX = 32;
+const FIRST_PASS_PIXEL_COUNT = 880 ** 2;
+const SECOND_PASS_MAX_PIXEL_COUNT = 1400 ** 2;
+const MAX_ZOOM = 2;
+/** The detector merges or misses lines that are thinner than this in its input. */
+const MIN_THICKNESS_PX = 12;
+const TARGET_THICKNESS_PX = 17;
+/** The margin around the text in the second pass, as a share of the image's longer side. */
+const TEXT_AREA_MARGIN = 0.08;
+
+function convertToBgrPlanes({ pixels, width, height }: RgbImage): Float32Array {
+  const pixelCount = width * height;
+  const planes = new Float32Array(3 * pixelCount);
+  for (let channel = 0; channel < 3; channel++) {
+    for (let index = 0; index < pixelCount; index++) {
+      planes[channel * pixelCount + index] = pixels[3 * index + 2 - channel]! * (2 / 255) - 1;
+    }
+  }
+  return planes;
+}
+
+function calculateZoom({ left, top, right, bottom }: Box, pixelCount: number): number {
+  return Math.min(MAX_ZOOM, Math.sqrt(pixelCount / ((right - left) * (bottom - top))));
+}
+
+async function detectInArea(
+  image: RgbImage,
+  area: Box,
+  zoom: number,
+  runDetector: Detector
+): Promise<TextRegion[]> {
+  const roundSide = (side: number): number =>
+    Math.max(1, Math.round((side * zoom) / DETECTOR_STRIDE_PX)) * DETECTOR_STRIDE_PX;
+  const width = roundSide(area.right - area.left);
+  const height = roundSide(area.bottom - area.top);
+  const planes = convertToBgrPlanes(await resizeImageArea(image, area, width, height));
+  return extractRegions({
+    probabilities: await runDetector(planes, width, height),
+    width,
+    height,
+    area,
+  });
+}
+
+function getTextArea({ width, height }: RgbImage, regions: readonly TextRegion[]): Box {
+  const { left, top, right, bottom } = getBounds(regions.flatMap(getCorners));
+  const margin = TEXT_AREA_MARGIN * Math.max(width, height);
+  return {
+    left: Math.max(0, Math.floor(left - margin)),
+    top: Math.max(0, Math.floor(top - margin)),
+    right: Math.min(width, Math.ceil(right + margin)),
+    bottom: Math.min(height, Math.ceil(bottom + margin)),
+  };
+}
+
+/** Finds the text lines of `image`. Small print is detected again at a higher resolution. */
+export async function detectRegions(image: RgbImage, runDetector: Detector): Promise<TextRegion[]> {
+  const imageArea = { left: 0, top: 0, right: image.width, bottom: image.height };
+  const zoom = calculateZoom(imageArea, FIRST_PASS_PIXEL_COUNT);
+  const regions = await detectInArea(image, imageArea, zoom, runDetector);
+  const thickness = calculateWeightedQuantile(
+    regions,
+    0.3,
+    (region) => region.thickness,
+    ({ length }) => Math.sqrt(length)
+  );
+  if (regions.length === 0 || thickness * zoom >= MIN_THICKNESS_PX) return regions;
+  const textArea = getTextArea(image, regions);
+  const maxZoom = calculateZoom(textArea, SECOND_PASS_MAX_PIXEL_COUNT);
+  return detectInArea(
+    image,
+    textArea,
+    Math.min(maxZoom, TARGET_THICKNESS_PX / thickness),
+    runDetector
+  );
+}

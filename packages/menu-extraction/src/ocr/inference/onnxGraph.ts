@@ -1,0 +1,95 @@
+import { create } from '@bufbuild/protobuf';
+import {
+  AttributeProto_AttributeType,
+  type GraphProto,
+  type NodeProto,
+  NodeProtoSchema,
+  type TensorProto,
+  TensorProto_DataType,
+  TensorProtoSchema,
+  type ValueInfoProto,
+  ValueInfoProtoSchema,
+} from 'onnx-buf';
+
+/** Creates a node. A number becomes a float attribute, and an array an integer list. */
+export function createNode(
+  opType: string,
+  input: string[],
+  outputName: string,
+  attributes: Record<string, number | number[]> = {}
+): NodeProto {
+  const attribute = Object.entries(attributes).map(([name, value]) =>
+    Array.isArray(value)
+      ? { name, type: AttributeProto_AttributeType.INTS, ints: value.map(BigInt) }
+      : { name, type: AttributeProto_AttributeType.FLOAT, f: value }
+  );
+  return create(NodeProtoSchema, { opType, input, output: [outputName], attribute });
+}
+
+export function replaceNode(graph: GraphProto, node: NodeProto, replacements: NodeProto[]): void {
+  graph.node.splice(graph.node.indexOf(node), 1, ...replacements);
+}
+
+export function findConsumers(graph: GraphProto, node: NodeProto): NodeProto[] {
+  return graph.node.filter(({ input }) => input.includes(node.output[0]!));
+}
+
+/** Returns the node that reads the output of `node`, if it is the only one and is an `opType`. */
+export function findSoleConsumer(
+  graph: GraphProto,
+  node: NodeProto | undefined,
+  opType: string
+): NodeProto | undefined {
+  const [consumer, ...otherConsumers] = node ? findConsumers(graph, node) : [];
+  return consumer?.opType === opType && otherConsumers.length === 0 ? consumer : undefined;
+}
+
+export function findInitializer(graph: GraphProto, name?: string): TensorProto | undefined {
+  return graph.initializer.find((tensor) => tensor.name === name);
+}
+
+export function readFloats({ rawData, floatData }: TensorProto): Float32Array {
+  return rawData.length > 0
+    ? new Float32Array(new Uint8Array(rawData).buffer)
+    : Float32Array.from(floatData);
+}
+
+/** Adds the float tensor `name` to `graph`, replacing any of that name, and returns `name`. */
+export function setInitializer(
+  graph: GraphProto,
+  name: string,
+  values: Float32Array,
+  dims: bigint[] = [BigInt(values.length)]
+): string {
+  const rawData = new Uint8Array(values.buffer);
+  graph.initializer = graph.initializer.filter((tensor) => tensor.name !== name);
+  graph.initializer.push(
+    create(TensorProtoSchema, { name, dims, rawData, dataType: TensorProto_DataType.FLOAT })
+  );
+  return name;
+}
+
+export function convertConstantsToInitializers(graph: GraphProto): void {
+  for (const { opType, attribute, output } of graph.node) {
+    if (opType === 'Constant') graph.initializer.push({ ...attribute[0]!.t!, name: output[0]! });
+  }
+  graph.node = graph.node.filter(({ opType }) => opType !== 'Constant');
+}
+
+export function createFloatValues(names: string[]): ValueInfoProto[] {
+  const value = { case: 'tensorType', value: { elemType: TensorProto_DataType.FLOAT } } as const;
+  return names.map((name) => create(ValueInfoProtoSchema, { name, type: { value } }));
+}
+
+/** Removes the nodes and initializers on which no output of `graph` depends. */
+export function pruneGraph(graph: GraphProto): void {
+  const requiredNames = new Set(graph.output.map(({ name }) => name));
+  const isRequired = ({ output }: NodeProto): boolean =>
+    output.some((name) => requiredNames.has(name));
+  for (const node of graph.node.toReversed()) {
+    if (isRequired(node)) for (const name of node.input) requiredNames.add(name);
+  }
+  graph.node = graph.node.filter(isRequired);
+  graph.initializer = graph.initializer.filter(({ name }) => requiredNames.has(name));
+  graph.valueInfo = [];
+}

@@ -1,0 +1,99 @@
+import { Worker } from 'node:worker_threads';
+
+import type { InferenceSession } from 'onnxruntime-node';
+
+import { findMaxBy, sumBy } from '../statistics';
+
+/** Gray levels in row-major order, from -1 for ink to 1 for the background. */
+export interface GrayCrop {
+  levels: Float32Array;
+  width: number;
+  height: number;
+}
+
+export interface RecognizerInput {
+  crop: GrayCrop;
+  /** The same region at the same width and a greater height; replaces PP-OCRv4's embedding. */
+  tallCrop?: GrayCrop;
+}
+
+/** Row-major matrices. A frame is 8 crop pixels wide and has 2 steps. */
+export interface RecognizerOutput {
+  /** Probabilities by step and class. */
+  bases: Float32Array;
+  innerMarks: Float32Array;
+  outerMarks: Float32Array;
+  /** The frames that may hold a Han character; each has a row in the next two matrices. */
+  hanFrames: Float32Array;
+  hanClasses: Float32Array;
+  hanProbabilities: Float32Array;
+  /** By frame, the base class that PP-OCRv4 alone finds most probable. */
+  pretrainedClasses: Float32Array;
+  pretrainedProbabilities: Float32Array;
+  /** The probabilities that the glyphs are rotated counterclockwise by 0, 1, 2 or 3 × 90°. */
+  orientations: Float32Array;
+}
+
+interface RecognizerWorkerData {
+  backbone: Uint8Array;
+  head: Uint8Array;
+  sessionOptions: InferenceSession.SessionOptions;
+}
+
+interface PendingRequest {
+  pixelCount: number;
+  resolve: (output: RecognizerOutput) => void;
+  reject: (error: Error) => void;
+}
+
+/** A worker that answers in request order, restarts after a failure and lets an idle process exit. */
+class RecognizerThread {
+  private readonly createWorker: () => Worker;
+  private readonly requests: PendingRequest[] = [];
+  private worker: Worker | undefined;
+
+  constructor(createWorker: () => Worker) {
+    this.createWorker = createWorker;
+  }
+
+  get pendingPixelCount(): number {
+    return sumBy(this.requests, ({ pixelCount }) => pixelCount);
+  }
+
+  runRecognizer(input: RecognizerInput): Promise<RecognizerOutput> {
+    const worker = (this.worker ??= this.startWorker());
+    const pixelCount = input.crop.levels.length + (input.tallCrop?.levels.length ?? 0);
+    worker.ref();
+    worker.postMessage(input);
+    return new Promise((resolve, reject) => this.requests.push({ pixelCount, resolve, reject }));
+  }
+
+  private startWorker(): Worker {
+    const worker = this.createWorker();
+    worker.on('message', (output: RecognizerOutput) => {
+      this.requests.shift()?.resolve(output);
+      if (this.requests.length === 0) worker.unref();
+    });
+    worker.on('error', (error: Error) => {
+      this.worker = undefined;
+      for (const { reject } of this.requests.splice(0)) reject(error);
+    });
+    return worker;
+  }
+}
+
+export type Recognizer = (input: RecognizerInput) => Promise<RecognizerOutput>;
+
+/**
+ * Distributes crops over `threadCount` workers. onnxruntime-node blocks its calling thread, and the
+ * operators of one crop are too small to parallelize well.
+ */
+export function createRecognizerPool(
+  workerPath: string,
+  workerData: RecognizerWorkerData,
+  threadCount: number
+): Recognizer {
+  const createWorker = (): Worker => new Worker(workerPath, { workerData, execArgv: [] });
+  const threads = Array.from({ length: threadCount }, () => new RecognizerThread(createWorker));
+  return (input) => findMaxBy(threads, (thread) => -thread.pendingPixelCount)!.runRecognizer(input);
+}

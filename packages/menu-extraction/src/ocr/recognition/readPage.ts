@@ -1,0 +1,107 @@
+import {
+  alignRegion,
+  getAspectRatio,
+  QUARTER_TURN,
+  type TextRegion,
+  turnRegion,
+  wrapAngle,
+} from '../geometry/textRegion';
+import { calculateWeightedQuantile, findMaxBy, sumBy } from '../statistics';
+import { decodePretrainedGlyphs } from './decodeGlyphs';
+import { isAlphanumeric, type Reading, type RegionReader } from './readRegion';
+import { listPageScripts } from './resolveScripts';
+
+const ORIENTATION_SAMPLE_COUNT = 10;
+/** An upright region that is narrower than this holds vertical text or one narrow glyph. */
+const MAX_VERTICAL_ASPECT_RATIO = 0.7;
+const MIN_GLYPH_ASPECT_RATIO = 0.4;
+/** A line with a less probable glyph is read again. */
+const MIN_SETTLED_PROBABILITY = 0.7;
+/** Limits second readings per page, as a sum of aspect ratios. */
+const RETRY_BUDGET = 100;
+
+export interface PageReading {
+  /** The direction of the page's x axis in the image, in radians. */
+  pageAngle: number;
+  readings: Reading[];
+}
+
+/** Returns the page angle, a multiple of 90° from `skewAngle`, that makes most glyphs upright. */
+function choosePageAngle(samples: readonly Reading[], skewAngle: number): number {
+  const angles = [0, 1, 2, 3].map((turnCount) => skewAngle + turnCount * QUARTER_TURN);
+  return findMaxBy(angles, (angle) =>
+    sumBy(samples, ({ region, output }) =>
+      output.orientations.at(Math.round((region.angle - angle) / QUARTER_TURN) % 4)!
+    )
+  )!;
+}
+
+/** Returns the directions in which `region` can be read: rightwards, downwards or both. */
+function listDirections(region: TextRegion, pageAngle: number): TextRegion[] {
+  const horizontal = alignRegion(region, pageAngle);
+  const aspectRatio = getAspectRatio(horizontal);
+  return [
+    ...(aspectRatio >= MIN_GLYPH_ASPECT_RATIO ? [horizontal] : []),
+    ...(aspectRatio <= MAX_VERTICAL_ASPECT_RATIO ? [turnRegion(horizontal, 1)] : []),
+  ];
+}
+
+/** Rises with each probable glyph and falls with each doubtful one. */
+function scoreReading({ glyphs }: Reading): number {
+  return sumBy(glyphs.filter(isAlphanumeric), ({ probability }) => probability - 0.6);
+}
+
+function isDoubtful({ glyphs }: Reading): boolean {
+  return glyphs.some(
+    (glyph) => isAlphanumeric(glyph) && glyph.probability < MIN_SETTLED_PROBABILITY
+  );
+}
+
+/** Reads doubtful lines again at a higher resolution, shortest first: names and prices are short. */
+function retryDoubtfulReadings(readings: Reading[], readRegion: RegionReader): Promise<Reading[]> {
+  const isLatinPage = listPageScripts(readings).size === 1;
+  let remainingBudget = RETRY_BUDGET;
+  return Promise.all(
+    readings
+      .toSorted((left, right) => left.crop.width - right.crop.width)
+      .map(async (reading) => {
+        if (remainingBudget <= 0 || !isDoubtful(reading)) return reading;
+        remainingBudget -= getAspectRatio(reading.region);
+        const retry = await readRegion(reading.region, 'precise');
+        const options = [retry, reading];
+        if (isLatinPage)
+          options.push({ ...retry, glyphs: decodePretrainedGlyphs(retry.output, retry.glyphs) });
+        return findMaxBy(options, scoreReading)!;
+      })
+  );
+}
+
+/** Determines which way up the page is from its longest lines, and reads all `regions`. */
+export async function readPage(
+  regions: TextRegion[],
+  readRegion: RegionReader
+): Promise<PageReading> {
+  const readRegions = (subset: TextRegion[], angle: number): Promise<Reading[]> =>
+    Promise.all(
+      subset.map(async (region) => {
+        const readings = listDirections(region, angle).map((directed) =>
+          readRegion(directed, 'fast')
+        );
+        return findMaxBy(await Promise.all(readings), scoreReading)!;
+      })
+    );
+  const skewAngle = calculateWeightedQuantile(
+    regions,
+    0.5,
+    ({ angle }) => wrapAngle(angle, QUARTER_TURN),
+    getAspectRatio
+  );
+  const sortedRegions = regions.toSorted(
+    (left, right) => getAspectRatio(right) - getAspectRatio(left)
+  );
+  const samples = await readRegions(sortedRegions.slice(0, ORIENTATION_SAMPLE_COUNT), skewAngle);
+  const pageAngle = choosePageAngle(samples, skewAngle);
+  const readings = pageAngle === skewAngle ? samples : [];
+  readings.push(...(await readRegions(sortedRegions.slice(readings.length), pageAngle)));
+  return { pageAngle, readings: await retryDoubtfulReadings(readings, readRegion) };
+}

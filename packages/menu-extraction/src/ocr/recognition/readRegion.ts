@@ -1,0 +1,44 @@
+import { getAspectRatio, type TextRegion } from '../geometry/textRegion';
+import type { GrayCrop, Recognizer, RecognizerOutput } from '../inference/recognizerPool';
+import { clampValue, sumBy } from '../statistics';
+import { cropRegion, type GrayImage } from './cropRegion';
+import { decodeGlyphs, FRAME_WIDTH_PX, type Glyph } from './decodeGlyphs';
+
+const CROP_HEIGHT_PX = 32;
+const TALL_CROP_HEIGHT_PX = 48;
+const MIN_FRAME_COUNT = 4;
+const MAX_FRAME_COUNT = 500;
+/** The crop width of a square region. */
+const UNIT_WIDTHS_PX = { fast: 32, precise: 48 };
+
+export interface Reading {
+  region: TextRegion;
+  crop: GrayCrop;
+  output: RecognizerOutput;
+  glyphs: Glyph[];
+}
+
+/** A `precise` reading costs almost four times as much as a `fast` one. */
+export type RegionReader = (region: TextRegion, mode: 'fast' | 'precise') => Promise<Reading>;
+
+export function createRegionReader(image: GrayImage, runRecognizer: Recognizer): RegionReader {
+  return async (region, mode) => {
+    const frameCount = Math.round((getAspectRatio(region) * UNIT_WIDTHS_PX[mode]) / FRAME_WIDTH_PX);
+    const width = FRAME_WIDTH_PX * clampValue(frameCount, MIN_FRAME_COUNT, MAX_FRAME_COUNT);
+    const crop = cropRegion(image, region, width, CROP_HEIGHT_PX);
+    const tallCrop =
+      mode === 'precise' ? cropRegion(image, region, width, TALL_CROP_HEIGHT_PX) : undefined;
+    const output = await runRecognizer({ crop, tallCrop });
+    return { region, crop, output, glyphs: decodeGlyphs(output) };
+  };
+}
+
+export function isAlphanumeric({ text }: Glyph): boolean {
+  return /[\p{L}\p{N}\p{Sc}]/u.test(text);
+}
+
+/** Returns the mean probability of the letters, digits and currency signs; 0 if there are none. */
+export function calculateConfidence(glyphs: readonly Glyph[]): number {
+  const scoredGlyphs = glyphs.filter(isAlphanumeric);
+  return sumBy(scoredGlyphs, ({ probability }) => probability) / Math.max(1, scoredGlyphs.length);
+}

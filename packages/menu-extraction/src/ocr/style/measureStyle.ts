@@ -1,0 +1,107 @@
+import type { TextStyle } from '../../textPage';
+import { findMaxBy } from '../statistics';
+import { countInk, findLongestRun, type InkMask, type Span } from './inkMask';
+
+const SLANT_CANDIDATES = [0, -0.1, 0.1, 0.2, 0.3, 0.4];
+const COLOR_SAMPLING_STRIDE_PX = 2;
+/** The smallest em size, as a share of the crop's height. */
+const MIN_EM_SHARE = 0.3;
+
+/** Typical extents of the ink above and below the baseline in em; the first match applies. */
+const ASCENTS: [RegExp, number][] = [
+  [/[\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana}]/u, 0.9],
+  [/[\p{Lu}\p{N}\p{Sc}bdfhklßбфβδζθλξ()/&%!?โใไ]/u, 0.72],
+  [/[t\p{sc=Thai}]/u, 0.64],
+];
+const X_HEIGHT_EM = 0.52;
+const DESCENDERS = /[gjpqyçşруфβγζημξρςφχψ()]/;
+const DESCENT_EM = 0.2;
+
+type Color = TextStyle['inkColor'];
+
+/** Returns the color of the photo at a pixel of the crop. */
+export type ColorSampler = (column: number, row: number) => Color;
+
+interface WordArea {
+  mask: InkMask;
+  columns: Span;
+  rows: Span;
+}
+
+function estimateInkHeightEm(text: string): number {
+  const ascent = ASCENTS.find(([pattern]) => pattern.test(text))?.[1] ?? X_HEIGHT_EM;
+  return ascent + (DESCENDERS.test(text) ? DESCENT_EM : 0);
+}
+
+function measureColor(
+  { mask, columns, rows }: WordArea,
+  maskValue: number,
+  sampleColor: ColorSampler
+): Color {
+  let [red, green, blue, pixelCount] = [0, 0, 0, 0];
+  for (let row = rows.start; row < rows.end; row += COLOR_SAMPLING_STRIDE_PX) {
+    for (let column = columns.start; column < columns.end; column += COLOR_SAMPLING_STRIDE_PX) {
+      if (mask.isInk[row * mask.width + column] !== maskValue) continue;
+      const color = sampleColor(column, row);
+      red += color[0];
+      green += color[1];
+      blue += color[2];
+      pixelCount++;
+    }
+  }
+  const getMean = (sum: number): number => Math.round(sum / Math.max(1, pixelCount));
+  return [getMean(red), getMean(green), getMean(blue)];
+}
+
+/** Returns twice the ink area divided by its perimeter. */
+function measureStrokeWidth({ mask, columns, rows }: WordArea): number {
+  const { isInk, width } = mask;
+  let halfPerimeter = 0;
+  for (let row = Math.max(1, rows.start); row < rows.end; row++) {
+    for (let index = row * width + columns.start; index < row * width + columns.end; index++) {
+      if (isInk[index]) halfPerimeter += 2 - isInk[index - 1]! - isInk[index - width]!;
+    }
+  }
+  return countInk(mask, columns, rows) / Math.max(1, halfPerimeter);
+}
+
+/** Returns the shear that concentrates the ink in the fewest columns. */
+function measureSlant({ mask: { isInk, width, height }, columns, rows }: WordArea): number {
+  const columnCounts = new Uint8Array(columns.end - columns.start + 2 * height);
+  return findMaxBy(SLANT_CANDIDATES, (slant) => {
+    let pairCount = 0;
+    columnCounts.fill(0);
+    for (let row = rows.start; row < rows.end; row++) {
+      const offset = height + Math.round(slant * row) - columns.start;
+      for (let column = columns.start; column < columns.end; column++) {
+        if (isInk[row * width + column]) pairCount += columnCounts[column + offset]!++;
+      }
+    }
+    return pairCount;
+  })!;
+}
+
+/** Measures the word `text`, which occupies `columns` of `mask`. `fontSize` is in crop pixels. */
+export function measureStyle(
+  text: string,
+  mask: InkMask,
+  columns: Span,
+  sampleColor: ColorSampler
+): TextStyle {
+  const rows = findLongestRun(
+    { start: 0, end: mask.height },
+    (row) => countInk(mask, columns, { start: row, end: row + 1 }) > 0
+  );
+  const area = { mask, columns, rows };
+  const fontSize = Math.max(
+    MIN_EM_SHARE * mask.height,
+    (rows.end - rows.start) / estimateInkHeightEm(text)
+  );
+  return {
+    fontSize,
+    strokeRatio: measureStrokeWidth(area) / fontSize,
+    inkColor: measureColor(area, 1, sampleColor),
+    backgroundColor: measureColor(area, 0, sampleColor),
+    slant: measureSlant(area),
+  };
+}
