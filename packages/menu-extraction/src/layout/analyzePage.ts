@@ -1,4 +1,5 @@
 import { findMinimum } from '../collections';
+import { isExplicitPrice } from '../text/prices';
 import { type BoundaryCandidate, findBoundaryCandidates } from './features/boundaryFeatures';
 import { describeContexts } from './features/contextFeatures';
 import { findLinkCandidates } from './features/linkFeatures';
@@ -10,7 +11,7 @@ import { BOUNDARY_KINDS, type BoundaryKind, type Role, type RoleProbabilities } 
 import type { Segment } from './segments';
 import { type FeatureVector, predictClasses, type TreeEnsemble } from './treeEnsemble';
 
-const MIN_PRICE_PROBABILITY = 0.1;
+const MIN_PRICE_PROBABILITY = 0.04;
 const MIN_SHARED_PRICE_PROBABILITY = 0.5;
 const MIN_BOUNDARY_PROBABILITY = 0.5;
 
@@ -73,8 +74,13 @@ function assignPrices(ensemble: TreeEnsemble, candidates: PriceCandidate[]): Pag
     const minProbability = usedSegments.has(segment)
       ? MIN_SHARED_PRICE_PROBABILITY
       : MIN_PRICE_PROBABILITY;
-    if (prices.has(block) || (probability < minProbability && !block.nameLines.includes(segment)))
-      continue;
+    const isInsideItem =
+      block.name === segment ||
+      (block.members.includes(segment) &&
+        segment.prices.some(isExplicitPrice) &&
+        !segment.profile.hasAddOn &&
+        !segment.prices[0]?.isSurcharge);
+    if (prices.has(block) || (probability < minProbability && !isInsideItem)) continue;
     prices.set(block, segment);
     usedSegments.add(segment);
   }

@@ -3,7 +3,7 @@ import { getGapEm } from './features/relations';
 import { getUnionBox, isSameRow } from './geometry';
 import { getRoleProbability, type Role, type RoleProbabilities } from './roles';
 import { getWordNeighbor, type Segment } from './segments';
-import { completesHyphenatedWord, isMenuNote, selectRole } from './selectRoles';
+import { completesHyphenatedWord, isLegendLine, isWarningLine, selectRoles } from './selectRoles';
 
 /** The segments of one dish or drink. */
 export interface ItemBlock {
@@ -52,15 +52,16 @@ export function buildItemBlocks(
   probabilities: RoleProbabilities,
   findLink: (segment: Segment) => Link | undefined
 ): { blocks: ItemBlock[]; roles: Role[] } {
-  const roles = segments.map((segment) => selectRole(segment, probabilities));
+  const roles = selectRoles(segments, probabilities);
   const blocksBySegment = new Map<Segment, ItemBlock | undefined>();
 
   const findParent = (segment: Segment, role: Role) => {
     if (segment.profile.letterCount < 2) {
       return segment.text === '' && segment.prices.length > 0 ? undefined : findMarkParent(segment);
     }
+    if (role === 'name' || isLegendLine(segment)) return undefined;
     if (completesHyphenatedWord(segment)) return segment.above;
-    const minProbability = isMenuNote(segment)
+    const minProbability = isWarningLine(segment)
       ? MIN_NOTE_LINK_PROBABILITY
       : MIN_LINK_PROBABILITIES[role];
     const link = minProbability && findLink(segment);

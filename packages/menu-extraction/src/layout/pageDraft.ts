@@ -9,9 +9,11 @@ import { sortByReadingOrder } from './itemBlocks';
 import { collectNotes } from './pageNotes';
 import { sortRegions } from './readingOrder';
 import { getRoleProbability } from './roles';
-import { getRowPrice, getWordNeighbor, type Segment } from './segments';
+import { getRowPrice, getWordNeighbor, isPriceOnly, type Segment } from './segments';
 
 const CUT_TOLERANCE_EM = 0.4;
+const MAX_SECTION_NOTE_COUNT = 3;
+const MIN_TITLE_PROBABILITY = 0.3;
 const MIN_TITLE_CONFIDENCE = 0.75;
 
 export interface PageDraft {
@@ -22,7 +24,12 @@ export interface PageDraft {
 
 function findTitle({ segments, roles, probabilities }: PageLayout): string | null {
   const candidates = segments.filter(
-    ({ index, line }) => roles[index] === 'title' && line.confidence >= MIN_TITLE_CONFIDENCE
+    (segment) =>
+      (roles[segment.index] === 'title' ||
+        (roles[segment.index] === 'other' &&
+          getRoleProbability(probabilities, segment, 'title') >= MIN_TITLE_PROBABILITY)) &&
+      segment.line.confidence >= MIN_TITLE_CONFIDENCE &&
+      !segment.profile.hasMenuWord
   );
   const best = findMinimum(
     candidates,
@@ -40,16 +47,22 @@ function findTitle({ segments, roles, probabilities }: PageLayout): string | nul
 /** Returns the price that a heading, or a note directly below it, sets for the whole section. */
 function findGroupPrice(heading: Segment, layout: PageLayout): string | null {
   const assignedPrices = new Set(layout.prices.values());
-  const note =
-    heading.below && layout.roles[heading.below.index] !== 'name' && !heading.below.profile.hasAddOn
-      ? heading.below
-      : undefined;
+  const notes: Segment[] = [];
+  for (let note = heading.below; note && notes.length < MAX_SECTION_NOTE_COUNT; note = note.below) {
+    if (
+      layout.roles[note.index] === 'name' ||
+      layout.roles[note.index] === 'heading' ||
+      note.profile.hasAddOn
+    )
+      break;
+    notes.push(note);
+  }
   const right = getWordNeighbor(heading, 'right');
   const candidates = [
     getRowPrice(heading),
     right?.isPricePerUnit ? right : undefined,
     heading.priceBelow,
-    note && getRowPrice(note),
+    ...notes.map(getRowPrice),
   ];
   const segment = candidates.find(
     (candidate) =>
@@ -67,7 +80,13 @@ export function createPageDraft(layout: PageLayout): PageDraft {
     ...blocks.map((block) => ({
       block,
       segment: block.name,
-      box: getUnionBox([block.box, (prices.get(block) ?? block).box]),
+      box: getUnionBox([
+        block.box,
+        ...[prices.get(block) ?? []]
+          .flat()
+          .filter(isPriceOnly)
+          .map(({ box }) => box),
+      ]),
       isHeading: false,
     })),
     ...segments

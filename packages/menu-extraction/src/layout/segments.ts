@@ -6,6 +6,7 @@ import type { Box, TextLine, TextPage } from '../textPage';
 import { getCenterY, getHeight, getWidth } from './geometry';
 import { joinFragments } from './joinFragments';
 import { linkNeighbors } from './neighbors';
+import { createPriceRepairer } from './repairPrices';
 import { rotateVerticalText } from './verticalText';
 
 /** Neighbour search is quadratic in a page's segments. A dense menu page has about 400. */
@@ -34,6 +35,8 @@ export interface Segment extends LinePart {
   /** The style of the first words, which is the name's when a description follows on the line. */
   leadingStyle: SpanStyle;
   profile: TextProfile;
+  /** The distance to the nearer side of the page. Text that touches a side may be cut off. */
+  marginEm: number;
   /** The nearest segments with words that overlap this one horizontally. */
   above?: Segment;
   below?: Segment;
@@ -132,7 +135,7 @@ function averagePieces(
 
 const LEADING_CHARACTER_COUNT = 10;
 
-function createSegment(line: TextLine, part: LinePart, index: number): Segment {
+function createSegment(line: TextLine, part: LinePart, index: number, pageWidth: number): Segment {
   const wholeStyle = measureSpan(line, part.start, part.end);
   const measureText = (length: number) =>
     part.text === ''
@@ -146,6 +149,7 @@ function createSegment(line: TextLine, part: LinePart, index: number): Segment {
     style: measureText(Infinity),
     leadingStyle: measureText(LEADING_CHARACTER_COUNT),
     profile: createTextProfile(part.text),
+    marginEm: Math.min(line.box.left, pageWidth - line.box.right) / line.fontSize,
   };
 }
 
@@ -160,7 +164,11 @@ export function createSegments(page: TextPage): Segment[] {
     .sort((first, second) => getCenterY(first.box) - getCenterY(second.box))
     .flatMap((line) => splitLine(line.text).map((part) => ({ line, part })))
     .slice(0, MAX_SEGMENT_COUNT)
-    .map(({ line, part }, index) => createSegment(line, part, index));
+    .map(({ line, part }, index) => createSegment(line, part, index, page.width));
+  const repairPrice = createPriceRepairer(segments.flatMap(({ prices }) => prices));
+  for (const segment of segments) {
+    if (segment.line.confidence < 1) segment.prices = segment.prices.map(repairPrice);
+  }
   linkNeighbors(segments);
   return segments;
 }

@@ -1,7 +1,13 @@
-import { type ExtractedMenu, type MenuItem, removeControlCharacters } from '@dishvane/core';
+import {
+  type ExtractedMenu,
+  foldText,
+  type MenuItem,
+  removeControlCharacters,
+} from '@dishvane/core';
 
 import { extractAnnotations, extractMarks } from '../text/annotations';
 import { getBracketDepth } from '../text/characters';
+import { startsWithCue } from '../text/cues';
 import { parseLegend } from '../text/legend';
 import { detectLanguage } from './detectLanguage';
 import { interpretNotes } from './interpretNotes';
@@ -113,7 +119,9 @@ export function finalizeMenu(draft: MenuDraft): ExtractedMenu {
     restaurantName:
       cleanText((draft.restaurantName ?? '').slice(0, MAX_RESTAURANT_NAME_LENGTH)) || null,
     language,
-    items: items.filter((item) => item.name !== ''),
+    items: items.filter(
+      (item) => item.name !== '' && !startsWithCue(foldText(item.section ?? ''), 'addOnOnly')
+    ),
     notices: notices.map(cleanText),
     hardToReadPages: draft.hardToReadPages,
   };

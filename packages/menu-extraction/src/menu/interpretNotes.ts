@@ -3,7 +3,7 @@ import { findAllergensInText, getFoodTextFeatures } from '@dishvane/food-analysi
 
 import { countLetters } from '../text/characters';
 import { findCues, hasCue, hasOnlyCues, startsWithCue } from '../text/cues';
-import { isLegendText } from '../text/legend';
+import { isLegendText, parseLegend } from '../text/legend';
 import type { DraftItem, DraftNote } from './menuDraft';
 
 const MAX_NOTICE_COUNT = 8;
@@ -19,12 +19,9 @@ export interface SharedStatement {
 }
 
 function splitSentences(text: string): string[] {
-  return text.split(/(?<=\p{L}{3}[.!]) (?=\p{Lu})|(?<=。)| (?=\*)/u).map((sentence) =>
-    sentence
-      .replace(/^[*•· ]+/, '')
-      .slice(0, MAX_SENTENCE_LENGTH)
-      .trim()
-  );
+  return text
+    .split(/(?<=\p{L}{3}[.!]) (?=\p{Lu})|(?<=。)| (?=\*)/u)
+    .map((sentence) => sentence.slice(0, MAX_SENTENCE_LENGTH).trim());
 }
 
 /** Returns the items that the subject of `foldedText` names: "curries" in "all curries come with". */
@@ -81,9 +78,21 @@ function isStatement({ text, section }: DraftNote): boolean {
 export function interpretNotes(notes: readonly DraftNote[], items: readonly DraftItem[]) {
   const notices = new Set<string>();
   const statements: SharedStatement[] = [];
+  const hasMarkedItem = items.some(({ name, description }) =>
+    /[*†‡]/.test(`${name}${description}`)
+  );
+  // The legend applies a footnote to the marked items.
+  const isFootnote = (text: string) =>
+    hasMarkedItem &&
+    /^[*†‡]/.test(text) &&
+    !hasCue(foldText(text), 'warning') &&
+    !hasCue(foldText(text), 'universal') &&
+    parseLegend([text]).size > 0;
   for (const note of notes) {
     const warnings: string[] = [];
-    for (const text of splitSentences(note.text).filter((sentence) => !isLegendText(sentence))) {
+    for (const text of splitSentences(note.text).filter(
+      (sentence) => !isLegendText(sentence) && !isFootnote(sentence)
+    )) {
       const foldedText = foldText(text);
       const mentionsTraces = hasCue(foldedText, 'traces');
       if (hasCue(foldedText, 'warning') || (mentionsTraces && note.section === null))

@@ -1,6 +1,7 @@
 import { foldText } from '@dishvane/core';
 import { getFoodTextFeatures } from '@dishvane/food-analysis';
 
+import { extractAnnotations } from '../text/annotations';
 import { type Cue, findCues, hasOnlyCues } from '../text/cues';
 import { parsePriceValue } from '../text/prices';
 import type { DraftItem } from './menuDraft';
@@ -18,10 +19,20 @@ export interface TextRow {
 }
 
 function namesFood(item: DraftItem): boolean {
-  return [item.name, item.alternateName, item.description].some((text = '') => {
-    const { foodCoverage, dishTermCount, ingredientTermCount } = getFoodTextFeatures(text);
-    return foodCoverage >= MIN_FOOD_COVERAGE && dishTermCount + ingredientTermCount > 0;
-  });
+  return (
+    hasCodeList(item) ||
+    [item.name, item.alternateName, item.description].some((text = '') => {
+      const { foodCoverage, dishTermCount, ingredientTermCount } = getFoodTextFeatures(text);
+      return foodCoverage >= MIN_FOOD_COVERAGE && dishTermCount + ingredientTermCount > 0;
+    })
+  );
+}
+
+/** Allergen codes are as typical of a menu as prices are. */
+function hasCodeList({ name, annotations = [] }: DraftItem): boolean {
+  return [name, ...annotations].some((text) =>
+    extractAnnotations(text).marks.some(({ codes }) => codes.length > 1)
+  );
 }
 
 /** Tells a prepared dish from an entry of a shopping list. */
@@ -61,7 +72,7 @@ export function isOtherDocument(rows: readonly TextRow[], items: readonly DraftI
 export function isMenu(items: readonly DraftItem[]): boolean {
   const foods = items.filter(namesFood);
   const foodShare = foods.length / items.length;
-  const pricedCount = foods.filter((item) => item.price).length;
+  const pricedCount = foods.filter((item) => item.price ?? hasCodeList(item)).length;
   if (pricedCount >= MIN_RELIABLE_FOOD_COUNT) return foodShare >= MIN_PRICED_FOOD_SHARE;
   if (!(foodShare >= MIN_UNPRICED_FOOD_SHARE)) return false;
   const dishCount = foods.filter(namesDish).length;

@@ -19,7 +19,7 @@ const DIET_WORDS =
 const DIET_MARK_PATTERN = new RegExp(`^(?:${DIET_ABBREVIATIONS}|${DIET_WORDS})$`, 'i');
 
 const SHORT_CODE = String.raw`[A-Za-z]\d?|\d{1,2}[a-f]?`;
-const BRACKETED_CODE = `${DIET_WORDS}|${DIET_ABBREVIATIONS}|[a-z]{2}|${SHORT_CODE}`;
+const BRACKETED_CODE = `${DIET_WORDS}|${DIET_ABBREVIATIONS}|S[EFU]|TN|C[ER]|M[OU]|LU|${SHORT_CODE}`;
 const BRACKETED_PATTERN = new RegExp(
   String.raw`[(（[{] ?(?:${BRACKETED_CODE})(?:(?: ?[,./|;，、+] ?| )(?:${BRACKETED_CODE})){0,15}[,.*]? ?[)）\]}]`,
   'gi'
@@ -35,7 +35,7 @@ const TRAILING_PATTERNS = [
   String.raw`(?<=^| |\p{Ll}(?=[A-Z\d]))(?:${SHORT_CODE})(?:(?:, ?|(?<=[A-Z])[/|](?=[A-Z]))(?:${SHORT_CODE})){1,15}`,
   String.raw`(?<=^|\p{Ll} ?)A(?:[,. ] ?[B-R]){1,8}`,
 ].map((source) => new RegExp(`${source}$`, 'u'));
-const SINGLE_CODE_PATTERN = /(?<=^| )(?:[A-Z]{1,2}|[a-z]|\d{1,2})$|[*†‡]{1,3}$/;
+const SINGLE_CODE_PATTERN = /(?<=^| )(?:[A-Z]{1,2}|[a-z]|\d{1,2})$|[*†‡]{1,3}/g;
 const COUNT_PATTERN = /^\d{1,2} ?[x×] |(?<= )[x×] ?\d{1,2}$/g;
 
 export function isDietMark(code: string): boolean {

@@ -60,3 +60,9 @@ export function endsWithCue(foldedText: string, cue: Cue): boolean {
 export function hasOnlyCues(foldedText: string, cue: Cue): boolean {
   return !/\p{L}/u.test(foldedText.replace(getPatterns(cue).anywhere, ''));
 }
+
+/** Removes the words of `cue` from the end of `text`, unless no other word precedes them. */
+export function removeFinalCue(text: string, cue: Cue): string {
+  const length = getPatterns(cue).end.exec(foldText(text))?.[0].length ?? 0;
+  return text.slice(0, text.length - length).replace(/[ ,:–-]{1,4}$/, '') || text;
+}

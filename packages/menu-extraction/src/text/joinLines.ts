@@ -13,7 +13,13 @@ function isSoftHyphen(head: string, tail: string): boolean {
   if (findAllergensInText(head + tail).join() !== findAllergensInText(`${head}-${tail}`).join()) {
     return getFoodTextFeatures(head + tail).foodCoverage > 0;
   }
-  return !hasOnlyCues(foldText(tail), 'hyphenatedTail');
+  const isCompound = [head, tail].every(
+    (word) => word.length > 4 && getFoodTextFeatures(word).languageVotes.en
+  );
+  return (
+    !hasOnlyCues(foldText(tail), 'hyphenatedTail') &&
+    !(isCompound && !getFoodTextFeatures(head + tail).languageVotes.en)
+  );
 }
 
 /** Joins the printed lines of one phrase, undoing hyphenation at the line breaks. */

@@ -50,12 +50,19 @@ export function parseLegendEntries(text: string): LegendEntry[] {
 export function isLegendText(text: string): boolean {
   const entries = parseLegendEntries(text).filter((entry) => entry.isCategory);
   const delimitedCount = entries.filter((entry) => entry.hasDelimiter).length;
-  return entries.length >= 3 || delimitedCount >= (text.includes('=') ? 1 : 2);
+  // Counts, as in "2 eggs, 2 fish cakes, 1 milk", do not ascend as the codes of a legend do.
+  const isAscending = entries.every(
+    (entry, index) => !(Number(entry.code) <= Number(entries[index - 1]?.code))
+  );
+  return (isAscending && entries.length >= 3) || delimitedCount >= (text.includes('=') ? 1 : 2);
 }
 
 /** Collects the legend from `notes`, the text of a menu that belongs to no item. */
 export function parseLegend(notes: readonly string[]): Legend {
-  const entries = notes.flatMap(parseLegendEntries);
+  // "* Consuming raw or undercooked eggs ..." does not say that a marked dish has eggs.
+  const entries = notes
+    .flatMap(parseLegendEntries)
+    .filter(({ code, meaning }) => /\w/.test(code) || !hasCue(foldText(meaning), 'warning'));
   const categoryEntries = entries.filter((entry) => entry.isCategory);
   const additiveEntries = entries.filter((entry) => hasCue(foldText(entry.meaning), 'additive'));
   const isLegend =

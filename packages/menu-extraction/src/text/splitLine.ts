@@ -1,7 +1,8 @@
 import { foldText } from '@dishvane/core';
 
+import { extractAnnotations } from './annotations';
 import { convertToHalfWidth, countLetters, getBracketDepth } from './characters';
-import { endsWithCue, hasOnlyCues } from './cues';
+import { endsWithCue, hasOnlyCues, removeFinalCue } from './cues';
 import { findPriceTokens, isExplicitPrice, type PriceToken } from './prices';
 import { QUANTITY_PATTERN } from './quantities';
 
@@ -43,8 +44,15 @@ function groupPrices(line: string, tokens: PriceToken[]): PriceGroup[] {
   const groups: PriceGroup[] = [];
   tokens.forEach((token, index) => {
     const nextToken = tokens[index + 1];
+    const before = line.slice(0, token.start);
+    const isBracketed = getBracketDepth(before) > 0 && /^[^(]*[)\]]/.test(line.slice(token.end));
+    // "(add tuna $3)" is a remark; "($8)" and "(large $11)" are prices.
+    if (
+      isBracketed &&
+      !(isExplicitPrice(token) && isPriceLabel(before.slice(before.search(/[([][^([]*$/))))
+    )
+      return;
     if (!isExplicitPrice(token)) {
-      if (getBracketDepth(line.slice(0, token.start)) > 0) return;
       // The 65 of "Chicken 65 12.50" belongs to the name.
       const precedesPrice = nextToken && (nextToken.hasCurrency || /[.,]\d\d/.test(nextToken.text));
       if (precedesPrice && !/^ ?[/|] ?$|^[-–]$/.test(line.slice(token.end, nextToken.start)))
@@ -69,6 +77,17 @@ function isInnerPrice(before: string, after: string): boolean {
   return /^ \p{Lu}\D{3,}\d{1,3}(?:[.,]\d)?(?: |$)/u.test(after);
 }
 
+/** Returns whether `after`, the rest of a line, belongs to the price before it. */
+function isPriceSuffix(after: string, isExplicit: boolean): boolean {
+  if (extractAnnotations(after).marks.some(({ codes }) => codes.length > 1)) return false;
+  // A single attached letter is a misread currency sign.
+  if (after.length === 1 || hasOnlyCues(foldText(after), 'perUnit')) return true;
+  const endsWithMark = /[( ,]\p{L}\)?$/u.test(after);
+  return (
+    isExplicit && !endsWithMark && (countLetters(after) < 2 || hasOnlyCues(foldText(after), 'size'))
+  );
+}
+
 function createPart(line: string, start: number, end: number, group?: PriceGroup): LinePart {
   const head = convertToHalfWidth(line.slice(start, group?.start ?? end));
   const bullet = LEADING_ORNAMENT_PATTERN.exec(head)?.[0] ?? '';
@@ -87,7 +106,12 @@ function createPart(line: string, start: number, end: number, group?: PriceGroup
   return {
     start,
     end,
-    text: isLabel && text.search(QUANTITY_PATTERN) < 0 ? '' : text,
+    text:
+      isLabel && text.search(QUANTITY_PATTERN) < 0
+        ? ''
+        : group
+          ? removeFinalCue(removeFinalCue(text, 'priceLabel'), 'perUnit')
+          : text,
     textStart: start + textOffset,
     prices: group?.prices ?? [],
     hasItemNumber: itemNumber !== '',
@@ -109,14 +133,8 @@ export function splitLine(line: string): LinePart[] {
     const isExplicit = group.prices.some(isExplicitPrice);
     const end = group.end + (PRICE_UNIT_PATTERN.exec(plainLine.slice(group.end))?.[0].length ?? 0);
     const after = plainLine.slice(end);
-    const isLast =
-      hasOnlyCues(foldText(after), 'perUnit') ||
-      (isExplicit &&
-        (countLetters(after) < 2 || hasOnlyCues(foldText(after), 'size')) &&
-        !/[(\s]\p{L}\)? *$/u.test(after));
-    const isInRemark =
-      getBracketDepth(before) > 0 && /^[^(]*\)/.test(after) && !/[([] ?$/.test(before);
-    if (isInRemark || !(isLast || isExplicit || isInnerPrice(before, after))) continue;
+    const isLast = isPriceSuffix(after, isExplicit);
+    if (!(isLast || isExplicit || isInnerPrice(before, after))) continue;
     parts.push(createPart(line, start, isLast ? line.length : end, group));
     start = isLast ? line.length : end;
   }

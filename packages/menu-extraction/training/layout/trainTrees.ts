@@ -1,6 +1,14 @@
 import { type FeatureVector, LOGIT_SCALE, type TreeEnsemble } from '../../src/layout/treeEnsemble';
-import { BIN_COUNT, type BinnedFeature, binFeatures } from './binFeatures';
+import { type BinnedFeature, binFeatures } from './binFeatures';
 import { createRandom } from './random';
+import {
+  buildHistograms,
+  findBestSplit,
+  L2_PENALTY,
+  partitionRows,
+  splitHistograms,
+  STATISTIC_COUNT,
+} from './splitSearch';
 
 export interface Example {
   features: FeatureVector;
@@ -17,75 +25,8 @@ export interface TrainingOptions {
 }
 
 const FEATURE_SHARE = 0.2;
-const SAMPLE_SIZE = 6000;
-const L2_PENALTY = 6;
-const MIN_GAIN = 1.5;
+const SAMPLE_SIZE = 4000;
 const MAX_LEAF_LOGIT = 3;
-/** Splits are chosen by the gradient and Hessian of two classes: class 1 and one in rotation. */
-const STATISTIC_COUNT = 4;
-
-interface Split {
-  feature: BinnedFeature;
-  bin: number;
-}
-
-const getScore = (gradient: number, hessian: number) =>
-  (gradient * gradient) / (hessian + L2_PENALTY);
-const histogram = new Float64Array(BIN_COUNT * STATISTIC_COUNT);
-
-function findBestSplit(
-  rows: Int32Array,
-  statistics: Float32Array,
-  features: BinnedFeature[]
-): Split | undefined {
-  let bestSplit: Split | undefined;
-  let bestGain = MIN_GAIN;
-  for (const feature of features) {
-    const { bins, thresholds } = feature;
-    histogram.fill(0);
-    for (let index = 0; index < rows.length; index += 1) {
-      const row = rows[index] ?? 0;
-      const source = row * STATISTIC_COUNT;
-      const target = (bins[row] ?? 0) * STATISTIC_COUNT;
-      histogram[target] = (histogram[target] ?? 0) + (statistics[source] ?? 0);
-      histogram[target + 1] = (histogram[target + 1] ?? 0) + (statistics[source + 1] ?? 0);
-      histogram[target + 2] = (histogram[target + 2] ?? 0) + (statistics[source + 2] ?? 0);
-      histogram[target + 3] = (histogram[target + 3] ?? 0) + (statistics[source + 3] ?? 0);
-    }
-    const total = thresholds.length * STATISTIC_COUNT;
-    for (let index = 0; index < total; index += 1) {
-      histogram[index + STATISTIC_COUNT] =
-        (histogram[index + STATISTIC_COUNT] ?? 0) + (histogram[index] ?? 0);
-    }
-    for (let bin = 0; bin < thresholds.length; bin += 1) {
-      let gain = 0;
-      for (let offset = 0; offset < STATISTIC_COUNT; offset += 2) {
-        const gradient = histogram[bin * STATISTIC_COUNT + offset] ?? 0;
-        const hessian = histogram[bin * STATISTIC_COUNT + offset + 1] ?? 0;
-        const totalGradient = histogram[total + offset] ?? 0;
-        const totalHessian = histogram[total + offset + 1] ?? 0;
-        gain +=
-          getScore(gradient, hessian) +
-          getScore(totalGradient - gradient, totalHessian - hessian) -
-          getScore(totalGradient, totalHessian);
-      }
-      if (gain > bestGain) [bestSplit, bestGain] = [{ feature, bin }, gain];
-    }
-  }
-  return bestSplit;
-}
-
-/** Reorders `rows` in place and returns the views that go to the left and the right child. */
-function partitionRows(rows: Int32Array, { feature, bin }: Split): [Int32Array, Int32Array] {
-  let leftCount = 0;
-  for (let index = 0; index < rows.length; index += 1) {
-    const row = rows[index] ?? 0;
-    if ((feature.bins[row] ?? 0) > bin) continue;
-    rows[index] = rows[leftCount] ?? 0;
-    rows[leftCount++] = row;
-  }
-  return [rows.subarray(0, leftCount), rows.subarray(leftCount)];
-}
 
 /** The derivatives of the softmax loss, with a row per example and a column per class. */
 function createLossState(examples: readonly Example[], classCount: number) {
@@ -126,6 +67,34 @@ function createLossState(examples: readonly Example[], classCount: number) {
   return { ...state, updateDerivatives };
 }
 
+function sumColumns(
+  matrix: Float32Array,
+  columnCount: number,
+  rows: Int32Array,
+  rowWeights: Float32Array
+): Float64Array {
+  const sums = new Float64Array(columnCount);
+  for (const row of rows) {
+    for (let column = 0; column < columnCount; column += 1) {
+      sums[column] =
+        (sums[column] ?? 0) + (matrix[row * columnCount + column] ?? 0) * (rowWeights[row] ?? 0);
+    }
+  }
+  return sums;
+}
+
+function multiplyColumns(matrix: Float64Array, rows: Int32Array, factors: Float64Array): void {
+  for (const row of rows) {
+    for (
+      let column = 0, index = row * factors.length;
+      column < factors.length;
+      column += 1, index += 1
+    ) {
+      matrix[index] = (matrix[index] ?? 0) * (factors[column] ?? 1);
+    }
+  }
+}
+
 /** Fits gradient-boosted trees whose leaves hold a logit for every class. */
 export function trainTrees(examples: readonly Example[], options: TrainingOptions): TreeEnsemble {
   const { classCount, treeCount, maxDepth, learningRate } = options;
@@ -149,41 +118,42 @@ export function trainTrees(examples: readonly Example[], options: TrainingOption
   const allRows = Int32Array.from(examples.keys());
 
   const addLeaf = (sampledRows: Int32Array, rows: Int32Array) => {
-    ensemble.targets.push(ensemble.leafLogits.length / classCount);
-    for (let label = 0; label < classCount; label += 1) {
-      const sumSample = (values: Float32Array) =>
-        sampledRows.reduce(
-          (sum, row) => sum + (values[row * classCount + label] ?? 0) * (sampleWeights[row] ?? 0),
-          0
+    const hessianSums = sumColumns(hessians, classCount, sampledRows, sampleWeights);
+    const logits = sumColumns(gradients, classCount, sampledRows, sampleWeights).map(
+      (gradient, label) => {
+        const step = -gradient / ((hessianSums[label] ?? 0) + L2_PENALTY);
+        return Math.round(
+          LOGIT_SCALE * learningRate * Math.max(-MAX_LEAF_LOGIT, Math.min(MAX_LEAF_LOGIT, step))
         );
-      const step = -sumSample(gradients) / (sumSample(hessians) + L2_PENALTY);
-      const logit = Math.round(
-        LOGIT_SCALE * learningRate * Math.max(-MAX_LEAF_LOGIT, Math.min(MAX_LEAF_LOGIT, step))
-      );
-      const factor = Math.exp(logit / LOGIT_SCALE);
-      ensemble.leafLogits.push(logit);
-      for (let index = 0; logit !== 0 && index < rows.length; index += 1) {
-        const offset = (rows[index] ?? 0) * classCount + label;
-        odds[offset] = (odds[offset] ?? 0) * factor;
       }
-    }
+    );
+    ensemble.targets.push(ensemble.leafLogits.length / classCount);
+    ensemble.leafLogits.push(...Int32Array.from(logits));
+    multiplyColumns(
+      odds,
+      rows,
+      logits.map((logit) => Math.exp(logit / LOGIT_SCALE))
+    );
   };
 
   const addNode = (
     sampledRows: Int32Array,
     rows: Int32Array,
     features: BinnedFeature[],
-    depth: number
+    depth: number,
+    histograms?: Float32Array
   ) => {
-    const split = depth < maxDepth ? findBestSplit(sampledRows, statistics, features) : undefined;
+    const split = histograms && findBestSplit(histograms, features);
     const node = ensemble.features.push(split?.feature.index ?? -1) - 1;
     ensemble.thresholds.push(split?.feature.thresholds[split.bin] ?? 0);
     if (!split) return addLeaf(sampledRows, rows);
     const [sampledParts, parts] = [partitionRows(sampledRows, split), partitionRows(rows, split)];
+    const childHistograms =
+      depth + 1 < maxDepth ? splitHistograms(histograms, sampledParts, statistics, features) : [];
     ensemble.targets.push(0);
-    addNode(sampledParts[0], parts[0], features, depth + 1);
+    addNode(sampledParts[0], parts[0], features, depth + 1, childHistograms[0]);
     ensemble.targets[node] = ensemble.features.length - node;
-    addNode(sampledParts[1], parts[1], features, depth + 1);
+    addNode(sampledParts[1], parts[1], features, depth + 1, childHistograms[1]);
   };
 
   for (let treeIndex = 0; treeIndex < treeCount; treeIndex += 1) {
@@ -204,11 +174,13 @@ export function trainTrees(examples: readonly Example[], options: TrainingOption
       });
     }
     ensemble.roots.push(ensemble.features.length);
+    const features = allFeatures.filter(() => random.getBoolean(FEATURE_SHARE));
     addNode(
       sampledRows,
       allRows.slice(),
-      allFeatures.filter(() => random.getBoolean(FEATURE_SHARE)),
-      0
+      features,
+      0,
+      buildHistograms(sampledRows, statistics, features)
     );
   }
   return ensemble;

@@ -1,4 +1,4 @@
-import { calculateMean, calculateMedian } from '../../collections';
+import { calculateMean, calculateMedian, calculateSum } from '../../collections';
 import { isExplicitPrice } from '../../text/prices';
 import { getCenterX, getCenterY, getHeight, getUnionBox, getWidth } from '../geometry';
 import { getRowPrice, getWordNeighbor, isPriceOnly, type Segment } from '../segments';
@@ -27,6 +27,9 @@ function describeWording({ profile, line, ...segment }: Segment): FeatureList {
   return [
     line.confidence,
     line.isVertical,
+    Math.min(1.5, segment.marginEm),
+    profile.food.headingTermCount,
+    profile.food.dishTermCount + profile.food.ingredientTermCount - profile.food.headingTermCount,
     segment.start > 0,
     segment.end < line.text.length,
     segment.hasLeader,
@@ -191,6 +194,7 @@ function createPageDescriber(wordSegments: Segment[]): (segment: Segment) => Fea
     calculateMean(pricedSegments, (other) => other.index < segment.index),
     pricedSegments.length / wordSegments.length,
     Math.min(12, wordSegments.length),
+    calculateSum(wordSegments, ({ profile }) => profile.foldedText === segment.profile.foldedText),
   ];
 }
 

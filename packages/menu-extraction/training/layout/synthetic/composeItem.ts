@@ -164,9 +164,13 @@ function addOptions(composition: Composition, frame: Frame, hasPriceColumn: bool
 }
 
 /** Writes one item and sets it in `frame` as the theme and `plan` prescribe. */
-export function composeItem(composition: Composition, plan: SectionPlan, frame: Frame): void {
+export function composeItem(composition: Composition, plan: SectionPlan, column: Frame): void {
   const { theme, writer, typesetter, dishes } = composition;
   const { styles, alternatePlacement, descriptionPlacement } = theme;
+  const frame =
+    alternatePlacement === 'mirrored'
+      ? { ...column, right: 0.4 * column.left + 0.6 * column.right }
+      : column;
   const dish = writeDish(composition, plan);
   const itemIndex = dishes.push(dish) - 1;
   const createRuns = (
@@ -251,12 +255,25 @@ export function composeItem(composition: Composition, plan: SectionPlan, frame: 
     ],
     { ...frame, left: left + nameShift, right: right - nameInset + nameShift }
   );
-  if (sideRuns.length > 0) {
-    const nameBottom = typesetter.cursor.top;
-    typesetter.cursor.top = top + 0.15 * BASE_FONT_SIZE_PX;
-    typesetter.addParagraph(sideRuns, { ...frame, left: right - 0.52 * (right - left), right });
-    typesetter.cursor.top = Math.max(nameBottom, typesetter.cursor.top);
-  }
+  typesetter.addSideParagraph(
+    sideRuns,
+    { ...frame, left: right - 0.52 * (right - left), right },
+    top
+  );
+  typesetter.addSideParagraph(
+    createRuns(
+      alternatePlacement === 'mirrored',
+      dish.alternateName,
+      styles.alternate,
+      'alternate'
+    ),
+    {
+      ...column,
+      left: frame.right + 1.5 * BASE_FONT_SIZE_PX,
+      alignment: theme.hasLeaders ? 'right' : 'left',
+    },
+    top
+  );
 
   const bodyFrame = { ...frame, left: left + theme.indentEm * BASE_FONT_SIZE_PX, right };
   const descriptionRuns = createRuns(

@@ -9,7 +9,7 @@ import {
   type SyntheticDish,
 } from './composeItem';
 import { createPhraseWriter } from './phraseWriter';
-import { BASE_FONT_SIZE_PX, createTheme, type Theme, type TypeStyle } from './theme';
+import { BASE_FONT_SIZE_PX, createTheme, type Theme, type TypeStyle, varyTheme } from './theme';
 import {
   applyLetterCase,
   createTypesetter,
@@ -150,7 +150,11 @@ function addToppingList(composition: Composition, frame: Frame): void {
 }
 
 /** Adds one section whose heading spans `frames` and whose items fill them. */
-function addSection(composition: Composition, frames: Frame[]): void {
+function addSection(menuComposition: Composition, frames: Frame[]): void {
+  const composition = {
+    ...menuComposition,
+    theme: varyTheme(menuComposition.theme, menuComposition.random),
+  };
   const { random, theme, dishes } = composition;
   const plan = planSection(composition);
   const headerFrame: Frame = {

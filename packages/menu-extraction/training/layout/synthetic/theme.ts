@@ -128,6 +128,7 @@ export function createTheme(random: Random) {
     below: 7,
     inline: 4,
     beside: isCentered ? 0 : 1,
+    mirrored: isCentered || columnCount > 1 ? 0 : 3,
   });
   return {
     language,
@@ -189,5 +190,24 @@ export function createTheme(random: Random) {
     addOnShare: drawShare(0.25, 0.05, 0.35),
     variantShare: drawShare(0.12, 0.1, 0.6),
     sectionNoteShare: drawShare(0.35, 0.2, 0.8),
+  };
+}
+
+/** Returns the theme of one section, which now and then differs from that of its menu. */
+export function varyTheme(theme: Theme, random: Random): Theme {
+  if (theme.isExcerpt || random.getBoolean(0.8)) return theme;
+  const { styles } = theme;
+  const scale = random.getNumber(0.75, 1.2);
+  const scaleStyle = (style: TypeStyle) => ({ ...style, fontSize: scale * style.fontSize });
+  return {
+    ...theme,
+    styles: {
+      ...styles,
+      name: scaleStyle(styles.name),
+      description: scaleStyle(styles.description),
+      price: scaleStyle(styles.price),
+    },
+    nameWidthShare: random.getNumber(0.4, 1),
+    itemGapEm: theme.itemGapEm * random.getNumber(0.3, 1.5),
   };
 }

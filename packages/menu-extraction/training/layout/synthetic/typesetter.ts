@@ -109,21 +109,30 @@ export function createTypesetter(theme: Theme, random: Random) {
     return placedWords;
   };
 
+  /** Wraps `runs` in `frame` and moves the cursor below them. */
+  const addParagraph = (runs: readonly TextRun[], frame: Frame): PlacedWord[] =>
+    breakLines(
+      runs.filter((run) => run.text !== ''),
+      frame.right - frame.left,
+      () => random.getBoolean(theme.hyphenationShare)
+    ).flatMap((line) => {
+      const fontSize = Math.max(...line.map((word) => word.style.fontSize));
+      const baseline = cursor.top + fontSize * (0.3 + theme.lineHeight / 2);
+      cursor.top += fontSize * theme.lineHeight;
+      return placeLine(line, frame, baseline);
+    });
+
   return {
     words,
     cursor,
-    /** Wraps `runs` in `frame` and moves the cursor below them. */
-    addParagraph: (runs: readonly TextRun[], frame: Frame): PlacedWord[] =>
-      breakLines(
-        runs.filter((run) => run.text !== ''),
-        frame.right - frame.left,
-        () => random.getBoolean(theme.hyphenationShare)
-      ).flatMap((line) => {
-        const fontSize = Math.max(...line.map((word) => word.style.fontSize));
-        const baseline = cursor.top + fontSize * (0.3 + theme.lineHeight / 2);
-        cursor.top += fontSize * theme.lineHeight;
-        return placeLine(line, frame, baseline);
-      }),
+    addParagraph,
+    /** Adds a paragraph beside the one that starts at `top`, and moves the cursor below both. */
+    addSideParagraph: (runs: readonly TextRun[], frame: Frame, top: number): void => {
+      const bottom = cursor.top;
+      cursor.top = top;
+      addParagraph(runs, frame);
+      cursor.top = Math.max(bottom, cursor.top);
+    },
     /** Adds `runs` to the existing row at `baseline`. */
     addToRow: (runs: readonly TextRun[], frame: Frame, baseline: number): PlacedWord[] =>
       placeLine(breakLines(runs, Infinity, () => false).flat(), frame, baseline),
