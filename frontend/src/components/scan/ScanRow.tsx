@@ -7,6 +7,12 @@ import { useStyles, type Theme } from '@/theme';
 
 import { formatDishCount, formatScanDate, getLanguageName, getRestaurantLabel } from './scanLabels';
 
+const MAX_LOAD_WAIT_MS = 150;
+
+// React skips constant elements when a search gives the row another scan.
+const SOURCE_ICONS = { photo: <IconTile icon="restaurant" />, link: <IconTile icon="link" /> };
+const CHEVRON_ICON = <Icon name="chevron-forward" color="outline" />;
+
 interface ScanRowProps extends Pick<
   AccessibilityProps,
   'accessibilityActions' | 'onAccessibilityAction'
@@ -16,10 +22,11 @@ interface ScanRowProps extends Pick<
   showsLanguage?: boolean;
 }
 
-export function ScanRow({ summary, showsLanguage = false, ...props }: ScanRowProps) {
+export function ScanRow({ summary, onPress, showsLanguage = false, ...props }: ScanRowProps) {
   const styles = useStyles(createStyles);
   const { clock } = useStores();
   const refreshBestPick = useScanStore((state) => state.refreshBestPick);
+  const loadScan = useScanStore((state) => state.loadScan);
   const { bestPickName } = summary;
 
   // Only the rows on screen are scored again after an allergy changes, not the whole history.
@@ -27,24 +34,35 @@ export function ScanRow({ summary, showsLanguage = false, ...props }: ScanRowPro
     if (summary.bestPickName === undefined) void refreshBestPick(summary.id);
   }, [summary, refreshBestPick]);
 
+  /** Reading the scan first spares Results a frame with a spinner. */
+  function openScan(): void {
+    const timeout = new Promise((resolve) => setTimeout(resolve, MAX_LOAD_WAIT_MS));
+    void Promise.race([loadScan(summary.id), timeout]).then(() => onPress());
+  }
+
   const title = getRestaurantLabel(summary.restaurantName);
   const details = [
     formatScanDate(summary.createdAt, clock.now()),
-    showsLanguage && getLanguageName(summary.language),
+    showsLanguage ? getLanguageName(summary.language) : null,
     formatDishCount(summary.dishCount),
-  ].filter(Boolean);
+  ].filter((detail) => detail !== null);
   const placeholder = bestPickName === null ? 'No top pick for you' : 'Checking your allergies…';
   const pickLabel = bestPickName ? `Best pick: ${bestPickName}` : placeholder;
 
   return (
-    <Card aria-label={[title, ...details, pickLabel].join(', ')} style={styles.row} {...props}>
-      <IconTile icon={summary.source === 'link' ? 'link' : 'restaurant'} />
+    <Card
+      aria-label={[title, ...details, pickLabel].join(', ')}
+      onPress={openScan}
+      style={styles.row}
+      {...props}
+    >
+      {SOURCE_ICONS[summary.source]}
       <View style={styles.content}>
         <Text variant="heading" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="bodySmall" color="textSecondary">
-          {details.join(' · ')}
+          {details.map((detail) => detail.replaceAll(' ', '\u00a0')).join('\u00a0· ')}
         </Text>
         <Text
           variant={bestPickName ? 'label' : 'bodySmall'}
@@ -54,7 +72,7 @@ export function ScanRow({ summary, showsLanguage = false, ...props }: ScanRowPro
           {bestPickName ?? placeholder}
         </Text>
       </View>
-      <Icon name="chevron-forward" color="outline" />
+      {CHEVRON_ICON}
     </Card>
   );
 }

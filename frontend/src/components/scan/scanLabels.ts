@@ -1,9 +1,9 @@
 import { isLanguageCode, LANGUAGE_NAMES } from '@dishvane/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
 
 export const DAYS_PER_WEEK = 7;
+const DAYS_PER_YEAR = 365;
 
 export function getRestaurantLabel(restaurantName: string | null): string {
   return restaurantName || 'Unnamed restaurant';
@@ -23,5 +23,5 @@ export function formatScanDate(createdAt: string, now: Date): string {
   if (ageInDays <= 0) return 'Today';
   if (ageInDays === 1) return 'Yesterday';
   if (ageInDays < DAYS_PER_WEEK) return format(createdAt, 'EEEE');
-  return format(createdAt, isSameYear(now, createdAt) ? 'd MMM' : 'd MMM yyyy');
+  return format(createdAt, ageInDays < DAYS_PER_YEAR ? 'd MMM' : 'd MMM yyyy');
 }

@@ -9,11 +9,11 @@ import { useStyles, type Theme } from '@/theme';
 /** One screen of rows and their headings. */
 const INITIAL_ROW_COUNT = 8;
 /** In screen heights. The default of 21 would mount about 150 rows. */
-const RENDER_WINDOW_SIZE = 5;
+const RENDER_WINDOW_SIZE = 3;
 
 interface SyncedSectionListProps<Item> extends Pick<
   SectionListProps<Item, { title: string }>,
-  'sections' | 'renderItem'
+  'sections' | 'renderItem' | 'keyExtractor'
 > {
   /** Shown when there are no rows and none is still to be downloaded. */
   emptyState: ReactElement;

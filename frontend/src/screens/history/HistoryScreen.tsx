@@ -74,6 +74,8 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
       )}
       <SyncedSectionList
         sections={sections}
+        // Keys by index let a search update the mounted rows instead of replacing them.
+        keyExtractor={(_summary, index) => String(index)}
         renderItem={({ item }) => (
           <HistoryRow
             summary={item}

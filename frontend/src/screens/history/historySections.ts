@@ -9,8 +9,6 @@ import type { ScanSummary } from '@/store';
 
 interface HistorySection {
   title: string;
-  /** The earliest `createdAt` that belongs to the section. */
-  key: string;
   data: ScanSummary[];
 }
 
@@ -24,13 +22,13 @@ export function searchScans(summaries: ScanSummary[], query: string): ScanSummar
 
 /** Groups `summaries`, which are newest first, into the last seven days and then months. */
 export function groupScansByDate(summaries: ScanSummary[], now: Date): HistorySection[] {
-  const weekStart = startOfDay(subDays(now, DAYS_PER_WEEK - 1));
-  let section: HistorySection = { title: 'This week', key: weekStart.toISOString(), data: [] };
+  let sectionStart = startOfDay(subDays(now, DAYS_PER_WEEK - 1)).toISOString();
+  let section: HistorySection = { title: 'This week', data: [] };
   const sections = [section];
   for (const summary of summaries) {
-    if (summary.createdAt < section.key) {
-      const monthStart = startOfMonth(summary.createdAt);
-      section = { title: format(monthStart, 'MMMM yyyy'), key: monthStart.toISOString(), data: [] };
+    if (summary.createdAt < sectionStart) {
+      sectionStart = startOfMonth(summary.createdAt).toISOString();
+      section = { title: format(sectionStart, 'MMMM yyyy'), data: [] };
       sections.push(section);
     }
     section.data.push(summary);
