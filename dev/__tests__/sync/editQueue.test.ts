@@ -147,6 +147,7 @@ describe('sessions', () => {
     phone.saved.addOrder(ORDER, null);
     await phone.sync.synchronize();
     expect(phone.auth.status).toBe('signedOut');
+    await expect.poll(() => phone.findKeys('')).toEqual([expect.stringContaining('/edits/')]);
 
     await signInPhone(await phone.launch(), `other-${client.user.email}`);
     await phone.synchronize();

@@ -20,7 +20,7 @@ export interface AuthState {
   /** Tries to send the queued edits, then erases the account's data from this phone. */
   signOut: () => Promise<void>;
   deleteAccount: () => Promise<void>;
-  /** Signs out after the server refused the token. The account's data and queue stay stored. */
+  /** Signs out after the server refused the token. Only the account's queue stays stored. */
   expireSession: () => Promise<void>;
 }
 
@@ -49,12 +49,12 @@ export function createAuthStore(context: StoreContext, sync: SyncStore): StoreAp
   }
 
   return createStore<AuthState>()((set, get) => {
-    async function endSession(rowDisposition: 'keep' | 'erase'): Promise<void> {
+    async function endSession(options = { keepsQueue: false }): Promise<void> {
       apiClient.setToken(null);
       messages.setState({ messages: [] });
       set({ status: 'signedOut' });
       await Promise.allSettled([
-        sync.getState().closeSession(rowDisposition),
+        sync.getState().closeSession(options),
         tokenStorage.clearToken(),
         tokenOwnerId.removeValue(),
       ]);
@@ -90,20 +90,20 @@ export function createAuthStore(context: StoreContext, sync: SyncStore): StoreAp
         await sync.getState().flushEdits();
         // Offline, the token cannot be revoked; it is erased here and expires on the server.
         revokeSession(apiClient).catch(() => undefined);
-        await endSession('erase');
+        await endSession();
       },
 
       async deleteAccount() {
         const { session } = sync.getState();
         await deleteAccount(apiClient);
-        await endSession('keep');
-        // A concurrent request's 401 can close `session` first, so it is erased by reference.
-        await session?.close('erase');
+        await endSession();
+        // A concurrent request's 401 can close `session` first, which keeps its queue.
+        await session?.close({ keepsQueue: false });
       },
 
       async expireSession() {
         const wasSignedIn = get().status === 'signedIn';
-        const ending = endSession('keep');
+        const ending = endSession({ keepsQueue: true });
         if (wasSignedIn) showMessage({ text: SESSION_EXPIRED_MESSAGE });
         await ending;
       },

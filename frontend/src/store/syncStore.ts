@@ -88,8 +88,8 @@ export function createSyncStore(context: StoreContext): SyncStore {
       void session.synchronize();
     },
 
-    async closeSession(rowDisposition) {
-      const closing = get().session?.close(rowDisposition);
+    async closeSession(options) {
+      const closing = get().session?.close(options);
       set({ session: null, ...deriveState(null) });
       await closing;
     },

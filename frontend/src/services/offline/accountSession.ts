@@ -6,7 +6,7 @@ import { fetchScan } from '../api/endpoints/sync';
 import type { KeyValueStorage } from '../dependencies';
 import { AccountStorage } from '../storage/accountStorage';
 import { Replica, type ReplicaState } from './replica';
-import { createAccountRow, loadReplicaRows } from './replicaRows';
+import { createAccountRow, eraseReplicaRows, loadReplicaRows } from './replicaRows';
 import { createSyncEngine, type SyncEngine } from './syncEngine';
 import {
   CORRUPT_EDIT_MESSAGE,
@@ -30,8 +30,8 @@ export interface AccountSession extends SyncEngine {
   replica: Replica;
   /** Resolves to undefined if the scan is deleted, or damaged and not downloadable. */
   readScan: (scanId: string) => Promise<Scan | undefined>;
-  /** Stops the sync, and keeps or erases the account's rows. */
-  close: (rowDisposition: 'keep' | 'erase') => Promise<void>;
+  /** Stops the sync, and erases the account's rows from the phone. */
+  close: (options: { keepsQueue: boolean }) => Promise<void>;
 }
 
 /** Loads the replica of `userId` and connects it to the server. Needs no network if it is stored. */
@@ -71,9 +71,9 @@ export async function openAccountSession(options: AccountSessionOptions): Promis
     }),
     replica,
     readScan: (scanId) => replica.readScan(scanId, downloadScan),
-    close(rowDisposition) {
+    close(closeOptions) {
       abortController.abort();
-      return rowDisposition === 'erase' ? storage.erase() : storage.close();
+      return eraseReplicaRows(storage, closeOptions);
     },
   };
 }

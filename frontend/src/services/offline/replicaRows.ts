@@ -46,7 +46,7 @@ export function createRow(table: Table, id: string, value: object | null): Row {
   return [getRowKey(table, id), value && JSON.stringify(value)];
 }
 
-export function createCheckpointRow(checkpoint: Checkpoint): Row {
+export function createCheckpointRow(checkpoint: Checkpoint | null): Row {
   return createRow('checkpoint', SINGLETON_ID, checkpoint);
 }
 
@@ -59,6 +59,15 @@ export function createChangeRows(changes: AccountChanges): Row[] {
     Object.entries<object | null>(changes[name]).map(([id, value]) => createRow(name, id, value))
   );
   return [createAccountRow(changes.account), ...recordRows];
+}
+
+export function eraseReplicaRows(
+  storage: AccountStorage,
+  { keepsQueue }: { keepsQueue: boolean }
+): Promise<void> {
+  // The checkpoint goes first, so that an interrupted removal leads to a full download.
+  storage.writeRows([createCheckpointRow(null)]);
+  return storage.close((key) => keepsQueue && key.startsWith(getRowKey('edits', '')));
 }
 
 /**
@@ -104,6 +113,6 @@ export async function loadReplicaRows(storage: AccountStorage): Promise<StoredRe
     corruptTables,
   };
   if (corruptTables.size === 0) return replica;
-  storage.writeRows([createRow('checkpoint', SINGLETON_ID, null), ...removedRows]);
+  storage.writeRows([createCheckpointRow(null), ...removedRows]);
   return { ...replica, checkpoint: INITIAL_CHECKPOINT };
 }

@@ -56,18 +56,12 @@ export class AccountStorage {
     return this.lastWrite;
   }
 
-  /** Makes a last attempt to save the unsaved rows, and ignores later writes. */
-  async close(): Promise<void> {
-    const lastWrite = this.flushRows();
+  /** Ignores later writes, and removes the rows that `isKept` refuses once earlier writes end. */
+  async close(isKept: (key: string) => boolean): Promise<void> {
+    void this.flushRows();
     this.isClosed = true;
-    await lastWrite;
-  }
-
-  /** Removes every row of the account, and ignores later writes. */
-  async erase(): Promise<void> {
-    this.unsavedRows.clear();
-    await this.close();
-    await this.removeRows(await this.listKeys());
+    await this.lastWrite;
+    await this.removeRows((await this.listKeys()).filter((key) => !isKept(key)));
   }
 
   private async removeRows(keys: string[]): Promise<void> {
