@@ -28,7 +28,7 @@ export interface MenuEvaluationOptions {
 }
 
 async function readLinkMenu({ path }: LabelledInput): Promise<ExtractedMenu> {
-  return extractMenu({ kind: 'images', images: [await readFile(path)] });
+  return extractMenu({ kind: 'file', file: await readFile(path) });
 }
 
 async function readPhotoMenu(input: LabelledInput, { draw, ocrCache }: MenuEvaluationOptions) {

@@ -1,20 +1,18 @@
-import { ScanError, type AnalyzedMenu, type ExtractedMenu } from '@dishvane/core';
+import type { AnalyzedMenu } from '@dishvane/core';
 import { analyzeMenu } from '@dishvane/food-analysis';
 import { extractMenu } from '@dishvane/menu-extraction';
 
+import { extractLinkedMenu, type LinkOptions } from '../links/extractLinkedMenu';
 import type { AnalysisInput, AnalysisOptions } from './analyzer';
-
-function extractSource(input: AnalysisInput): Promise<ExtractedMenu> {
-  if (input.source === 'photo') return extractMenu({ kind: 'images', images: input.images });
-  throw new ScanError('link_unreadable', "We couldn't read a menu at this link.");
-}
 
 /** Reads and analyzes a menu in the calling process. */
 export async function analyzeSource(
   input: AnalysisInput,
-  { onStage }: AnalysisOptions = {}
+  { onStage, ...linkOptions }: AnalysisOptions & LinkOptions = {}
 ): Promise<AnalyzedMenu> {
-  const extractedMenu = await extractSource(input);
+  const extractedMenu = await (input.source === 'photo'
+    ? extractMenu({ kind: 'images', images: input.images })
+    : extractLinkedMenu(input.url, linkOptions));
   onStage?.('matching');
   return analyzeMenu(extractedMenu);
 }

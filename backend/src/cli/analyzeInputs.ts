@@ -9,6 +9,8 @@ import {
   type Dish,
   type ResolvedProfile,
 } from '@dishvane/core';
+import { analyzeMenu } from '@dishvane/food-analysis';
+import { extractMenu } from '@dishvane/menu-extraction';
 
 import { analyzeSource } from '../analysis/analyzeSource';
 import { readInputFile, UsageError } from './inputFiles';
@@ -31,6 +33,8 @@ async function readMenu(inputs: string[]): Promise<AnalyzedMenu> {
     if (error) throw new UsageError(`${firstInput}: ${error.issues[0]?.message}`);
     return analyzeSource({ source: 'link', url });
   }
+  if (inputs.length === 1)
+    return analyzeMenu(await extractMenu({ kind: 'file', file: await readInputFile(firstInput) }));
   return analyzeSource({ source: 'photo', images: await Promise.all(inputs.map(readInputFile)) });
 }
 

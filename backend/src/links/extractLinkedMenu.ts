@@ -1,0 +1,109 @@
+import { type ExtractedMenu, ScanError } from '@dishvane/core';
+import {
+  createLimitError,
+  createLinkError,
+  detectFileKind,
+  MAX_PAGE_COUNT,
+  readHtmlPage,
+  readImageMenu,
+  readPdfMenu,
+} from '@dishvane/menu-extraction';
+
+import { type Download, Downloader } from './downloader';
+import { mergeMenus } from './mergeMenus';
+import { type LinkNetwork, PUBLIC_NETWORK } from './network';
+
+/** A page with fewer items than this, and a link to a menu, shows only featured dishes. */
+const MIN_FULL_MENU_ITEM_COUNT = { menuPage: 7, homePage: 30 };
+
+export interface LinkOptions {
+  signal?: AbortSignal;
+  /** Default: the system's resolver, and public addresses only. */
+  network?: LinkNetwork;
+}
+
+function countItems(menu: ExtractedMenu | null): number {
+  return menu?.items.length ?? 0;
+}
+
+/** Reads a link and the files that it refers to, each of them once. */
+class MenuCrawler {
+  private readonly downloader: Downloader;
+  private readonly visitedUrls = new Set<string>();
+
+  constructor(downloader: Downloader) {
+    this.downloader = downloader;
+  }
+
+  /** `depth` is the number of links that were followed to reach `urls`. */
+  async readUrls(urls: readonly string[], depth: number): Promise<ExtractedMenu | null> {
+    const newUrls = urls.filter((url) => !this.visitedUrls.has(url));
+    if (newUrls.length === 0) return null;
+    for (const url of newUrls) this.visitedUrls.add(url);
+    // The pages that lead to the menu are not part of it.
+    if (this.visitedUrls.size - depth > MAX_PAGE_COUNT)
+      throw createLimitError('This menu', MAX_PAGE_COUNT, 'pages');
+    const menus: (ExtractedMenu | null)[] = [];
+    const images: Buffer[] = [];
+    for (const download of await this.downloader.downloadAll(newUrls)) {
+      const kind = detectFileKind(download.file);
+      if (kind === 'html') menus.push(await this.readPage(download, depth));
+      else if (kind === 'pdf') menus.push(await readPdfMenu(download.file));
+      else if (kind === 'image') images.push(download.file);
+      else if (depth === 0) throw createLinkError('This link is not a web page, a PDF or a photo.');
+    }
+    if (images.length > 0) menus.push(await readImageMenu(images));
+    return mergeMenus(menus);
+  }
+
+  private async readPage(
+    { file, charset, url }: Download,
+    depth: number
+  ): Promise<ExtractedMenu | null> {
+    const page = readHtmlPage(file, charset);
+    if (depth > 1) return page.menu;
+    const { isMenuPage, linkUrls, documentUrls, imageUrls, nextPageUrl } = page.findLinks(url);
+    if (page.menu && nextPageUrl)
+      return mergeMenus([page.menu, await this.readUrls([nextPageUrl], depth)]);
+    const isHomePage = depth === 0 && !isMenuPage;
+    if (countItems(page.menu) >= MIN_FULL_MENU_ITEM_COUNT[isHomePage ? 'homePage' : 'menuPage'])
+      return page.menu;
+
+    // A menu page's PDFs and pictures are its content, so they are read after a link too.
+    const followsLinks = isHomePage || (depth === 0 && !page.menu);
+    const linkedMenu =
+      (await this.readUrls(followsLinks ? linkUrls : documentUrls, depth + 1)) ??
+      (await this.readUrls(documentUrls, depth + 1)) ??
+      (page.menu ? null : await this.readUrls(imageUrls, depth + 1));
+    if (linkedMenu && countItems(linkedMenu) >= countItems(page.menu))
+      return { ...linkedMenu, restaurantName: page.restaurantName ?? linkedMenu.restaurantName };
+    if (page.menu && !linkedMenu && isHomePage && linkUrls.length > 0)
+      throw createLinkError(
+        "This page shows only some dishes, and we couldn't read the full menu that it links to."
+      );
+    return page.menu;
+  }
+}
+
+/**
+ * Reads the menu at `url`: a web page, a PDF, a photo, or a home page that links to one of those.
+ *
+ * @throws ScanError with the code `link_unreadable`, or `signal.reason`.
+ */
+export async function extractLinkedMenu(
+  url: string,
+  { signal, network = PUBLIC_NETWORK }: LinkOptions = {}
+): Promise<ExtractedMenu> {
+  const downloader = new Downloader(network, signal);
+  try {
+    const menu = await new MenuCrawler(downloader).readUrls([url], 0);
+    if (!menu) throw createLinkError("We couldn't find a menu at this link.");
+    return menu;
+  } catch (error) {
+    if (!(error instanceof ScanError) || error.code !== 'invalid_image') throw error;
+    // The first sentence names the cause. The rest is advice for the diner's own photos.
+    throw createLinkError(error.message.replace(/(?<=\.) .*/, ''), error);
+  } finally {
+    await downloader.close();
+  }
+}

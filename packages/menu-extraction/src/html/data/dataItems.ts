@@ -1,0 +1,158 @@
+import { getFoodTextFeatures } from '@dishvane/food-analysis';
+
+import type { DraftItem } from '../../menu/menuDraft';
+import { isDietMark } from '../../text/annotations';
+import { findPriceTokens } from '../../text/prices';
+import { convertHtmlToText } from '../htmlDocument';
+import { splitIdentifiers } from '../markup/elementContext';
+import { type DataNode, getSchemaType } from './dataNodes';
+import { type DataObject, isDataObject } from './embeddedValues';
+
+const MAX_VALUE_DEPTH = 4;
+const MAX_TEXT_LENGTH = 2000;
+const createKeyPattern = (words: string) =>
+  new RegExp(
+    `^(?:item|dish|product|food|menu|display|base|short)?_?(?:${words})(?:_?(?!id)[a-z]{2})?$`,
+    'i'
+  );
+const NAME_KEY = createKeyPattern(
+  'name|title|nom|nombre|nome|naam|titel|titre|titulo|dish|item|n$'
+);
+const DESCRIPTION_KEY = createKeyPattern(
+  'desc\\w*|ingred\\w+|details?|beschreibung|zutaten|omschrijving|subtitle|d$'
+);
+const SECTION_KEY = createKeyPattern(
+  '(?:categor(?:y|ia|ie)|kategorie?|section|cat|course|group)(?:_?name)?'
+);
+const PRICE_KEY =
+  /^(?!old|original|compare|was).{0,12}price(?!_?(?:range|currency|valid|type|id|level))|^(?:preis|prix|precio|prezzo|pre[cç]o|prijs|fiyat|cost|p$|offers$)/i;
+const VARIANT_KEY = /^(?:price)?(?:sizes|variants|variations)$/i;
+const AMOUNT_KEY = /^(?:formatted\w*|amount|value|cents)$/i;
+const ALLERGEN_KEY = /^al+erg/i;
+const DIET_KEY = /^(?:suitableForDiet|diet\w*|tags|labels|badges)$/i;
+const OPTION_KEY = /modifi|option|add_?on|extras|topping|varia|sizes|choices|offers|review/i;
+
+/** Returns the strings in `value`. Of a text in several languages, that in `language` or the first. */
+function readTexts(value: unknown, language: string, depth = 0): string[] {
+  if (typeof value === 'string' || typeof value === 'number')
+    return [convertHtmlToText(String(value).slice(0, MAX_TEXT_LENGTH))].filter(
+      (text) => text !== '' && text !== '$undefined'
+    );
+  if (depth >= MAX_VALUE_DEPTH) return [];
+  if (Array.isArray(value))
+    return value.flatMap((element) => readTexts(element, language, depth + 1));
+  if (!isDataObject(value)) return [];
+  const keys = Object.keys(value).filter(
+    (key) => /^(?!id)[a-z]{2}(?:[-_][A-Z]{2})?$|^text$/.test(key) || NAME_KEY.test(key)
+  );
+  const key = keys.find((candidate) => candidate.slice(0, 2) === language) ?? keys[0];
+  return key ? readTexts(value[key], language, depth + 1) : [];
+}
+
+function readProperties(object: DataObject, keyPattern: RegExp, language: string): string[] {
+  return Object.keys(object).flatMap((key) =>
+    keyPattern.test(key) ? readTexts(object[key], language) : []
+  );
+}
+
+function readAmount(value: unknown, key: string, depth: number): string | undefined {
+  if (typeof value === 'number' && value > 0) {
+    const amount = /cents|minor/i.test(key) ? value / 100 : value;
+    return Number.isInteger(amount) ? String(amount) : amount.toFixed(2);
+  }
+  if (typeof value === 'string')
+    return findPriceTokens(value.slice(0, 80)).find((token) => token.value > 0)?.text;
+  if (typeof value !== 'object' || value === null || depth >= MAX_VALUE_DEPTH) return undefined;
+  const entries: [string, unknown][] = Object.entries(value);
+  const priceEntries = entries.filter(
+    ([name]) =>
+      PRICE_KEY.test(name) || VARIANT_KEY.test(name) || (depth > 0 && AMOUNT_KEY.test(name))
+  );
+  // The keys of `prices: {small: 8, large: 11}` are free text.
+  const isPriceTable =
+    priceEntries.length === 0 && (Array.isArray(value) || /^pr|sizes/i.test(key));
+  return (isPriceTable ? entries : priceEntries)
+    .map(([name, child]) => readAmount(child, name, depth + 1))
+    .find(Boolean);
+}
+
+/** Returns a key or a slug such as "hot_drinks" as a heading, if it is one. */
+function convertKeyToHeading(key: string): string | undefined {
+  const words = splitIdentifiers(key).replaceAll(',', '').trim();
+  const { headingTermCount, dishTermCount } = getFoodTextFeatures(words);
+  return headingTermCount + dishTermCount > 0 && !/menu|item|dishes/.test(words)
+    ? words.charAt(0).toUpperCase() + words.slice(1)
+    : undefined;
+}
+
+/** Returns the names of objects by their id, and of sections by the ids of the items they list. */
+function indexNames(nodes: readonly DataNode[], language: string) {
+  const namesById = new Map<unknown, string>();
+  const sectionsByItemId = new Map<unknown, string>();
+  for (const { object } of nodes) {
+    const id = object.id ?? object._id;
+    const [name] = id === undefined ? [] : readProperties(object, NAME_KEY, language);
+    if (!name || readAmount(object, '', 0)) continue;
+    namesById.set(id, name);
+    for (const itemId of [object.itemIds ?? []].flat()) sectionsByItemId.set(itemId, name);
+  }
+  return { namesById, sectionsByItemId };
+}
+
+/** Returns the objects of `nodes` that are menu items: schema.org's, or any with a name and a price. */
+export function readDataItems(nodes: readonly DataNode[], language: string): DraftItem[] {
+  const { namesById, sectionsByItemId } = indexNames(nodes, language);
+  const readSection = ({ object, key, parent }: DataNode) =>
+    sectionsByItemId.get(object.id ?? object._id) ??
+    namesById.get(object.categoryId ?? object.category_id ?? object.sectionId ?? object.category) ??
+    readProperties(object, SECTION_KEY, language).find((text) => /^\D+$/.test(text)) ??
+    convertKeyToHeading(key) ??
+    (parent &&
+      (readProperties(parent.object, SECTION_KEY, language)[0] ??
+        readProperties(parent.object, NAME_KEY, language)[0] ??
+        convertKeyToHeading(parent.key)));
+
+  const items: DraftItem[] = [];
+  const itemParts = new Set<DataNode | undefined>();
+  for (const node of nodes) {
+    const { object, key, parent } = node;
+    if (itemParts.has(parent) || (OPTION_KEY.test(key) && !/^extras$/i.test(key))) {
+      itemParts.add(node);
+      continue;
+    }
+    const type = getSchemaType(node);
+    const isMenuItem = type.includes('MenuItem');
+    const nameKey = Object.keys(object).find(
+      (candidate) => NAME_KEY.test(candidate) && !Array.isArray(object[candidate])
+    );
+    const [name] = nameKey && (isMenuItem || !type) ? readTexts(object[nameKey], language) : [];
+    if (!name || !/\p{L}/u.test(name) || Array.isArray(object.items)) continue;
+    const price =
+      readAmount(object, '', 0) ??
+      (key === 'items' && parent ? readAmount(parent.object, '', 0) : undefined);
+    const descriptions = readProperties(object, DESCRIPTION_KEY, language);
+    const section = price || isMenuItem || descriptions.length > 0 ? readSection(node) : undefined;
+    if (!price && !isMenuItem && getFoodTextFeatures(section ?? '').headingTermCount === 0)
+      continue;
+    const allergens = readProperties(object, ALLERGEN_KEY, language);
+    const codes = allergens.filter((text) => /^(?:(?:[A-Za-z]\d?|\d{1,2})(?:, ?|$))+$/.test(text));
+    const diets = readProperties(object, DIET_KEY, language).map((text) =>
+      splitIdentifiers(text.replace(/^.*\/|Diet$/g, ''))
+        .replaceAll(',', '')
+        .trim()
+    );
+    itemParts.add(node);
+    items.push({
+      name,
+      description: [
+        ...new Set([...descriptions, ...allergens.filter((text) => !codes.includes(text))]),
+      ].join(', '),
+      annotations: [codes.join(), ...diets.filter(isDietMark)]
+        .filter(Boolean)
+        .map((mark) => `(${mark})`),
+      section,
+      price,
+    });
+  }
+  return items;
+}

@@ -1,0 +1,177 @@
+import { calculateMean, calculateMedian } from '../../collections';
+import { hasCue } from '../../text/cues';
+import { isLegendText } from '../../text/legend';
+import { groupBy } from '../groupBy';
+import { type Field, getCohesion, startsLine } from './fields';
+import { compareProminence, type Phrase, type StyleGroup } from './phrases';
+import { COHESION_PER_LEVEL } from './textRuns';
+
+const MAX_HEADING_LETTER_COUNT = 60;
+
+/** The fields of one item. */
+export interface ItemRecord {
+  name: Phrase;
+  /** The other fields, in reading order. */
+  members: Field[];
+}
+
+/** Returns, per name, the cohesion between neighbouring records. Fields of one record exceed it. */
+function measureRecordCohesions(
+  fields: readonly Field[],
+  names: readonly Phrase[]
+): Map<Phrase, number> {
+  const links = names.map(({ field }, index) => {
+    const previous = names[index - 1];
+    return previous ? getCohesion(fields, previous.field.index, field.index) : 0;
+  });
+  const cohesions = new Map(
+    names.map((name, index) => [name, Math.max(links[index] ?? 0, links[index + 1] ?? 0)])
+  );
+  // The only item of a section has no neighbour to show where its record ends.
+  for (const members of groupBy(names, ({ field }) =>
+    [field.context.depth, field.context.path[0]].join()
+  ).values()) {
+    const median = calculateMedian(members.map((name) => cohesions.get(name) ?? 0));
+    for (const name of members) {
+      if ((cohesions.get(name) ?? 0) < median - (median % COHESION_PER_LEVEL))
+        cohesions.set(name, median);
+    }
+  }
+  return cohesions;
+}
+
+/** Returns the groups whose phrases usually come directly after a name. */
+function findDescriptionGroups(names: readonly Phrase[]): Set<StyleGroup> {
+  const groups = [...groupBy(names, ({ group }) => group).values()].flatMap((members) =>
+    [...groupBy(members, ({ next }) => next?.group)].flatMap(([group, described]) =>
+      group && described.length >= Math.max(2, 0.4 * members.length) ? group : []
+    )
+  );
+  return new Set(groups);
+}
+
+function findHeadings(
+  phrases: readonly Phrase[],
+  names: readonly Phrase[],
+  ownedFields: ReadonlySet<Field>
+): Set<Field> {
+  const descriptionGroups = findDescriptionGroups(names);
+  const courseShares = new Map(
+    [...new Set(phrases.map(({ group }) => group))].map((group) => [
+      group,
+      calculateMean(group.phrases, ({ field }) => field.wording.isHeadingTerm),
+    ])
+  );
+  const headings = new Set<Field>();
+  let nameIndex = 0;
+  for (const phrase of phrases) {
+    const { field, group, isMidLine } = phrase;
+    if (phrase === names[nameIndex]) nameIndex += 1;
+    const name = (names[nameIndex] ?? names.at(-1))?.field;
+    const { wording, context } = field;
+    if (
+      !name ||
+      ownedFields.has(field) ||
+      isMidLine ||
+      wording.letterCount > MAX_HEADING_LETTER_COUNT
+    )
+      continue;
+    if (
+      context.hint === 'description' ||
+      (context.href !== undefined && phrase.next?.group === group) ||
+      (context.href !== undefined && phrase.previous?.group === group)
+    )
+      continue;
+    const isProminent = compareProminence(field, name) > 0 || context.hint === 'section';
+    const isDistinct =
+      context.rank > 0 ||
+      context.hint === 'name' ||
+      wording.isUpperCase ||
+      field.isPricePerUnit ||
+      (courseShares.get(group) ?? 0) >= 0.5;
+    const isHeading =
+      descriptionGroups.has(group) && !isProminent
+        ? wording.isHeadingTerm && phrase.next?.field === name && !wording.hasFood
+        : isProminent || isDistinct || wording.isHeadingTerm;
+    if (
+      isHeading &&
+      wording.nameScore > (isProminent ? -0.3 : 0.2) &&
+      !hasCue(wording.foldedText, 'traces') &&
+      !isStatement(field)
+    )
+      headings.add(field);
+  }
+  return headings;
+}
+
+function isStatement({ wording: { foldedText } }: Field): boolean {
+  return hasCue(foldedText.split(' ', 2).join(' '), 'universal') && hasCue(foldedText, 'serving');
+}
+
+/** Returns whether `field` addresses the menu or a section, although it follows an item. */
+function isNote(field: Field): boolean {
+  const { foldedText } = field.wording;
+  const isWarning = hasCue(foldedText, 'warning') && !/^\S+ ?:/.test(foldedText);
+  return (
+    startsLine(field) &&
+    (isWarning || isStatement(field) || isLegendText(field.printedText.slice(0, 400)))
+  );
+}
+
+/** Assigns the fields around each of `names` to its record, and finds the headings between records. */
+export function createRecords(
+  fields: readonly Field[],
+  phrases: readonly Phrase[],
+  names: readonly Phrase[]
+) {
+  const cohesions = measureRecordCohesions(fields, names);
+  const ownedFields = new Set(names.map(({ field }) => field));
+  const takeFields = (startIndex: number, step: number, belongs: (field: Field) => boolean) => {
+    const takenFields: Field[] = [];
+    for (
+      let field = fields[startIndex];
+      field && !ownedFields.has(field) && belongs(field);
+      field = fields[field.index + step]
+    ) {
+      ownedFields.add(field);
+      takenFields.push(field);
+    }
+    return takenFields;
+  };
+  const records = names.map((name): ItemRecord => {
+    const cohesion = cohesions.get(name) ?? 0;
+    const { index } = name.field;
+    const leadingFields = takeFields(
+      index - 1,
+      -1,
+      (field) =>
+        (fields[field.index + 1]?.cohesion ?? 0) > cohesion &&
+        !(
+          field.hasWords &&
+          (field.wording.isHeadingTerm || compareProminence(field, name.field) > 0)
+        )
+    );
+    return {
+      name,
+      members: [
+        ...leadingFields.reverse(),
+        ...takeFields(index + 1, 1, (field) => field.cohesion > cohesion),
+      ],
+    };
+  });
+
+  // In flat markup, descriptions and prices are siblings of their names.
+  const headings = findHeadings(phrases, names, ownedFields);
+  for (const { name, members } of records) {
+    const cohesion = cohesions.get(name) ?? 0;
+    const siblingCohesion = cohesion - (cohesion % COHESION_PER_LEVEL);
+    const endIndex = Math.max(name.field.index, members.at(-1)?.index ?? 0);
+    for (const field of takeFields(
+      endIndex + 1,
+      1,
+      (next) => next.cohesion >= siblingCohesion && !headings.has(next) && !isNote(next)
+    ))
+      members.push(field);
+  }
+  return { records, headings, ownedFields };
+}
