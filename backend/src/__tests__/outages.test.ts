@@ -29,7 +29,7 @@ describe('a database outage', () => {
     for (const response of responses) {
       expect(response).toMatchObject(createErrorResponse(503, 'service_unavailable'));
     }
-    await waitFor(() => expect(server.outputLines.join('\n')).toContain('Failed task'));
+    await waitFor(() => expect(server.outputLines.join('\n')).toContain('scan interrupted'));
 
     proxy.setOnline(true);
     await expectCountedOnce(client, scan);

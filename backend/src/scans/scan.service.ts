@@ -80,8 +80,8 @@ export async function pollScan(
   try {
     const scan = await getScan(database, userId, scanId);
     if (scan.status !== 'analyzing' || (knownStage && knownStage !== scan.stage)) return scan;
-    await subscription.waitForChange(POLL_INTERVAL_MS);
-    return await getScan(database, userId, scanId);
+    const hasChanged = await subscription.waitForChange(POLL_INTERVAL_MS);
+    return hasChanged ? await getScan(database, userId, scanId) : scan;
   } finally {
     subscription.unsubscribe();
   }

@@ -10,8 +10,8 @@ import type { Closeable } from '../runtime/shutdown';
 const RECONNECT_DELAY_MS = 1000;
 
 interface ScanSubscription {
-  /** Resolves on a change since the last call, after `timeoutMs`, or on `unsubscribe`. */
-  waitForChange(timeoutMs: number): Promise<void>;
+  /** Resolves to true on a change since the last call; to false on timeout or `unsubscribe`. */
+  waitForChange(timeoutMs: number): Promise<boolean>;
   unsubscribe(): void;
 }
 
@@ -31,14 +31,16 @@ function createSubscription(emitter: EventEmitter, scanId: string): ScanSubscrip
 
   return {
     async waitForChange(timeoutMs) {
-      const timer = setTimeout(recordChange, timeoutMs);
+      const timer = setTimeout(() => endWait?.(), timeoutMs);
       if (!hasChanged) await new Promise<void>((resolve) => (endWait = resolve));
       clearTimeout(timer);
+      const result = hasChanged;
       hasChanged = false;
+      return result;
     },
     unsubscribe() {
       emitter.off(scanId, recordChange);
-      recordChange();
+      endWait?.();
     },
   };
 }

@@ -14,6 +14,7 @@ import {
 } from '../scans/scanQueue.repository';
 import { processScan } from './processScan';
 import { createQueueLogger } from './queueLogger';
+import { ThroughputEstimator } from './throughputEstimator';
 import type { WorkerContext } from './workerContext';
 
 /** Jobs normally arrive by LISTEN; polling covers the time without that connection. */
@@ -22,11 +23,6 @@ const JOB_POLL_INTERVAL_MS = 2000;
 const JOB_UPDATE_BATCHING = { completeJobBatchDelay: 50, failJobBatchDelay: 50 };
 const RUNNER_RESTART_DELAY_MS = 1000;
 const CAPACITY_REPORT_INTERVAL_MS = 2000;
-const INITIAL_PAGE_DURATION_MS = 2000;
-/** Weight of the latest scan in the moving average of the duration per page. */
-const SMOOTHING_FACTOR = 0.15;
-/** Limits the effect of one hung scan on that average. */
-const MAX_SAMPLE_RATIO = 4;
 
 const jobPayloadSchema = z.object({ scanId: z.uuid() });
 
@@ -41,24 +37,21 @@ export function startScanConsumer(
 ): Closeable {
   const { database, logger, pool } = context;
   const id = randomUUID();
-  let pageDurationMs = INITIAL_PAGE_DURATION_MS;
+  const estimator = new ThroughputEstimator(concurrency);
 
   async function runJob(payload: unknown): Promise<void> {
     const scan = await claimScan(database, jobPayloadSchema.parse(payload).scanId);
     if (!scan) return;
-    const startedAtMs = performance.now();
-    const outcome = await processScan(context, scan);
-    const durationMs = Math.round(performance.now() - startedAtMs);
     const pageCount = Math.max(1, scan.imageCount);
+    const runningScan = { startedAtMs: performance.now(), pageCount };
+    estimator.recordStart(runningScan);
+    const outcome = await processScan(context, scan).catch((err: unknown) => {
+      logger.warn({ err, scanId: scan.id }, 'scan interrupted');
+      return 'interrupted';
+    });
+    estimator.recordEnd(runningScan, performance.now(), outcome === 'done');
+    const durationMs = Math.round(performance.now() - runningScan.startedAtMs);
     logger.info({ scanId: scan.id, source, pageCount, outcome, durationMs }, 'scan processed');
-    recordPageDuration(durationMs / pageCount, outcome === 'done');
-  }
-
-  /** A scan that ended early gives only a lower bound, so it can raise the average but not lower it. */
-  function recordPageDuration(durationMs: number, isComplete: boolean): void {
-    if (!isComplete && durationMs < pageDurationMs) return;
-    const sampleMs = Math.min(durationMs, MAX_SAMPLE_RATIO * pageDurationMs);
-    pageDurationMs += SMOOTHING_FACTOR * (sampleMs - pageDurationMs);
   }
 
   /** The runner also stops when it cannot record the end of a job, and is then started again. */
@@ -78,7 +71,7 @@ export function startScanConsumer(
   }
 
   function reportCapacity(): Promise<void> {
-    const pagesPerSecond = (concurrency * 1000) / pageDurationMs;
+    const pagesPerSecond = estimator.getPagesPerSecond(performance.now());
     return upsertWorkerCapacity(database, { id, source, pagesPerSecond });
   }
 

@@ -164,7 +164,7 @@ describe('the long poll', () => {
     });
     const change = listener.subscribe(scanId).waitForChange(3_600_000);
     analysis.finish();
-    await expect(change).resolves.toBeUndefined();
+    await expect(change).resolves.toBe(true);
     await listener.close();
   });
 });
