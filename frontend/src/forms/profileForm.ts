@@ -5,7 +5,7 @@ import { getFieldErrors } from './getFieldErrors';
 import { parseWholeNumber } from './parseWholeNumber';
 import { createTermListSchema, type TermList, type TermListName } from './termList';
 
-export const MACRO_FIELD_NAMES = ['proteinG', 'carbsG', 'fatG'] as const;
+const MACRO_FIELD_NAMES = ['proteinG', 'carbsG', 'fatG'] as const;
 export type NumberFieldName = 'calorieTarget' | (typeof MACRO_FIELD_NAMES)[number];
 
 export interface ProfileFormValues

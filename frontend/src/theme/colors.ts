@@ -32,7 +32,7 @@ export const lightColors = {
   carbs: '#7C3AED',
   fat: '#0891B2',
 };
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 export const darkColors: Colors = {

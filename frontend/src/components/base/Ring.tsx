@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -15,11 +14,9 @@ interface RingProps {
   label: string;
   color?: ColorName;
   size?: number;
-  /** Replaces `value` in the centre. */
-  children?: ReactNode;
 }
 
-export function Ring({ value, label, color = 'primary', size = 52, children }: RingProps) {
+export function Ring({ value, label, color = 'primary', size = 52 }: RingProps) {
   const stroke = useTheme().colors[color];
   const strokeWidth = Math.round(size / 11);
   const center = size / 2;
@@ -46,16 +43,14 @@ export function Ring({ value, label, color = 'primary', size = 52, children }: R
           />
         )}
       </Svg>
-      {children ?? (
-        <Text
-          variant="title"
-          color={color}
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.33, lineHeight: size * 0.42 }}
-        >
-          {value}
-        </Text>
-      )}
+      <Text
+        variant="title"
+        color={color}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.33, lineHeight: size * 0.42 }}
+      >
+        {value}
+      </Text>
     </View>
   );
 }

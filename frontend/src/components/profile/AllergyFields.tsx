@@ -2,10 +2,10 @@ import { ALLERGEN_IDS, capitalize, getAllergenName, type AllergenId } from '@dis
 import { useFormikContext } from 'formik';
 
 import { Chip, ChipGroup } from '@/components/base';
+import { Section } from '@/components/layout';
 import type { ProfileFormValues } from '@/forms/profileForm';
 import { toggleItem } from '@/forms/toggleItem';
 
-import { FieldGroup } from './FieldGroup';
 import { TermField } from './TermField';
 
 const RESTRICTIONS_LABEL = "Anything else you don't eat?";
@@ -34,9 +34,9 @@ export function AllergyFields() {
           onPress={() => setAnswer([], !values.hasNoAllergies)}
         />
       </ChipGroup>
-      <FieldGroup title={RESTRICTIONS_LABEL}>
+      <Section title={RESTRICTIONS_LABEL}>
         <TermField name="restrictions" label={RESTRICTIONS_LABEL} />
-      </FieldGroup>
+      </Section>
     </>
   );
 }

@@ -3,10 +3,10 @@ import { TASTE_SUGGESTIONS } from '@dishvane/food-analysis/profile';
 import { useFormikContext } from 'formik';
 
 import { Chip, ChipGroup } from '@/components/base';
+import { Section } from '@/components/layout';
 import type { ProfileFormValues } from '@/forms/profileForm';
 import { hasTerm, removeTerm } from '@/forms/termList';
 
-import { FieldGroup } from './FieldGroup';
 import { TermField } from './TermField';
 
 const TASTE_LISTS = {
@@ -30,7 +30,7 @@ export function TasteField({ name }: { name: keyof typeof TASTE_LISTS }) {
   }
 
   return (
-    <FieldGroup title={title}>
+    <Section title={title}>
       <ChipGroup label={title}>
         {TASTE_SUGGESTIONS.map((term) => (
           <Chip
@@ -42,6 +42,6 @@ export function TasteField({ name }: { name: keyof typeof TASTE_LISTS }) {
         ))}
       </ChipGroup>
       <TermField name={name} label={inputLabel} hiddenTerms={TASTE_SUGGESTIONS} />
-    </FieldGroup>
+    </Section>
   );
 }

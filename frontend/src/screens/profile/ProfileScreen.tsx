@@ -5,6 +5,7 @@ import { Text } from '@/components/base';
 import { Screen, ScreenHeader } from '@/components/layout';
 import { ONBOARDING_SECTION_IDS, PREMIUM_SECTION_IDS } from '@/components/profile/profileSections';
 import { useAccountStore } from '@/store';
+import { useTheme } from '@/theme';
 
 import { AccountActions } from './AccountActions';
 import { AccountCard } from './AccountCard';
@@ -14,9 +15,10 @@ import { SettingsGroup } from './SettingsGroup';
 import { ThemeSetting } from './ThemeSetting';
 
 export function ProfileScreen() {
+  const { spacing } = useTheme();
   const tier = useAccountStore((state) => state.tier);
   return (
-    <Screen header={<ScreenHeader title="Profile" />}>
+    <Screen header={<ScreenHeader title="Profile" />} contentStyle={{ gap: spacing.xxl }}>
       <AccountCard />
       <SettingsGroup title="How you eat">
         {ONBOARDING_SECTION_IDS.map((sectionId) => (

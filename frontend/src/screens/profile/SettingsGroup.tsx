@@ -1,18 +1,14 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { Card, Text } from '@/components/base';
-import { useStyles, type Theme } from '@/theme';
+import { Card } from '@/components/base';
+import { Section } from '@/components/layout';
 
 /** A titled card with a divider between its children. */
 export function SettingsGroup({ title, children }: { title: string; children: ReactNode }) {
-  const styles = useStyles(createStyles);
   return (
-    <View style={styles.group}>
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
+    <Section title={title}>
       <Card style={styles.card}>
         {Children.map(Children.toArray(children), (child, index) => (
           <>
@@ -21,12 +17,8 @@ export function SettingsGroup({ title, children }: { title: string; children: Re
           </>
         ))}
       </Card>
-    </View>
+    </Section>
   );
 }
 
-const createStyles = ({ spacing }: Theme) =>
-  StyleSheet.create({
-    group: { gap: spacing.sm, marginTop: spacing.md },
-    card: { paddingVertical: 0 },
-  });
+const styles = StyleSheet.create({ card: { paddingVertical: 0 } });

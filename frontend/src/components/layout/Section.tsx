@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/base';
 import { useStyles, type Theme } from '@/theme';
 
-export function FieldGroup({ title, children }: { title: string; children: ReactNode }) {
+export function Section({ title, children }: { title: string; children: ReactNode }) {
   const styles = useStyles(createStyles);
   return (
-    <View style={styles.group}>
+    <View style={styles.section}>
       <Text role="heading" variant="heading">
         {title}
       </Text>
@@ -16,4 +16,4 @@ export function FieldGroup({ title, children }: { title: string; children: React
   );
 }
 
-const createStyles = ({ spacing }: Theme) => StyleSheet.create({ group: { gap: spacing.md } });
+const createStyles = ({ spacing }: Theme) => StyleSheet.create({ section: { gap: spacing.md } });
