@@ -15,10 +15,11 @@ import { findIngredients, findMainIngredientIds } from './findings/ingredientFin
 import { findModifications } from './findings/modifications';
 import { isRecipe } from './knowledge/foods';
 import { addLikelyAllergens } from './model/allergenModel';
-import allergenNetwork from './model/allergens.weights.json' with { type: 'json' };
+import allergenModel from './model/allergens.weights.json' with { type: 'json' };
 import nutritionModel from './model/nutrition.weights.json' with { type: 'json' };
 import { estimateNutrition } from './nutrition/estimateNutrition';
-import { findSummary, translateName } from './translation/translateName';
+import { findSummary } from './translation/summary';
+import { translateName } from './translation/translateName';
 
 function listRecipeIds(parts: readonly Part[]): string[] {
   return removeDuplicates(
@@ -39,7 +40,7 @@ export function analyzeDish(item: MenuItem, language?: string): DishAnalysis {
     possibleRecipeIds: listRecipeIds(parts).filter((id) => !recipeIds.includes(id)),
     ingredients: findIngredients(dish.leaves),
     mainIngredientIds: findMainIngredientIds(dish.leaves),
-    allergens: addLikelyAllergens(allergenNetwork, dish, findKnownAllergens(dish)),
+    allergens: addLikelyAllergens(allergenModel, dish, findKnownAllergens(dish)),
     unknownWords: dish.unknownWords,
     hasUnreadText: (item.hasUnreadText ?? false) || dish.parsed.isTruncated,
     cuisine: dish.cuisine,

@@ -10,16 +10,16 @@ import { composeDish } from '../src/composition/composeDish';
 import { findKnownAllergens } from '../src/findings/allergenFindings';
 import { addLikelyAllergens } from '../src/model/allergenModel';
 import { getAllergenFeatures } from '../src/model/features';
-import { computeSigmoid } from '../src/model/network';
+import { computeSigmoid } from '../src/model/linearModel';
 import { trainHeldOutModels } from './crossValidation';
-import { trainNetwork, type TrainingOptions } from './trainNetwork';
+import { trainLinearModel, type TrainingOptions } from './trainLinearModel';
+
+/** A row with more allergens is a blanket warning, not a recipe. */
+const MAX_DECLARED_ALLERGEN_COUNT = 9;
 
 const OPTIONS: TrainingOptions = {
-  hiddenUnitCount: 16,
-  epochCount: 10,
-  learningRate: 0.04,
-  weightDecay: 0.1,
-  dropoutRate: 0.1,
+  learningRate: 0.03,
+  weightDecay: 0.15,
   getGradient: (logit, target) => computeSigmoid(logit) - target,
 };
 
@@ -27,7 +27,9 @@ function createExample(row: AllergenRow) {
   const dish = composeDish(row, row.language);
   const findings = findKnownAllergens(dish);
   const targets = ALLERGEN_IDS.map((allergen) =>
-    row.assessedAllergens.includes(allergen) ? Number(row.allergens.includes(allergen)) : undefined
+    row.assessedAllergens.includes(allergen) && row.allergens.length <= MAX_DECLARED_ALLERGEN_COUNT
+      ? Number(row.allergens.includes(allergen))
+      : undefined
   );
   return {
     restaurant: row.restaurant,
@@ -46,7 +48,7 @@ export function trainAllergenModel(dataDirectory: string) {
     ...measuredRows,
     ...readRows(dataDirectory, 'allergens_extra', allergenRowSchema),
   ].map(createExample);
-  const results = trainHeldOutModels(examples, (selected) => trainNetwork(selected, OPTIONS))
+  const results = trainHeldOutModels(examples, (selected) => trainLinearModel(selected, OPTIONS))
     .filter(({ example }) => measuredRows.has(example.row))
     .map(({ example: { row, dish, findings }, model }) => {
       const allFindings = addLikelyAllergens(model, dish, findings);
@@ -64,5 +66,5 @@ export function trainAllergenModel(dataDirectory: string) {
         },
       };
     });
-  return { model: trainNetwork(examples, OPTIONS), metrics: measureAllergens(results) };
+  return { model: trainLinearModel(examples, OPTIONS), metrics: measureAllergens(results) };
 }

@@ -14,9 +14,7 @@ const WEIGHT_DECIMAL_COUNT = 3;
 
 function serializeModel(model: object): string {
   return JSON.stringify(model, (_, value: unknown) =>
-    value instanceof Float64Array
-      ? Array.from(value, (weight) => Number(weight.toFixed(WEIGHT_DECIMAL_COUNT)))
-      : value
+    typeof value === 'number' ? Number(value.toFixed(WEIGHT_DECIMAL_COUNT)) : value
   );
 }
 

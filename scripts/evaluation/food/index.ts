@@ -1,7 +1,6 @@
 import { join } from 'node:path';
 
-import Table from 'cli-table3';
-
+import { printLanguageReport } from '../report';
 import { findCaseFailures, scoreRow } from './cases';
 import {
   allergenRowSchema,
@@ -35,16 +34,8 @@ function printReport<Result extends { row: DishRow }>(
   worstInputs: string[]
 ): void {
   if (results.length === 0) return;
-  const table = new Table({
-    head: [title, 'rows', ...Object.keys(measureResults(results))],
-    style: { head: [], border: [], compact: true },
-  });
-  for (const language of ['all', ...new Set(results.map(({ row }) => row.language).sort())]) {
-    const selected = results.filter(({ row }) => language === 'all' || row.language === language);
-    table.push([language, selected.length, ...Object.values(measureResults(selected))]);
-  }
-  const lines = worstInputs.slice(0, WORST_INPUT_COUNT).map((line) => `  ${line}\n`);
-  process.stdout.write(`${table.toString()}\n${lines.join('')}\n`);
+  const shownInputs = worstInputs.slice(0, WORST_INPUT_COUNT);
+  printLanguageReport(title, results, ({ row }) => row.language, measureResults, shownInputs);
 }
 
 function scoreRows<Row extends DishRow>(rows: Row[]) {

@@ -62,7 +62,10 @@ export function listDishExclusions(
 ): Exclusion[] {
   return phrases.flatMap((phrase, phraseIndex) => {
     const owner = findBracketOwner(phrases, phraseIndex) ?? phrase;
-    const namesDish = owner.words.some((word) => word.food && word.food === head?.food);
+    // The claim of "gluten-free tomato and basil pizza" is about the pizza.
+    const opensTitle = phraseIndex === 0 && head?.isInTitle === true;
+    const namesDish =
+      opensTitle || owner.words.some((word) => word.food && word.food === head?.food);
     // A claim beside a noun such as "base" or "dressing" is about that part alone.
     const namesPart =
       hasFood(owner) ||

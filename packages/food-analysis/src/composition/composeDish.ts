@@ -1,6 +1,6 @@
 import type { CookingMethod, Course, CuisineId, MenuItem } from '@dishvane/core';
 
-import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
+import { isRecipe } from '../knowledge/foods';
 import type { Exclusion } from '../parsing/exclusions';
 import { parseItem, type ParsedItem } from '../parsing/parseItem';
 import { hasConnector, type Phrase } from '../parsing/phrases';
@@ -8,13 +8,15 @@ import { parseQuantity, type Quantity } from '../parsing/quantity';
 import { applyClaims, listDishExclusions } from './applyClaims';
 import { applyModifiers } from './applyModifiers';
 import { applySize } from './applySize';
+import { assembleParts } from './assembleParts';
+import { getImpliedCuisine, listCuisineParts, listSectionParts } from './contextParts';
 import { getServedCourse, getUsualCourse } from './course';
 import { listLeaves, type Leaf } from './leaves';
 import { listMentions, selectSectionPhrases, type Mention } from './mentions';
 import type { Part } from './parts';
-import { createPrintedPart, mergePrintedParts } from './printedParts';
+
 import { findUnknownWords, isRecognizedDish } from './recognition';
-import { hasBase, selectHead } from './selectHead';
+import { selectHead } from './selectHead';
 
 /** What the knowledge base says of a menu item, before the statistical models. */
 export interface ComposedDish {
@@ -34,82 +36,6 @@ export interface ComposedDish {
   isRecognized: boolean;
 }
 
-/** Drops repeated foods, repetitions of the head, and headings that the name overrides. */
-function selectFurtherMentions(mentions: readonly Mention[], head: Mention | undefined): Mention[] {
-  const hasOwnProtein = mentions.some(
-    ({ role, phrase }) => role === 'protein' && phrase.field !== 'section'
-  );
-  const seenKeys = new Set<string>();
-  return mentions.filter((mention) => {
-    const { food, phrase, word } = mention;
-    const isQualified = phrase.exclusions.length > 0 || word.isSubstitute === true;
-    const key = `${food.id} ${phrase.status} ${isQualified}`;
-    const repeatsHead = head && phrase.status === 'stated' && isKindOf(head.food, food.id);
-    if (mention === head || repeatsHead || seenKeys.has(key)) return false;
-    seenKeys.add(key);
-    if (phrase.field !== 'section') return true;
-    const isSpecific = !['meat', 'red_meat', 'mixed_seafood', 'egg'].includes(food.id);
-    return hasRole(food, 'protein') && !isRecipe(food) && isSpecific && !hasOwnProtein;
-  });
-}
-
-function assembleParts(head: Mention | undefined, mentions: readonly Mention[]): Part[] {
-  let printedParts = selectFurtherMentions(mentions, head).map((mention) =>
-    createPrintedPart(mention)
-  );
-  if (!head) return printedParts;
-  const headPart = createPrintedPart(
-    head,
-    isRecipe(head.food)
-      ? head.food.portionG
-      : head.role === head.food.role
-        ? head.food.mainPortionG
-        : undefined
-  );
-
-  // A second dish in the title is a filling: in "tofu katsu wrap", tofu replaces the katsu's pork.
-  const fillings = printedParts.filter(
-    ({ food, mention }) => food.kind === 'dish' && mention?.isInTitle
-  );
-  for (const filling of fillings) {
-    if (hasBase(head.food) && filling.mention?.phrase === head.phrase) {
-      filling.parts = filling.parts.filter(
-        (part) => !(part.isReplaceable && hasRole(part.food, 'bread', 'starch'))
-      );
-    }
-    const attributes = printedParts.filter(
-      ({ food, mention }) => food.kind !== 'dish' && mention?.phrase === filling.mention?.phrase
-    );
-    const additions = mergePrintedParts(filling, attributes);
-    printedParts = printedParts.filter(
-      (part) => !attributes.includes(part) || additions.includes(part)
-    );
-  }
-  return [headPart, ...mergePrintedParts(headPart, printedParts)];
-}
-
-/** Moves the attributes of each side dish into its recipe: "with vegetable dumplings". */
-function mergeSideDishes(parts: readonly Part[]): Part[] {
-  const mergedParts = new Set<Part>();
-  for (const side of parts.slice(1)) {
-    if (side.food.kind !== 'dish' || side.mention?.isInTitle) continue;
-    const attributes = parts.filter(
-      (part, partIndex) =>
-        partIndex > 0 &&
-        part.food.kind !== 'dish' &&
-        part.mention?.phrase === side.mention?.phrase &&
-        !mergedParts.has(part)
-    );
-    for (const part of attributes) if (part.mention) part.mention.isInTitle = true;
-    const additions = mergePrintedParts(side, attributes);
-    for (const part of attributes) {
-      if (part.mention) part.mention.isInTitle = false;
-      if (!additions.includes(part)) mergedParts.add(part);
-    }
-  }
-  return parts.filter((part) => !mergedParts.has(part));
-}
-
 /** Returns the modifiers that describe the whole dish, those of the name first. */
 function listDishModifiers(phrases: readonly Phrase[]) {
   return phrases
@@ -117,12 +43,12 @@ function listDishModifiers(phrases: readonly Phrase[]) {
     .flatMap(({ words }) => words.flatMap((word) => word.modifier ?? []));
 }
 
-function findCuisine(parts: readonly Part[], phrases: readonly Phrase[]): CuisineId | null {
+function findCuisine(parts: readonly Part[], phrases: readonly Phrase[]): CuisineId | undefined {
   const cuisines = parts.map(({ food, mention }, partIndex) =>
     isRecipe(food) && (partIndex === 0 || mention?.isInTitle) ? food.cuisine : undefined
   );
   const printedCuisine = listDishModifiers(phrases).find(({ cuisine }) => cuisine)?.cuisine;
-  return cuisines[0] ?? printedCuisine ?? cuisines.find(Boolean) ?? null;
+  return cuisines[0] ?? printedCuisine ?? cuisines.find(Boolean);
 }
 
 export function composeDish(item: MenuItem, language: string | undefined): ComposedDish {
@@ -139,10 +65,19 @@ export function composeDish(item: MenuItem, language: string | undefined): Compo
   const mentions = listMentions(phrases);
   const head = selectHead(mentions);
 
-  const printedParts = mergeSideDishes(assembleParts(head, mentions));
+  const printedParts = assembleParts(head, mentions);
   const { additions, methods } = applyModifiers(printedParts, statedPhrases);
   const exclusions = listDishExclusions(claimPhrases, head);
-  const parts = applyClaims([...printedParts, ...additions], claimPhrases, exclusions);
+  const impliedCuisine = getImpliedCuisine(parsed, head);
+  const contextParts = [
+    ...listCuisineParts(impliedCuisine, item.name),
+    ...listSectionParts(parsed, phrases, head),
+  ];
+  const parts = applyClaims(
+    [...printedParts, ...additions, ...contextParts],
+    claimPhrases,
+    exclusions
+  );
 
   const usualCourse = getUsualCourse(head ? parts : []);
   const course = getServedCourse(usualCourse, head && parts[0], parsed.phrases);
@@ -161,7 +96,7 @@ export function composeDish(item: MenuItem, language: string | undefined): Compo
     exclusions,
     methods,
     course,
-    cuisine: findCuisine(parts, statedPhrases),
+    cuisine: findCuisine(parts, statedPhrases) ?? impliedCuisine ?? null,
     quantity,
     unknownWords: findUnknownWords(parsed, head),
     isRecognized: isRecognizedDish(parsed, head),

@@ -29,7 +29,8 @@ const MIN_MEAL_WEIGHT_G = 330;
 const APPETIZER_IDS = ['cured_pork', 'oyster', 'anchovy', 'fish_roe', 'foie_gras', 'snail', 'egg'];
 
 function getFoodCourse(food: Food): Course {
-  if (isRecipe(food) && food.course) return food.course;
+  if (isRecipe(food) && food.course && !(food.course === 'sauce' && hasRole(food, 'bread')))
+    return food.course;
   if (isKindOf(food, 'milk', 'plant_milk', 'kefir', 'buttermilk') && hasRole(food, 'dairy'))
     return 'drink';
   if (isKindOf(food, 'pasta', 'noodle', 'rice_noodle')) return 'main';
@@ -46,7 +47,17 @@ function isMeal(parts: readonly Part[], head: Part): boolean {
     (part) => part.weightG
   );
   if (isKindOf(head.food, 'salad', 'baked_potato')) return proteinG >= MIN_MEAL_PROTEIN_G;
-  if (isRecipe(head.food)) return false;
+  if (isRecipe(head.food)) {
+    const hasStarch = additions.some(
+      ({ food, mention }) => hasRole(food, 'starch') && mention?.phrase.field === 'name'
+    );
+    return (
+      head.food.course === 'starter' &&
+      hasStarch &&
+      sumBy(parts, getWeightG) >= MIN_MEAL_WEIGHT_G &&
+      !isKindOf(head.food, 'soup')
+    );
+  }
   return (
     (hasRole(head.food, 'bread', 'starch', 'protein') && proteinG > 0) ||
     proteinG >= MIN_MEAL_PROTEIN_G * 1.5 ||

@@ -14,6 +14,11 @@ export interface Mention {
   isInTitle: boolean;
 }
 
+/** Returns whether a claim or a plant beside the food may make it a substitute. */
+export function isQualified({ phrase, word }: Mention): boolean {
+  return phrase.exclusions.length > 0 || word.isSubstitute === true;
+}
+
 function getRole(food: Food, phrase: Phrase, wordIndex: number): Role | undefined {
   const neighbours = isHeadInitial(phrase.language)
     ? phrase.words.slice(Math.max(0, wordIndex - 3), wordIndex).reverse()

@@ -7,7 +7,15 @@ import type { Mention } from './mentions';
 
 /** Why a part is in the dish; it selects the wording of the explanation. */
 export type PartSource =
-  'printed' | 'recipe' | 'modifier' | 'substitute' | 'alternative' | 'uncertain' | 'trace';
+  | 'printed'
+  | 'recipe'
+  | 'modifier'
+  | 'cuisine'
+  | 'section'
+  | 'substitute'
+  | 'alternative'
+  | 'uncertain'
+  | 'trace';
 
 /** A node of the tree from a dish through its components to its ingredients. */
 export interface Part {

@@ -17,7 +17,9 @@ function listWords({ phrases }: ParsedItem, ...fields: Field[]): Word[] {
 function isDoubtfulWord(word: Word): boolean {
   return (
     isUnknownWord(word) ||
-    (word.isApproximate && word.key.length < MIN_TRUSTED_APPROXIMATION_LENGTH)
+    (word.isApproximate &&
+      Math.max(word.key.length, word.senses[0]?.name.length ?? 0) <
+        MIN_TRUSTED_APPROXIMATION_LENGTH)
   );
 }
 
@@ -49,7 +51,6 @@ export function isRecognizedDish(parsed: ParsedItem, head: Mention | undefined):
   ).length;
   if (foodCount > 1) return true;
   const unknownCount = nameWords.filter(isUnknownWord).length;
-  if (word.isApproximate)
-    return unknownCount === 0 && (nameWords.length > 1 || !isDoubtfulWord(word));
+  if (word.isApproximate) return unknownCount === 0 && !isDoubtfulWord(word);
   return unknownCount === 0 || isRecipe(food) || !hasRole(food, 'seasoning', 'fat');
 }

@@ -6,17 +6,29 @@ import { isHeadInitial } from '../parsing/words';
 import type { Mention } from './mentions';
 
 /** How strongly a food claims to be the dish itself rather than a part of it. */
-const HEAD_RANKS = { dish: 6, bread: 5, centre: 4, other: 3, sauce: 2, seasoning: 1 };
+const HEAD_RANKS = {
+  dish: 6,
+  bread: 5,
+  filling: 4.5,
+  centre: 4,
+  other: 3,
+  topping: 2.5,
+  sauce: 2,
+  seasoning: 1,
+};
 /** The head noun of a phrase outranks an attribute up to one rank above it: "bacon fries". */
 const HEAD_NOUN_BONUS = 1.2;
 
 function getHeadRank({ food, role }: Mention): number {
   if (role === 'seasoning' || role === 'fat') return HEAD_RANKS.seasoning;
   if (role === 'sauce' || role === 'stock') return HEAD_RANKS.sauce;
-  if (food.kind === 'dish') return food.course === 'side' ? HEAD_RANKS.centre : HEAD_RANKS.dish;
-  if (role === 'bread') return HEAD_RANKS.bread;
-  const isCentre = role === 'protein' || role === 'starch' || role === 'drink';
-  return isCentre ? HEAD_RANKS.centre : HEAD_RANKS.other;
+  if (role === 'topping' && food.kind !== 'dish') return HEAD_RANKS.topping;
+  if (food.kind === 'dish') {
+    if (role === 'protein' || food.id === 'falafel') return HEAD_RANKS.filling;
+    return food.course === 'side' || food.id === 'platter' ? HEAD_RANKS.centre : HEAD_RANKS.dish;
+  }
+  if (role === 'bread' || isKindOf(food, 'pasta', 'noodle', 'rice_noodle')) return HEAD_RANKS.bread;
+  return role === 'protein' || role === 'starch' ? HEAD_RANKS.centre : HEAD_RANKS.other;
 }
 
 function isHeadNoun({ word, phrase }: Mention): boolean {
@@ -91,8 +103,24 @@ export function selectHead(mentions: readonly Mention[]): Mention | undefined {
   const isContainer =
     sectionHead &&
     (sectionHead.food.kind === 'dish' || hasRole(sectionHead.food, 'bread', 'starch', 'drink'));
-  if (isContainer && (!nameHead || isFillingOf(nameHead.food, sectionHead.food)))
+  const hasOwnBread = selectField('name').some(
+    ({ role, isInTitle }) => role === 'bread' && !isInTitle
+  );
+  if (isContainer && (!nameHead || (!hasOwnBread && isFillingOf(nameHead.food, sectionHead.food))))
     return sectionHead;
+
+  // Pizzas have fancy names, so a list of pizza toppings outweighs the name: "Cocktail".
+  const listsPizzaToppings = selectField('description')
+    .slice(0, 2)
+    .some(({ food }) => isKindOf(food, 'mozzarella'));
+  if (
+    sectionHead?.food.id === 'pizza' &&
+    listsPizzaToppings &&
+    nameHead &&
+    !containsFood(nameHead.food, 'yeast')
+  ) {
+    return sectionHead;
+  }
 
   const describedHead = selectTitleHead(selectFirstPhrase('description'));
   const isDescribedDish =

@@ -86,6 +86,10 @@ export function explainAllergen(leaf: Leaf, allergen: AllergenId, level: Finding
       return `It may come with ${fullDescription}.`;
     case 'substitute':
       return `It is likely made with ${origin.food.name}, which may contain ${getAllergenName(allergen)}.`;
+    case 'cuisine':
+      return `Dishes of this cuisine often have ${fullDescription}.`;
+    case 'section':
+      return `It is listed under “${origin.menuText}”, so it may have ${description}.`;
     case 'modifier':
       return `“${capitalize(origin.menuText)}” ${leaf.level === 'possible' ? 'can mean' : 'usually means'} ${fullDescription}.`;
     default:

@@ -14,7 +14,7 @@ function expandFood(food: Food, depth: number): Ingredient[] {
   return parts.flatMap((id) => getFood(id) ?? []).flatMap((part) => expandFood(part, depth + 1));
 }
 
-const listTypicalIngredients = memoizeByKey((food: Food) => expandFood(food, 0));
+export const listTypicalIngredients = memoizeByKey((food: Food) => expandFood(food, 0));
 
 export function listTypicalAllergens(food: Food): AllergenId[] {
   return removeDuplicates(listTypicalIngredients(food).flatMap(({ allergens }) => allergens));

@@ -32,10 +32,25 @@ export interface Recipe {
 
 export type Food = Ingredient | Recipe;
 
+const SAVOURY_FAMILY_IDS =
+  'salad soup stew curry burger sandwich wrap pizza pie dumpling skewer omelette pancake taco'.split(
+    ' '
+  );
+const SWEET_FAMILY_IDS = ['cake', 'tart', 'cookie', 'pudding', 'pastry', 'pancake'];
+
 const getComponentRecords = createLazyGetter(() => mergeFiles<RecipeRecord>(COMPONENT_FILES));
 export const getRecipeRecords = createLazyGetter(() =>
   mergeFiles<RecipeRecord>([...COMPONENT_FILES, ...DISH_FILES])
 );
+
+/** Returns the family that an English name of the recipe ends with: a Greek salad is a salad. */
+function findFamilyIds(id: string, { names, course }: RecipeRecord): string[] {
+  const familyIds = course === 'dessert' ? SWEET_FAMILY_IDS : SAVOURY_FAMILY_IDS;
+  const headNouns = (names.en ?? []).map((name) => /(\w+?)s?(?: with .*)?$/.exec(name)?.[1]);
+  return familyIds
+    .filter((familyId) => familyId !== id && headNouns.includes(familyId))
+    .slice(0, 1);
+}
 
 const getRecipe = memoizeByKey((id: string): Recipe | undefined => {
   const record = getRecipeRecords().get(id);
@@ -48,7 +63,7 @@ const getRecipe = memoizeByKey((id: string): Recipe | undefined => {
     id,
     name: record.names.en?.[0] ?? id,
     names: record.names,
-    ancestorIds: parent ? [parent.id, ...parent.ancestorIds] : [],
+    ancestorIds: parent ? [parent.id, ...parent.ancestorIds] : findFamilyIds(id, record),
     course: record.course ?? parent?.course,
     cuisine: record.cuisine ?? parent?.cuisine,
     role: record.role ?? parent?.role,

@@ -20,6 +20,7 @@ export const operatorIdSchema = z.enum([
   'a_la',
   'article',
   'but',
+  'also',
   'without',
   'without_postfix',
   'not',
@@ -91,10 +92,23 @@ export const substituteSchema = z.strictObject({
   foodIds: z.array(foodIdSchema),
   /** Omitted where a claim removes the food without a replacement. */
   substituteId: foodIdSchema.optional(),
+  /** Printed foods that take the place of a recipe's default, as oat milk does. */
+  alternativeIds: z.array(foodIdSchema),
   /** "Cashew cheese" is a substitute because cashew is a base of cheese. */
   baseIds: z.array(foodIdSchema),
 });
 export type SubstituteRecord = z.infer<typeof substituteSchema>;
+
+/** A word that names another food when it is the head noun of a dish's name: "bacon roll". */
+export const headNounSchema = z.strictObject({
+  /** The id of the word's usual meaning: a food, a form or a heading. */
+  termId: z.string(),
+  languages: z.array(z.string()),
+  /** The name or the heading must also have one of these foods, unless the list is empty. */
+  contextIds: z.array(foodIdSchema),
+  foodId: foodIdSchema,
+});
+export type HeadNounRecord = z.infer<typeof headNounSchema>;
 
 /** A word of a restriction, like or dislike that expands to foods, allergens or methods. */
 export const preferenceSchema = z.strictObject({

@@ -1,5 +1,6 @@
 import allergenWordData from '../../data/lexicon/allergens.json' with { type: 'json' };
 import claimData from '../../data/lexicon/claims.json' with { type: 'json' };
+import fixedPhraseData from '../../data/lexicon/fixed-phrases.json' with { type: 'json' };
 import formData from '../../data/lexicon/forms.json' with { type: 'json' };
 import headingData from '../../data/lexicon/headings.json' with { type: 'json' };
 import methodData from '../../data/lexicon/methods.json' with { type: 'json' };
@@ -7,6 +8,7 @@ import neutralWordData from '../../data/lexicon/neutral.json' with { type: 'json
 import operatorData from '../../data/lexicon/operators.json' with { type: 'json' };
 import originData from '../../data/lexicon/origins.json' with { type: 'json' };
 import qualityData from '../../data/lexicon/qualities.json' with { type: 'json' };
+import shortFormData from '../../data/lexicon/short-forms.json' with { type: 'json' };
 import sizeData from '../../data/lexicon/sizes.json' with { type: 'json' };
 import { getRecipeRecords } from '../knowledge/foods';
 import { getIngredientRecords } from '../knowledge/ingredients';
@@ -44,9 +46,10 @@ export const getMenuTermIndex = createLazyGetter(() =>
     ...listEntries('modifier', mergeFiles([methodData, sizeData, originData])),
     ...listEntries('food', getIngredientRecords()),
     ...listEntries('food', getRecipeRecords()),
+    ...listEntries('food', mergeFiles([fixedPhraseData, shortFormData])),
     ...listEntries('allergen', ALLERGEN_WORDS),
     ...listEntries('modifier', mergeFiles([formData, qualityData])),
     ...listEntries('heading', mergeFiles([headingData])),
-    { names: neutralWordData, value: { kind: 'neutral', id: '' } },
+    { names: neutralWordData, value: { kind: 'neutral', id: '' }, isFallback: true },
   ])
 );

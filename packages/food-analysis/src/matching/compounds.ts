@@ -43,6 +43,10 @@ interface Split {
   parts: CompoundPart[];
 }
 
+export function isCompounding(language: LanguageCode): boolean {
+  return language in LINKING_ELEMENTS;
+}
+
 function getPartCost(index: TermIndex, key: string, language: LanguageCode): number | undefined {
   const senses = index.senses.get(key);
   if (!senses) return undefined;
@@ -54,7 +58,7 @@ function getPartCost(index: TermIndex, key: string, language: LanguageCode): num
   }
   const isLoanword =
     key.length >= MIN_LOANWORD_LENGTH &&
-    language in LINKING_ELEMENTS &&
+    isCompounding(language) &&
     (key.length > MIN_LOANWORD_LENGTH + 1 || senses.some((sense) => sense.language === 'en'));
   return isLoanword ? 1 + LOANWORD_COST : undefined;
 }
@@ -62,7 +66,7 @@ function getPartCost(index: TermIndex, key: string, language: LanguageCode): num
 /** Returns the cheapest split of each suffix of `word`, by the suffix's offset. */
 function splitSuffixes(index: TermIndex, word: string, language: LanguageCode) {
   const links = LINKING_ELEMENTS[language] ?? DEFAULT_LINKING_ELEMENTS;
-  const isCompounding = language in LINKING_ELEMENTS;
+
   const splits: (Split | undefined)[] = [];
   splits[word.length] = { cost: 0, parts: [] };
   const offerSplit = (part: CompoundPart, partCost: number, rest: Split | undefined) => {
@@ -87,7 +91,7 @@ function splitSuffixes(index: TermIndex, word: string, language: LanguageCode) {
           offerSplit({ key, offset, isKnown: true }, cost + linkCost, splits[end + link.length]);
         }
       }
-      if (isCompounding && text.length >= MIN_UNKNOWN_LENGTH) {
+      if (isCompounding(language) && text.length >= MIN_UNKNOWN_LENGTH) {
         const cost = UNKNOWN_COST + text.length * UNKNOWN_LETTER_COST;
         offerSplit({ key: text, offset, isKnown: false }, cost, splits[end]);
       }
@@ -106,7 +110,6 @@ export function splitCompound(
   language: LanguageCode
 ): CompoundPart[] {
   const parts = splitSuffixes(index, word, language)[0]?.parts ?? [];
-  const isPlausible =
-    language in LINKING_ELEMENTS || word.length / parts.length >= MIN_MEAN_PART_LENGTH;
+  const isPlausible = isCompounding(language) || word.length / parts.length >= MIN_MEAN_PART_LENGTH;
   return isPlausible && parts.some((part) => part.isKnown) ? parts : [];
 }

@@ -3,7 +3,7 @@ import type { LanguageCode } from '@dishvane/core';
 import { ALL_LANGUAGES, type WordForm } from './inflection';
 import { countLanguageVotes, getTopLanguage, type LanguageVotes } from './languageVotes';
 import { mergeUnknownCharacters } from './mergeUnknownCharacters';
-import { getWordResolver, type WordPart } from './resolveWord';
+import { getWordFormFinder, getWordResolver, type WordPart } from './resolveWord';
 import { selectSenses, type LanguageContext } from './selectSenses';
 import { getLanguageMask, type Sense, type TermIndex } from './termIndex';
 import { tokenizeText, type Token } from './tokenize';
@@ -34,7 +34,7 @@ interface Step<Value> {
 
 const MAX_TERM_UNIT_COUNT = 20;
 const TERM_COST = 1;
-const INFLECTION_COST = 0.13;
+const INFLECTION_COST = 0.2;
 const UNKNOWN_COST = 3;
 const AND_KEYS = ['and', 'und', 'et', 'y', 'e', 'en'];
 const SYMBOL_KEYS = new Map([
@@ -42,13 +42,36 @@ const SYMBOL_KEYS = new Map([
   ['n', ['and']],
 ]);
 
+/** Returns whether the word forms a term with its neighbours, so that it must not be split. */
+function isInsideTerm(
+  index: TermIndex,
+  tokens: readonly Token[],
+  tokenIndex: number,
+  forms: WordForm[]
+): boolean {
+  const getKey = (offset: number) => tokens[tokenIndex + offset]?.key ?? ' ';
+  return forms.some(({ key }) =>
+    ['', getKey(-1), getKey(-2) + getKey(-1)].some((before) =>
+      ['', getKey(1), getKey(1) + getKey(2)].some(
+        (after) => before + after !== '' && index.senses.has(before + key + after)
+      )
+    )
+  );
+}
+
 function createUnits(index: TermIndex, tokens: readonly Token[], language: LanguageCode): Unit[] {
-  const resolveWord = getWordResolver(index)(language);
-  return tokens.flatMap(({ kind, key, start, end }): Unit[] => {
+  const resolveWord = (key: string, tokenIndex: number): WordPart[] => {
+    const parts = getWordResolver(index)(language)(key);
+    const forms = parts.length > 1 ? getWordFormFinder(index)(key) : [];
+    return isInsideTerm(index, tokens, tokenIndex, forms)
+      ? [{ key, forms, isApproximate: false }]
+      : parts;
+  };
+  return tokens.flatMap(({ kind, key, start, end }, tokenIndex): Unit[] => {
     const keys = SYMBOL_KEYS.get(key) ?? (kind === 'punctuation' ? [] : [key]);
     const forms = keys.map((key) => ({ key, languageMask: ALL_LANGUAGES, isInflected: false }));
     const isWord = kind === 'word' && !SYMBOL_KEYS.has(key);
-    const parts = isWord ? resolveWord(key) : [{ key, forms, isApproximate: false }];
+    const parts = isWord ? resolveWord(key, tokenIndex) : [{ key, forms, isApproximate: false }];
     return parts.map(({ key, forms, isApproximate }) => {
       return { kind, key, start, end, forms, isApproximate, isCompoundPart: parts.length > 1 };
     });

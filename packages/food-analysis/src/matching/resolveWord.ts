@@ -1,7 +1,7 @@
 import type { LanguageCode } from '@dishvane/core';
 
 import { memoizeByKey } from '../memoize';
-import { splitCompound, type CompoundPart } from './compounds';
+import { isCompounding, splitCompound, type CompoundPart } from './compounds';
 import { findWordForms, type WordForm } from './inflection';
 import { findNearestWord, listConfusedSpellings, listTypingVariants } from './spelling';
 import { getLanguageMask, type LanguageMask, type TermIndex } from './termIndex';
@@ -32,7 +32,9 @@ function findCorrectedForms(index: TermIndex, word: string, mask: LanguageMask):
       : []),
     ...(word.length >= MIN_MISTYPED_WORD_LENGTH ? listTypingVariants(word) : []),
   ];
-  const isWord = (key: string) => ((index.vocabulary.get(key) ?? 0) & mask) !== 0;
+  const minLength = /\d/.test(word) ? 0 : Math.min(word.length, MIN_MISTYPED_WORD_LENGTH);
+  const isWord = (key: string) =>
+    key.length >= minLength && ((index.vocabulary.get(key) ?? 0) & mask) !== 0;
   const spelling =
     spellings.find(isWord) ?? spellings.find((key) => isWord(key.replace(/(?:e?s|n)$/, '')));
   return spelling ? getWordFormFinder(index)(spelling) : [];
@@ -69,15 +71,18 @@ function resolveWord(index: TermIndex, word: string, language: LanguageCode): Wo
     return createWhole(forms);
   }
   const isVocabularyWord = forms.some((form) => form.languageMask & languageMask);
-  const correctedForms = isVocabularyWord ? [] : findCorrectedForms(index, word, languageMask);
+  const correctedForms =
+    isVocabularyWord || index.senses.has(word) ? [] : findCorrectedForms(index, word, languageMask);
   if (correctedForms.length > 0) return createWhole([...correctedForms, ...forms]);
 
-  const splits = listCompoundSplits(index, word, language);
+  const nearestWord = forms.length > 0 ? undefined : findNearestWord(index, word, languageMask);
+  const isForeignTerm = index.senses.has(word) && word.length > MIN_COMPOUND_LENGTH;
+  const maySplit = isCompounding(language) || !(nearestWord ?? isForeignTerm);
+  const splits = maySplit ? listCompoundSplits(index, word, language) : [];
   const fullSplit = splits.find((parts) => parts.length > 0 && parts.every((part) => part.isKnown));
   if (fullSplit) return createParts(fullSplit);
-
-  const nearestWord = forms.length > 0 ? undefined : findNearestWord(index, word, languageMask);
   if (nearestWord) return createWhole(getForms(nearestWord), true);
+  if (isForeignTerm) return createWhole(forms);
   return splits[0]?.length ? createParts(splits[0]) : createWhole(forms);
 }
 

@@ -32,6 +32,7 @@ const MIN_FOREIGN_VOTE_SHARE = 0.6;
 const MIN_REJOINED_KEY_LENGTH = 8;
 const ENGLISH_COST = 0.15;
 const FOREIGN_COST = 0.35;
+const FALLBACK_COST = 0.45;
 const MAX_VOTE_BONUS = 0.1;
 const ACCENT_MISMATCH_COST = 0.12;
 /** Printed accents outweigh the language: "thé" is tea on an English menu too. */
@@ -39,7 +40,8 @@ const PRINTED_ACCENT_MISMATCH_COST = 0.45;
 
 function getLanguageCost(sense: Sense<unknown>, candidate: Candidate, context: LanguageContext) {
   if (sense.language === context.language) return 0;
-  if (sense.language === 'en') return ENGLISH_COST;
+  const fallbackCost = sense.isFallback ? FALLBACK_COST : 0;
+  if (sense.language === 'en') return ENGLISH_COST + fallbackCost;
   const voteShare = (context.votes[sense.language] ?? 0) / (context.votes[context.language] ?? 1);
   const minLength = MIN_FOREIGN_KEY_LENGTH + (candidate.isVerbatim ? 0 : 1);
   const isPlausible =
@@ -47,7 +49,7 @@ function getLanguageCost(sense: Sense<unknown>, candidate: Candidate, context: L
     /[^ -~]/.test(candidate.printedText) ||
     voteShare >= MIN_FOREIGN_VOTE_SHARE ||
     (context.foreignVotes[sense.language] ?? 0) >= MIN_FOREIGN_VOTE_COUNT;
-  return isPlausible ? FOREIGN_COST - MAX_VOTE_BONUS * voteShare : Infinity;
+  return isPlausible ? FOREIGN_COST + fallbackCost - MAX_VOTE_BONUS * voteShare : Infinity;
 }
 
 function getSpellingCost(sense: Sense<unknown>, candidate: Candidate): number {

@@ -14,7 +14,8 @@ const CONFUSIONS = (
 const LATIN_HOMOGLYPHS = 'abcehkmoptxy';
 const CYRILLIC_HOMOGLYPHS = 'авсенкмортху';
 const MIN_EDIT_WORD_LENGTH = 6;
-const MIN_TWO_EDIT_WORD_LENGTH = 10;
+const MIN_ANY_EDIT_WORD_LENGTH = 7;
+const MIN_TWO_EDIT_WORD_LENGTH = 11;
 
 function replaceLetters(word: string, sourceLetters: string, targetLetters: string): string {
   return Array.from(word, (letter) => targetLetters[sourceLetters.indexOf(letter)] ?? letter).join(
@@ -74,7 +75,8 @@ export function findNearestWord(
   let nearestWord: string | undefined;
   let maxDistance = word.length < MIN_TWO_EDIT_WORD_LENGTH ? 1 : 2;
   for (const length of [word.length + 1, word.length, word.length - 1]) {
-    if (length < MIN_EDIT_WORD_LENGTH) continue;
+    // In a short word, only a missing letter is likelier than another word.
+    if (length <= word.length && word.length < MIN_ANY_EDIT_WORD_LENGTH) continue;
     for (const [candidate, mask] of getWordBuckets(index).get(word.charAt(0) + length) ?? []) {
       const editDistance = mask & languageMask ? distance(word, candidate) : Infinity;
       if (editDistance > maxDistance) continue;

@@ -11,6 +11,14 @@ export interface Sense<Value> {
   /** The name as the data file spells it. */
   name: string;
   wordCount: number;
+  isFallback: boolean;
+}
+
+export interface TermEntry<Value> {
+  names: Names;
+  value: Value;
+  /** True for words that count in another language only where no other sense fits. */
+  isFallback?: boolean;
 }
 
 /** A bit set over `LANGUAGE_CODES`. */
@@ -31,7 +39,7 @@ export function getLanguageMask(language: LanguageCode): LanguageMask {
 
 function addName<Value>(
   index: TermIndex<Value>,
-  value: Value,
+  { value, isFallback = false }: TermEntry<Value>,
   language: LanguageCode,
   name: string
 ): void {
@@ -48,20 +56,18 @@ function addName<Value>(
     }
     key += word;
   }
-  const sense = { value, language, name, wordCount: words.length };
+  const sense = { value, language, name, wordCount: words.length, isFallback };
   const senses = index.senses.get(key);
   if (senses) senses.push(sense);
   else index.senses.set(key, [sense]);
 }
 
 /** Indexes `entries` by name. Where two entries share a name, the earlier one has priority. */
-export function createTermIndex<Value>(
-  entries: readonly { names: Names; value: Value }[]
-): TermIndex<Value> {
+export function createTermIndex<Value>(entries: readonly TermEntry<Value>[]): TermIndex<Value> {
   const index: TermIndex<Value> = { senses: new Map(), prefixes: new Set(), vocabulary: new Map() };
-  for (const { names, value } of entries) {
+  for (const entry of entries) {
     for (const language of LANGUAGE_CODES) {
-      for (const name of names[language] ?? []) addName(index, value, language, name);
+      for (const name of entry.names[language] ?? []) addName(index, entry, language, name);
     }
   }
   return index;

@@ -16,9 +16,11 @@ const UNSPACED_RANGES =
   '\\u3400-\\u9fff\\uac00-\\ud7af\\uf900-\\ufaff\\uff66-\\uff9d';
 const CHARACTER = `[${UNSPACED_RANGES}][\\p{M}\\uff9e\\uff9f]*|[\\u1100-\\u115f][\\u1160-\\u11ff]+`;
 const LETTER = `(?:(?![${UNSPACED_RANGES}])[\\p{L}\\p{M}])`;
+/** Headings are often set with spaces between capitals. */
+const SPACED_WORD = '\\p{Lu}(?: \\p{Lu}(?!\\p{L})){3,}';
 /** OCR reads o, l and s as 0, 1 and 5, so these digits can be part of a word. */
 const WORD =
-  `(?:[015](?=${LETTER}{4}))?${LETTER}(?:${LETTER}|\\p{Cf}|[015]{1,2}(?=${LETTER})|[|!](?=\\p{Ll}))*` +
+  `${SPACED_WORD}|(?:[015](?=${LETTER}{4}))?${LETTER}(?:${LETTER}|\\p{Cf}|[015]{1,2}(?=${LETTER})|[|!](?=\\p{Ll}))*` +
   `(?:['’\`´][sS](?!${LETTER})|0(?![\\d.,]))?`;
 const NUMBER = '\\p{N}+(?:[.,/]\\p{N}+)?';
 /** A hyphen or apostrophe that touches a word is not a token. */
@@ -50,10 +52,12 @@ export function getSpelling(text: string): string {
 }
 
 export function tokenizeText(text: string): Token[] {
-  return Array.from(text.matchAll(TOKEN_PATTERN), (match) => {
+  // OCR reads the katakana length mark as the numeral one or as a dash.
+  const correctedText = text.replace(/([\u30a1-\u30fa])[一-](?=[\u30a1-\u30fa]|$)/g, '$1ー');
+  return Array.from(correctedText.matchAll(TOKEN_PATTERN), (match) => {
     const [printedText, character, word, number] = match;
     const kind = character ? 'character' : word ? 'word' : number ? 'number' : 'punctuation';
-    const key = printedText === '\n' ? ',' : createKey(printedText).trim();
+    const key = printedText === '\n' ? ',' : createKey(printedText).replaceAll(' ', '');
     return { kind, key, start: match.index, end: match.index + printedText.length };
   });
 }

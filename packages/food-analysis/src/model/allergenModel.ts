@@ -9,27 +9,27 @@ import {
 import type { ComposedDish } from '../composition/composeDish';
 import { isExcludedAllergen, selectStrongestFindings } from '../findings/allergenFindings';
 import { getAllergenFeatures } from './features';
-import { computeActivations, computeSigmoid, type Network } from './network';
+import { predictOutputs, computeSigmoid, type LinearModel } from './linearModel';
 
 /**
  * The probability from which an allergen is `possible`. It is low for the allergens that are rare
  * and often severe, and high for those that would otherwise be flagged on every dish.
  */
 const POSSIBLE_THRESHOLDS: Record<AllergenId, number> = {
-  peanuts: 0.07,
-  tree_nuts: 0.08,
-  milk: 0.3,
-  eggs: 0.2,
-  gluten: 0.25,
+  peanuts: 0.055,
+  tree_nuts: 0.06,
+  milk: 0.22,
+  eggs: 0.17,
+  gluten: 0.17,
   soy: 0.16,
-  fish: 0.08,
-  crustaceans: 0.07,
-  molluscs: 0.07,
-  sesame: 0.09,
-  mustard: 0.14,
-  celery: 0.14,
+  fish: 0.06,
+  crustaceans: 0.055,
+  molluscs: 0.055,
+  sesame: 0.06,
+  mustard: 0.16,
+  celery: 0.16,
   lupin: 0.1,
-  sulphites: 0.15,
+  sulphites: 0.17,
 };
 /** A flag for these makes a plant dish "Ask staff" for a vegetarian or vegan. */
 const ANIMAL_ALLERGENS: AllergenId[] = ['milk', 'eggs', 'fish', 'crustaceans', 'molluscs'];
@@ -37,12 +37,12 @@ const PLANT_DISH_THRESHOLD_FACTOR = 2;
 
 /** Returns `findings` plus the allergens that restaurants often declare for dishes like `dish`. */
 export function addLikelyAllergens(
-  network: Network,
+  model: LinearModel,
   dish: ComposedDish,
   findings: AllergenFinding[]
 ): AllergenFinding[] {
   if (!dish.isRecognized || dish.course === 'drink') return findings;
-  const logits = computeActivations(network, getAllergenFeatures(dish, findings));
+  const logits = predictOutputs(model, getAllergenFeatures(dish, findings));
   const isPlantDish = dish.leaves.every(
     (leaf) => !isPresent(leaf) || leaf.ingredient.dietClass === 'vegan'
   );

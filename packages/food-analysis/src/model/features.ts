@@ -1,10 +1,10 @@
 import { isPresent, type AllergenFinding } from '@dishvane/core';
 
 import type { ComposedDish } from '../composition/composeDish';
-import { flattenParts } from '../composition/parts';
+import { flattenParts, getWeightG } from '../composition/parts';
 import { isRecipe, type Food } from '../knowledge/foods';
-import type { Nutrients } from '../nutrition/nutrients';
-import type { Features } from './network';
+import { sumNutrients, type Nutrients } from '../nutrition/nutrients';
+import type { Features } from './linearModel';
 
 const MAX_COUNT_FEATURE = 4;
 /** Sparse features are scaled down so that the few dense ones learn faster. */
@@ -27,9 +27,9 @@ function getCommonFeatures(dish: ComposedDish): Features {
     if (status !== 'stated' || (field !== 'name' && field !== 'section')) continue;
     for (const connector of connectors) addFeature(`${field}:${connector}`);
     for (const { senses, key, kind, food } of words) {
-      const termId = senses[0]?.value.id ?? '';
-      if (field === 'section' || !food)
-        addFeature(`${field}:${termId || (kind === 'number' ? kind : key)}`);
+      const termId = senses[0]?.value.id;
+      if (termId && (field === 'section' || !food)) addFeature(`${field}:${termId}`);
+      addFeature(`${field}Word:${kind === 'number' ? kind : key}`);
     }
   }
   for (const method of dish.methods) addFeature(`method:${method}`);
@@ -52,6 +52,9 @@ export function getAllergenFeatures(
   findings: readonly AllergenFinding[]
 ): Features {
   const features = getCommonFeatures(dish);
+  for (const { ingredient, allergens, level } of dish.leaves) {
+    if (allergens.length > 0) features.set(`${level}:${ingredient.id}`, SPARSE_VALUE);
+  }
   for (const finding of findings) {
     features.set(`${finding.allergen}:found`, 1);
     features.set(`${finding.allergen}:${finding.level}`, 1);
@@ -68,7 +71,12 @@ export function getNutritionFeatures(dish: ComposedDish, nutrients: Nutrients): 
   if (diameterCm) features.set('hasDiameter', 1).set('diameter', Math.log(diameterCm / 25));
 
   const logKcal = Math.log((nutrients.kcal + 50) / 500);
+  const headKcal = sumNutrients(dish.parts.slice(0, 1)).kcal;
+  const headScale =
+    dish.parts[0] && dish.head ? getWeightG(dish.parts[0]) / dish.head.food.portionG : 1;
   return features
+    .set('additions', dish.isRecognized ? Math.log((nutrients.kcal + 50) / (headKcal + 50)) : 0)
+    .set(`headScale:${dish.head?.food.kind}`, Math.log(headScale + 0.1))
     .set('kcal', logKcal)
     .set(`kcal:${dish.head?.food.kind}`, logKcal)
     .set(`kcal:${dish.course}`, logKcal)

@@ -2,15 +2,18 @@ import type { Nutrition, Range } from '@dishvane/core';
 
 import { clampValue } from '../collections';
 import type { ComposedDish } from '../composition/composeDish';
+import { flattenParts } from '../composition/parts';
 import { getNutritionFeatures } from '../model/features';
-import { computeActivations, type Network } from '../model/network';
+import { predictOutputs, type LinearModel } from '../model/linearModel';
 import { sumNutrients, type Nutrients } from './nutrients';
 
 export interface NutritionModel {
   /** One output per entry of `CORRECTED_NUTRIENTS`: log((actual + offset) / (recipe + offset)). */
-  correction: Network;
-  /** One output: the half-width of the calorie range, relative to its midpoint. */
-  margin: Network;
+  correction: LinearModel;
+  /** One output: the likely relative error of the calorie estimate. */
+  error: LinearModel;
+  /** The median output of `error` over the training rows. */
+  medianError: number;
 }
 
 /** The offset keeps the logarithm of a small amount from dominating the correction. */
@@ -34,11 +37,14 @@ const PRIOR_NUTRIENTS: Nutrients = {
   produceG: 50,
   portionG: 280,
 };
-const MARGIN_LIMITS = { min: 0.15, max: 0.6 };
-const MIN_MACRO_MARGIN = 0.2;
-/** The restaurants' figures cover few drinks, so a drink keeps the figures of its recipe. */
-const DRINK_MARGIN = 0.3;
-const KCAL_STEP = 10;
+/** Half-widths of the calorie range, relative to its midpoint. `usual` gives a ratio under 2. */
+const MARGINS = { min: 0.25, usual: 0.315, max: 0.55 };
+/** How fast the range widens where the likely error exceeds its median. */
+const MARGIN_SLOPE = 5;
+const PRINTED_KCAL_MACRO_MARGIN = 0.2;
+const MIN_CORRECTED_SHARE = 0.2;
+const MAX_PORTION_SCALE = 1.5;
+const FINE_STEP_LIMIT_KCAL = 100;
 
 export function getRecipeNutrients(dish: ComposedDish): Nutrients {
   const nutrients = sumNutrients(dish.parts);
@@ -50,15 +56,29 @@ function createRange(midpoint: number, margin: number, step = 1): Range {
   return { min: roundToStep(midpoint * (1 - margin)), max: roundToStep(midpoint * (1 + margin)) };
 }
 
+/**
+ * Returns the share of the model's correction that applies. The model knows the bare names of
+ * English chain menus, which omit the sides; on other rows the recipe alone is more accurate.
+ */
+function getCorrectionShare({ course, parsed, parts }: ComposedDish): number {
+  if (course === 'drink' || parsed.language !== 'en') return 0;
+  return flattenParts(parts).some(({ mention }) => mention?.phrase.field === 'description')
+    ? 0.45
+    : 0.9;
+}
+
 function correctNutrients(model: NutritionModel, dish: ComposedDish, recipe: Nutrients) {
-  if (dish.course === 'drink' && dish.isRecognized) return { ...recipe, margin: DRINK_MARGIN };
   const features = getNutritionFeatures(dish, recipe);
-  const logRatios = computeActivations(model.correction, features);
-  const [margin = MARGIN_LIMITS.max] = computeActivations(model.margin, features);
-  const corrected = { ...recipe, margin: clampValue(margin, MARGIN_LIMITS.min, MARGIN_LIMITS.max) };
+  const logRatios = predictOutputs(model.correction, features);
+  const [error = MARGINS.usual] = predictOutputs(model.error, features);
+  const share = getCorrectionShare(dish);
+  // Where the sides are known or not included, less of the error remains.
+  const slope = Math.max(1, MARGIN_SLOPE * share ** 2);
+  const margin = Math.min(error, MARGINS.usual) + slope * Math.max(0, error - model.medianError);
+  const corrected = { ...recipe, margin: clampValue(margin, MARGINS.min, MARGINS.max) };
   CORRECTED_NUTRIENTS.forEach(({ id, offset }, outputIndex) => {
-    const amount = (recipe[id] + offset) * Math.exp(logRatios[outputIndex] ?? 0) - offset;
-    corrected[id] = Math.max(recipe[id] / 5, amount);
+    const amount = (recipe[id] + offset) * Math.exp(share * (logRatios[outputIndex] ?? 0)) - offset;
+    corrected[id] = Math.max(recipe[id] * MIN_CORRECTED_SHARE, amount);
   });
   return corrected;
 }
@@ -69,14 +89,16 @@ export function estimateNutrition(model: NutritionModel, dish: ComposedDish): Nu
   const { kcal, proteinG, carbsG, fatG, margin } = correctNutrients(model, dish, recipe);
   const printedKcal = dish.quantity.kcal;
   const printedScale = printedKcal ? printedKcal / Math.max(1, kcal) : 1;
-  const macroMargin = printedKcal ? MIN_MACRO_MARGIN : Math.max(MIN_MACRO_MARGIN, margin);
+  const macroMargin = printedKcal ? PRINTED_KCAL_MACRO_MARGIN : margin;
   const createMacroRange = (grams: number) => createRange(grams * printedScale, macroMargin);
   // Added calories are mostly sides and fat, so they scale the lesser nutrients only up to a limit.
-  const portionScale = Math.min(1.5, (kcal * printedScale + 1) / (recipe.kcal + 1));
+  const portionScale = Math.min(MAX_PORTION_SCALE, (kcal * printedScale + 1) / (recipe.kcal + 1));
   const scaleAmount = (amount: number, limit = Infinity) =>
     Math.round(Math.min(amount * portionScale, limit * printedScale));
   return {
-    kcal: printedKcal ? createRange(printedKcal, 0) : createRange(kcal, margin, KCAL_STEP),
+    kcal: printedKcal
+      ? createRange(printedKcal, 0)
+      : createRange(kcal, margin, kcal < FINE_STEP_LIMIT_KCAL ? 5 : 10),
     proteinG: createMacroRange(proteinG),
     carbsG: createMacroRange(carbsG),
     fatG: createMacroRange(fatG),

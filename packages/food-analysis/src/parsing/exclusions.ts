@@ -20,7 +20,7 @@ export interface Exclusion {
   needsFood: boolean;
 }
 
-const MAX_MARK_LENGTH = 3;
+export const MAX_MARK_LENGTH = 3;
 
 export function createClaimExclusion({ claim, key, text, start }: Word): Exclusion {
   return {

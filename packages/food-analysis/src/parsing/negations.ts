@@ -1,9 +1,10 @@
 import { hasRole } from '../knowledge/foods';
-import { createNegatedExclusion } from './exclusions';
+import { createNegatedExclusion, MAX_MARK_LENGTH } from './exclusions';
 import { hasConnector, hasOperator, isFoodOrAllergen, type Phrase } from './phrases';
 import type { Word } from './words';
 
 const MAX_LIST_LENGTH = 8;
+const ABSTRACT_FOOD_IDS = ['dairy', 'wheat', 'gluten_grain'];
 
 function isListItem(phrase: Phrase | undefined): phrase is Phrase {
   return (
@@ -19,35 +20,44 @@ function negateWord(word: Word, phrase: Phrase): void {
   word.allergenWord = undefined;
 }
 
-/** Negates the word before "free", and the list before it in "gluten, egg and dairy free". */
+/** Negates the list that ends in the "free" of `phrase`: "gluten, egg and dairy free". */
+function negatePrecedingList(phrases: Phrase[], phrase: Phrase, phraseIndex: number): void {
+  const listedWords: Word[] = [];
+  for (let offset = 1; offset <= MAX_LIST_LENGTH; offset++) {
+    const words = phrases[phraseIndex - offset]?.words ?? [];
+    const word = words.at(-1);
+    if (!isListItem(phrases[phraseIndex - offset + 1]) || !word?.allergenWord) break;
+    listedWords.push(word);
+    if (words.length > 1) break;
+  }
+  // "Egg and gluten-free toast" has egg. The list reaches back only to a word that no menu serves
+  // ("gluten"), or to one with a suspended hyphen ("egg- and gluten-free").
+  const certainIndex = listedWords.findLastIndex(
+    ({ food, end }) => !food || ABSTRACT_FOOD_IDS.includes(food.id) || phrase.fieldText[end] === '-'
+  );
+  const isWholeSentence =
+    !phrase.words.some((word) => word.food) &&
+    hasConnector(phrase, 'and', 'slash') &&
+    hasConnector(
+      phrases[phraseIndex - listedWords.length],
+      ...(phrase.field === 'name' ? [] : ['sentence' as const]),
+      'bracket'
+    );
+  for (const word of isWholeSentence ? listedWords : listedWords.slice(0, certainIndex + 1))
+    negateWord(word, phrase);
+}
+
 function applyPostfixNegation(phrases: Phrase[], phrase: Phrase, phraseIndex: number): void {
+  const [firstWord, secondWord] = phrase.words;
+  const startsWithFree =
+    (firstWord?.claim && !firstWord.claim.diet && firstWord.key.length > MAX_MARK_LENGTH) ||
+    (isFoodOrAllergen(firstWord) && secondWord?.operator === 'without_postfix');
   phrase.words.forEach((word, wordIndex) => {
     const negatedWord = phrase.words[wordIndex - 1];
-    if (word.operator !== 'without_postfix' || !isFoodOrAllergen(negatedWord)) return;
-    negateWord(negatedWord, phrase);
-    if (wordIndex > 1) return;
-    const modifiesFood = phrase.words.some((other) => other.food);
-    for (let offset = 1; offset <= MAX_LIST_LENGTH; offset++) {
-      const previous = phrases[phraseIndex - offset];
-      const listedWord = previous?.words.at(-1);
-      if (!isListItem(phrases[phraseIndex - offset + 1]) || !listedWord?.allergenWord) return;
-      // "Egg and gluten-free toast" has egg; "egg- and gluten-free toast" has none.
-      const isCertain =
-        !listedWord.food ||
-        ['dairy', 'wheat'].includes(listedWord.food.id) ||
-        phrase.fieldText[listedWord.end] === '-';
-      const isBareList =
-        !modifiesFood && previous?.words.length === 1 && hasConnector(phrase, 'and', 'slash');
-      const listStart = phrases
-        .slice(Math.max(0, phraseIndex - MAX_LIST_LENGTH), phraseIndex - offset + 1)
-        .findLast(
-          (item) => !isListItem(item) || !item.words[0]?.allergenWord || !item.words[0].food
-        );
-      const isAllergenList = listStart?.words.length === 1 && listStart.words[0]?.allergenWord;
-      if (!isCertain && !(isBareList && isAllergenList)) return;
-      negateWord(listedWord, phrase);
-    }
+    if (word.operator === 'without_postfix' && isFoodOrAllergen(negatedWord))
+      negateWord(negatedWord, phrase);
   });
+  if (startsWithFree) negatePrecedingList(phrases, phrase, phraseIndex);
 }
 
 /** Returns the phrases after `phraseIndex` that continue its list: "no nuts, dairy or egg". */
@@ -86,18 +96,35 @@ function applyPrefixNegation(phrases: Phrase[], phrase: Phrase, phraseIndex: num
   }
 }
 
-/** Turns the negated foods of `phrases` into exclusions, and drops the claims after "not". */
+/** Returns the phrases that deny a claim: "not gluten free", "not suitable for vegans". */
+function findDeniedPhrases(phrases: Phrase[]): Set<Phrase> {
+  let isDenied = false;
+  return new Set(
+    phrases.filter((phrase) => {
+      isDenied =
+        hasOperator(phrase, 'not') ||
+        (isDenied &&
+          hasConnector(phrase, 'or', 'slash', 'without') &&
+          phrase.connectors.length === 1);
+      return isDenied || phrase.status === 'trace';
+    })
+  );
+}
+
+/** Turns the negated foods of `phrases` into exclusions, and drops the claims that are denied. */
 export function applyNegations(phrases: Phrase[]): void {
+  const deniedPhrases = findDeniedPhrases(phrases);
   phrases.forEach((phrase, phraseIndex) => {
-    applyPostfixNegation(phrases, phrase, phraseIndex);
-    if (hasConnector(phrase, 'without', 'instead_of')) {
+    if (deniedPhrases.has(phrase)) {
+      phrase.exclusions = [];
+      const foodWords = phrase.words.filter(isFoodOrAllergen);
+      const warnsOfAllergens = foodWords.length > 0 && foodWords.every((word) => word.allergenWord);
+      if (warnsOfAllergens && (phraseIndex > 0 || phrase.field !== 'name')) phrase.status = 'trace';
+    } else if (hasConnector(phrase, 'without', 'instead_of')) {
       phrase.exclusions = [];
       applyPrefixNegation(phrases, phrase, phraseIndex);
+    } else {
+      applyPostfixNegation(phrases, phrase, phraseIndex);
     }
   });
-  let isDenied = false;
-  for (const phrase of phrases) {
-    isDenied = hasOperator(phrase, 'not') || (isDenied && hasConnector(phrase, 'or', 'slash'));
-    if (isDenied) phrase.exclusions = [];
-  }
 }

@@ -6,6 +6,7 @@ export interface Offer {
 }
 
 const MAX_OFFER_PHRASE_COUNT = 8;
+const PRICE_PATTERN = /[$€£¥]|\d[.,]\d\d$|\d ?(?:p|c|円|元|원|extra|more)$/i;
 
 function isEmptyPhrase(phrase: Phrase): boolean {
   return !phrase.words.some(isFoodOrAllergen) && phrase.exclusions.length === 0;
@@ -14,6 +15,11 @@ function isEmptyPhrase(phrase: Phrase): boolean {
 function isSurcharge(phrase: Phrase): boolean {
   const firstWord = phrase.words.find((word) => word.kind !== 'punctuation');
   return hasConnector(phrase, 'plus') && firstWord?.kind === 'number' && isEmptyPhrase(phrase);
+}
+
+/** Returns whether `phrase` has a price of its own: "gluten-free base £2". */
+function isPriced({ field, fieldText, start, end }: Phrase): boolean {
+  return field !== 'name' && PRICE_PATTERN.test(fieldText.slice(start, end));
 }
 
 /** Returns the phrases from the one at `startIndex` to the end of its sentence or bracket. */
@@ -48,7 +54,13 @@ function takeOfferedPhrases(phrases: Phrase[], endIndex: number): Phrase[] {
 }
 
 function findOfferedPhrases(phrases: Phrase[], phrase: Phrase, phraseIndex: number): Phrase[] {
-  if (phrase.words.some((word) => word.claim?.isOffer)) return [phrase];
+  if (phrase.words.some((word) => word.claim?.isOffer)) {
+    return phrase.exclusions.every(({ isMark }) => isMark)
+      ? [phrase]
+      : takeOfferedPhrases(phrases, phraseIndex);
+  }
+  if (phrase.exclusions.length > 0 && (hasOperator(phrase, 'also') || isPriced(phrase)))
+    return [phrase];
   if (hasConnector(phrase, 'add_on', 'offer')) return takeRestOfSentence(phrases, phraseIndex);
   if (isSurcharge(phrase)) return takeOfferedPhrases(phrases, phraseIndex);
   if (!hasOperator(phrase, 'offer_postfix')) return [];

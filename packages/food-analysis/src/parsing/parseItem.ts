@@ -1,7 +1,7 @@
-import { isLanguageCode, LANGUAGE_CODES, type MenuItem } from '@dishvane/core';
+import { isLanguageCode, LANGUAGE_CODES, type LanguageCode, type MenuItem } from '@dishvane/core';
 
 import { getMenuTermIndex } from '../lexicon/terms';
-import { countLanguageVotes, type LanguageVotes } from '../matching/languageVotes';
+import { countLanguageVotes, getTopLanguage, type LanguageVotes } from '../matching/languageVotes';
 import { tokenizeText } from '../matching/tokenize';
 import { applyChoices } from './choices';
 import { disambiguateWords } from './disambiguation';
@@ -12,6 +12,8 @@ import { applySubstitutes } from './substitutes';
 import { readWords, type WordList } from './words';
 
 export interface ParsedItem {
+  /** The language of the menu where it is given, and otherwise that of the item's words. */
+  language: LanguageCode;
   /** The words of the name before negations and substitutes changed them. */
   nameWords: WordList;
   phrases: Phrase[];
@@ -66,13 +68,13 @@ export function parseItem(item: MenuItem, language: string | undefined): ParsedI
   const offers: Offer[] = [];
   const phrases = wordLists.flatMap(({ field, wordList }) => {
     const fieldPhrases = splitPhrases(wordList, field);
+    applyTraces(fieldPhrases);
     applyNegations(fieldPhrases);
     offers.push(...applyOffers(fieldPhrases));
-    applyTraces(fieldPhrases);
     applySubstitutes(fieldPhrases);
     if (field !== 'section') applyChoices(fieldPhrases);
     return fieldPhrases;
   });
   const isTruncated = texts.some((text) => text.length > MAX_FIELD_LENGTH);
-  return { nameWords, phrases, offers, isTruncated };
+  return { language: getTopLanguage(priorVotes), nameWords, phrases, offers, isTruncated };
 }

@@ -40,7 +40,7 @@ const PUNCTUATION_CONNECTORS: [RegExp, Connector][] = [
   [/\+/, 'plus'],
 ];
 /** Operators that stay inside a phrase. */
-const INNER_OPERATORS: OperatorId[] = ['of', 'a_la', 'article', 'not'];
+const INNER_OPERATORS: OperatorId[] = ['of', 'a_la', 'article', 'not', 'also'];
 
 export function hasConnector(phrase: Phrase | undefined, ...connectors: Connector[]): boolean {
   return phrase?.connectors.some((connector) => connectors.includes(connector)) ?? false;

@@ -12,7 +12,12 @@ const CUT_IDS = (
   'lamb_leg lamb_shoulder chicken_breast chicken_thigh chicken_leg chicken_wing'
 ).split(' ');
 const ANIMAL_IDS = ['beef', 'pork', 'lamb', 'chicken'];
+/** Unlike soy ("soy chicken"), these never season the meat that follows them. */
+const MEAT_REPLACER_IDS = ['jackfruit', 'seitan', 'meat_substitute'];
 const PLANT_CUT_BASE_IDS = ['cauliflower', 'celeriac', 'jackfruit', 'corn', 'cabbage', 'eggplant'];
+
+/** Words that do not separate two nouns: "jackfruit pulled pork". */
+const TRANSPARENT_TERM_IDS = ['of', 'article', 'shredded', 'minced', 'whipped'];
 
 function isBareCut({ food, senses }: Word, other: Food): boolean {
   const sense = senses[0];
@@ -49,7 +54,12 @@ function resolveNounPair(attribute: Word, noun: Word): void {
     isKindOf(attribute.food, ...PLANT_CUT_BASE_IDS);
   const isBase = findSubstituteRecord(noun.food)?.baseIds.includes(attribute.food.id);
   // In unspaced scripts, adjacent foods are a list: 玉米排骨 is corn with ribs.
-  if ((isBase || isPlantCut) && !namesAnimal && noun.kind === 'word') markSubstitute(noun);
+  if (
+    (isBase || isPlantCut) &&
+    (!namesAnimal || isKindOf(attribute.food, ...MEAT_REPLACER_IDS)) &&
+    noun.kind === 'word'
+  )
+    markSubstitute(noun);
   else if (attribute.food.ancestorIds.includes(noun.food.id) || isBareCut(noun, attribute.food)) {
     noun.food = undefined;
     noun.allergenWord = undefined;
@@ -67,7 +77,9 @@ function isPlantPhrase(phrase: Phrase): boolean {
 /** Marks the animal foods that the menu says are made from a plant, and drops redundant nouns. */
 export function applySubstitutes(phrases: Phrase[]): void {
   phrases.forEach((phrase, phraseIndex) => {
-    const nouns = phrase.words.filter((word) => !['of', 'article'].includes(word.operator ?? ''));
+    const nouns = phrase.words.filter(
+      ({ senses }) => !TRANSPARENT_TERM_IDS.includes(senses[0]?.value.id ?? '')
+    );
     const isReversed = isHeadInitial(phrase.language);
     nouns.forEach((word, wordIndex) => {
       const [next, afterNext] = [nouns[wordIndex + 1], nouns[wordIndex + 2]];

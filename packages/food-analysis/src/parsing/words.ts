@@ -12,6 +12,7 @@ import {
 import { ALLERGEN_WORDS, CLAIMS, getMenuTermIndex, MODIFIERS, type Term } from '../lexicon/terms';
 import type { LanguageVotes } from '../matching/languageVotes';
 import { matchTerms, type Match } from '../matching/matchTerms';
+import { createKey } from '../matching/tokenize';
 
 /** A match with the record of its first sense. At most one of the first four records is set. */
 export interface Word extends Match<Term> {
@@ -44,6 +45,17 @@ export function isHeadInitial(language: LanguageCode): boolean {
   return HEAD_INITIAL_LANGUAGES.includes(language);
 }
 
+/** Returns the claim inside the printed name of a free-from food, such as "vegan chicken". */
+function findEmbeddedClaim(foodId: string, key: string): ClaimRecord | undefined {
+  if (foodId.startsWith('gluten_free_')) return CLAIMS.get('gluten_free');
+  if (!/^veg(?:an|gie|etarian)_/.test(foodId)) return undefined;
+  return [CLAIMS.get('vegan'), CLAIMS.get('vegetarian')].find((claim) =>
+    Object.values(claim?.names ?? {}).some((names) =>
+      names.some((name) => !/^[a-z]{1,3}$/.test(name) && key.includes(createKey(name)))
+    )
+  );
+}
+
 function createWord(match: Match<Term>): Word {
   const terms = match.senses.map((sense) => sense.value);
   const listIds = (kind: Term['kind']) =>
@@ -55,7 +67,7 @@ function createWord(match: Match<Term>): Word {
   return Object.assign(match, {
     operator:
       kind === 'operator' ? operatorIdSchema.options.find((option) => option === id) : undefined,
-    claim: kind === 'claim' ? CLAIMS.get(id) : undefined,
+    claim: kind === 'claim' ? CLAIMS.get(id) : findEmbeddedClaim(id, match.key),
     modifier: kind === 'modifier' || kind === 'heading' ? MODIFIERS.get(id) : undefined,
     food: kind === 'food' ? foods[0] : undefined,
     foods,

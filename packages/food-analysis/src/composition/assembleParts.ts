@@ -1,0 +1,100 @@
+import { isPresent } from '@dishvane/core';
+
+import { sumBy } from '../collections';
+import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
+import { isMeatAlternative, resolveDefaultProteins } from './defaultProtein';
+import { isQualified, type Mention } from './mentions';
+import { mergePrintedParts } from './mergePrintedParts';
+import { getWeightG, scaleParts, type Part } from './parts';
+import { createHeadPart, createPrintedPart } from './printedParts';
+import { hasBase } from './selectHead';
+
+/** Headings too broad to add a protein to the items under them. */
+const BROAD_SECTION_FOOD_IDS = ['egg', 'cold_cut'];
+
+/** The most that toppings add to a recipe, relative to its weight. */
+const MAX_TOPPING_SHARE = 0.3;
+
+/** Drops repeated foods, repetitions of the head, and headings that the name overrides. */
+function selectFurtherMentions(mentions: readonly Mention[], head: Mention | undefined): Mention[] {
+  const hasOwnProtein = mentions.some(
+    ({ role, phrase }) => role === 'protein' && phrase.field !== 'section'
+  );
+  const seenKeys = new Set<string>();
+  return mentions.filter((mention) => {
+    const { food, phrase } = mention;
+    const key = `${food.id} ${phrase.status} ${isQualified(mention)}`;
+    const repeatsHead =
+      head &&
+      phrase.status === 'stated' &&
+      isKindOf(head.food, food.id) &&
+      (isRecipe(food) || food.role === head.role);
+    if (mention === head || repeatsHead || seenKeys.has(key)) return false;
+    seenKeys.add(key);
+    if (phrase.field !== 'section') return true;
+    return (
+      hasRole(food, 'protein') &&
+      !isRecipe(food) &&
+      !BROAD_SECTION_FOOD_IDS.includes(food.id) &&
+      !hasOwnProtein
+    );
+  });
+}
+
+/** Limits the weight of flavours and toppings: a long list of them does not make a larger dish. */
+function limitToppings(head: Part, otherParts: readonly Part[]): void {
+  const needsProtein =
+    isKindOf(head.food, 'salad') || hasRole(head.food, 'bread', 'starch', 'vegetable');
+  const toppings = otherParts.filter(({ food, mention }) => {
+    if (needsProtein && hasRole(food, 'protein')) return false;
+    const isBeforeHead =
+      mention?.isInTitle && mention.phrase.start <= (head.mention?.phrase.start ?? 0);
+    return isBeforeHead || !(food.kind === 'dish' || hasRole(food, 'starch', 'bread', 'sauce'));
+  });
+  const share = isRecipe(head.food) ? MAX_TOPPING_SHARE : 1;
+  scaleParts(
+    toppings,
+    Math.min(1, (share * getWeightG(head)) / (sumBy(toppings, getWeightG) || 1))
+  );
+}
+
+/** Returns the printed parts with the head first, each recipe adapted to the foods beside it. */
+export function assembleParts(head: Mention | undefined, mentions: readonly Mention[]): Part[] {
+  const headParts = head ? [createHeadPart(head)] : [];
+  const otherParts = new Set(
+    selectFurtherMentions(mentions, head).map((mention) => createPrintedPart(mention))
+  );
+  const mergeInto = (dish: Part, printedParts: Part[], attributes: Part[]) => {
+    for (const part of mergePrintedParts(dish, printedParts, attributes)) otherParts.delete(part);
+  };
+
+  // Fillings and sides come first: in "tofu katsu wrap", tofu replaces the meat of the katsu.
+  for (const part of otherParts) {
+    if (!isRecipe(part.food) || !isPresent(part)) continue;
+    const isNeighbour = (other: Part) =>
+      !isRecipe(other.food) && other.mention?.phrase === part.mention?.phrase;
+    if (head && hasBase(head.food) && part.mention?.phrase === head.phrase) {
+      part.parts = part.parts.filter(
+        (child) => !(child.isReplaceable && hasRole(child.food, 'bread', 'starch'))
+      );
+    }
+    const attributes = [...otherParts].filter(isNeighbour);
+    if (attributes.length > 0) mergeInto(part, attributes, attributes);
+    // "Curry" before another food is a flavour, without the meat of a curry.
+    if (isKindOf(part.food, 'curry'))
+      part.parts = part.parts.filter((child) => !child.isReplaceable);
+    const meatAlternatives = headParts.filter(
+      (other) => isNeighbour(other) && isMeatAlternative(other)
+    );
+    if (meatAlternatives.length > 0)
+      resolveDefaultProteins(part, meatAlternatives, meatAlternatives, true);
+  }
+  for (const headPart of headParts) {
+    const printedParts = [...otherParts].filter(isPresent);
+    const isAttribute = ({ mention }: Part) =>
+      mention?.isInTitle === true || mention?.phrase === head?.phrase;
+    mergeInto(headPart, printedParts, printedParts.filter(isAttribute));
+    limitToppings(headPart, [...otherParts]);
+  }
+  return [...headParts, ...otherParts];
+}

@@ -1,0 +1,133 @@
+import { isPresent } from '@dishvane/core';
+
+import { clampValue } from '../collections';
+import { hasRole, isKindOf } from '../knowledge/foods';
+import type { Role } from '../knowledge/schema';
+import { findSubstituteRecord } from '../lexicon/substitutes';
+import { hasConnector } from '../parsing/phrases';
+import {
+  isMainProtein,
+  isMeatAlternative,
+  isMeatDish,
+  resolveDefaultProteins,
+} from './defaultProtein';
+import { isQualified } from './mentions';
+import { flattenParts, getWeightG, setWeightG, type Part } from './parts';
+import { hasBase } from './selectHead';
+
+/** A printed food takes the weight of the default that it replaces, within these portions. */
+const REPLACEMENT_PORTION_LIMITS = { min: 0.5, max: 2.5 };
+
+/** Returns the role of the replaceable defaults that `printed` replaces. */
+function getReplacedRole(printed: Part, isAttribute: boolean): Role | undefined {
+  const { food, parts, mention } = printed;
+  if (!mention || mention.role !== food.role || mention.phrase.field === 'statement')
+    return undefined;
+  if (isAttribute && isMeatAlternative(printed)) return 'protein';
+  if (food.kind === 'dish' && !hasRole(food, 'sauce')) {
+    const hasProtein =
+      hasRole(food, 'protein') || parts.some((part) => isPresent(part) && isMainProtein(part.food));
+    return hasProtein && (isAttribute || !hasBase(food)) ? 'protein' : undefined;
+  }
+  if (hasRole(food, 'protein')) return isMainProtein(food) ? 'protein' : undefined;
+  const isSide = hasRole(food, 'starch', 'vegetable') && !isAttribute && !isKindOf(food, 'grain');
+  return isSide ? undefined : food.role;
+}
+
+function isNarrowerFood(part: Part, { food }: Part): boolean {
+  return food.id !== 'vegetable' && isKindOf(part.food, food.id) && part.food.role === food.role;
+}
+
+/** Returns whether `printed` is a free-from version of `part`: oat milk for the milk of a latte. */
+function isAlternativeTo(part: Part, printed: Part, dish: Part): boolean {
+  const isMilkBase = hasRole(dish.food, 'drink') && ['soy', 'oat'].includes(printed.food.id);
+  const alternativeIds = findSubstituteRecord(part.food)?.alternativeIds ?? [];
+  return isKindOf(printed.food, ...alternativeIds) || (isMilkBase && isKindOf(part.food, 'milk'));
+}
+
+/** Returns whether `printed` comes with the meat of `dish`, not instead: "steak and prawns". */
+function isServedBeside({ mention }: Part, dish: Part): boolean {
+  const [phrase, dishPhrase] = [mention?.phrase, dish.mention?.phrase];
+  if (!phrase || !dishPhrase || !isMeatDish(dish.food)) return false;
+  if (phrase.field === dishPhrase.field && phrase.start <= dishPhrase.start) return false;
+  return (
+    hasConnector(phrase, 'and', 'with', 'plus', 'on') ||
+    (phrase.field !== 'name' && phrase.start > 0)
+  );
+}
+
+/** Returns the default of `dish` that `printed` specifies or replaces. */
+function findCounterpart(dish: Part, printed: Part, isAttribute: boolean, isRepeated: boolean) {
+  const defaults = dish.parts.filter((part) => part.source === 'recipe' && isPresent(part));
+  const { food, mention } = printed;
+  const role = getReplacedRole(printed, isAttribute);
+  const replacesByRole =
+    role === 'protein'
+      ? !isServedBeside(printed, dish) && (isAttribute || !isRepeated)
+      : role && !isRepeated;
+  return (
+    defaults.find(
+      (part) =>
+        (mention?.role === food.role && isNarrowerFood(printed, part)) ||
+        (mention && isQualified(mention) && isNarrowerFood(part, printed)) ||
+        isAlternativeTo(part, printed, dish)
+    ) ??
+    defaults.find(
+      (part) =>
+        replacesByRole &&
+        part.isReplaceable &&
+        part.food.role === role &&
+        !defaults.some((other) => isNarrowerFood(other, printed)) &&
+        (!isKindOf(part.food, 'egg') || (isAttribute && isKindOf(food, 'tofu')))
+    )
+  );
+}
+
+function replaceDefault(dish: Part, counterpart: Part, replacements: Part[]): void {
+  const shareG = getWeightG(counterpart) / replacements.length;
+  for (const part of replacements) {
+    const { min, max } = REPLACEMENT_PORTION_LIMITS;
+    const portionG = getWeightG(part);
+    const isSameFood = isKindOf(part.food, counterpart.food.id);
+    const minWeightG = portionG * (part.food.kind === 'dish' ? 1 : min);
+    setWeightG(part, isSameFood ? shareG : clampValue(shareG, minWeightG, portionG * max));
+  }
+  dish.parts.splice(dish.parts.indexOf(counterpart), 1, ...replacements);
+}
+
+/**
+ * Moves each of `printedParts` that specifies or replaces a default of `dish` into its recipe, and
+ * returns those. A food that the recipe already has adds no weight. `attributes` are the printed
+ * parts that belong to the name of the dish.
+ */
+export function mergePrintedParts(dish: Part, printedParts: Part[], attributes: Part[]): Part[] {
+  const recipeParts = flattenParts(dish.parts).filter(isPresent);
+  for (const part of dish.parts) {
+    if (printedParts.some((printed) => isNarrowerFood(part, printed))) part.isReplaceable = false;
+  }
+  const replacementsByDefault = new Map<Part, Part[]>();
+  for (const printed of printedParts) {
+    const isRepeated = recipeParts.some((part) => isNarrowerFood(part, printed));
+    const counterpart = findCounterpart(dish, printed, attributes.includes(printed), isRepeated);
+    if (counterpart) {
+      replacementsByDefault.set(counterpart, [
+        ...(replacementsByDefault.get(counterpart) ?? []),
+        printed,
+      ]);
+    } else if (isRepeated) {
+      const ownWeightG = Math.max(
+        ...recipeParts.filter((part) => isNarrowerFood(part, printed)).map(getWeightG)
+      );
+      setWeightG(printed, Math.max(0, getWeightG(printed) / 2 - ownWeightG));
+    }
+  }
+  let isProteinReplaced = false;
+  for (const [counterpart, replacements] of replacementsByDefault) {
+    isProteinReplaced ||=
+      isMainProtein(counterpart.food) &&
+      (counterpart.isReplaceable || replacements.some((part) => attributes.includes(part)));
+    replaceDefault(dish, counterpart, replacements);
+  }
+  resolveDefaultProteins(dish, printedParts, attributes, isProteinReplaced);
+  return [...replacementsByDefault.values()].flat();
+}

@@ -1,0 +1,84 @@
+import { formatList, type LanguageCode } from '@dishvane/core';
+
+import { hasRole } from '../knowledge/foods';
+import { isHeadInitial, isUnknownWord, type Word } from '../parsing/words';
+import { getGloss, singularizeNoun } from './glosses';
+
+/** These languages put foods side by side where English needs "with" or "and". */
+const JUXTAPOSING_LANGUAGES: LanguageCode[] = ['zh', 'ja', 'ko', 'th', 'vi'];
+
+function isAdjective({ claim, food, modifier, kind }: Word): boolean {
+  return (
+    Boolean(claim && !food) || kind === 'number' || (modifier !== undefined && !modifier.isNoun)
+  );
+}
+
+function isStyleWord(word: Word | undefined): boolean {
+  return word?.senses[0]?.value.id === 'style';
+}
+
+function joinNouns(nouns: readonly Word[]): string {
+  return nouns
+    .map((word) =>
+      word.food && word !== nouns.at(-1) ? singularizeNoun(getGloss(word)) : getGloss(word)
+    )
+    .join(' ');
+}
+
+/** Joins foods that stand side by side, head last: "pork and chive dumplings", "beef with leek". */
+function joinJuxtaposedNouns(nouns: readonly Word[]): string {
+  const head = nouns.at(-1);
+  const attributes = nouns.slice(0, -1);
+  if (!head?.food || attributes.length === 0 || !attributes.every((word) => word.food))
+    return joinNouns(nouns);
+  const headGloss = getGloss(head);
+  const isFlavoured = attributes.every(
+    ({ food }) => food && hasRole(food, 'seasoning', 'sweet', 'fruit', 'dairy', 'fat')
+  );
+  const takesWith =
+    / with /.test(headGloss) ||
+    (head.food.kind === 'ingredient' &&
+      hasRole(head.food, 'protein', 'vegetable') &&
+      !isFlavoured &&
+      attributes.every(({ food }) => food?.kind !== 'dish'));
+  if (takesWith)
+    return `${headGloss} ${/ with /.test(headGloss) ? 'and' : 'with'} ${formatList(attributes.map(getGloss))}`;
+  const isList = attributes.every(({ food }) => food?.kind === 'ingredient');
+  return isList
+    ? `${formatList(attributes.map(getGloss).map(singularizeNoun))} ${headGloss}`
+    : joinNouns(nouns);
+}
+
+/** Glosses overlap where two words say the same: "pizza" and "Margherita pizza". */
+function removeRepeatedWords(text: string): string {
+  const words = text.split(' ').filter(Boolean);
+  const stems = words.map((word) => singularizeNoun(word.toLowerCase()));
+  return words
+    .filter((word, at) => word === 'and' || stems.lastIndexOf(stems[at] ?? '') === at)
+    .join(' ');
+}
+
+/** Translates a noun phrase: adjectives first, then the nouns with the head last. */
+export function translatePhrase(words: readonly Word[], language: LanguageCode): string {
+  const isParticle = ({ kind, senses, food }: Word) =>
+    kind === 'character' && !food && senses[0]?.value.kind === 'neutral';
+  const isReversed =
+    isHeadInitial(language) ||
+    words.some(({ operator, kind }) => operator === 'of' && kind === 'word');
+  const adjectives: string[] = [];
+  const nouns: Word[] = [];
+  words.forEach((word, wordIndex) => {
+    if (word.operator || isParticle(word) || isStyleWord(word)) return;
+    if (words[wordIndex + 1]?.operator === 'without_postfix') {
+      adjectives.unshift(`${singularizeNoun(getGloss(word))}-free`);
+    } else if (isStyleWord(words[wordIndex + (isHeadInitial(language) ? -1 : 1)])) {
+      adjectives.unshift(`${getGloss(word)}-style`);
+    } else if (isAdjective(word)) adjectives.push(getGloss(word));
+    else nouns.push(word);
+  });
+  if (isReversed && nouns.filter(isUnknownWord).length < 2) nouns.reverse();
+  const nounText = JUXTAPOSING_LANGUAGES.includes(language)
+    ? joinJuxtaposedNouns(nouns)
+    : joinNouns(nouns);
+  return removeRepeatedWords([...adjectives, nounText].join(' '));
+}
