@@ -26,7 +26,7 @@ interface AccountFields {
   remainingScanCount: number | null;
 }
 
-export interface AccountState extends AccountFields {
+interface AccountState extends AccountFields {
   /** Fetches user, profile and usage. Rejects with an `ApiError`. */
   refreshAccount: () => Promise<void>;
   /**

@@ -11,7 +11,7 @@ import type { SyncStore } from './syncStore';
 
 const SESSION_EXPIRED_MESSAGE = 'You were signed out. Please sign in again.';
 
-export interface AuthState {
+interface AuthState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   /** Opens the stored session, without a network if its account is stored too. Never rejects. */
   restoreSession: () => Promise<void>;

@@ -1,5 +1,4 @@
 export { createAppStores, type AppStores } from './createAppStores';
-export type { Message } from './messageStore';
 export type { ScanSummary } from './scanStore';
 export type { ThemePreference } from './settingsStore';
 export * from './StoreProvider';

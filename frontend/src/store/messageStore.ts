@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface Message {
+interface Message {
   id: number;
   text: string;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
 }
 
-export interface MessageState {
+interface MessageState {
   /** Oldest first. The snackbar shows the first one. */
   messages: Message[];
   /** Queues a message and returns its id. A message with an action is shown first. */

@@ -19,7 +19,7 @@ export interface ScanSummary extends Omit<ScanEntry, 'bestPick' | 'pendingProfil
   bestPickName: string | null | undefined;
 }
 
-export interface ScanState {
+interface ScanState {
   /** Newest first. */
   summaries: ScanSummary[];
   /** Shows a finished scan at once, counts it, and stores it in the background. */

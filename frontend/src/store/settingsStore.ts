@@ -8,7 +8,7 @@ import type { StoreContext } from './storeContext';
 const themePreferenceSchema = z.enum(['system', 'light', 'dark']);
 export type ThemePreference = z.infer<typeof themePreferenceSchema>;
 
-export interface SettingsState {
+interface SettingsState {
   themePreference: ThemePreference;
   setThemePreference: (themePreference: ThemePreference) => void;
   restoreSettings: () => Promise<void>;

@@ -7,7 +7,7 @@ import type { StoreContext } from './storeContext';
 
 const FLUSH_TIMEOUT_MS = 5000;
 
-export interface SyncState {
+interface SyncState {
   isOnline: boolean;
   /** Null while signed out, as is `replicaState`. The other stores derive their data from both. */
   session: AccountSession | null;

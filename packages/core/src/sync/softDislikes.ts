@@ -3,7 +3,7 @@ import type { Feedback } from '../model/saved';
 
 export const MAX_SOFT_DISLIKES_PER_VOTE = 3;
 
-export type Vote = Pick<Feedback, 'value' | 'mainIngredientIds'>;
+type Vote = Pick<Feedback, 'value' | 'mainIngredientIds'>;
 
 interface VoteChange {
   previousVote: Vote | undefined;
