@@ -19,8 +19,9 @@ test('an edit shows at once and keeps an allergy that another phone added', asyn
   await page.getByRole('button', { name: 'Allergies and restrictions' }).click();
   await diner.request('PATCH', '/profile', { allergens: ['peanuts', 'milk'] });
   await page.getByRole('checkbox', { name: 'Sesame' }).click();
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.getByRole('textbox').fill('zorblax');
-  await expect(page.getByText("We don't know “zorblax”")).toBeVisible();
+  await expect(page.getByText("We don't know “zorblax”")).toBeInViewport();
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('button', { name: /sesame.*zorblax/ })).toBeVisible();

@@ -22,11 +22,9 @@ export function AppFrame({ children }: { children: ReactNode }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PaperProvider theme={paperTheme}>
           <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-          <OfflineBanner />
-          {/* Measures the insets again: below the banner, the top inset is zero. */}
-          <SafeAreaProvider>
+          <OfflineBanner>
             <ErrorBoundary>{children}</ErrorBoundary>
-          </SafeAreaProvider>
+          </OfflineBanner>
           <MessageSnackbar />
         </PaperProvider>
       </SafeAreaProvider>

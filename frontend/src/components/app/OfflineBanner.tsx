@@ -1,6 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  SafeAreaInsetsContext,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { Icon, Text, useAnnouncement } from '@/components/base';
 import { useSyncStore } from '@/store';
@@ -8,22 +13,34 @@ import { useStyles, type Theme } from '@/theme';
 
 const OFFLINE_MESSAGE = "You're offline.";
 
-export function OfflineBanner() {
+/** Shows a banner above `children` while the phone is offline. */
+export function OfflineBanner({ children }: { children: ReactNode }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isOnline = useSyncStore((state) => state.isOnline);
   useAnnouncement(isOnline ? null : OFFLINE_MESSAGE);
-  if (isOnline) return null;
+  const contentInsets = useMemo(
+    () => (isOnline ? insets : { ...insets, top: 0 }),
+    [isOnline, insets]
+  );
   return (
-    <View role="alert" style={[styles.banner, { paddingTop: insets.top }]}>
-      <StatusBar style="light" />
-      <View style={styles.content}>
-        <Icon name="cloud-offline-outline" size={16} color="white" />
-        <Text variant="label" color="white">
-          {OFFLINE_MESSAGE}
-        </Text>
-      </View>
-    </View>
+    <>
+      {!isOnline && (
+        <View role="alert" style={[styles.banner, { paddingTop: insets.top }]}>
+          <StatusBar style="light" />
+          <View style={styles.content}>
+            <Icon name="cloud-offline-outline" size={16} color="white" />
+            <Text variant="label" color="white">
+              {OFFLINE_MESSAGE}
+            </Text>
+          </View>
+        </View>
+      )}
+      {/* Measures the frame below the banner, which `Screen` needs to avoid the keyboard. */}
+      <SafeAreaProvider>
+        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      </SafeAreaProvider>
+    </>
   );
 }
 

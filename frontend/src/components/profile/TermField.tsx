@@ -1,9 +1,10 @@
 import { capitalize, isSoftDislike } from '@dishvane/core';
 import { useField } from 'formik';
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Button, ChipGroup, TextField } from '@/components/base';
+import { FieldScrollContext } from '@/components/base/FieldScrollContext';
 import {
   createTermListSchema,
   getAllTerms,
@@ -35,6 +36,9 @@ export function TermField({ name, label, hiddenTerms = [] }: TermFieldProps) {
   const shownTerms = list.terms.filter(
     (term) => !isSoftDislike(term) && !hasTerm(hiddenTerms, term)
   );
+  const scrollToField = use(FieldScrollContext);
+  const fieldRef = useRef<View>(null);
+  const heightRef = useRef(0);
   const [debouncedDraft, setDebouncedDraft] = useState('');
   const explainedDraft = debouncedDraft === list.draft && !meta.error ? debouncedDraft : '';
 
@@ -43,13 +47,20 @@ export function TermField({ name, label, hiddenTerms = [] }: TermFieldProps) {
     return () => clearTimeout(timer);
   }, [list.draft]);
 
+  /** The field grows when a term or its explanation appears, which the diner must see. */
+  function scrollOnGrowth({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (heightRef.current > 0 && layout.height > heightRef.current + 1)
+      scrollToField?.(fieldRef.current);
+    heightRef.current = layout.height;
+  }
+
   function addDraft() {
     const { data: terms } = createTermListSchema(name).safeParse(list);
     if (terms) void helpers.setValue({ terms, draft: '' });
   }
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} onLayout={scrollOnGrowth} style={styles.field}>
       <TextField
         label={label}
         labelHidden
