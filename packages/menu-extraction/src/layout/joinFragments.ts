@@ -1,6 +1,6 @@
 import { findMinimum } from '../collections';
 import type { TextLine } from '../textPage';
-import { getCenterY, getHeight, getRowOverlap, getUnionBox } from './geometry';
+import { getCenterY, getHeight, getRowOverlap, getUnionBox, getWidth } from './geometry';
 
 const MIN_ROW_OVERLAP = 0.6;
 const MAX_WORD_GAP_EM = 0.5;
@@ -10,7 +10,15 @@ const NEARBY_DISTANCE_EM = 9;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const ITEM_NUMBER_PATTERN = /^[A-Z]?\d{1,3}[a-z]?[.)]$/;
 const CURRENCY_PATTERN = /^(?:[$€£¥₩₽₺₫฿円元원đ]\.?|R\$|TL)$/;
-const WIDE_LETTER_PATTERN = /^[\u3041-\u30fc\u3400-\u9fff\uac00-\ud7af]$/;
+const WIDE_LETTER_PATTERN = /^[\u1100-\u11ff\u3041-\u30fc\u3400-\u9fff\uac00-\ud7af]$/;
+
+/** Returns whether `line` is one CJK letter, or a few that are spread out to justify a name. */
+function isLetterSpaced({ text, box }: TextLine): boolean {
+  const letters = [...text.replaceAll(' ', '')];
+  const isSpread =
+    letters.length === 1 || (letters.length === 2 && getWidth(box) > 2 * getHeight(box));
+  return isSpread && letters.every((letter) => WIDE_LETTER_PATTERN.test(letter));
+}
 
 /** Returns whether the nearby lines show that `right` starts a column after `left`. */
 function isGutter(left: TextLine, right: TextLine, lines: readonly TextLine[]): boolean {
@@ -24,8 +32,11 @@ function isGutter(left: TextLine, right: TextLine, lines: readonly TextLine[]): 
     else if (box.left < left.box.right - 0.4 * em && box.right > right.box.left + 0.4 * em)
       crossingCount += 1;
   }
-  if (!WIDE_LETTER_PATTERN.test(right.text)) return alignedCount > crossingCount;
-  return crossingCount === 0 && right.box.left - left.box.right > 1.6 * em;
+  if (!isLetterSpaced(left) || !isLetterSpaced(right)) return alignedCount > crossingCount;
+  return (
+    crossingCount === 0 &&
+    (right.box.left - left.box.right > 1.6 * em || left.text.length + right.text.length > 3)
+  );
 }
 
 /** Returns the text that `right` appends to `left`, or null when they are separate lines. */
@@ -49,8 +60,8 @@ function getJoinedSuffix(
     (CURRENCY_PATTERN.test(left.text) && /^\d/.test(right.text)) ||
     (CURRENCY_PATTERN.test(right.text) && /\d$/.test(left.text) && gapEm < 1);
   if (isAffix && gapEm < MAX_AFFIX_GAP_EM) return ` ${right.text}`;
-  if (Math.abs(Math.log(left.fontSize / right.fontSize)) > 0.25) return null;
-  if (WIDE_LETTER_PATTERN.test(left.text) && WIDE_LETTER_PATTERN.test(right.text)) {
+  if (Math.abs(Math.log(getHeight(left.box) / getHeight(right.box))) > 0.3) return null;
+  if (isLetterSpaced(left) && isLetterSpaced(right)) {
     return gapEm < MAX_LETTER_SPACING_EM && !isGutter(left, right, lines) ? right.text : null;
   }
   const hasWideLetter = WIDE_LETTER_PATTERN.test(left.text) || WIDE_LETTER_PATTERN.test(right.text);

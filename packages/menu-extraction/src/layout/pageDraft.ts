@@ -107,7 +107,9 @@ export function createPageDraft(layout: PageLayout): PageDraft {
       const continuesHeading =
         previousHeading !== undefined &&
         getGapEm(segment, previousHeading) < 0.7 &&
-        segment.above === previousHeading;
+        segment.above === previousHeading &&
+        !previousHeading.profile.hasMenuWord &&
+        !segment.isPricePerUnit;
       section = joinLines([continuesHeading ? (section ?? '') : '', segment.text]);
       groupPrice = findGroupPrice(segment, layout) ?? (continuesHeading ? groupPrice : null);
     }

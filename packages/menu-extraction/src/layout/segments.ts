@@ -12,6 +12,8 @@ import { rotateVerticalText } from './verticalText';
 /** Neighbour search is quadratic in a page's segments. A dense menu page has about 400. */
 const MAX_SEGMENT_COUNT = 1500;
 const MAX_LINE_LENGTH = 400;
+const MIN_FONT_SIZE_SHARE = 0.55;
+const MAX_STROKE_RATIO = 0.35;
 
 /** The extent and type style of a range of characters in a line. Sizes are natural logarithms. */
 export interface SpanStyle {
@@ -153,13 +155,27 @@ function createSegment(line: TextLine, part: LinePart, index: number, pageWidth:
   };
 }
 
+function normalizeLine(line: TextLine): TextLine {
+  const text = line.text.slice(0, MAX_LINE_LENGTH).normalize('NFC').replace(/\s+/g, ' ').trim();
+  // The ink of a few letters, or of stacked Hangul, can measure far smaller than their type.
+  const minFontSize = Math.max(
+    1,
+    MIN_FONT_SIZE_SHARE * (line.isVertical ? getWidth(line.box) : getHeight(line.box))
+  );
+  const limitStyle = <Style extends WordStyle>(style: Style): Style => {
+    const fontSize = Math.max(minFontSize, style.fontSize);
+    return {
+      ...style,
+      fontSize,
+      strokeRatio: Math.min(MAX_STROKE_RATIO, (style.strokeRatio * style.fontSize) / fontSize),
+    };
+  };
+  return { ...limitStyle(line), text, words: line.words?.map(limitStyle) };
+}
+
 /** Splits the lines of `page` into segments, ordered from top to bottom, and links neighbours. */
 export function createSegments(page: TextPage): Segment[] {
-  const lines = page.lines.slice(0, MAX_SEGMENT_COUNT).map((line) => ({
-    ...line,
-    text: line.text.slice(0, MAX_LINE_LENGTH).normalize('NFC').replace(/\s+/g, ' ').trim(),
-    fontSize: Math.max(1, line.fontSize),
-  }));
+  const lines = page.lines.slice(0, MAX_SEGMENT_COUNT).map(normalizeLine);
   const segments = joinFragments(rotateVerticalText({ ...page, lines }))
     .sort((first, second) => getCenterY(first.box) - getCenterY(second.box))
     .flatMap((line) => splitLine(line.text).map((part) => ({ line, part })))

@@ -1,7 +1,7 @@
 const NUMBER = String.raw`(?:\d{1,4}(?:[.,]\d{1,3})?|[½¼¾⅓])`;
 const SPACED_UNITS = [
   'k?gs?|grs?|gms?|gram(?:s|m|mi|os|as)?|oz|lbs?|[mcd]l|m[/I]|cc|l|ltr?s?|lit(?:er|re|ro)s?|cm|inch(?:es)?',
-  'k?cals?|calories|kj|pcs?|pces?|pi[eè]ces?|pz|pzas?|pezzi|piezas|uds?|unidades|stk|st[üu]cks?|stuks|adet',
+  'k?ca[lI]s?|calories|kj|pcs?|pces?|pi[eè]ces?|pz|pzas?|pezzi|piezas|uds?|unidades|stk|st[üu]cks?|stuks|adet',
   'к?г|гр|мл|л|шт|ккал|γρ|τεμ',
 ].join('|');
 const UNSPACED_UNITS = '["”″]|人前|人份|[個个本貫枚粒顆颗只隻串克斤]|인분|[개인]|마리|กรัม|ชิ้น';

@@ -27,7 +27,8 @@ interface Span {
   key: string;
 }
 
-const createKey = (text: string) => createNameKey(extractAnnotations(text).text).normalize('NFD');
+const createKey = (text: string) =>
+  createNameKey(extractAnnotations(text).text).replace(/^\d+/, '').normalize('NFD');
 
 function extendSpan(prefix: Span, segment: Segment): Span[] {
   const start = prefix.segments.length === 0 ? prefix.start : 0;

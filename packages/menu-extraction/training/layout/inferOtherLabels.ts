@@ -26,10 +26,14 @@ function isNote({ profile }: Segment): boolean {
 function followsItemLine(segment: Segment, labels: TrainingPage['labels']): boolean {
   const { above, below, style, line } = segment;
   if (!above || typeof labels.get(above)?.itemIndex !== 'number') return false;
-  const gapEm = getGapEm(segment, above);
+  const gapEm = getGapEm(segment, segment.priceAbove ?? above);
   return (
     gapEm < Math.min(1.2, getGapEm(segment, below) + 0.5) &&
-    style.logAdvance < above.style.logAdvance + 0.12 &&
+    Math.min(
+      style.logAdvance - above.style.logAdvance,
+      style.logFontSize - above.style.logFontSize
+    ) < 0.12 &&
+    style.logStrokeWidth < above.style.logStrokeWidth + 0.25 &&
     getAlignmentOffset(line.box, above.line.box) < 3 * line.fontSize
   );
 }
@@ -47,7 +51,10 @@ function standsOutAboveName(
     return false;
   return (
     profile.commaCount === 0 &&
-    style.logAdvance - below.style.logAdvance > (profile.food.headingTermCount > 0 ? -0.05 : 0.2)
+    Math.min(
+      style.logFontSize - below.style.logFontSize + 0.1,
+      style.logAdvance - below.style.logAdvance
+    ) > (profile.food.headingTermCount > 0 ? -0.05 : 0.2)
   );
 }
 

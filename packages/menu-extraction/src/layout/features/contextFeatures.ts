@@ -2,16 +2,17 @@ import { calculateSum } from '../../collections';
 import { getRoleProbability, type Role, type RoleProbabilities, ROLES } from '../roles';
 import { getRowPrice, getWordNeighbor, type Segment } from '../segments';
 import { createFeatureVector, type FeatureList, type FeatureVector } from '../treeEnsemble';
+import { describePriceCadence, findInColumn } from './priceCadence';
 import { allowMissing, compareSegments, getGapEm } from './relations';
 import type { DescribedSegment } from './segmentFeatures';
 import { averageOverGroup } from './styleGroups';
 
-const MAX_CHAIN_LENGTH = 25;
 const ABSENT_PROBABILITIES = ROLES.map(() => -1);
 
-function getTraits(segment: Segment): FeatureVector {
+function getTraits(segment: Segment, isName: (other: Segment) => boolean): FeatureVector {
   const { style, profile } = segment;
   return createFeatureVector([
+    ...describePriceCadence(segment, isName),
     style.logFontSize,
     style.logAdvance,
     segment.leadingStyle.logStrokeWidth,
@@ -21,43 +22,30 @@ function getTraits(segment: Segment): FeatureVector {
     Math.log(1 + profile.letterCount),
     getRowPrice(segment) !== undefined,
     segment.hasItemNumber || segment.hasBullet || profile.startsWithDigit,
+    profile.hasDelimiter,
     Math.min(3, getGapEm(segment, segment.above)),
+    Math.min(3, getGapEm(segment, segment.below)),
   ]);
 }
 
-/** Returns a function that compares a segment with the page's typical segment of `role`. */
-function createRoleComparer(segments: Segment[], probabilities: RoleProbabilities, role: Role) {
-  const rows = segments.map((segment) => ({
-    traits: getTraits(segment),
-    weight: getRoleProbability(probabilities, segment, role) ** 2,
-  }));
-  const totalWeight = calculateSum(rows, (row) => row.weight) + 1e-6;
-  const means = Array.from(
-    rows[0]?.traits ?? [],
-    (_, index) => calculateSum(rows, (row) => row.weight * (row.traits[index] ?? 0)) / totalWeight
-  );
-  return (traits: FeatureVector): FeatureList => [
-    totalWeight / segments.length,
-    ...means.map((mean, index) => (traits[index] ?? 0) - mean),
-  ];
-}
-
-/** Follows `direction` from `segment` to the first probable segment of `role`. */
-function findInColumn(
-  segment: Segment,
-  direction: 'above' | 'below',
+/** Returns a function that compares traits with those of the page's typical segment of `role`. */
+function createRoleComparer(
+  traitRows: FeatureVector[],
   probabilities: RoleProbabilities,
   role: Role
 ) {
-  let pricedCount = 0;
-  let other = segment[direction];
-  for (let stepCount = 1; other && stepCount < MAX_CHAIN_LENGTH; stepCount += 1) {
-    if (getRoleProbability(probabilities, other, role) > 0.5)
-      return { other, stepCount, pricedCount };
-    if (getRowPrice(other) ?? other.priceBelow) pricedCount += 1;
-    other = other[direction];
-  }
-  return { other: undefined, stepCount: MAX_CHAIN_LENGTH, pricedCount };
+  const weights = traitRows.map(
+    (_, index) => getRoleProbability(probabilities, { index }, role) ** 2
+  );
+  const totalWeight = calculateSum(weights, (weight) => weight) + 1e-6;
+  const means = Array.from(
+    traitRows[0] ?? [],
+    (_, column) =>
+      traitRows.reduce((sum, row, index) => sum + (weights[index] ?? 0) * (row[column] ?? 0), 0) /
+      totalWeight
+  );
+  return ({ index }: Segment): FeatureList =>
+    means.map((mean, column) => (traitRows[index]?.[column] ?? 0) - mean);
 }
 
 const describeColumnNeighbor = allowMissing((segment, other) => [
@@ -75,9 +63,11 @@ export function describeContexts(
 ): FeatureVector[] {
   const getProbabilities = (segment?: Segment) =>
     (segment && probabilities[segment.index]) ?? ABSENT_PROBABILITIES;
-  const wordSegments = describedSegments.map(({ segment }) => segment);
+  const hasRole = (role: Role) => (segment: Segment) =>
+    getRoleProbability(probabilities, segment, role) > 0.5;
+  const traitRows = segments.map((segment) => getTraits(segment, hasRole('name')));
   const roleComparers = (['name', 'description', 'heading'] as const).map((role) =>
-    createRoleComparer(wordSegments, probabilities, role)
+    createRoleComparer(traitRows, probabilities, role)
   );
   const rows = segments.map((segment) =>
     createFeatureVector(getProbabilities(segment), [
@@ -98,17 +88,16 @@ export function describeContexts(
       getWordNeighbor(segment, 'right'),
     ];
     const columnNeighbors = [
-      findInColumn(segment, 'above', probabilities, 'name'),
-      findInColumn(segment, 'below', probabilities, 'name'),
-      findInColumn(segment, 'above', probabilities, 'heading'),
+      findInColumn(segment, 'above', hasRole('name')),
+      findInColumn(segment, 'below', hasRole('name')),
+      findInColumn(segment, 'above', hasRole('heading')),
     ];
-    const traits = getTraits(segment);
     return createFeatureVector(
       features,
       ...neighbors.map(getProbabilities),
       averageOverGroup(groups.page, rows),
       averageOverGroup(groups.column, rows),
-      ...roleComparers.map((compareWithRole) => compareWithRole(traits)),
+      ...roleComparers.map((compareWithRole) => compareWithRole(segment)),
       ...columnNeighbors.map(({ other, stepCount, pricedCount }) => [
         stepCount,
         pricedCount,

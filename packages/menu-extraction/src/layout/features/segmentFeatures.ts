@@ -3,6 +3,7 @@ import { isExplicitPrice } from '../../text/prices';
 import { getCenterX, getCenterY, getHeight, getUnionBox, getWidth } from '../geometry';
 import { getRowPrice, getWordNeighbor, isPriceOnly, type Segment } from '../segments';
 import { createFeatureVector, type FeatureList, type FeatureVector } from '../treeEnsemble';
+import { describePriceCadence } from './priceCadence';
 import {
   allowMissing,
   compareSegments,
@@ -15,6 +16,9 @@ import {
 import { averageOverGroup, findStyleGroups, type StyleGroups } from './styleGroups';
 
 const MAX_GAP_EM = 4;
+const SAME_STYLE_DISTANCE = 4;
+/** The leading features of a summary, which concern position and prices. */
+const POSITION_FEATURE_COUNT = 23;
 
 /** A segment with words and the inputs of its first classification. */
 export interface DescribedSegment {
@@ -101,16 +105,20 @@ export function summarizeSegment(segment: Segment): FeatureList {
 
 function describeSurroundings(segment: Segment): FeatureList {
   const { above, below, style } = segment;
-  const gapAbove = Math.min(MAX_GAP_EM, getGapEm(segment, above));
-  const gapBelow = Math.min(MAX_GAP_EM, getGapEm(segment, below));
+  const gapAbove = Math.min(MAX_GAP_EM, getGapEm(segment, segment.priceAbove ?? above));
+  const gapBelow = Math.min(MAX_GAP_EM, getGapEm(segment, segment.priceBelow ?? below));
   const describeNeighbor = (other = segment) => [
-    other !== segment && getStyleDistance(segment, other) < 4,
+    other !== segment && getStyleDistance(segment, other) < SAME_STYLE_DISTANCE,
     other !== segment && getRowPrice(other) !== undefined,
     other.style.logAdvance - style.logAdvance,
     other.style.logStrokeWidth - style.logStrokeWidth,
     Math.log((other.profile.letterCount + 1) / (segment.profile.letterCount + 1)),
   ];
   return [
+    ...describePriceCadence(
+      segment,
+      (other) => getStyleDistance(segment, other) < SAME_STYLE_DISTANCE
+    ),
     gapAbove,
     gapBelow,
     gapAbove - gapBelow,
@@ -192,7 +200,7 @@ function createPageDescriber(wordSegments: Segment[]): (segment: Segment) => Fea
     Math.abs(getCenterX(segment.box) - getCenterX(textBox)) / getWidth(textBox),
     getWidth(segment.style.box) / getWidth(textBox),
     calculateMean(pricedSegments, (other) => other.index < segment.index),
-    pricedSegments.length / wordSegments.length,
+    pricedSegments.length / wordSegments.length - Number(getRowPrice(segment) !== undefined),
     Math.min(12, wordSegments.length),
     calculateSum(wordSegments, ({ profile }) => profile.foldedText === segment.profile.foldedText),
   ];
@@ -210,8 +218,7 @@ export function describeSegments(segments: readonly Segment[]): DescribedSegment
     const { above, below } = segment;
     const groups = findStyleGroups(segment, wordSegments);
     const summary = summaries[segment.index] ?? [];
-    const surroundingsCount = 17;
-    const columnMeans = averageOverGroup(groups.column, summaries).slice(0, surroundingsCount);
+    const columnMeans = averageOverGroup(groups.column, summaries).slice(0, POSITION_FEATURE_COUNT);
     const features = createFeatureVector(
       summary,
       describeWording(segment),

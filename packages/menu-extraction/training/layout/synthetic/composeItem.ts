@@ -227,7 +227,10 @@ export function composeItem(composition: Composition, plan: SectionPlan, column:
         styles.name,
         'mark'
       ),
-      ...createRuns(true, dish.name, styles.name, 'name'),
+      ...createRuns(true, dish.name, styles.name, 'name').map((run) => ({
+        ...run,
+        hasManualBreak: measureText(run.text, run.style) > theme.maxNameWidthEm * BASE_FONT_SIZE_PX,
+      })),
       ...createRuns(true, writeAnnotations(composition), styles.description, 'mark'),
       ...createRuns(
         alternatePlacement === 'inline',

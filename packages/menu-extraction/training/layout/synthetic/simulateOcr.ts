@@ -16,6 +16,8 @@ function createDistortion(random: Random, { theme }: SyntheticMenu) {
   const severity = random.getBoolean(theme.isExcerpt ? 0.6 : 0.3) ? 0 : random.getNumber(0, 1);
   return {
     severity,
+    /** A PDF text layer has exact positions and styles. */
+    isExact: severity === 0 && random.getBoolean(0.3),
     misreadShare: 0.12 * severity ** 2,
     lostSpaceShare: random.getBoolean(0.2) ? 0.4 * severity : 0,
     splitGapEm: random.getNumber(0.8, Math.min(2.2, theme.gutterEm)),
@@ -60,34 +62,35 @@ function createLine(
   random: Random,
   distortion: Distortion
 ): TextLine {
+  const getNoise = (deviation: number) => (distortion.isExact ? 0 : random.getNoise(deviation));
   const [left = 0, right = 0, baseline = 0] = [
     words[0]?.left,
     words.at(-1)?.right,
     words[0]?.baseline,
   ];
-  const shiftX = distortion.shear * baseline + random.getNoise(1.5);
+  const shiftX = distortion.shear * baseline + getNoise(1.5);
   const shiftY =
     ((distortion.skew + (distortion.skewChange * baseline) / menu.height) * (left + right)) / 2;
-  const sizeError = 1 + random.getNoise(0.04 + 0.06 * distortion.severity);
-  const strokeError = 1 + random.getNoise(0.05 + 0.07 * distortion.severity);
-  const inkError = random.getNoise(6 + 12 * distortion.severity);
+  const sizeError = 1 + getNoise(0.04 + 0.06 * distortion.severity);
+  const strokeError = 1 + getNoise(0.05 + 0.07 * distortion.severity);
+  const inkError = getNoise(6 + 12 * distortion.severity);
   const measuredWords = words.map(({ text, style, ...word }) => ({
     text,
-    left: word.left + shiftX + random.getNoise(1.5),
-    right: word.right + shiftX + random.getNoise(1.5),
-    fontSize: style.fontSize * sizeError * (1 + random.getNoise(0.06)),
+    left: word.left + shiftX + getNoise(1.5),
+    right: word.right + shiftX + getNoise(1.5),
+    fontSize: style.fontSize * sizeError * (1 + getNoise(0.06)),
     strokeRatio:
       (distortion.regularStroke *
         (style.isBold ? distortion.boldFactor : 1) *
         strokeError *
-        (1 + random.getNoise(0.06))) /
+        (1 + getNoise(0.06))) /
       sizeError,
     inkColor: [
       style.color[0] + inkError,
-      style.color[1] + inkError + random.getNoise(3),
+      style.color[1] + inkError + getNoise(3),
       style.color[2] + inkError,
     ] satisfies TextLine['inkColor'],
-    slant: (style.isItalic ? 0.2 : 0) + random.getNoise(0.03),
+    slant: (style.isItalic ? 0.2 : 0) + getNoise(0.03),
   }));
   const getMean = (getValue: (word: (typeof measuredWords)[number]) => number) =>
     calculateSum(measuredWords, (word) => word.text.length * getValue(word)) /
@@ -101,10 +104,10 @@ function createLine(
     box: {
       left: left + shiftX,
       right: right + shiftX,
-      top: baseline + shiftY - em * random.getNumber(0.8, 0.98),
-      bottom: baseline + shiftY + em * random.getNumber(0.12, 0.32),
+      top: baseline + shiftY - em * (0.92 + getNoise(0.05)),
+      bottom: baseline + shiftY + em * (0.25 + getNoise(0.06)),
     },
-    confidence: 1 - Math.abs(random.getNoise(0.03 + 0.09 * distortion.severity)),
+    confidence: 1 - Math.abs(getNoise(0.03 + 0.09 * distortion.severity)),
     fontSize: getMean((word) => word.fontSize),
     strokeRatio: getMean((word) => word.strokeRatio),
     inkColor: [
@@ -154,7 +157,11 @@ export function simulateOcr(
   const distortion = createDistortion(random, menu);
   const isMissed = ({ role, text }: PlacedWord) =>
     random.getBoolean(
-      role === 'price' ? 0.06 * distortion.severity : text.startsWith('....') ? 0.7 : 0
+      role === 'price'
+        ? 0.06 * distortion.severity
+        : text.startsWith('....') && !distortion.isExact
+          ? 0.95
+          : 0
     );
   const readWords = menu.words
     .filter((word) => word.text !== '' && !isMissed(word))

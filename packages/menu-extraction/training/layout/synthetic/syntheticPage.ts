@@ -10,7 +10,13 @@ import type { PlacedWord } from './typesetter';
 /** Returns a function that gives the composed words within a range of offsets in `segment`'s line. */
 function createWordFinder({ line }: Segment, lines: SimulatedLine[]) {
   const characterWords = lines
-    .filter((source) => line.words?.some((word) => word === source.line.words?.[0]))
+    .filter(
+      ({ line: { box } }) =>
+        box.left >= line.box.left &&
+        box.right <= line.box.right &&
+        box.top >= line.box.top &&
+        box.bottom <= line.box.bottom
+    )
     .sort((first, second) => first.line.box.left - second.line.box.left)
     .flatMap(({ words }) =>
       words.flatMap((word) => Array.from(word.text.replaceAll(' ', ''), () => word))

@@ -101,7 +101,10 @@ function createTypeStyles(random: Random, isPlain: boolean) {
       ? name
       : { ...description, letterCase: random.pickElement([name.letterCase, 'sentence' as const]) },
     price: random.getBoolean(0.6) ? name : createStyle([0.8, 1.15], 0.4, 0.05, 0.3, 'original'),
-    heading: createStyle([1, 1.9], 0.75, 0.15, 0.5, random.pickWeighted({ upper: 5, title: 4 })),
+    heading:
+      !name.isBold && random.getBoolean(0.3)
+        ? { ...name, isBold: true }
+        : createStyle([1, 1.9], 0.75, 0.15, 0.5, random.pickWeighted({ upper: 5, title: 4 })),
     title: createStyle([1.4, 3.2], 0.7, 0.2, 0.5, random.pickWeighted({ upper: 4, title: 5 })),
     note: createStyle([0.55, 1], 0.12, 0.3, 0.15, random.pickWeighted({ upper: 1, sentence: 5 })),
   };
@@ -149,6 +152,9 @@ export function createTheme(random: Random) {
     headingGapEm: drawShare(0.7, 0, 1),
     indentEm: isCentered ? 0 : drawShare(0.2, 0.5, 2),
     nameWidthShare: random.getBoolean(0.18) ? random.getNumber(0.4, 0.7) : 1,
+    maxNameWidthEm: random.getBoolean(isCentered ? 0.35 : 0.08)
+      ? random.getNumber(9, 15)
+      : Infinity,
     hyphenationShare: drawShare(0.15, 0.3, 0.9),
     pricePlacement: random.pickWeighted({
       rightOfName: isCentered ? 0 : 50,

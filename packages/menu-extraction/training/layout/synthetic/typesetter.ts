@@ -13,6 +13,8 @@ export interface TextRun {
   itemIndex: number | null;
   /** Extra space before the run. */
   gapEm?: number;
+  /** True when a designer broke the run in the middle, whether or not it fits. */
+  hasManualBreak?: boolean;
 }
 
 export interface PlacedWord extends TextRun {
@@ -75,7 +77,8 @@ function breakLines(
           baseline: 0,
         });
       let text = token.trim();
-      if (line.length > 0 && getLeft() + measureText(text, run.style) > width) {
+      const isManualBreak = run.hasManualBreak && index === Math.ceil(tokens.length / 2);
+      if (line.length > 0 && (isManualBreak || getLeft() + measureText(text, run.style) > width)) {
         if (/^[a-zäöüß]{7}/i.test(text) && shouldHyphenate()) {
           addWord(`${text.slice(0, 4)}-`);
           text = text.slice(4);
