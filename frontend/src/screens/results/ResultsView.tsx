@@ -41,7 +41,7 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
   const [query, setQuery] = useState('');
   const activeFilterCount = countActiveFilters(filter);
 
-  const dishesByTab = useMemo(() => groupDishesByTab(scan.dishes, filter), [scan.dishes, filter]);
+  const dishesByTab = useMemo(() => groupDishesByTab(scan, filter), [scan, filter]);
   const showsNearest = tab === 'topPicks' && dishesByTab.nearest.length > 0;
   const rows = useMemo(
     () =>

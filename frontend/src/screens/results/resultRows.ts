@@ -6,6 +6,7 @@ import {
   selectTopPicks,
   sortByRank,
   type Dish,
+  type Scan,
 } from '@dishvane/core';
 
 import { createSearchText } from '@/services/offline/searchText';
@@ -35,7 +36,7 @@ function matchesFilter(dish: Dish, { hidesConflicts, maxKcal }: DishFilter): boo
 
 /** Returns the dishes of each tab. `nearest` replaces `topPicks` when that is empty. */
 export function groupDishesByTab(
-  dishes: Dish[],
+  { dishes, scoredProfile }: Scan,
   filter: DishFilter
 ): Record<ResultTab | 'nearest', Dish[]> {
   const isVisible = (dish: Dish) => matchesFilter(dish, filter);
@@ -43,7 +44,8 @@ export function groupDishesByTab(
   const topPicks = selectTopPicks(dishes, isVisible);
   return {
     topPicks,
-    nearest: topPicks.length === 0 ? selectNearestDishes(dishes, isVisible) : [],
+    nearest:
+      topPicks.length === 0 ? selectNearestDishes(dishes, scoredProfile.dietStyle, isVisible) : [],
     all,
     avoid: all.filter(({ verdict }) => verdict === 'avoid'),
   };

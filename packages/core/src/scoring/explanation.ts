@@ -31,26 +31,24 @@ function describeExclusions(exclusions: Exclusion[]): string {
   return `${verb} ${formatList(listFoodNames(described))}, which ${consequence}.`;
 }
 
-/** Returns what to say of a dish with no nutritional strength. */
-function describePlainFit({ analysis, profile }: Assessment): string {
-  const names = formatList(listMainIngredientNames(analysis).slice(0, 2));
-  if (isPlantBasedDiet(profile.dietStyle)) return names || 'no conflict with your profile';
-  const fit = profile.calorieTarget === null ? 'within your diet' : 'within your calories';
-  return names ? `mostly ${names}, ${fit}` : fit;
-}
-
-function describeFit(assessment: Assessment, drawback: string | undefined): string {
-  const { analysis, profile, factors } = assessment;
-  const [like] = factors.filter(({ kind }) => kind === 'like');
-  const strengths = describeStrengths(analysis, profile);
-  if (like) strengths.splice(1, 0, like.clause);
-  const summary = formatList(strengths.slice(0, drawback ? 1 : 2));
-  if (!summary && drawback) return drawback;
-
-  const prefix = isPlantBasedDiet(profile.dietStyle) ? `usually ${profile.dietStyle}, with ` : '';
+function describeFit(
+  { analysis, profile, factors }: Assessment,
+  drawback: string | undefined
+): string {
   const [highNutrient] = listHighNutrients(analysis);
   const caveat = drawback ?? (highNutrient && `likely high in ${highNutrient}`);
-  return `${prefix}${summary || describePlainFit(assessment)}${caveat ? `, but ${caveat}` : ''}`;
+  const strengths = [
+    ...(isPlantBasedDiet(profile.dietStyle) ? [`usually ${profile.dietStyle}`] : []),
+    ...describeStrengths(analysis, profile),
+  ];
+  const summary = formatList(strengths.slice(0, 2));
+  const like = factors.find(({ kind }) => kind === 'like');
+  if (caveat) return summary ? `${summary}, but ${caveat}` : caveat;
+
+  const fit = summary || `within your ${profile.calorieTarget === null ? 'diet' : 'calories'}`;
+  if (like) return `${fit}, with ${like.clause}`;
+  const subject = formatList(listMainIngredientNames(analysis).slice(0, 2));
+  return subject ? `${subject}: ${fit}` : fit;
 }
 
 /** Returns the one line on a dish card: the fact that decided its verdict. */
@@ -75,7 +73,7 @@ function describeNutrition({ analysis, profile, factors }: Assessment): string[]
   const highNutrients = listHighNutrients(analysis);
   const targetKcal = getMealKcalTarget(profile);
   return [
-    strengths.length > 0 && `You get ${formatList(strengths)}.`,
+    strengths.length > 0 && `By our estimate it is ${formatList(strengths)}.`,
     targetKcal !== null &&
       !factors.some(({ kind }) => kind === 'calories') &&
       `It is within your ${formatInteger(targetKcal)} kcal a meal.`,

@@ -37,19 +37,19 @@ const STRENGTHS_BY_DIET: Partial<Record<DietStyle, Strength[]>> = {
   low_calorie: ['lowKcal'],
 };
 
-/** Returns noun phrases for what speaks for the dish, such as "plenty of vegetables". */
+/** Returns adjectives for the dish's nutritional strengths, such as "full of vegetables". */
 export function describeStrengths(analysis: DishAnalysis, profile: ProfileFields): string[] {
   const { course, nutrition } = analysis;
   const { kcal, proteinG, carbsG } = getIntake(nutrition);
   const isLean = proteinG * KCAL_PER_GRAM.proteinG >= kcal * LEAN_PROTEIN_KCAL_SHARE;
   const isSavoury = course !== 'dessert' && course !== 'drink' && nutrition.sugarG <= HIGH_SUGAR_G;
   const phrases: Record<Strength, string | false> = {
-    protein: proteinG >= HIGH_PROTEIN_G && `about ${proteinG} g of ${isLean ? 'lean ' : ''}protein`,
-    produce: isSavoury && nutrition.produceG >= HIGH_PRODUCE_G && 'plenty of vegetables',
-    fibre: nutrition.fibreG >= HIGH_FIBRE_G && 'lots of fibre',
-    lowKcal: course === 'main' && kcal <= LOW_KCAL && 'few calories',
-    lowCarbs: carbsG <= LOW_CARBS_G && `only about ${carbsG} g of carbs`,
-    lowSodium: course === 'main' && nutrition.sodiumMg <= LOW_SODIUM_MG && 'little salt',
+    protein: proteinG >= HIGH_PROTEIN_G && `high in ${isLean ? 'lean ' : ''}protein`,
+    produce: isSavoury && nutrition.produceG >= HIGH_PRODUCE_G && 'full of vegetables',
+    fibre: nutrition.fibreG >= HIGH_FIBRE_G && 'high in fibre',
+    lowKcal: course === 'main' && kcal <= LOW_KCAL && 'light',
+    lowCarbs: carbsG <= LOW_CARBS_G && 'low in carbs',
+    lowSodium: course === 'main' && nutrition.sodiumMg <= LOW_SODIUM_MG && 'low in salt',
   };
   const strengths = new Set([
     ...(STRENGTHS_BY_DIET[profile.dietStyle] ?? []),

@@ -77,6 +77,15 @@ function createSimilarityMeasure(likedDishes: readonly LikedDish[]) {
   };
 }
 
+/** An unknown word in the name makes the estimate unreliable, even where it caps no score. */
+function getUncertaintyLevel({ name, isRecognized, uncertainties, analysis }: ScoredDish): number {
+  if (!isRecognized) return 3;
+  if (uncertainties.length > 0) return 2;
+  return Number(
+    analysis.hasUnreadText || analysis.unknownWords.some((word) => name.includes(word))
+  );
+}
+
 /** Returns `dishes` best first: by score, then certainty, then fit with goal, macros and habits. */
 export function rankDishes<T extends ScoredDish>(
   dishes: readonly T[],
@@ -99,7 +108,7 @@ export function rankDishes<T extends ScoredDish>(
   return dishes
     .map((dish) => ({
       dish,
-      uncertaintyLevel: Number(!dish.isRecognized) + Number(dish.uncertainties.length > 0),
+      uncertaintyLevel: getUncertaintyLevel(dish),
       fit: calculateFit(dish),
     }))
     .sort(

@@ -1,12 +1,14 @@
 import { isPresent } from '../model/allergen';
-import type { IngredientFinding, Modification } from '../model/analysis';
-import type { AnalyzedDish, Exclusion } from '../model/dish';
-import type { ResolvedProfile } from '../model/profile';
+import type { DishAnalysis, IngredientFinding, Modification } from '../model/analysis';
+import type { AnalyzedDish, Exclusion, ScoredDish } from '../model/dish';
+import type { DietStyle, ResolvedProfile } from '../model/profile';
 import { formatInteger, formatList } from '../text/sentences';
-import { findExcludedFoodNames, findExcludedIngredients } from './dietConflicts';
+import { findExcludedFoodNames, findExcludedIngredients, isPlantBasedDiet } from './dietConflicts';
 import { findTermIngredients } from './termMatching';
 
 const MAX_OPTIONAL_TIP_COUNT = 3;
+/** More changes than this would make it another dish. */
+const MAX_DIET_CHANGE_COUNT = 2;
 const MIN_SAVED_KCAL = 50;
 const MIN_SAVED_CARBS_G = 8;
 
@@ -16,13 +18,18 @@ function findRemovals(changes: Modification[], ingredients: IngredientFinding[])
     .map(({ id }) => changes.find(({ removedIngredientIds }) => removedIngredientIds.includes(id)));
 }
 
-/** Returns the changes that bring the dish inside a vegetarian or vegan diet, if any set does. */
-function buildDietTips(
-  changes: Modification[],
-  excludedIngredients: IngredientFinding[]
-): string[] {
-  const removals = findRemovals(changes, excludedIngredients);
-  return removals.every((removal) => removal !== undefined) ? removals.map(({ text }) => text) : [];
+/** Returns the changes that bring the dish inside a vegetarian or vegan diet, if a few do. */
+function buildDietTips(analysis: DishAnalysis, dietStyle: DietStyle): string[] {
+  const offersFirst = [...analysis.modifications].sort(
+    (left, right) => Number(right.kind === 'offer') - Number(left.kind === 'offer')
+  );
+  const removals = [
+    ...new Set(findRemovals(offersFirst, findExcludedIngredients(analysis, dietStyle))),
+  ];
+  return removals.length <= MAX_DIET_CHANGE_COUNT &&
+    removals.every((removal) => removal !== undefined)
+    ? removals.map(({ text }) => text)
+    : [];
 }
 
 function buildSavingTips(changes: Modification[], profile: ResolvedProfile): string[] {
@@ -42,11 +49,7 @@ function buildSavingTips(changes: Modification[], profile: ResolvedProfile): str
 }
 
 function buildChangeTips(dish: AnalyzedDish, profile: ResolvedProfile): string[] {
-  const { analysis } = dish;
-  const changes = analysis.modifications.filter(({ kind }) => kind !== 'offer');
-  if (findExcludedFoodNames(analysis, profile.dietStyle).present.length > 0) {
-    return buildDietTips(changes, findExcludedIngredients(analysis, profile.dietStyle));
-  }
+  const changes = dish.analysis.modifications.filter(({ kind }) => kind !== 'offer');
   const dislikedIngredients = profile.dislikeTerms.flatMap((term) =>
     findTermIngredients(dish, term)
   );
@@ -75,12 +78,21 @@ export function buildTips(
   if (exclusions.some(isPresent)) return offers;
   if (!analysis.isRecognized) return ['Ask what is in it and how it is cooked.', ...offers];
 
-  const changes = [...offers, ...(exclusions.length > 0 ? [] : buildChangeTips(dish, profile))];
-  const isOutsideDiet = findExcludedFoodNames(analysis, profile.dietStyle).present.length > 0;
-  if (isOutsideDiet && changes.length === 0) return [];
   const questions =
     possibleFoodNames.length > 0
       ? [`Ask whether it has ${formatList(possibleFoodNames, 'or')}.`]
       : [];
-  return [...new Set(isOutsideDiet ? [...changes, ...questions] : [...questions, ...changes])];
+  if (exclusions.length > 0) return [...questions, ...offers];
+  if (findExcludedFoodNames(analysis, profile.dietStyle).present.length === 0) {
+    return [...new Set([...questions, ...offers, ...buildChangeTips(dish, profile)])];
+  }
+  const dietTips = buildDietTips(analysis, profile.dietStyle);
+  return dietTips.length > 0 ? [...dietTips, ...questions] : offers;
+}
+
+/** True if a tip of `dish` addresses the reason for its verdict. */
+export function hasHelpfulChange(dish: ScoredDish, dietStyle: DietStyle): boolean {
+  return isPlantBasedDiet(dietStyle)
+    ? buildDietTips(dish.analysis, dietStyle).length > 0
+    : dish.tips.length > 0;
 }

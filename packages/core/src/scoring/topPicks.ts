@@ -1,5 +1,7 @@
 import type { Course } from '../model/analysis';
 import type { Dish } from '../model/dish';
+import type { DietStyle } from '../model/profile';
+import { hasHelpfulChange } from './tips';
 
 const MAX_TOP_PICK_COUNT = 5;
 const MAX_NEAREST_DISH_COUNT = 4;
@@ -40,6 +42,7 @@ export function selectTopPicks(
  */
 export function selectNearestDishes(
   dishes: readonly Dish[],
+  dietStyle: DietStyle,
   isEligible: (dish: Dish) => boolean = () => true
 ): Dish[] {
   const courses: Course[] = [...findMealCourses(dishes), 'starter', 'side'];
@@ -48,7 +51,7 @@ export function selectNearestDishes(
       dish.isRecognized &&
       dish.exclusions.length === 0 &&
       courses.includes(dish.analysis.course) &&
-      (dish.verdict !== 'avoid' || dish.tips.length > 0)
+      (dish.verdict !== 'avoid' || hasHelpfulChange(dish, dietStyle))
   );
   return sortByRank(candidates.filter(isEligible)).slice(0, MAX_NEAREST_DISH_COUNT);
 }

@@ -108,7 +108,7 @@ describe('top picks', () => {
     const special = buildMenuDish('Special', { isRecognized: false });
     const dishes = scoreMenu([curry, schnitzel, special, cola], { allergens: ['peanuts'] });
     expect(selectTopPicks(dishes)).toEqual([]);
-    expect(listNames(selectNearestDishes(dishes))).toEqual(['Schnitzel']);
+    expect(listNames(selectNearestDishes(dishes, 'balanced'))).toEqual(['Schnitzel']);
   });
 });
 
