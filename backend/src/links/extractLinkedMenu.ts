@@ -3,7 +3,10 @@ import {
   createLimitError,
   createLinkError,
   detectFileKind,
+  type HtmlPage,
+  isLimitError,
   MAX_PAGE_COUNT,
+  type MenuLinks,
   readHtmlPage,
   readImageMenu,
   readPdfMenu,
@@ -20,10 +23,6 @@ export interface LinkOptions {
   signal?: AbortSignal;
   /** Default: the system's resolver, and public addresses only. */
   network?: LinkNetwork;
-}
-
-function countItems(menu: ExtractedMenu | null): number {
-  return menu?.items.length ?? 0;
 }
 
 /** Reads a link and the files that it refers to, each of them once. */
@@ -62,26 +61,56 @@ class MenuCrawler {
   ): Promise<ExtractedMenu | null> {
     const page = readHtmlPage(file, charset);
     if (depth > 1) return page.menu;
-    const { isMenuPage, linkUrls, documentUrls, imageUrls, nextPageUrl } = page.findLinks(url);
-    if (page.menu && nextPageUrl)
-      return mergeMenus([page.menu, await this.readUrls([nextPageUrl], depth)]);
-    const isHomePage = depth === 0 && !isMenuPage;
-    if (countItems(page.menu) >= MIN_FULL_MENU_ITEM_COUNT[isHomePage ? 'homePage' : 'menuPage'])
-      return page.menu;
+    const links = page.findLinks(url);
+    if (page.menu && links.nextPageUrl)
+      return mergeMenus([page.menu, await this.readUrls([links.nextPageUrl], depth)]);
+    const menu = page.menu
+      ? await this.findFullerMenu(page.menu, links, depth)
+      : await this.findMenu(page, links, depth);
+    return menu && { ...menu, restaurantName: page.restaurantName ?? menu.restaurantName };
+  }
 
-    // A menu page's PDFs and pictures are its content, so they are read after a link too.
-    const followsLinks = isHomePage || (depth === 0 && !page.menu);
-    const linkedMenu =
-      (await this.readUrls(followsLinks ? linkUrls : documentUrls, depth + 1)) ??
-      (await this.readUrls(documentUrls, depth + 1)) ??
-      (page.menu ? null : await this.readUrls(imageUrls, depth + 1));
-    if (linkedMenu && countItems(linkedMenu) >= countItems(page.menu))
-      return { ...linkedMenu, restaurantName: page.restaurantName ?? linkedMenu.restaurantName };
-    if (page.menu && !linkedMenu && isHomePage && linkUrls.length > 0)
+  /** A menu page's PDFs, data and pictures are its content, so they are read after a link too. */
+  private async findMenu(
+    page: HtmlPage,
+    links: MenuLinks,
+    depth: number
+  ): Promise<ExtractedMenu | null> {
+    const readData = async () => {
+      const downloads = await this.downloader.downloadAll(links.dataUrls.slice(0, MAX_PAGE_COUNT));
+      return page.readDataMenu(downloads.map(({ file }) => file));
+    };
+    return (
+      (await this.readUrls(depth === 0 && !links.isMenuPage ? links.linkUrls : [], 1)) ??
+      (await this.readUrls(links.documentUrls, depth + 1)) ??
+      (await readData()) ??
+      (await this.readUrls(depth === 0 ? links.linkUrls : [], 1)) ??
+      (await this.readUrls(links.imageUrls, depth + 1))
+    );
+  }
+
+  /** Returns the linked menu when `menu` is only a selection from it. */
+  private async findFullerMenu(
+    menu: ExtractedMenu,
+    links: MenuLinks,
+    depth: number
+  ): Promise<ExtractedMenu> {
+    const isHomePage = depth === 0 && !links.isMenuPage;
+    const mayBeComplete =
+      menu.items.length >= MIN_FULL_MENU_ITEM_COUNT[isHomePage ? 'homePage' : 'menuPage'];
+    if (isHomePage ? !links.hasMenuLink : mayBeComplete) return menu;
+    const linkedMenu = await this.readUrls(
+      isHomePage ? links.linkUrls : links.documentUrls,
+      depth + 1
+    ).catch((error: unknown) => {
+      if (mayBeComplete && error instanceof ScanError && !isLimitError(error)) return null;
+      throw error;
+    });
+    if (!linkedMenu && isHomePage && !mayBeComplete)
       throw createLinkError(
         "This page shows only some dishes, and we couldn't read the full menu that it links to."
       );
-    return page.menu;
+    return linkedMenu && linkedMenu.items.length >= menu.items.length ? linkedMenu : menu;
   }
 }
 

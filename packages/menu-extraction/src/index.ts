@@ -7,5 +7,6 @@ export {
 } from './extractMenu';
 export { detectFileKind } from './fileKind';
 
-export { readHtmlPage } from './html/readHtmlPage';
-export { createLimitError, createLinkError, MAX_PAGE_COUNT } from './linkLimits';
+export type { MenuLinks } from './html/menuLinks';
+export { type HtmlPage, readHtmlPage } from './html/readHtmlPage';
+export { createLimitError, createLinkError, isLimitError, MAX_PAGE_COUNT } from './linkLimits';

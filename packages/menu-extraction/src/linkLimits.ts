@@ -10,7 +10,10 @@ export function createLinkError(reason: string, cause?: unknown): ScanError {
 }
 
 export function createLimitError(subject: string, limit: number, unit: string): ScanError {
-  return createLinkError(
-    `${subject} has more than ${limit.toLocaleString('en')} ${unit}, which is our limit.`
-  );
+  const excess = `more than ${limit.toLocaleString('en')} ${unit}`;
+  return createLinkError(`${subject} has ${excess}, which is our limit.`, new RangeError(excess));
+}
+
+export function isLimitError(error: ScanError): boolean {
+  return error.cause instanceof RangeError;
 }

@@ -4,8 +4,8 @@ import { createLimitError } from '../linkLimits';
 import { finalizeMenu } from '../menu/finalizeMenu';
 import { combineItems } from './combineItems';
 import { readDataItems } from './data/dataItems';
-import { listDataNodes } from './data/dataNodes';
-import { collectEmbeddedValues } from './data/embeddedValues';
+import { type DataNode, listDataNodes } from './data/dataNodes';
+import { collectEmbeddedValues, readDataFile } from './data/embeddedValues';
 import { parseHtml } from './htmlDocument';
 import { readMarkup } from './markup/readMarkup';
 import { findMenuLinks, type MenuLinks } from './menuLinks';
@@ -19,6 +19,8 @@ export interface HtmlPage {
   menu: ExtractedMenu | null;
   restaurantName: string | null;
   findLinks(pageUrl: string): MenuLinks;
+  /** Returns the menu that the page builds from the files at `MenuLinks.dataUrls`. */
+  readDataMenu(dataFiles: readonly Buffer[]): ExtractedMenu | null;
 }
 
 /**
@@ -31,17 +33,22 @@ export function readHtmlPage(file: Buffer, charset?: string): HtmlPage {
   const nodes = listDataNodes(collectEmbeddedValues(document));
   const identity = readPageIdentity(document, nodes);
   const { fields, notes, items: markupItems } = readMarkup(document);
-  const items = combineItems(markupItems, readDataItems(nodes, identity.language));
-  if (items.length > MAX_ITEM_COUNT) throw createLimitError('This page', MAX_ITEM_COUNT, 'items');
   const pageText = [
     ...fields.map(({ printedText }) => printedText),
     ...notes.map(({ text }) => text),
   ].join(' ');
+  const { restaurantName } = identity;
+  const createMenu = (dataNodes: readonly DataNode[]) => {
+    const items = combineItems(markupItems, readDataItems(dataNodes, identity.language));
+    if (items.length > MAX_ITEM_COUNT) throw createLimitError('This page', MAX_ITEM_COUNT, 'items');
+    return isMenuPage(items, fields, pageText, identity)
+      ? finalizeMenu({ restaurantName, items, notes, hardToReadPages: [] })
+      : null;
+  };
   return {
-    menu: isMenuPage(items, fields, pageText, identity)
-      ? finalizeMenu({ restaurantName: identity.restaurantName, items, notes, hardToReadPages: [] })
-      : null,
-    restaurantName: identity.restaurantName,
+    menu: createMenu(nodes),
+    restaurantName,
     findLinks: (pageUrl) => findMenuLinks(document, nodes, identity.title, pageUrl),
+    readDataMenu: (dataFiles) => createMenu(listDataNodes(dataFiles.flatMap(readDataFile))),
   };
 }

@@ -37,6 +37,14 @@ function isAdjacent(previous: Glyph, next: Glyph, maxGapEm: number, maxOverlapEm
   );
 }
 
+/** Letter spacing widens a word gap on both sides of the space. */
+function getMaxGapEm(run: GlyphRun): number {
+  const [previous, last] = [run.at(-2), getLastGlyph(run)];
+  const letterSpacingEm =
+    previous && !last.followsSpace ? getGap(previous, last) / last.fontSize : 0;
+  return Math.max(MAX_GAP_EM, MAX_FRAGMENT_GAP_EM + 2 * Math.min(MAX_GAP_EM, letterSpacingEm));
+}
+
 /** Splits `glyphs`, which are in painting order, wherever the next one is not adjacent. */
 function splitIntoRuns(glyphs: readonly Glyph[]): GlyphRun[] {
   const runs: GlyphRun[] = [];
@@ -48,7 +56,7 @@ function splitIntoRuns(glyphs: readonly Glyph[]): GlyphRun[] {
       const [x, y] = [glyph.x * cosine + glyph.y * sine, glyph.y * cosine - glyph.x * sine];
       const alignedGlyph = { ...glyph, x, y, followsSpace };
       const run = runs.at(-1);
-      if (run && isAdjacent(getLastGlyph(run), alignedGlyph, MAX_GAP_EM, MAX_OVERLAP_EM))
+      if (run && isAdjacent(getLastGlyph(run), alignedGlyph, getMaxGapEm(run), MAX_OVERLAP_EM))
         run.push(alignedGlyph);
       else runs.push([alignedGlyph]);
     }

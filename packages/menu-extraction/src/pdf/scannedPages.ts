@@ -16,6 +16,8 @@ const MIN_BODY_GLYPH_COUNT = 200;
 const MAX_UNMAPPED_SHARE = 0.1;
 /** The share of a page that images without text on them must cover to be worth recognizing. */
 const MIN_IMAGE_SHARE = { withBodyText: 0.25, withoutBodyText: 0.05 };
+const BAND_COUNT = 10;
+const MIN_BACKGROUND_BAND_COUNT = 4;
 const LETTER_COMPLEXITY = 100;
 const MIN_OUTLINED_LETTER_COUNT = 80;
 const MAX_OUTLINED_LINE_HEIGHT_SHARE = 0.03;
@@ -33,6 +35,14 @@ function containsPoint(
   { x, y }: Pick<Glyph, 'x' | 'y'>
 ): boolean {
   return x >= left && x <= right && y >= top && y <= bottom;
+}
+
+/** Returns whether text is spread over the image in `box`, and not just stamped on its edges. */
+function isBackground(box: Box, glyphs: readonly Glyph[]): boolean {
+  const bandIndexes = glyphs
+    .filter((glyph) => containsPoint(box, glyph))
+    .map(({ y }) => Math.floor((BAND_COUNT * (y - box.top)) / getHeight(box)));
+  return new Set(bandIndexes).size >= MIN_BACKGROUND_BAND_COUNT;
 }
 
 function getPageShare({ left, top, right, bottom }: Box, { width, height }: PageContent): number {
@@ -59,10 +69,7 @@ export function needsRecognition(content: PageContent): boolean {
   const imageShare = calculateSum(imageBoxes, (box) => {
     const share = getPageShare(box, content);
     if (hasBodyText && share < MIN_IMAGE_SHARE.withBodyText / 2) return 0;
-    const isBackground =
-      hasBodyText &&
-      calculateSum(glyphs, (glyph) => containsPoint(box, glyph)) > share * MIN_BODY_GLYPH_COUNT;
-    return isBackground ? 0 : share;
+    return hasBodyText && isBackground(box, glyphs) ? 0 : share;
   });
   const outlines = paths.filter(
     ({ box, complexity }) =>

@@ -27,10 +27,13 @@ interface Word {
 }
 
 /** Returns the usual gap between the letters of `run`, in points. */
-function measureLetterSpacing(run: GlyphRun, fontSize: number): number {
+function measureLetterSpacing(run: GlyphRun, fontSize: number, hasSpacedLetters: boolean): number {
   const gaps = run.flatMap((glyph, index) => {
     const previous = run[index - 1];
-    return previous && glyph.fontSize === fontSize && /\p{L}/u.test(glyph.text)
+    return previous &&
+      glyph.fontSize === fontSize &&
+      (hasSpacedLetters || !glyph.followsSpace) &&
+      /\p{L}/u.test(glyph.text)
       ? getGap(previous, glyph)
       : [];
   });
@@ -38,13 +41,16 @@ function measureLetterSpacing(run: GlyphRun, fontSize: number): number {
 }
 
 function splitIntoWords(run: GlyphRun, body: Glyph): Word[] {
+  // "S O U P S" is typed with a space after each letter. Codes such as "A C G L" are in order.
+  const letters = run.map(({ text }) => text);
+  const hasSpacedLetters =
+    /^\D{4,}$/.test(letters.join('')) &&
+    run.slice(1).every((glyph) => glyph.followsSpace) &&
+    letters.join() !== letters.toSorted().join();
   const fontSizes = new Set(run.map(({ fontSize }) => fontSize));
   const letterSpacings = new Map(
-    [...fontSizes].map((size) => [size, measureLetterSpacing(run, size)])
+    [...fontSizes].map((size) => [size, measureLetterSpacing(run, size, hasSpacedLetters)])
   );
-  // "S O U P S" is typed with a space after each letter.
-  const hasSpacedLetters =
-    run.length > MIN_LETTER_SPACED_GAP_COUNT && run.slice(1).every((glyph) => glyph.followsSpace);
   const words: Word[] = [];
   let previous: AlignedGlyph | undefined;
   for (const glyph of run) {

@@ -1,5 +1,6 @@
 import { getFoodTextFeatures } from '@dishvane/food-analysis';
 
+import { calculateMedian } from '../../collections';
 import type { DraftItem } from '../../menu/menuDraft';
 import { isDietMark } from '../../text/annotations';
 import { findPriceTokens } from '../../text/prices';
@@ -10,6 +11,8 @@ import { type DataObject, isDataObject } from './embeddedValues';
 
 const MAX_VALUE_DEPTH = 4;
 const MAX_TEXT_LENGTH = 2000;
+const MIN_MEDIAN_CENTS = 200;
+const CENT_CURRENCIES = new Set<unknown>(['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'NZD', 'CHF']);
 const createKeyPattern = (words: string) =>
   new RegExp(
     `^(?:item|dish|product|food|menu|display|base|short)?_?(?:${words})(?:_?(?!id)[a-z]{2})?$`,
@@ -99,6 +102,16 @@ function indexNames(nodes: readonly DataNode[], language: string) {
   return { namesById, sectionsByItemId };
 }
 
+/** Ordering systems store $9.50 as 950. */
+function hasPricesInCents(items: readonly DraftItem[], nodes: readonly DataNode[]): boolean {
+  const amounts = items.flatMap(({ price }) => (price ? Number(price) : []));
+  return (
+    amounts.every(Number.isInteger) &&
+    calculateMedian(amounts) >= MIN_MEDIAN_CENTS &&
+    nodes.some(({ object }) => CENT_CURRENCIES.has(object.currency ?? object.currencyCode))
+  );
+}
+
 /** Returns the objects of `nodes` that are menu items: schema.org's, or any with a name and a price. */
 export function readDataItems(nodes: readonly DataNode[], language: string): DraftItem[] {
   const { namesById, sectionsByItemId } = indexNames(nodes, language);
@@ -154,5 +167,7 @@ export function readDataItems(nodes: readonly DataNode[], language: string): Dra
       price,
     });
   }
-  return items;
+  return hasPricesInCents(items, nodes)
+    ? items.map((item) => ({ ...item, price: item.price && (Number(item.price) / 100).toFixed(2) }))
+    : items;
 }

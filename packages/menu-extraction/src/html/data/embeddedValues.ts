@@ -126,3 +126,10 @@ export function collectEmbeddedValues({ elements }: HtmlDocument): unknown[] {
     ),
   ];
 }
+
+/** Returns the data in a JSON file or a script that a page loads. */
+export function readDataFile(file: Buffer): unknown[] {
+  const source = new TextDecoder().decode(file);
+  if (looksLikeJson(source)) return parseJson(source);
+  return MENU_DATA_PATTERN.test(source) ? readScriptLiterals(source) : [];
+}

@@ -1,3 +1,5 @@
+import { findAllergensInText } from '@dishvane/food-analysis';
+
 import { findMinimum } from '../../collections';
 import type { DraftItem } from '../../menu/menuDraft';
 import { isDietMark } from '../../text/annotations';
@@ -88,9 +90,14 @@ export function createDraftItem({ name: { field: nameField }, members }: ItemRec
     const annotation = field.isIcon && !isDietMark(text) ? undefined : formatAnnotation(field);
     const isAddOnPrice =
       field !== priceField && field.prices.length > 0 && members[index - 1]?.wording.isAddOn;
+    const isBadge =
+      field.index < nameField.index &&
+      field.hasWords &&
+      !wording.hasFood &&
+      findAllergensInText(text).length === 0;
     if (isAddOnPrice) descriptionFields.push(field);
     else if (annotation ?? wording.letterCount < 2) annotations.push(annotation ?? text);
-    else if (!wording.isSizeLabel) descriptionFields.push(field);
+    else if (!wording.isSizeLabel && !isBadge) descriptionFields.push(field);
   });
   const isWholeName =
     (nameField.context.rank > 0 || nameField.context.hint === 'name') && nameField.text.length < 50;

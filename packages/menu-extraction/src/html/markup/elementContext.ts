@@ -32,6 +32,8 @@ export const ROOT_CONTEXT: ElementContext = {
   fontSize: 0,
 };
 
+export const PAGE_TITLE_RANK = 7;
+
 const PATH_LENGTH = 3;
 const MAX_CLASS_LENGTH = 400;
 const FORMATS: Record<string, string> = {
@@ -52,11 +54,11 @@ const VARIABLE_CLASS_PATTERN =
 const HINT_PATTERNS: [RoleHint, RegExp][] = [
   [
     'description',
-    /\b(?:desc\w*|ingred\w*|beschreibung|zutaten|omschrijving|excerpt|compo\w*tion)(?: text)?,/,
+    /(?:desc\w*|\bdes|ingred\w*|beschreibung|zutaten|omschrijving|excerpt|compo\w*tion)(?: text)?,/,
   ],
   [
     'price',
-    /\b(?:prices?|preis|prix|precio|prezzo|preco|prijs|fiyat|cost|amount)(?: tag| top| bottom| value| text)?,/,
+    /(?:prices?|preis|prix|precio|prezzo|preco|prijs|fiyat|cost|amount)(?: tag| top| bottom| value| text)?,/,
   ],
   [
     'tag',
@@ -66,10 +68,7 @@ const HINT_PATTERNS: [RoleHint, RegExp][] = [
     'section',
     /\b(?:(?:sub)?section|(?:sub)?categor\w+|kategorie|cat|group|course|accordion|tab) (?:title|name|head\w*),/,
   ],
-  [
-    'name',
-    /(?<!\bheading |\bsub )\b(?:name|title|titel|titre|titulo|titolo|nom|nome|nombre|naam),/,
-  ],
+  ['name', /(?<!\bheading |\bsub ?)(?:name|title|titel|titre|titulo|titolo|\bnome?|nombre|naam),/],
 ];
 const BOILERPLATE_TAGS = new Set(['nav', 'footer', 'dialog', 'address']);
 const BOILERPLATE_ROLE_PATTERN =

@@ -8,6 +8,8 @@ import { describeWording, type Wording } from './wording';
 
 const MAX_PRICED_LINE_LENGTH = 500;
 const MIN_MENU_PRICE_COUNT = 5;
+/** "The burger ($14) was dry." */
+const PROSE_PRICE_PATTERN = /\(\p{Sc}[\d.,]+\),? (?!with|served)\p{Ll}.*[.!]$/u;
 
 /** The unit of classification: a run's words, the prices after them, or both. */
 export interface Field extends TextRun {
@@ -43,6 +45,7 @@ function splitRun(run: TextRun): FieldDraft[] {
   if (
     run.isIcon ||
     run.text.length > MAX_PRICED_LINE_LENGTH ||
+    PROSE_PRICE_PATTERN.test(run.text) ||
     !/^\P{L}|[\p{N}円元]/u.test(run.text)
   )
     return [{ ...run, printedText: run.text, prices: [], isPricePerUnit: false }];
@@ -57,26 +60,61 @@ function splitRun(run: TextRun): FieldDraft[] {
   }));
 }
 
-/** Returns the fields whose plain integers are item numbers, counts or parts of names. */
+function hasPriceNotation({ prices }: FieldDraft): boolean {
+  return prices.some(({ hasCurrency, text }) => hasCurrency || /[.,](?:\d\d|-)/.test(text));
+}
+
+function groupByMarkup(drafts: readonly FieldDraft[]): FieldDraft[][] {
+  return [
+    ...groupBy(drafts, (draft) =>
+      [draft.context.path, draft.context.format, startsLine(draft), draft.text === ''].join()
+    ).values(),
+  ];
+}
+
+/** Returns the fields whose plain numbers are item numbers, ratings, counts or parts of names. */
 function findFalsePrices(drafts: readonly FieldDraft[]): FieldDraft[] {
-  const explicitCount = calculateSum(drafts, ({ prices }) => prices.some(isExplicitPrice));
-  const groups = groupBy(drafts, (draft) =>
-    [draft.context.path, draft.context.format, startsLine(draft), draft.text === ''].join()
+  const certainCount = calculateSum(drafts, hasPriceNotation);
+  const currencyCount = calculateSum(drafts, ({ prices }) =>
+    prices.some(({ hasCurrency }) => hasCurrency)
   );
-  return [...groups.values()].flatMap((group) => {
-    const integers = group.filter(
-      ({ prices, context }) =>
-        prices.length > 0 && !prices.some(isExplicitPrice) && context.hint !== 'price'
+  return groupByMarkup(drafts).flatMap((group) => {
+    const numbers = group.filter(
+      (draft) =>
+        draft.prices.length > 0 && !hasPriceNotation(draft) && draft.context.hint !== 'price'
     );
-    const values = integers.map(({ prices }) => prices[0]?.value ?? 0);
+    const values = numbers.map(({ prices }) => prices[0]?.value ?? 0);
     const stepCount = values.filter((value, index) => value - 1 === values[index - 1]).length;
-    const isSequence = stepCount >= 2 && stepCount >= 0.6 * values.length;
-    const isException =
-      calculateMean(group, ({ prices }) => prices.length > 0) < 0.2 ||
-      (integers.length < explicitCount / 4 &&
-        integers.length === calculateSum(group, ({ prices }) => prices.length > 0));
-    return (isSequence && (explicitCount > 0 || values[0] === 1)) || isException ? integers : [];
+    const isSequence =
+      stepCount >= Math.max(2, 0.6 * values.length) && (certainCount > 0 || values[0] === 1);
+    const isOtherNotation =
+      !group.some(hasPriceNotation) &&
+      (numbers.length <= certainCount / 4 ||
+        (numbers.length <= currencyCount && currencyCount > MIN_MENU_PRICE_COUNT));
+    const isRare = calculateMean(group, ({ prices }) => prices.length > 0) < 0.2;
+    return numbers.filter(
+      ({ printedText }) =>
+        isSequence ||
+        isOtherNotation ||
+        isRare ||
+        /[★⭐] ?\d|\b(?:199|20[0-2])[1-9]$/.test(printedText)
+    );
   });
+}
+
+/** In flat markup whose lists start with a price, binds each price to the text after it. */
+function bindLeadingPrices(fields: readonly Field[]): void {
+  const prices = fields.filter(
+    (field) => field.prices.length > 0 && !field.hasWords && startsLine(field)
+  );
+  const getGain = ({ index, cohesion }: Field) => (fields[index + 1]?.cohesion ?? 0) - cohesion;
+  for (const group of groupBy(prices, ({ context }) => context.path.join()).values()) {
+    const isLeading =
+      group.some((price) => getGain(price) >= COHESION_PER_LEVEL) &&
+      group.every((price) => getGain(price) >= 0);
+    for (const price of isLeading ? group.filter((other) => getGain(other) === 0) : [])
+      price.cohesion -= price.cohesion % COHESION_PER_LEVEL;
+  }
 }
 
 /** Returns the runs in navigation, footers and dialogs, unless the menu itself is in one. */
@@ -119,12 +157,16 @@ export function createFields(runs: readonly TextRun[]): {
     const text = isTag ? draft.printedText : draft.text;
     const wording = wordings.get(text) ?? describeWording(text);
     wordings.set(text, wording);
-    const isLabel = wording.isSizeLabel && draft.context.hint !== 'name';
+    // A pizza may be called "Vegetariana" or "Grande".
+    const isLabel =
+      (wording.isSizeLabel || wording.isDietLabel) &&
+      draft.context.hint !== 'name' &&
+      !(wording.isDietLabel && (draft.context.rank > 1 || draft.prices.length > 0));
     const hasWords = !(
       draft.isIcon ||
       isTag ||
       isLabel ||
-      wording.isAnnotation ||
+      wording.letterCount < 2 ||
       wording.isInterfaceText
     );
     fields.push({
@@ -138,6 +180,7 @@ export function createFields(runs: readonly TextRun[]): {
     });
     cohesion = Infinity;
   }
+  bindLeadingPrices(fields);
   return {
     fields,
     boilerplate: [...boilerplate].map((draft) => ({ ...draft, text: draft.printedText })),

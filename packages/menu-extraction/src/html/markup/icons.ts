@@ -1,11 +1,13 @@
 import { foldText } from '@dishvane/core';
 import { findAllergensInText, getFoodTextFeatures } from '@dishvane/food-analysis';
 
+import { isDietMark } from '../../text/annotations';
 import { hasCue, hasOnlyCues } from '../../text/cues';
 import { type Element, getAttribute, getText, normalizeText } from '../htmlDocument';
 import { splitIdentifiers } from './elementContext';
 
 const MAX_LABEL_LENGTH = 120;
+const MAX_BADGE_NODE_COUNT = 3;
 const FILLER_PATTERN =
   /\b(?:icons?|ico|symbol|logo|badge|label|img|dish|al+erg\p{L}*|diet(?:ary)?|\d+)(?!\p{L}):?/giu;
 const CONTAINS_PATTERN = /^(?:contains?|may contain|enthalt|contiene|contient|contem|bevat)\b/;
@@ -13,7 +15,7 @@ const DIET_LABEL_PATTERN =
   /^(?:suitable for )?(?:vegan\w*|vegetari\w+|halal|\w+[- ]?fre[ei]|(?:sin|sans|senza|sem) (?:glut|la[ct]t)\w+)$/;
 
 export function isDietLabel(text: string): boolean {
-  return DIET_LABEL_PATTERN.test(foldText(text));
+  return isDietMark(text) || DIET_LABEL_PATTERN.test(foldText(text));
 }
 
 /** Tells "Milk" and "Contains nuts" from the caption of a photo, such as "Fish and chips". */
@@ -65,4 +67,19 @@ export function readIconLabel(element: Element): string | undefined {
       ({ text, isMarkedAsAllergen }) =>
         isDietLabel(text) || isAllergenLabel(text, isMarkedAsAllergen)
     )?.text;
+}
+
+/** Templates render every badge and hide those that do not apply. */
+export function isHiddenDietBadge(element: Element): boolean {
+  const isHidden =
+    element.attrs.some(({ name }) => name === 'hidden') ||
+    /display: ?none|visibility: ?hidden/.test(getAttribute(element, 'style')) ||
+    /(?:^| )(?:hidden|hide|d-none|invisible|inactive|disabled|off|false)(?: |$)/.test(
+      getAttribute(element, 'class')
+    );
+  if (!isHidden || element.childNodes.length > MAX_BADGE_NODE_COUNT) return false;
+  const iconLabels = [element, ...element.childNodes].map(
+    (node) => ('attrs' in node && readIconLabel(node)) || ''
+  );
+  return [getText(element).slice(0, MAX_LABEL_LENGTH), ...iconLabels].some(isDietLabel);
 }

@@ -1,11 +1,10 @@
-import { foldText } from '@dishvane/core';
-
 import { calculateMean, calculateMedian, calculateSum } from '../../collections';
 import { hasCue } from '../../text/cues';
 import { groupBy } from '../groupBy';
 import { type Field, getCohesion } from './fields';
 import { compareProminence, type Phrase, type StyleGroup } from './phrases';
 import { findPricedNames } from './pricedNames';
+import { ALTERNATIVE_PATTERN } from './wording';
 
 const MIN_GROUP_NAME_SCORE = 0.7;
 const MIN_UNPRICED_ITEM_COUNT = 3;
@@ -23,77 +22,79 @@ function listFollowers(phrase: Phrase): Phrase[] {
   return followers;
 }
 
-/** Returns whether `group` reads like the names of dishes, judged without prices. */
-function namesDishes({ phrases, nameScore, isRepetitive }: StyleGroup): boolean {
-  if (
-    isRepetitive ||
-    nameScore < MIN_GROUP_NAME_SCORE ||
-    phrases.some(({ isMidLine }) => isMidLine)
-  )
-    return false;
-  const getShare = (predicate: (field: Field, phrase: Phrase) => boolean) =>
-    calculateMean(phrases, (phrase) => predicate(phrase.field, phrase));
-  if (
-    getShare(
-      ({ wording, context }) =>
-        wording.isHeadingTerm ||
-        (context.rank < 2 && context.hint !== 'name' && context.href !== undefined)
-    ) >= 0.5
-  )
-    return false;
+function describesFood(phrase?: Phrase): boolean {
+  return (phrase?.field.wording.food.foodCoverage ?? 0) > 0.5;
+}
+
+/** Returns whether `phrase` is a course above its dishes, or one of a row of links. */
+function isCategory({ field: { wording, context }, group, previous, next }: Phrase): boolean {
+  const isInList = previous?.group === group || next?.group === group;
+  if (wording.isHeadingTerm && !(isInList && wording.hasFood && context.href === undefined))
+    return true;
   return (
-    getShare(
-      ({ wording }, { next }) =>
-        wording.hasFood || (next?.field.wording.food.foodCoverage ?? 0) > 0.5
-    ) >= 0.6
+    isInList && context.rank < 2 && context.hint !== 'name' && !/^#?$/.test(context.href ?? '')
   );
 }
 
-/** Tells the dishes under a heading from the ingredients under a dish. */
+/** Returns whether `group` reads like the names of dishes, judged without prices. */
+function namesDishes({ phrases, nameScore, isRepetitive }: StyleGroup): boolean {
+  return (
+    !isRepetitive &&
+    nameScore >= MIN_GROUP_NAME_SCORE &&
+    calculateMean(phrases, (phrase) => phrase.isMidLine || isCategory(phrase)) < 0.5 &&
+    calculateMean(phrases, ({ field, next }) => field.wording.hasFood || describesFood(next)) >= 0.6
+  );
+}
+
+function isTitle({ field }: Phrase): boolean {
+  return field.context.rank > 0 || field.context.hint === 'name';
+}
+
+/** Tells the dishes under a heading from the ingredients and variants under a dish. */
 function introducesList(
   phrase: Phrase,
   dishGroups: ReadonlySet<StyleGroup>,
-  pricedNames: ReadonlySet<Phrase>
+  pricedNames: ReadonlySet<Phrase>,
+  isAmongItems: boolean
 ): boolean {
   const { wording, isPricePerUnit, context } = phrase.field;
   const isCourse =
     wording.isHeadingTerm ||
     isPricePerUnit ||
     context.hint === 'section' ||
-    hasCue(foldText(phrase.field.text), 'menu');
+    hasCue(wording.foldedText, 'menu');
   return [...groupBy(listFollowers(phrase), ({ group }) => group)].some(([group, members]) => {
-    if (members.length < 2) return false;
-    if (members.some((member) => pricedNames.has(member))) return !pricedNames.has(phrase);
-    return (
-      dishGroups.has(group) &&
-      (isCourse ||
-        calculateMean(
-          members,
-          ({ field }) =>
-            field.context.rank > 0 ||
-            field.context.hint === 'name' ||
-            field.wording.food.dishTermCount > 0
-        ) > 0.6)
-    );
+    if (members.length < (isCourse && members.every(isTitle) ? 1 : 2)) return false;
+    const readsAsDishes =
+      calculateMean(
+        members,
+        (member) => isTitle(member) || member.field.wording.food.dishTermCount > 0
+      ) > 0.6;
+    if (!members.some((member) => pricedNames.has(member)))
+      return dishGroups.has(group) && (isCourse || (readsAsDishes && !isAmongItems));
+    if (pricedNames.has(phrase))
+      return (isCourse && readsAsDishes) || members.every(({ field }) => field.context.rank > 1);
+    return isCourse || readsAsDishes || !isAmongItems;
   });
 }
 
 /** Returns the phrases in the record of a name of another group: its variants and its prose. */
 function findNestedNames(fields: readonly Field[], names: ReadonlySet<Phrase>): Phrase[] {
-  return [...groupBy(names, ({ group }) => group).values()].flatMap((members) => {
+  const namesByGroup = groupBy(names, ({ group }) => group);
+  const isProse = (group: StyleGroup) =>
+    group.nameScore < 0 || (namesByGroup.get(group)?.length ?? 0) < 0.3 * group.phrases.length;
+  return [...namesByGroup].flatMap(([{ nameScore }, members]) => {
     const indexes = members.map(({ field }) => field.index).sort((first, second) => first - second);
     if (indexes.length < 2) return [];
     const recordCohesion = calculateMedian(
       indexes.slice(1).map((index, position) => getCohesion(fields, indexes[position] ?? 0, index))
     );
     return members.flatMap((name) =>
-      listFollowers(name).filter(
-        ({ field, group, previous }) =>
-          group.nameScore < name.group.nameScore &&
-          (getCohesion(fields, name.field.index, field.index) > recordCohesion ||
-            (previous === name &&
-              group.nameScore < 0 &&
-              name.group.nameScore - group.nameScore > 2))
+      listFollowers(name).filter(({ field, group, previous }) =>
+        getCohesion(fields, name.field.index, field.index) > recordCohesion &&
+        field.context !== name.field.context
+          ? nameScore - group.nameScore > 0.8
+          : previous === name && nameScore - group.nameScore > 1.5 && isProse(group)
       )
     );
   });
@@ -109,10 +110,39 @@ function isUnpricedItem(
   if (context.hint === 'name') return true;
   if (wording.isHeadingTerm) return false;
   if (context.rank > 1) return true;
+  const mayBeDescription = !group.isStyled && previous !== undefined && pricedNames.has(previous);
   return (
     wording.hasFood &&
     wording.nameScore > 0 &&
-    (group.isStyled || !previous || !pricedNames.has(previous) || wording.food.dishTermCount > 0)
+    (!mayBeDescription || (wording.food.dishTermCount > 0 && wording.nameScore > 0.55))
+  );
+}
+
+/** Returns the names in `group`, which has no prices, unless it describes or captions `names`. */
+function selectUnpricedNames(group: StyleGroup, names: ReadonlySet<Phrase | undefined>): Phrase[] {
+  const listStarts = group.phrases.filter(({ previous }) => previous?.group !== group);
+  const isDescription = calculateMean(listStarts, ({ previous }) => names.has(previous)) >= 0.5;
+  const isCaption =
+    calculateMean(group.phrases, ({ next }) => next?.group !== group && names.has(next)) >= 0.5;
+  if (isDescription || isCaption) return [];
+  return group.phrases.filter(
+    ({ field: { wording, context } }) =>
+      !wording.isBusinessText &&
+      (wording.nameScore > 0 || group.isStyled || /^li\b/.test(context.path[0] ?? ''))
+  );
+}
+
+/** Returns whether `phrase` follows a name and a line that says "or". */
+function isAlternative(
+  { field, previous, isMidLine }: Phrase,
+  fields: readonly Field[],
+  names: ReadonlySet<Phrase | undefined>
+): boolean {
+  return (
+    !isMidLine &&
+    names.has(previous) &&
+    previous?.field.context.path[0] === field.context.path[0] &&
+    ALTERNATIVE_PATTERN.test(fields[field.index - 1]?.printedText ?? '')
   );
 }
 
@@ -121,7 +151,8 @@ export function findItemNames(fields: readonly Field[], phrases: readonly Phrase
   const pricedNames = findPricedNames(fields, phrases);
   const groups = [...new Set(phrases.map(({ group }) => group))];
   const dishGroups = new Set(groups.filter(namesDishes));
-  const isHeading = (phrase: Phrase) => introducesList(phrase, dishGroups, pricedNames);
+  const isHeading = (phrase: Phrase, isAmongItems = false) =>
+    introducesList(phrase, dishGroups, pricedNames, isAmongItems);
   const names = new Set<Phrase>();
   const unpricedGroups: StyleGroup[] = [];
   for (const group of groups) {
@@ -131,8 +162,9 @@ export function findItemNames(fields: readonly Field[], phrases: readonly Phrase
     const isPricedGroup =
       pricedCount >= 2 && pricedCount >= MIN_PRICED_SHARE * group.phrases.length;
     for (const phrase of group.phrases) {
-      if (isHeadingGroup && isHeading(phrase)) continue;
-      if (pricedNames.has(phrase) || (isPricedGroup && isUnpricedItem(phrase, pricedNames)))
+      const isItem =
+        pricedNames.has(phrase) || (isPricedGroup && isUnpricedItem(phrase, pricedNames));
+      if (isItem && !((isHeadingGroup || isTitle(phrase)) && isHeading(phrase, !isHeadingGroup)))
         names.add(phrase);
     }
     if (
@@ -143,21 +175,11 @@ export function findItemNames(fields: readonly Field[], phrases: readonly Phrase
     )
       unpricedGroups.push(group);
   }
-  for (const { phrases: members } of unpricedGroups.sort(
-    (first, second) => second.nameScore - first.nameScore
-  )) {
-    const listStarts = members.filter(({ previous, group }) => previous?.group !== group);
-    const isDescription =
-      calculateMean(listStarts, ({ previous }) => previous !== undefined && names.has(previous)) >=
-      0.5;
-    const isCaption =
-      calculateMean(
-        members,
-        ({ next, group }) => next !== undefined && next.group !== group && names.has(next)
-      ) >= 0.5;
-    if (!isDescription && !isCaption)
-      for (const member of members) if (!member.field.wording.isBusinessText) names.add(member);
+  for (const group of unpricedGroups.sort((first, second) => second.nameScore - first.nameScore)) {
+    for (const phrase of selectUnpricedNames(group, names))
+      if (!(isTitle(phrase) && isHeading(phrase))) names.add(phrase);
   }
   for (const phrase of findNestedNames(fields, names)) names.delete(phrase);
+  for (const phrase of phrases) if (isAlternative(phrase, fields, names)) names.add(phrase);
   return phrases.filter((phrase) => names.has(phrase) && !phrase.field.wording.isAddOn);
 }

@@ -1,9 +1,12 @@
 import { calculateMean } from '../../collections';
+import { getMainScript } from '../../text/characters';
 import { groupBy } from '../groupBy';
 import type { RoleHint } from './elementContext';
 import { type Field, getCohesion, startsLine } from './fields';
 import { COHESION_PER_LEVEL, Spacing } from './textRuns';
 
+const MIN_SUBGROUP_SHARE = 0.2;
+const MAX_VARIANT_COUNT = 15;
 const HINT_SCORES: Record<RoleHint, number> = {
   name: 1.5,
   section: -1.5,
@@ -41,45 +44,86 @@ function isStyled({ context }: Field): boolean {
   );
 }
 
-function getStyleKey(
-  { field, previous, next, isMidLine }: Omit<Phrase, 'group'>,
-  fields: readonly Field[]
-): string {
-  const { path, format, rank, hint } = field.context;
-  const [selector = '', ...ancestors] = path;
+function getMarkupKey({ field: { context }, isMidLine }: Phrase): string {
+  const [selector = '', parentSelector, grandparentSelector] = context.path;
   const hasOwnClass = selector.includes('.');
-  const markup = [
-    selector,
-    hasOwnClass ? '' : ancestors[0],
-    ancestors[1]?.split('.')[0],
-    format,
-    rank,
-    hint,
-    isMidLine,
-  ];
-  if (hint === 'name' || hint === 'description' || rank > 1) return markup.join();
-  // Editors give every line the same markup, which leaves position and wording to tell lines apart.
-  const opensBlock =
-    getCohesion(fields, previous?.field.index ?? -1, field.index) <
-    getCohesion(fields, field.index, next?.field.index ?? fields.length);
-  const closesBlock =
-    !opensBlock &&
-    startsLine(field) &&
-    getCohesion(fields, previous?.field.index ?? -1, field.index) >
-      getCohesion(fields, field.index, next?.field.index ?? fields.length);
-  const followsOpener =
-    closesBlock &&
-    previous !== undefined &&
-    getCohesion(fields, previous.previous?.field.index ?? -1, previous.field.index) <
-      getCohesion(fields, previous.field.index, field.index) &&
-    previous.field.context.path[0] === selector &&
-    previous.field.context.format === format;
   return [
-    ...markup,
-    followsOpener,
-    field.wording.isUpperCase,
-    rank > 0 || field.wording.nameScore > 0.4,
+    selector,
+    hasOwnClass ? '' : [parentSelector, grandparentSelector?.split('.')[0]],
+    context.format,
+    context.rank,
+    context.hint,
+    isMidLine && !context.hint,
   ].join();
+}
+
+function splitMembers(members: Phrase[], predicate: (phrase: Phrase) => boolean): Phrase[][] {
+  const parts = [...groupBy(members, predicate).values()];
+  return parts.every(({ length }) => length >= MIN_SUBGROUP_SHARE * members.length)
+    ? parts
+    : [members];
+}
+
+function readsAsDish({ field: { wording } }: Phrase): boolean {
+  return wording.nameScore > 0.9 && wording.food.dishTermCount > 0;
+}
+
+/** Separates the first lines of small blocks from the lines after them, if those read differently. */
+function splitByPosition(members: Phrase[], fields: readonly Field[]): Phrase[][] | undefined {
+  const getLink = (phrase?: Phrase) =>
+    phrase?.previous ? getCohesion(fields, phrase.previous.field.index, phrase.field.index) : 0;
+  const continuations = new Set<Phrase | undefined>();
+  for (const phrase of members.filter(({ previous }, index) => previous === members[index - 1])) {
+    const gain = getLink(phrase) - getLink(phrase.previous);
+    if (gain > 0 || (gain === 0 && continuations.has(phrase.previous))) continuations.add(phrase);
+  }
+  const [openers = [], followers = []] = splitMembers(members, (phrase) =>
+    continuations.has(phrase)
+  );
+  const scoreWording = (part: Phrase[]) =>
+    calculateMean(
+      part,
+      ({ field: { wording } }) =>
+        wording.nameScore +
+        0.5 * Number(wording.food.dishTermCount > 0) +
+        0.5 * Number(wording.isUpperCase)
+    );
+  const isDistinct =
+    followers.length > 0 &&
+    openers.length > 1 &&
+    followers.length < 2.5 * openers.length &&
+    scoreWording(openers) > scoreWording(followers) + 0.3 &&
+    calculateMean(followers, readsAsDish) < 0.25;
+  return isDistinct
+    ? splitMembers(members, (phrase) => continuations.has(phrase) && !readsAsDish(phrase))
+    : undefined;
+}
+
+function splitByWording(members: Phrase[]): Phrase[][] {
+  const isMarked = ({ field }: Phrase) => field.context.rank > 0 || field.prices.length > 0;
+  return splitMembers(members, ({ field }) => field.wording.isUpperCase)
+    .flatMap((part) => splitMembers(part, isMarked))
+    .flatMap((part) =>
+      splitMembers(part, (phrase) => isMarked(phrase) || phrase.field.wording.nameScore > 0.55)
+    );
+}
+
+/** Editors give every line the same markup, which leaves script, position and wording to go by. */
+function splitMixedGroup(members: Phrase[], fields: readonly Field[]): Phrase[][] {
+  const adjacentShare = calculateMean(
+    members.slice(1).map(({ previous }, index) => previous === members[index]),
+    Boolean
+  );
+  if (adjacentShare < MIN_SUBGROUP_SHARE || members.some(({ field }) => field.context.hint))
+    return [members];
+  const isLatin = ({ field }: Phrase) => getMainScript(field.text) === 'latin';
+  const scriptParts = splitMembers(members, isLatin);
+  if (
+    scriptParts.length > 1 &&
+    calculateMean(members, (phrase) => isLatin(phrase) !== isLatin(phrase.next ?? phrase)) > 0.6
+  )
+    return scriptParts.flatMap((part) => splitMixedGroup(part, fields));
+  return splitByPosition(members, fields) ?? splitByWording(members);
 }
 
 function describeGroup(phrases: Phrase[]): StyleGroup {
@@ -97,10 +141,13 @@ function describeGroup(phrases: Phrase[]): StyleGroup {
   );
   return {
     phrases,
-    nameScore: nameScore + 1.5 * (distinctShare - 1),
+    // A page with copies for phones and desktops has every name twice.
+    nameScore: nameScore + 0.4 * (distinctShare - 1) + 3 * Math.min(0, distinctShare - 0.5),
     isStyled: fields.some(isStyled),
     isRepetitive:
-      distinctShare <= 1 / 3 &&
+      distinctShare < 0.45 &&
+      distinctShare * fields.length <= MAX_VARIANT_COUNT &&
+      calculateMean(fields, ({ wording }) => wording.food.dishTermCount > 0) < 0.5 &&
       fields.every(({ context }) => context.rank < 2 && context.hint !== 'name'),
   };
 }
@@ -113,6 +160,8 @@ export function createPhrases(fields: readonly Field[]): Phrase[] {
     const previous = phrases.at(-1);
     const isMidLine =
       previous !== undefined &&
+      (compareProminence(field, previous.field) <= 0 ||
+        field.context.path === previous.field.context.path) &&
       fields
         .slice(previous.field.index, field.index)
         .every(
@@ -124,7 +173,10 @@ export function createPhrases(fields: readonly Field[]): Phrase[] {
     if (previous) previous.next = phrase;
     phrases.push(phrase);
   }
-  for (const members of groupBy(phrases, (phrase) => getStyleKey(phrase, fields)).values()) {
+  const markupGroups = [...groupBy(phrases, getMarkupKey).values()];
+  for (const members of markupGroups.flatMap((markupGroup) =>
+    splitMixedGroup(markupGroup, fields)
+  )) {
     const group = describeGroup(members);
     for (const member of members) member.group = group;
   }

@@ -120,7 +120,7 @@ export function findPricedNames(fields: readonly Field[], phrases: readonly Phra
             : 0.35 + 0.1 * Math.min(3, field.index - price.index)) -
           3 * Number(hasCloserTwin) -
           0.8 * Number(isSeparated) -
-          1.5 *
+          (isSeparated ? 3 : 1.5) *
             Number(
               field.wording.isHeadingTerm &&
                 laterCandidates.some((other) => other.group.nameScore > 0.7)

@@ -50,54 +50,62 @@ function findDescriptionGroups(names: readonly Phrase[]): Set<StyleGroup> {
   return new Set(groups);
 }
 
+/** Returns whether `phrase` is short, plain and not one of a row of links. */
+function canBeHeading({ field, group, isMidLine, previous, next }: Phrase): boolean {
+  const { wording, context } = field;
+  return (
+    !isMidLine &&
+    wording.letterCount <= MAX_HEADING_LETTER_COUNT &&
+    wording.nameScore > (context.rank > 1 ? -0.3 : 0.2) &&
+    !(wording.isSentence && wording.letterCount > MAX_HEADING_LETTER_COUNT / 2) &&
+    context.hint !== 'description' &&
+    (context.href === undefined || (previous?.group !== group && next?.group !== group)) &&
+    !hasCue(wording.foldedText, 'traces') &&
+    !isStatement(field)
+  );
+}
+
 function findHeadings(
+  fields: readonly Field[],
   phrases: readonly Phrase[],
   names: readonly Phrase[],
   ownedFields: ReadonlySet<Field>
 ): Set<Field> {
   const descriptionGroups = findDescriptionGroups(names);
-  const courseShares = new Map(
-    [...new Set(phrases.map(({ group }) => group))].map((group) => [
-      group,
-      calculateMean(group.phrases, ({ field }) => field.wording.isHeadingTerm),
-    ])
+  const courseGroups = new Set(
+    [...new Set(phrases.map(({ group }) => group))].filter(
+      (group) => calculateMean(group.phrases, ({ field }) => field.wording.isHeadingTerm) >= 0.4
+    )
   );
   const headings = new Set<Field>();
   let nameIndex = 0;
   for (const phrase of phrases) {
-    const { field, group, isMidLine } = phrase;
+    const { field, group, next } = phrase;
+    const { wording, context } = field;
     if (phrase === names[nameIndex]) nameIndex += 1;
     const name = (names[nameIndex] ?? names.at(-1))?.field;
-    const { wording, context } = field;
-    if (
-      !name ||
-      ownedFields.has(field) ||
-      isMidLine ||
-      wording.letterCount > MAX_HEADING_LETTER_COUNT
-    )
-      continue;
-    if (
-      context.hint === 'description' ||
-      (context.href !== undefined && phrase.next?.group === group) ||
-      (context.href !== undefined && phrase.previous?.group === group)
-    )
-      continue;
+    if (!name || ownedFields.has(field) || !canBeHeading(phrase)) continue;
     const isProminent = compareProminence(field, name) > 0 || context.hint === 'section';
+    const opensList =
+      [next, next?.next].some((other) => other?.field === name) &&
+      getCohesion(fields, field.index, name.index) - field.cohesion >= COHESION_PER_LEVEL - 1;
     const isDistinct =
       context.rank > 0 ||
       context.hint === 'name' ||
       wording.isUpperCase ||
+      wording.isHeadingTerm ||
       field.isPricePerUnit ||
-      (courseShares.get(group) ?? 0) >= 0.5;
-    const isHeading =
-      descriptionGroups.has(group) && !isProminent
-        ? wording.isHeadingTerm && phrase.next?.field === name && !wording.hasFood
-        : isProminent || isDistinct || wording.isHeadingTerm;
+      courseGroups.has(group);
+    const followsHeading =
+      phrase.previous !== undefined &&
+      headings.has(phrase.previous.field) &&
+      !hasCue(phrase.previous.field.wording.foldedText, 'menu');
     if (
-      isHeading &&
-      wording.nameScore > (isProminent ? -0.3 : 0.2) &&
-      !hasCue(wording.foldedText, 'traces') &&
-      !isStatement(field)
+      isProminent ||
+      (opensList && !followsHeading && wording.nameScore > 0.5) ||
+      (descriptionGroups.has(group)
+        ? wording.isHeadingTerm && next?.field === name && !wording.hasFood
+        : isDistinct)
     )
       headings.add(field);
   }
@@ -161,7 +169,7 @@ export function createRecords(
   });
 
   // In flat markup, descriptions and prices are siblings of their names.
-  const headings = findHeadings(phrases, names, ownedFields);
+  const headings = findHeadings(fields, phrases, names, ownedFields);
   for (const { name, members } of records) {
     const cohesion = cohesions.get(name) ?? 0;
     const siblingCohesion = cohesion - (cohesion % COHESION_PER_LEVEL);

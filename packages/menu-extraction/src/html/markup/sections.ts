@@ -1,8 +1,9 @@
 import { hasCue } from '../../text/cues';
 import { type Element, getAttribute, getText, type HtmlDocument } from '../htmlDocument';
-import type { ElementContext } from './elementContext';
+import { type ElementContext, PAGE_TITLE_RANK } from './elementContext';
 import type { Field } from './fields';
 import { compareProminence } from './phrases';
+import { COHESION_PER_LEVEL } from './textRuns';
 
 const MAX_TAB_LABEL_LENGTH = 40;
 const TARGET_ATTRIBUTES = [
@@ -41,6 +42,12 @@ export class SectionTracker {
   /** The price that the innermost heading, or a line below it, sets for its items. */
   groupPrice: string | null = null;
 
+  /** The weakest cohesion between that heading and its first item. */
+  private scopeCohesion = Infinity;
+  private hasItems = false;
+  /** True once the element that holds the heading and its first item has ended. */
+  isPastSection = false;
+
   constructor(document: HtmlDocument) {
     this.tabLabels = collectTabLabels(document);
   }
@@ -51,21 +58,37 @@ export class SectionTracker {
       heading,
     ];
     this.groupPrice = null;
+    this.scopeCohesion = Infinity;
+    this.hasItems = false;
+    this.isPastSection = false;
   }
 
-  /** Takes the price of `field`, which stands between a heading and its first item. */
-  addIntroduction({ prices: [price], wording }: Field): void {
+  /** A section may continue in the next column, but its price and diet claim end with its element. */
+  passField({ cohesion }: Field, isItem: boolean): void {
+    if (!this.hasItems)
+      this.scopeCohesion = Math.min(this.scopeCohesion, cohesion - (cohesion % COHESION_PER_LEVEL));
+    else if (cohesion < this.scopeCohesion) {
+      this.isPastSection = true;
+      this.groupPrice = null;
+      if (hasCue(this.headings.at(-1)?.wording.foldedText ?? '', 'diet')) this.headings = [];
+    }
+    this.hasItems ||= isItem;
+  }
+
+  /** Takes the price of `field` if it stands in a heading or between it and its first item. */
+  readGroupPrice({ prices: [price], wording }: Field): void {
     const heading = this.headings.at(-1);
-    // The price of a set menu is not that of each course.
     if (
-      price &&
-      heading &&
-      !price.isSurcharge &&
-      !wording.isAddOn &&
-      !wording.isBusinessText &&
-      !hasCue(heading.wording.foldedText, 'menu')
+      !price ||
+      !heading ||
+      this.hasItems ||
+      price.isSurcharge ||
+      wording.isAddOn ||
+      wording.isBusinessText
     )
-      this.groupPrice ??= price.text;
+      return;
+    // The price of a set menu is not that of each course.
+    if (!hasCue(heading.wording.foldedText, 'menu')) this.groupPrice ??= price.text;
   }
 
   getSection(field: Field): string | null {
@@ -78,8 +101,9 @@ export class SectionTracker {
     const needsContext =
       !heading.wording.isHeadingTerm &&
       heading.wording.food.dishTermCount === 0 &&
-      outerHeading?.wording.isHeadingTerm &&
-      outerHeading.wording.hasFood;
+      outerHeading &&
+      outerHeading.wording.food.dishTermCount > 0 &&
+      outerHeading.context.rank < PAGE_TITLE_RANK;
     return needsContext ? `${outerHeading.text}: ${heading.text}` : heading.text;
   }
 

@@ -8,9 +8,11 @@ import {
   normalizeText,
 } from '../htmlDocument';
 import { createElementContext, type ElementContext, ROOT_CONTEXT } from './elementContext';
-import { readIconLabel } from './icons';
+import { isHiddenDietBadge, readIconLabel } from './icons';
 
 const MAX_RUN_COUNT = 50_000;
+/** A line break or emphasis in a heading up to this length does not start a description. */
+const MAX_SPLIT_TITLE_LENGTH = 36;
 /** Hidden elements are read, as they are usually the tabs of a menu. Struck-out prices are not. */
 const SKIPPED_TAGS = new Set(
   'head script style template svg math select textarea iframe object video audio canvas del s strike rt rp'.split(
@@ -18,7 +20,7 @@ const SKIPPED_TAGS = new Set(
   )
 );
 const SKIPPED_CLASS_PATTERN =
-  /(?:^| )(?:material-(?:icons|symbols)|(?:old|original|was)-price|price-old|line-through)/;
+  /(?:^| )(?:material-(?:icons|symbols)|(?:old|original|was)-price|price-old|line-through|strike|w-condition-invisible)/;
 const INLINE_TAGS = new Set(
   'a abbr b bdi bdo big cite code data em font i img ins label mark meta nobr picture q ruby small source span strong sub sup td th time tt u wbr'.split(
     ' '
@@ -43,17 +45,46 @@ export interface TextRun {
 
 /** Returns whether `next` is the rest of a phrase, word or price that markup has split. */
 function continuesRun(previous: TextRun, next: TextRun): boolean {
-  if (previous.isIcon || next.isIcon || next.cohesion % COHESION_PER_LEVEL !== Spacing.sameLine)
-    return false;
+  if (previous.isIcon || next.isIcon) return false;
   const commonDepth = Math.floor(next.cohesion / COHESION_PER_LEVEL);
   const isSameBlock = previous.context.depth === commonDepth && next.context.depth === commonDepth;
-  if (isSameBlock && previous.context.format === next.context.format) return true;
+  const isSameStyle = isSameBlock && previous.context.format === next.context.format;
+  const isShortTitle =
+    isSameBlock &&
+    (next.context.rank > 1 || next.context.hint === 'name') &&
+    previous.text.length + next.text.length <= MAX_SPLIT_TITLE_LENGTH &&
+    !/[\d,、]/.test(previous.text.slice(-3) + next.text);
+  if (next.cohesion % COHESION_PER_LEVEL !== Spacing.sameLine) return isSameStyle && isShortTitle;
+  if (isSameStyle || (isShortTitle && /^ ?\p{Lu}\p{Ll}/u.test(next.text))) return true;
   const ending = previous.text.slice(-12);
   return (
     (CURRENCY_PATTERN.test(ending) && /^ ?\d/.test(next.text)) ||
     (CURRENCY_PATTERN.test(next.text) && /^[\d ,.-]+$/.test(ending)) ||
     (AMOUNT_PATTERN.test(ending) && /^[.,]\d\d\b/.test(next.text)) ||
     (/^ ?\p{Lu}$/u.test(ending) && /^\p{Ll}/u.test(next.text))
+  );
+}
+
+/** Style sheets also raise codes, as in `Käse<span class="x">1,7</span>, Ei`. */
+function isSuperscript(element: Element): boolean {
+  const [content] = element.childNodes;
+  if (element.tagName === 'sup') return true;
+  if (
+    !/^(?:span|small)$/.test(element.tagName) ||
+    element.childNodes.length > 1 ||
+    !content ||
+    !('value' in content)
+  )
+    return false;
+  const siblings = element.parentNode?.childNodes.slice(0, 40) ?? [];
+  const [before = '', after = ''] = [-1, 1].map((offset) => {
+    const sibling = siblings[siblings.indexOf(element) + offset];
+    return sibling && 'value' in sibling ? sibling.value : '';
+  });
+  return (
+    /^\*?(?:\w\d?,)*\w\d?$/.test(content.value) &&
+    (/\b(?:sup|hoch|cents)/.test(getAttribute(element, 'class', 'style')) ||
+      (/\p{L}/u.test(before.slice(-1)) && /^,? \p{L}/u.test(after)))
   );
 }
 
@@ -87,19 +118,18 @@ class RunCollector {
   private visitElement(element: Element, parent: ElementContext): void {
     const { tagName } = element;
     if (tagName === 'br') return this.addLineBreak();
+    if (SKIPPED_CLASS_PATTERN.test(getAttribute(element, 'class')) || isHiddenDietBadge(element))
+      return;
     const firstRunIndex = this.runs.length;
     const previous = this.runs.at(-1);
     if (
-      tagName === 'sup' &&
       previous &&
       this.spacing === Spacing.sameLine &&
+      isSuperscript(element) &&
       !CURRENCY_PATTERN.test(getText(element))
     ) {
-      previous.text += formatSuperscript(getText(element), previous.text);
-    } else if (
-      !SKIPPED_TAGS.has(tagName) &&
-      !SKIPPED_CLASS_PATTERN.test(getAttribute(element, 'class'))
-    ) {
+      previous.text += formatSuperscript(getText(element).replace(/^\*(?=\w)/, ''), previous.text);
+    } else if (!SKIPPED_TAGS.has(tagName)) {
       this.visitContent(element, createElementContext(element, parent));
       this.commonDepth = Math.min(this.commonDepth, parent.depth);
     }
@@ -146,7 +176,8 @@ class RunCollector {
       cohesion: this.commonDepth * COHESION_PER_LEVEL + this.spacing,
     };
     const previous = this.runs.at(-1);
-    if (previous && continuesRun(previous, run)) previous.text += text;
+    if (previous && continuesRun(previous, run))
+      previous.text += this.spacing === Spacing.sameLine ? text : ` ${text}`;
     else if (this.runs.push(run) > MAX_RUN_COUNT)
       throw createLimitError('This page', MAX_RUN_COUNT, 'pieces of text');
     this.commonDepth = context.depth;

@@ -1,28 +1,32 @@
 import { foldText } from '@dishvane/core';
 import { getFoodTextFeatures } from '@dishvane/food-analysis';
 
-import { extractAnnotations, isDietMark } from '../../text/annotations';
+import { extractAnnotations } from '../../text/annotations';
 import { countLetters, countMatches, getUpperCaseShare } from '../../text/characters';
 import { hasCue, hasOnlyCues, startsWithCue } from '../../text/cues';
 import { isDietLabel } from './icons';
 
 const MAX_NAME_LENGTH = 200;
-const MAX_UNDIVIDED_NAME_LENGTH = 70;
+const MAX_UNDIVIDED_NAME_LENGTH = 90;
 /** The first pattern that matches marks the end of a name that shares its line with a description. */
 const NAME_END_PATTERNS = [
   /(?<=^\P{Ll}*\p{Lu}{3}[)*]?)[ ,.:–—-]+(?=\p{L}\p{Ll}+[ ,]+\p{L})/u,
   /(?<=^[^(]{2,})(?: [-–—|•·~]+ |[:：](?!\d)|[–—](?!\d)|\.{3,}| ?(?=[(（][^)）]*\p{L}{3}[^)）]*[,、，]))/u,
 ];
+const CLAUSE_END_PATTERN = /(?<=\p{L}{3})[,.] | (?=\(|served )/u;
+/** Foods that head a section more often than they name a dish. */
+const FOOD_CATEGORY_PATTERN =
+  /\b(?:pizz(?:as?|en?)|pastas?|pates|burgers?|sandwich(?:es|s)?|tacos|burritos|wraps|sushi|noodles|curries|steaks|salad(?:e?s|as)?|salate|ensaladas|insalate|soupe?s?|suppen|sopas|seafood|chicken|beef|pork|lamb|fisc?h|poissons|viandes|carnes|pescados|bee?rs?|biere?s?|cervezas|wines?|weine?|vino?s|cocktails|coffees?|teas?|smoothies)\b/g;
+/** The line between the choices of a set menu. */
+export const ALTERNATIVE_PATTERN = /^[ *~–—-]{0,6}(?:or|ou|oder|o|of|oppure)[ *~–—-]{0,6}$/i;
 const INTERFACE_TEXT_PATTERN =
-  /^(?:(?:add to|view|see|read|learn|show|load|order|buy|shop|book|select|back to|click|download|sort by|filter)\b.{0,22}|add|new|neu|nuevo|nouveau|popular|best ?seller|sold out|sale|spicy|(?:sub)?total|cart|home|details|ajouter.*|commander|(?:jetzt )?bestellen|in den warenkorb|anadir.*|agregar|pedir|adicionar|aggiungi|в корзину|заказать)[ !:>→+]*$/;
+  /^(?:(?:add to|market price|view|see|read|learn|show|load|order|buy|shop|book|select|back to|click|download|sort by|filter)\b.{0,22}|add|no\.?|nr\.?|dish|items?|name|description|image|qty|quantity|gericht|beschreibung|new|neu|nuevo|nouveau|popular|best ?seller|sold out|sale|spicy|(?:sub)?total|cart|home|details|ajouter.*|commander|(?:jetzt )?bestellen|in den warenkorb|anadir.*|agregar|pedir|adicionar|aggiungi|в корзину|заказать)[ !:>→+]*$/;
 
-/** Splits "Margherita - tomato, basil" into the name and the description. */
-export function splitNameLine(text: string): [name: string, description: string] {
+function splitAtFirstMatch(
+  text: string,
+  patterns: readonly RegExp[]
+): [name: string, description: string] {
   const head = text.slice(0, MAX_NAME_LENGTH);
-  const patterns =
-    text.length > MAX_UNDIVIDED_NAME_LENGTH
-      ? [...NAME_END_PATTERNS, /(?<=\p{L}{3})[,.] | (?=\(|served )/u]
-      : NAME_END_PATTERNS;
   for (const pattern of patterns) {
     const match = pattern.exec(head);
     if (match && countLetters(head.slice(0, match.index)) >= 3)
@@ -31,16 +35,26 @@ export function splitNameLine(text: string): [name: string, description: string]
   return [text, ''];
 }
 
+/** Splits "Margherita - tomato, basil" into the name and the description. */
+export function splitNameLine(text: string): [name: string, description: string] {
+  const isLong = text.length > MAX_UNDIVIDED_NAME_LENGTH;
+  return splitAtFirstMatch(
+    text,
+    isLong ? [...NAME_END_PATTERNS, CLAUSE_END_PATTERN] : NAME_END_PATTERNS
+  );
+}
+
 export type Wording = ReturnType<typeof describeWording>;
 
 /** Describes what `text` says, without regard to its markup. */
 export function describeWording(text: string) {
   const words = extractAnnotations(text.slice(0, MAX_NAME_LENGTH)).text;
-  const [name] = splitNameLine(words);
+  const [name] = splitAtFirstMatch(words, NAME_END_PATTERNS);
   const foldedText = foldText(words);
   const letterCount = countLetters(name);
   const food = getFoodTextFeatures(name);
-  const isSentence = /\p{L}{3}[.!?]$|[。！？]/u.test(name);
+  const hasFood = food.dishTermCount + food.ingredientTermCount > 0;
+  const isSentence = /\p{L}{3}[.!?][”"»]?$|[\p{Ll}\d]{4}[.!?] \p{Lu}|[。！？]/u.test(name);
   const isBusinessText =
     food.foodCoverage < 0.5 &&
     (/@|©|\d:\d\d|\d{5}/.test(foldedText) ||
@@ -48,7 +62,7 @@ export function describeWording(text: string) {
         hasCue(foldText(name), cue)
       ));
   const isAddOn =
-    text.startsWith('+') ||
+    /^\+|大盛り?$|追加$/.test(text) ||
     (startsWithCue(foldedText, 'addOn') && !/^extra \S+ \S+/.test(foldedText));
   const penalty =
     Math.min(3, Math.max(0, letterCount - 30) / 25) +
@@ -60,7 +74,9 @@ export function describeWording(text: string) {
     0.7 * Number(/^\p{Ll}/u.test(name)) +
     Number(isSentence) +
     Number(/^[(（*※]/.test(name)) +
-    Number(startsWithCue(foldedText, 'connector') || startsWithCue(foldedText, 'choice')) +
+    // "Du chef" and "Alla Norma" are names.
+    (/^(?:[adf]|o[fn])/.test(foldedText) && !foldedText.startsWith('avec') ? 0.4 : 1) *
+      Number(startsWithCue(foldedText, 'connector') || startsWithCue(foldedText, 'choice')) +
     Number(isBusinessText);
   return {
     foldedText,
@@ -72,15 +88,22 @@ export function describeWording(text: string) {
     /** 1 for text that reads like a name, and below 0 for text that reads like a description. */
     nameScore: 1 - penalty,
     isUpperCase: getUpperCaseShare(name) > 0.9,
-    hasFood: food.dishTermCount + food.ingredientTermCount > 0,
+    hasFood,
     isSizeLabel: hasOnlyCues(foldedText, 'size') || hasOnlyCues(foldedText, 'perUnit'),
-    /** Only codes, diet marks and quantities. */
-    isAnnotation: letterCount < 2 || isDietMark(words) || isDietLabel(words),
-    isInterfaceText: INTERFACE_TEXT_PATTERN.test(foldedText),
+    isDietLabel: isDietLabel(words),
+    // "Order of fries" and "Select oysters" are dishes.
+    isInterfaceText:
+      (!hasFood && INTERFACE_TEXT_PATTERN.test(foldedText)) ||
+      (text !== 'O' && ALTERNATIVE_PATTERN.test(text)),
     /** A course or a plural such as "Starters" and "Our pizzas". */
     isHeadingTerm:
-      food.headingTermCount > 0 &&
       penalty < 0.8 &&
-      countMatches(name, /\p{L}{3,}/gu) <= food.headingTermCount + 1,
+      countMatches(
+        name.replace(/\b(?:our|the|and|nos|les|und|unsere|nuestr[ao]s|nostr[ei])\b/gi, ''),
+        /\p{L}{3,}|\p{Lo}+/gu
+      ) <=
+        (food.headingTermCount > 0 ? food.headingTermCount + 1 : 0) +
+          countMatches(foldText(name), FOOD_CATEGORY_PATTERN) &&
+      (food.headingTermCount > 0 || hasFood),
   };
 }

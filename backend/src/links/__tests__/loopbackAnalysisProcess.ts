@@ -1,0 +1,6 @@
+// The analysis process of the tests whose restaurant site runs on loopback.
+import { LOOPBACK_NETWORK } from '../../../../dev/links/website';
+import { analyzeSource } from '../../analysis/analyzeSource';
+import { serveAnalyzer } from '../../analysis/serveAnalyzer';
+
+serveAnalyzer((input, options) => analyzeSource(input, { ...options, network: LOOPBACK_NETWORK }));
