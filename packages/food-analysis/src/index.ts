@@ -1,2 +1,7 @@
 export { analyzeDish, analyzeMenu } from './analyzeDish';
-export { findAllergensInText, getFoodTextFeatures, type FoodTextFeatures } from './textFeatures';
+export {
+  findAllergensInText,
+  getFoodTextFeatures,
+  isKnownWord,
+  type FoodTextFeatures,
+} from './textFeatures';

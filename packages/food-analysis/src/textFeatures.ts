@@ -4,9 +4,10 @@ import { removeDuplicates } from './collections';
 import { isRecipe } from './knowledge/foods';
 import { getMenuTermIndex } from './lexicon/terms';
 import { countLanguageVotes, type LanguageVotes } from './matching/languageVotes';
-import { tokenizeText } from './matching/tokenize';
+import { getWordFormFinder } from './matching/resolveWord';
+import { createKey, tokenizeText } from './matching/tokenize';
 import { memoizeByKey } from './memoize';
-import { readWords, type Word } from './parsing/words';
+import { MAX_FIELD_LENGTH, readWords, type Word } from './parsing/words';
 
 export interface FoodTextFeatures {
   /** The share of the letters, from 0 to 1, in names of foods and in words that describe food. */
@@ -23,8 +24,6 @@ export interface FoodTextFeatures {
   /** Per language, the number of words that are words of it. A word can vote for several. */
   languageVotes: LanguageVotes;
 }
-
-const MAX_TEXT_LENGTH = 2000;
 
 function isDishTerm({ food }: Word): boolean {
   return food?.kind === 'dish' || food?.role === 'drink';
@@ -54,12 +53,12 @@ const computeFeatures = memoizeByKey((text: string): FoodTextFeatures => {
 
 /** Measures the food vocabulary in the first 2,000 characters of `text`. Results are cached. */
 export function getFoodTextFeatures(text: string): Readonly<FoodTextFeatures> {
-  return computeFeatures(text.slice(0, MAX_TEXT_LENGTH));
+  return computeFeatures(text.slice(0, MAX_FIELD_LENGTH));
 }
 
 /** Returns the allergens that `text` names, as in a legend. A negated word names none. */
 export function findAllergensInText(text: string): AllergenId[] {
-  const { words } = readWords(text.slice(0, MAX_TEXT_LENGTH));
+  const { words } = readWords(text);
   return removeDuplicates(
     words.flatMap(({ allergenWord, food }, wordIndex) => {
       const isNegated =
@@ -69,4 +68,9 @@ export function findAllergensInText(text: string): AllergenId[] {
       return allergenWord?.allergens ?? (food && !isRecipe(food) ? food.allergens : []);
     })
   );
+}
+
+/** Returns whether `word`, or a word that it inflects, occurs in any language of the vocabulary. */
+export function isKnownWord(word: string): boolean {
+  return getWordFormFinder(getMenuTermIndex())(createKey(word)).length > 0 && word !== '';
 }

@@ -1,4 +1,5 @@
-import { isRecipe } from '../knowledge/foods';
+import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
+import { isAlternativeTo } from '../lexicon/substitutes';
 import { CLAIMS } from '../lexicon/terms';
 import { createClaimExclusion, type Exclusion } from '../parsing/exclusions';
 import { hasConnector, type Phrase } from '../parsing/phrases';
@@ -27,8 +28,11 @@ function listOwnExclusions(
   const phraseIndex = phrases.indexOf(phrase);
   if (phraseIndex < 0) return [];
   const lastFoodStart = phrase.words.findLast((other) => other.food)?.start ?? 0;
+  const withStart =
+    phrase.words.findLast((other) => other.operator === 'a_la' && other.start < word.start)
+      ?.start ?? -1;
   const attributes = phrase.exclusions.filter(
-    ({ start }) => start <= word.start || start > lastFoodStart
+    ({ start }) => (start <= word.start && start > withStart) || start > lastFoodStart
   );
   const isBracketed = findBracketOwner(phrases, phraseIndex + 1) === phrase;
   const bracketed = isBracketed ? (phrases[phraseIndex + 1]?.exclusions ?? []) : [];
@@ -63,9 +67,19 @@ export function listDishExclusions(
   return phrases.flatMap((phrase, phraseIndex) => {
     const owner = findBracketOwner(phrases, phraseIndex) ?? phrase;
     // The claim of "gluten-free tomato and basil pizza" is about the pizza.
-    const opensTitle = phraseIndex === 0 && head?.isInTitle === true;
+    const opensTitle =
+      owner === phrases[0] && (head?.isInTitle === true || head?.phrase.field === 'section');
+    const namesFlavour =
+      phrase.field === 'name' &&
+      hasFood(phrase) &&
+      phrase.words.every(({ food }) => !food || hasRole(food, 'fruit', 'seasoning'));
     const namesDish =
-      opensTitle || owner.words.some((word) => word.food && word.food === head?.food);
+      opensTitle ||
+      namesFlavour ||
+      owner.words.some(
+        ({ food }) =>
+          food && head && (isKindOf(food, head.food.id) || isAlternativeTo(food, head.food))
+      );
     // A claim beside a noun such as "base" or "dressing" is about that part alone.
     const namesPart =
       hasFood(owner) ||

@@ -15,7 +15,7 @@ const BROAD_SECTION_FOOD_IDS = ['egg', 'cold_cut'];
 /** The most that toppings add to a recipe, relative to its weight. */
 const MAX_TOPPING_SHARE = 0.3;
 
-/** Drops repeated foods, repetitions of the head, and headings that the name overrides. */
+/** Drops repeated foods, the tasting notes of a wine, and headings that the name overrides. */
 function selectFurtherMentions(mentions: readonly Mention[], head: Mention | undefined): Mention[] {
   const hasOwnProtein = mentions.some(
     ({ role, phrase }) => role === 'protein' && phrase.field !== 'section'
@@ -29,7 +29,12 @@ function selectFurtherMentions(mentions: readonly Mention[], head: Mention | und
       phrase.status === 'stated' &&
       isKindOf(head.food, food.id) &&
       (isRecipe(food) || food.role === head.role);
-    if (mention === head || repeatsHead || seenKeys.has(key)) return false;
+    const isTastingNote =
+      head &&
+      isKindOf(head.food, 'wine') &&
+      phrase.field === 'description' &&
+      !mention.word.allergenWord;
+    if (mention === head || isTastingNote || repeatsHead || seenKeys.has(key)) return false;
     seenKeys.add(key);
     if (phrase.field !== 'section') return true;
     return (
@@ -51,11 +56,11 @@ function limitToppings(head: Part, otherParts: readonly Part[]): void {
       mention?.isInTitle && mention.phrase.start <= (head.mention?.phrase.start ?? 0);
     return isBeforeHead || !(food.kind === 'dish' || hasRole(food, 'starch', 'bread', 'sauce'));
   });
-  const share = isRecipe(head.food) ? MAX_TOPPING_SHARE : 1;
-  scaleParts(
-    toppings,
-    Math.min(1, (share * getWeightG(head)) / (sumBy(toppings, getWeightG) || 1))
-  );
+  const headWeightG = getWeightG(head);
+  const maxWeightG = isRecipe(head.food)
+    ? Math.max(0, head.food.portionG - headWeightG) + MAX_TOPPING_SHARE * head.food.portionG
+    : headWeightG;
+  scaleParts(toppings, Math.min(1, maxWeightG / (sumBy(toppings, getWeightG) || 1)));
 }
 
 /** Returns the printed parts with the head first, each recipe adapted to the foods beside it. */

@@ -34,6 +34,8 @@ export interface ComposedDish {
   quantity: Quantity;
   unknownWords: string[];
   isRecognized: boolean;
+  /** True when the description names foods, so that little of the dish is hidden. */
+  isDescribed: boolean;
 }
 
 /** Returns the modifiers that describe the whole dish, those of the name first. */
@@ -100,5 +102,6 @@ export function composeDish(item: MenuItem, language: string | undefined): Compo
     quantity,
     unknownWords: findUnknownWords(parsed, head),
     isRecognized: isRecognizedDish(parsed, head),
+    isDescribed: mentions.some(({ phrase }) => phrase.field === 'description'),
   };
 }

@@ -24,6 +24,7 @@ const COURSES_BY_ROLE: Record<Role, Course> = {
   drink: 'drink',
 };
 const MIN_MEAL_PROTEIN_G = 60;
+const MIN_SALAD_MEAL_WEIGHT_G = 260;
 const MIN_MEAL_WEIGHT_G = 330;
 /** Proteins that are a small plate when they come alone. */
 const APPETIZER_IDS = ['cured_pork', 'oyster', 'anchovy', 'fish_roe', 'foie_gras', 'snail', 'egg'];
@@ -46,7 +47,16 @@ function isMeal(parts: readonly Part[], head: Part): boolean {
     flattenParts(additions).filter(({ food }) => hasRole(food, 'protein', 'cheese')),
     (part) => part.weightG
   );
-  if (isKindOf(head.food, 'salad', 'baked_potato')) return proteinG >= MIN_MEAL_PROTEIN_G;
+  if (isKindOf(head.food, 'salad', 'baked_potato')) {
+    const hasFilling = additions.some(
+      ({ food }) =>
+        isKindOf(food, 'legume', 'grain', 'avocado', 'falafel') && !isKindOf(food, 'bread', 'corn')
+    );
+    return (
+      proteinG >= MIN_MEAL_PROTEIN_G ||
+      (hasFilling && sumBy(parts, getWeightG) >= MIN_SALAD_MEAL_WEIGHT_G)
+    );
+  }
   if (isRecipe(head.food)) {
     const hasStarch = additions.some(
       ({ food, mention }) => hasRole(food, 'starch') && mention?.phrase.field === 'name'

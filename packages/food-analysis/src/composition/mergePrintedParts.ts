@@ -3,7 +3,7 @@ import { isPresent } from '@dishvane/core';
 import { clampValue } from '../collections';
 import { hasRole, isKindOf } from '../knowledge/foods';
 import type { Role } from '../knowledge/schema';
-import { findSubstituteRecord } from '../lexicon/substitutes';
+import { isAlternativeTo } from '../lexicon/substitutes';
 import { hasConnector } from '../parsing/phrases';
 import {
   isMainProtein,
@@ -39,10 +39,16 @@ function isNarrowerFood(part: Part, { food }: Part): boolean {
 }
 
 /** Returns whether `printed` is a free-from version of `part`: oat milk for the milk of a latte. */
-function isAlternativeTo(part: Part, printed: Part, dish: Part): boolean {
+function isFreeFromVersion(printed: Part, part: Part, dish: Part): boolean {
   const isMilkBase = hasRole(dish.food, 'drink') && ['soy', 'oat'].includes(printed.food.id);
-  const alternativeIds = findSubstituteRecord(part.food)?.alternativeIds ?? [];
-  return isKindOf(printed.food, ...alternativeIds) || (isMilkBase && isKindOf(part.food, 'milk'));
+  const isSameKind =
+    isNarrowerFood(part, printed) ||
+    (hasRole(part.food, 'bread') && hasRole(printed.food, 'bread'));
+  return (
+    isAlternativeTo(printed.food, part.food) ||
+    (isMilkBase && isKindOf(part.food, 'milk')) ||
+    (isSameKind && printed.mention !== undefined && isQualified(printed.mention))
+  );
 }
 
 /** Returns whether `printed` comes with the meat of `dish`, not instead: "steak and prawns". */
@@ -69,8 +75,11 @@ function findCounterpart(dish: Part, printed: Part, isAttribute: boolean, isRepe
     defaults.find(
       (part) =>
         (mention?.role === food.role && isNarrowerFood(printed, part)) ||
-        (mention && isQualified(mention) && isNarrowerFood(part, printed)) ||
-        isAlternativeTo(part, printed, dish)
+        isFreeFromVersion(printed, part, dish) ||
+        (part.food.id === 'vegetable' &&
+          mention?.role === 'vegetable' &&
+          !isKindOf(food, 'allium') &&
+          role !== 'protein')
     ) ??
     defaults.find(
       (part) =>
@@ -88,7 +97,7 @@ function replaceDefault(dish: Part, counterpart: Part, replacements: Part[]): vo
   for (const part of replacements) {
     const { min, max } = REPLACEMENT_PORTION_LIMITS;
     const portionG = getWeightG(part);
-    const isSameFood = isKindOf(part.food, counterpart.food.id);
+    const isSameFood = isNarrowerFood(part, counterpart);
     const minWeightG = portionG * (part.food.kind === 'dish' ? 1 : min);
     setWeightG(part, isSameFood ? shareG : clampValue(shareG, minWeightG, portionG * max));
   }

@@ -1,12 +1,15 @@
 import { removeDuplicates } from '../collections';
 import { hasRole, isRecipe } from '../knowledge/foods';
 import type { ParsedItem } from '../parsing/parseItem';
-import type { Field } from '../parsing/phrases';
+import { hasConnector, type Field } from '../parsing/phrases';
+import { isProseWord } from '../parsing/prose';
 import { isUnknownWord, type Word } from '../parsing/words';
 import type { Mention } from './mentions';
 
 /** A shorter word one edit away from a food may well be another word. */
 const MIN_TRUSTED_APPROXIMATION_LENGTH = 8;
+
+const MIN_LISTED_FOOD_COUNT = 3;
 
 function listWords({ phrases }: ParsedItem, ...fields: Field[]): Word[] {
   return phrases
@@ -23,20 +26,63 @@ function isDoubtfulWord(word: Word): boolean {
   );
 }
 
+function countFoods(words: readonly Word[]): number {
+  return words.filter(({ food }) => food).length;
+}
+
+/** Returns the sauces whose contents the menu does not give: "house sauce". */
+function listUnspecifiedSauces({ phrases }: ParsedItem): string[] {
+  return phrases
+    .filter(
+      ({ field, status, words }, phraseIndex) =>
+        field !== 'section' &&
+        status === 'stated' &&
+        words.some(({ senses }) => senses[0]?.value.id === 'sauce') &&
+        !words.some(({ food, modifier }) => food ?? modifier?.typical) &&
+        !hasConnector(phrases[phraseIndex + 1], 'with', 'made_from', 'bracket')
+    )
+    .map(({ fieldText, words, end }) => fieldText.slice(words[0]?.start, end));
+}
+
+/** Returns whether the dish changes or its contents are unsaid: "Pie of the day". */
+function isUnspecifiedDish(parsed: ParsedItem, head: Mention | undefined): boolean {
+  const words = listWords(parsed, 'name', 'alternateName', 'description');
+  if (!head || !isRecipe(head.food) || countFoods(words) > 1) return false;
+  const isChanging = words.some(({ senses }) =>
+    ['daily', 'special', 'chefs'].includes(senses[0]?.value.id ?? '')
+  );
+  return countFoods(words) === 0 || (isChanging && head.food.replaceableIds.length > 0);
+}
+
 /** Returns the printed words that may name a food and were not understood. */
 export function findUnknownWords(parsed: ParsedItem, head: Mention | undefined): string[] {
   const names = [listWords(parsed, 'name'), listWords(parsed, 'alternateName')];
+  const otherWords = listWords(parsed, 'description', 'statement');
   // The two names of a bilingual menu say the same, so one that is understood is enough.
   const isNameUnderstood = names.some(
-    (words) => words.some(({ food }) => food) && !words.some(isDoubtfulWord)
+    (words) => countFoods(words) > 0 && !words.some(isDoubtfulWord)
   );
-  const otherWords = listWords(parsed, 'description', 'statement');
-  const words = [...(isNameUnderstood ? [] : names.flat()), ...otherWords];
-  const unknownWords = removeDuplicates(words.filter(isDoubtfulWord).map(({ text }) => text));
-  // "Chef's special" under "Pizza" is a pizza whose toppings are unknown.
-  const isUninformative =
-    head !== undefined && ![...names.flat(), ...otherWords].some(({ food }) => food);
-  return unknownWords.length === 0 && isUninformative ? [parsed.nameWords.text] : unknownWords;
+  // "The Godfather", under "Pizza" and with its toppings listed, is a title and not a food.
+  const isTitle =
+    head?.phrase.field === 'section' &&
+    countFoods(names.flat()) === 0 &&
+    countFoods(otherWords) >= MIN_LISTED_FOOD_COUNT;
+  const proseWords = new Set(
+    parsed.phrases.flatMap(({ words, language }) =>
+      words.filter((word, wordIndex) => isProseWord(word, language, wordIndex === 0))
+    )
+  );
+  const words = [
+    ...(isNameUnderstood || isTitle ? [] : names.flat()),
+    ...otherWords.filter((word) => !proseWords.has(word)),
+  ];
+  const unknownWords = [
+    ...words.filter(isDoubtfulWord).map(({ text }) => text),
+    ...listUnspecifiedSauces(parsed),
+  ];
+  return unknownWords.length === 0 && isUnspecifiedDish(parsed, head)
+    ? [parsed.nameWords.text]
+    : removeDuplicates(unknownWords);
 }
 
 /** Returns whether `head` says what the dish is, rather than what seasons an unknown dish. */
@@ -46,10 +92,7 @@ export function isRecognizedDish(parsed: ParsedItem, head: Mention | undefined):
   if (phrase.field === 'section')
     return food.kind === 'dish' || hasRole(food, 'drink', 'bread', 'starch');
   const nameWords = listWords(parsed, 'name');
-  const foodCount = listWords(parsed, 'name', 'alternateName', 'description').filter(
-    (other) => other.food
-  ).length;
-  if (foodCount > 1) return true;
+  if (countFoods(listWords(parsed, 'name', 'alternateName', 'description')) > 1) return true;
   const unknownCount = nameWords.filter(isUnknownWord).length;
   if (word.isApproximate) return unknownCount === 0 && !isDoubtfulWord(word);
   return unknownCount === 0 || isRecipe(food) || !hasRole(food, 'seasoning', 'fat');

@@ -9,6 +9,7 @@ import type { Mention } from './mentions';
 const HEAD_RANKS = {
   dish: 6,
   bread: 5,
+  pasta: 4.7,
   filling: 4.5,
   centre: 4,
   other: 3,
@@ -27,7 +28,8 @@ function getHeadRank({ food, role }: Mention): number {
     if (role === 'protein' || food.id === 'falafel') return HEAD_RANKS.filling;
     return food.course === 'side' || food.id === 'platter' ? HEAD_RANKS.centre : HEAD_RANKS.dish;
   }
-  if (role === 'bread' || isKindOf(food, 'pasta', 'noodle', 'rice_noodle')) return HEAD_RANKS.bread;
+  if (isKindOf(food, 'pasta', 'noodle', 'rice_noodle')) return HEAD_RANKS.pasta;
+  if (role === 'bread') return HEAD_RANKS.bread;
   return role === 'protein' || role === 'starch' ? HEAD_RANKS.centre : HEAD_RANKS.other;
 }
 

@@ -49,10 +49,14 @@ function explainPrintedIngredient({ ingredient, part }: Leaf, description: strin
   const quotedText = `“${capitalize(part.menuText)}”`;
   if (word?.isApproximate) return `${quotedText} seems to be ${description}.`;
   if (word?.isCompoundPart) return `${quotedText} has ${description}.`;
-  const getStem = (text: string) => foldText(text).replace(/(?:ies|es|[esy])$/, '');
-  return getStem(part.menuText) === getStem(ingredient.name)
-    ? `The menu lists ${description}.`
-    : `${quotedText} ${conjugateVerb(ingredient.name, 'is', 'are')} ${description}.`;
+  const printedText = foldText(part.menuText);
+  const headNounStem = foldText(ingredient.name).replace(/^.* |(?:ies|es|[esy])$/g, '');
+  if (word?.senses[0]?.language === 'en' && printedText.includes(headNounStem)) {
+    const isSameName = printedText === foldText(ingredient.name);
+    return `The menu lists ${isSameName ? description : description.replace(ingredient.name, () => part.menuText.toLowerCase())}.`;
+  }
+  const agreesInNumber = isPlural(printedText) === isPlural(ingredient.name);
+  return `${quotedText} ${agreesInNumber ? conjugateVerb(ingredient.name, 'is', 'are') : 'means'} ${description}.`;
 }
 
 function explainRecipe({ path, part, level }: Leaf, description: string): string {

@@ -82,6 +82,7 @@ export function findIngredients(leaves: readonly Leaf[]): IngredientFinding[] {
     for (const ancestorId of narrower.ingredient.ancestorIds) {
       const broaderGroup = groups.get(ancestorId);
       const isMergeable =
+        ancestorId !== 'vegetable' &&
         broaderGroup?.[0].ingredient.role === narrower.ingredient.role &&
         broaderGroup?.[0].ingredient.dietClass === narrower.ingredient.dietClass;
       if (!broaderGroup || !isMergeable || (isPresent(broaderGroup[0]) && !isPresent(narrower)))

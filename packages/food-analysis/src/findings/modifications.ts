@@ -81,6 +81,9 @@ function listPartChanges(dish: ComposedDish, part: Part): Modification[] {
       ? [onSide, { ...omission, savedKcal: 0, savedCarbsG: 0 }]
       : [omission];
   }
+  if (hasRole(food, 'vegetable', 'fruit', 'seasoning')) {
+    return isKindOf(food, 'spice', 'salt') ? [] : [{ ...omission, savedKcal: 0, savedCarbsG: 0 }];
+  }
   const isSide = dish.parts.includes(part) && getWeightG(part) >= MIN_SWAPPED_WEIGHT_G;
   if (isSide && hasRole(food, 'starch') && dish.course === 'main') {
     return [
@@ -116,7 +119,9 @@ function listMethodChanges(dish: ComposedDish): Modification[] {
 
 function describeOffer({ phrases }: Offer): Modification[] {
   const labels = removeDuplicates(
-    phrases.flatMap(({ exclusions }) => exclusions.map(({ label }) => label))
+    phrases.flatMap(({ exclusions }) =>
+      exclusions.map(({ label }) => label.replace(/ option$/, ''))
+    )
   );
   const foodNames = removeDuplicates(
     phrases
@@ -128,7 +133,10 @@ function describeOffer({ phrases }: Offer): Modification[] {
   const subject =
     foodNames.length === 0
       ? `${article} ${formatList(labels, 'or')} version`
-      : `${formatList(labels, 'or')} ${formatList(foodNames, 'or')}`.trim();
+      : `${formatList(
+          labels.filter((label) => !foodNames[0]?.includes(label)),
+          'or'
+        )} ${formatList(foodNames, 'or')}`.trim();
   const text = `The menu offers ${subject} on request.`;
   return [{ kind: 'offer', text, removedIngredientIds: [], savedKcal: 0, savedCarbsG: 0 }];
 }

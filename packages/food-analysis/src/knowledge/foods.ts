@@ -59,7 +59,7 @@ const getRecipe = memoizeByKey((id: string): Recipe | undefined => {
   const weights = new Map([...(parent?.typical ?? []), ...Object.entries(record.typical ?? {})]);
   const typical = new Map([...weights].filter(([, weightG]) => weightG > 0));
   return {
-    kind: getComponentRecords().has(id) ? 'component' : 'dish',
+    kind: getComponentRecords().has(id) || record.course === 'sauce' ? 'component' : 'dish',
     id,
     name: record.names.en?.[0] ?? id,
     names: record.names,

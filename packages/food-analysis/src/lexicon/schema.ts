@@ -37,8 +37,6 @@ export const operatorIdSchema = z.enum([
 ]);
 export type OperatorId = z.infer<typeof operatorIdSchema>;
 
-export const operatorSchema = z.strictObject({ names: namesSchema });
-
 /** A word that says what a dish is free from: "vegan", "GF". */
 export const claimSchema = z.strictObject({
   diet: z.enum(['vegan', 'vegetarian']).optional(),

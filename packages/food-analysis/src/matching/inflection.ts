@@ -1,6 +1,7 @@
 import { LANGUAGE_CODES, type LanguageCode } from '@dishvane/core';
 
 import inflectionData from '../../data/lexicon/inflections.json' with { type: 'json' };
+import { createLazyGetter } from '../memoize';
 import { getLanguageMask, type LanguageMask, type TermIndex } from './termIndex';
 
 /** A vocabulary word that a printed word can stand for. */
@@ -14,29 +15,42 @@ export interface WordForm {
 /** Per language, groups of folded endings that replace each other. */
 const ENDING_GROUPS: Partial<Record<LanguageCode, string[][]>> = inflectionData;
 const MIN_STEM_LENGTH = 3;
+const MAX_ENDING_LENGTH = 5;
 export const ALL_LANGUAGES: LanguageMask = -1;
 
-function listInflections(word: string, endings: readonly string[]): string[] {
-  return endings
-    .filter((ending) => word.length - ending.length >= MIN_STEM_LENGTH && word.endsWith(ending))
-    .flatMap((ending) => {
-      const stem = word.slice(0, word.length - ending.length);
-      return endings.filter((other) => other !== ending).map((other) => stem + other);
-    });
-}
+/** Per ending, the endings that replace it and the language in which they do. */
+const getReplacements = createLazyGetter(() => {
+  const replacements = new Map<string, Map<string, LanguageMask>>();
+  for (const language of LANGUAGE_CODES) {
+    for (const endings of ENDING_GROUPS[language] ?? []) {
+      for (const ending of endings) {
+        const masks = replacements.get(ending) ?? new Map<string, LanguageMask>();
+        for (const other of endings)
+          masks.set(other, (masks.get(other) ?? 0) | getLanguageMask(language));
+        masks.delete(ending);
+        replacements.set(ending, masks);
+      }
+    }
+  }
+  return replacements;
+});
 
 /** Returns the words of `index` that `word` equals or inflects; the equal word comes first. */
 export function findWordForms(index: TermIndex, word: string): WordForm[] {
   const masksByKey = new Map<string, LanguageMask>();
-  for (const language of LANGUAGE_CODES) {
-    const languageMask = getLanguageMask(language);
-    for (const endings of ENDING_GROUPS[language] ?? []) {
-      for (const key of listInflections(word, endings)) {
-        if ((index.vocabulary.get(key) ?? 0) & languageMask) {
-          masksByKey.set(key, (masksByKey.get(key) ?? 0) | languageMask);
-        }
-      }
-    }
+  for (
+    let stemLength = Math.max(MIN_STEM_LENGTH, word.length - MAX_ENDING_LENGTH);
+    stemLength <= word.length;
+    stemLength++
+  ) {
+    const stem = word.slice(0, stemLength);
+    getReplacements()
+      .get(word.slice(stemLength))
+      ?.forEach((endingMask, ending) => {
+        const key = stem + ending;
+        const languageMask = (index.vocabulary.get(key) ?? 0) & endingMask;
+        if (languageMask) masksByKey.set(key, (masksByKey.get(key) ?? 0) | languageMask);
+      });
   }
   const forms = Array.from(masksByKey, ([key, languageMask]) => ({
     key,

@@ -1,5 +1,6 @@
 import { LANGUAGE_CODES, type LanguageCode } from '@dishvane/core';
 
+import { memoizeByKey } from '../memoize';
 import { getWordFormFinder } from './resolveWord';
 import { getLanguageMask, type LanguageMask, type TermIndex } from './termIndex';
 import type { Token } from './tokenize';
@@ -11,6 +12,10 @@ const CHARACTER_VOTE = 0.5;
 /** Words of one or two letters occur in most languages. */
 const SHORT_WORD_VOTE = 0.5;
 const INFLECTED_VOTE_FACTOR = 0.8;
+
+const listLanguages = memoizeByKey((mask: LanguageMask) =>
+  LANGUAGE_CODES.filter((language) => mask & getLanguageMask(language))
+);
 
 function getScriptMask(character: string): LanguageMask {
   if (/[\u0e00-\u0e7f]/.test(character)) return getLanguageMask('th');
@@ -27,9 +32,7 @@ export function countLanguageVotes(
 ): LanguageVotes {
   const votes = { ...priorVotes };
   const addVotes = (mask: LanguageMask, weight: number) => {
-    LANGUAGE_CODES.forEach((language, bitIndex) => {
-      if (mask & (1 << bitIndex)) votes[language] = (votes[language] ?? 0) + weight;
-    });
+    for (const language of listLanguages(mask)) votes[language] = (votes[language] ?? 0) + weight;
   };
   for (const { kind, key } of tokens) {
     if (kind === 'character') addVotes(getScriptMask(key), CHARACTER_VOTE);

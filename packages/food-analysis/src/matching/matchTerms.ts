@@ -190,6 +190,7 @@ export function matchTerms<Value>(
   priorVotes: LanguageVotes = {}
 ): MatchedText<Value> {
   const tokens = tokenizeText(text);
+  if (tokens.length === 0) return { language: getTopLanguage(priorVotes), matches: [] };
   const votes = countLanguageVotes(index, tokens, priorVotes);
   const language = getTopLanguage(votes);
   const languageMask = getLanguageMask(language);

@@ -5,6 +5,7 @@ const CHANCE_TERM_PATTERNS = [
   { script: /^[\u30a1-\u30fc]+$/, maxLength: 2 },
   { script: /^[\u0e00-\u0e7f]+$/, maxLength: 2 },
   { script: /^[\u3041-\u3096]+$/, maxLength: 2 },
+  { script: /^[\uac00-\ud7af]+$/, maxLength: 1 },
 ];
 
 function isUnknownCharacter(match: Match<unknown> | undefined): match is Match<unknown> {

@@ -33,13 +33,15 @@ const MIN_REJOINED_KEY_LENGTH = 8;
 const ENGLISH_COST = 0.15;
 const FOREIGN_COST = 0.35;
 const FALLBACK_COST = 0.45;
+const TIE_BREAK_COST = 0.01;
 const MAX_VOTE_BONUS = 0.1;
 const ACCENT_MISMATCH_COST = 0.12;
 /** Printed accents outweigh the language: "thé" is tea on an English menu too. */
 const PRINTED_ACCENT_MISMATCH_COST = 0.45;
 
 function getLanguageCost(sense: Sense<unknown>, candidate: Candidate, context: LanguageContext) {
-  if (sense.language === context.language) return 0;
+  if (sense.language === context.language)
+    return sense.isFallback && !candidate.isVerbatim ? TIE_BREAK_COST : 0;
   const fallbackCost = sense.isFallback ? FALLBACK_COST : 0;
   if (sense.language === 'en') return ENGLISH_COST + fallbackCost;
   const voteShare = (context.votes[sense.language] ?? 0) / (context.votes[context.language] ?? 1);
@@ -52,10 +54,15 @@ function getLanguageCost(sense: Sense<unknown>, candidate: Candidate, context: L
   return isPlausible ? FOREIGN_COST + fallbackCost - MAX_VOTE_BONUS * voteShare : Infinity;
 }
 
+/** Returns whether folding loses something of `text`: an accent, a stroke or katakana. */
+function hasDistinctiveMark(text: string): boolean {
+  return /[\u0300-\u036f]|[đ\u30a1-\u30f6\uff66-\uff9d]/i.test(text.normalize('NFD'));
+}
+
 function getSpellingCost(sense: Sense<unknown>, candidate: Candidate): number {
   if (!candidate.isVerbatim || sense.name === candidate.printedText) return 0;
-  const hasPrintedAccent = /[^ -~]/.test(candidate.printedText);
-  if (!hasPrintedAccent) return /[^ -~]/.test(sense.name) ? ACCENT_MISMATCH_COST : 0;
+  if (!hasDistinctiveMark(candidate.printedText))
+    return hasDistinctiveMark(sense.name) ? ACCENT_MISMATCH_COST : 0;
   if (getSpelling(sense.name) === getSpelling(candidate.printedText)) return 0;
   // Other tone marks make another Vietnamese word, and a single katakana is no particle.
   const isOtherWord = candidate.unitCount === 1 && ['vi', 'ja'].includes(sense.language);
@@ -64,11 +71,13 @@ function getSpellingCost(sense: Sense<unknown>, candidate: Candidate): number {
 
 function getSenseCost(sense: Sense<unknown>, candidate: Candidate, context: LanguageContext) {
   if (!(candidate.languageMask & getLanguageMask(sense.language))) return Infinity;
+  const hasOtherSpacing = !candidate.isUnspaced && candidate.unitCount !== sense.wordCount;
   const isChanceJoin =
-    !candidate.isUnspaced &&
-    candidate.unitCount > sense.wordCount &&
-    (candidate.hasShortWord || ![context.language, 'en'].includes(sense.language)) &&
-    candidate.key.length < MIN_REJOINED_KEY_LENGTH;
+    hasOtherSpacing &&
+    candidate.key.length < MIN_REJOINED_KEY_LENGTH &&
+    (candidate.hasShortWord ||
+      /(?:^| )\S{1,2}(?: |$)/.test(sense.name) ||
+      ![context.language, 'en'].includes(sense.language));
   if (isChanceJoin) return Infinity;
   return getLanguageCost(sense, candidate, context) + getSpellingCost(sense, candidate);
 }

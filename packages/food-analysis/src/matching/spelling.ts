@@ -6,7 +6,7 @@ import type { LanguageMask, TermIndex } from './termIndex';
 /** Printed and intended letters: OCR confusions, and umlauts typed as two letters. */
 const CONFUSIONS = (
   'l:i i:l 1:l 1:i 0:o 5:s |:l |:i !:l !:i rn:m m:rn vv:w cl:d ii:u ae:a oe:o ue:u b:ss c:e ' +
-  '0: 1: 5:'
+  'ri:n l:t q:g 0: 1: 5:'
 )
   .split(' ')
   .map((pair) => ({ printed: pair.replace(/:.*/, ''), intended: pair.replace(/.*:/, '') }));
@@ -43,15 +43,28 @@ export function listConfusedSpellings(word: string): string[] {
   return [...spellings];
 }
 
-/** Returns the spellings with one letter doubled, one double letter single, or two transposed. */
+function listDoublings(word: string): string[] {
+  return Array.from(
+    word.slice(1),
+    (letter, at) => word.slice(0, at + 1) + letter + word.slice(at + 1)
+  );
+}
+
+/** Returns the spellings with a double letter added, removed or moved, or two letters transposed. */
 export function listTypingVariants(word: string): string[] {
-  return Array.from(word).flatMap((letter, at) => {
-    if (at === 0) return [];
-    const [before, after] = [word.slice(0, at), word.slice(at + 1)];
-    if (after.startsWith(letter)) return [before + after];
-    const doubled = before + letter + letter + after;
-    return after ? [doubled, before + after.charAt(0) + letter + after.slice(1)] : [doubled];
-  });
+  const singleSpellings = Array.from(
+    word.matchAll(/(.)\1/g),
+    ({ index }) => word.slice(0, index) + word.slice(index + 1)
+  );
+  const transpositions = Array.from(
+    word.slice(2),
+    (letter, at) => word.slice(0, at + 1) + letter + word.charAt(at + 1) + word.slice(at + 3)
+  );
+  return [
+    ...singleSpellings,
+    ...[word, ...singleSpellings].flatMap(listDoublings),
+    ...transpositions,
+  ];
 }
 
 const getWordBuckets = memoizeByKey((index: TermIndex) => {

@@ -1,5 +1,7 @@
 import { foldText } from '@dishvane/core';
 
+import { memoizeByKey } from '../memoize';
+
 export interface Token {
   /** A `character` is one grapheme of a script whose words are not separated reliably. */
   kind: 'character' | 'word' | 'number' | 'punctuation';
@@ -27,20 +29,32 @@ const NUMBER = '\\p{N}+(?:[.,/]\\p{N}+)?';
 const PUNCTUATION = '[,.;:!?()[\\]/|&+•·\\n、。，；：！？（）【】／＆＋・–—$€£¥]|\\s-(?=\\s)';
 const TOKEN_PATTERN = new RegExp(`(${CHARACTER})|(${WORD})|(${NUMBER})|${PUNCTUATION}`, 'gu');
 const UNSPACED_PATTERN = new RegExp(`[${UNSPACED_RANGES}]`);
-/** Text that `createKey` leaves unchanged. */
-const FOLDED_PATTERN = /^[a-z \u3041-\u3096\u4e00-\u9fff\uac00-\ud7af-]*$/;
+/** Text that folding only puts in lower case. */
+const FOLDED_PATTERN =
+  /^[\w ,.&()\u0e01-\u0e32\u0e34-\u0e4e \u3041-\u3096\u4e00-\u9fff\uac00-\ud7af-]*$/;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
 export function hasUnspacedScript(text: string): boolean {
   return UNSPACED_PATTERN.test(text);
 }
 
+const foldCharacter = memoizeByKey((character: string) =>
+  foldText(character.replace(/\p{Cf}/u, '')).replace(/[\u30a1-\u30f6]/, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET)
+  )
+);
+
 /** Returns `text` folded, with katakana as hiragana and without the apostrophe of a possessive. */
 export function createKey(text: string): string {
-  if (FOLDED_PATTERN.test(text)) return text;
-  return foldText(text.replace(/['’`´](?=s\b)|\p{Cf}/giu, '')).replace(/[\u30a1-\u30f6]/g, (kana) =>
-    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET)
-  );
+  if (FOLDED_PATTERN.test(text)) return text.toLowerCase();
+  let key = '';
+  for (const character of text
+    .replace(/['’`´](?=s\b)/gi, '')
+    .normalize('NFKC')
+    .toLowerCase()) {
+    key += character <= '~' ? character : foldCharacter(character);
+  }
+  return key;
 }
 
 /** Returns the letters of `text` with their accents, which separate "bò" from "bơ". */

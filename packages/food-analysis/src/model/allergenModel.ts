@@ -4,6 +4,7 @@ import {
   isPresent,
   type AllergenFinding,
   type AllergenId,
+  type LanguageCode,
 } from '@dishvane/core';
 
 import type { ComposedDish } from '../composition/composeDish';
@@ -33,7 +34,13 @@ const POSSIBLE_THRESHOLDS: Record<AllergenId, number> = {
 };
 /** A flag for these makes a plant dish "Ask staff" for a vegetarian or vegan. */
 const ANIMAL_ALLERGENS: AllergenId[] = ['milk', 'eggs', 'fish', 'crustaceans', 'molluscs'];
-const PLANT_DISH_THRESHOLD_FACTOR = 2;
+const PLANT_DISH_THRESHOLD_FACTOR = 1.5;
+/**
+ * The model knows bare names on English and German menus, whose declarations include unprinted
+ * sides and factory-made sauces. For other dishes it must be surer.
+ */
+const TRAINED_LANGUAGES: LanguageCode[] = ['en', 'de'];
+const UNTRAINED_THRESHOLD_FACTOR = 2.2;
 
 /** Returns `findings` plus the allergens that restaurants often declare for dishes like `dish`. */
 export function addLikelyAllergens(
@@ -46,12 +53,15 @@ export function addLikelyAllergens(
   const isPlantDish = dish.leaves.every(
     (leaf) => !isPresent(leaf) || leaf.ingredient.dietClass === 'vegan'
   );
+  const isLikeTrainingRow = !dish.isDescribed && TRAINED_LANGUAGES.includes(dish.parsed.language);
+  const dishFactor = isLikeTrainingRow ? 1 : UNTRAINED_THRESHOLD_FACTOR;
   const likelyAllergens = ALLERGEN_IDS.filter((allergen, outputIndex) => {
     const factor =
       isPlantDish && ANIMAL_ALLERGENS.includes(allergen) ? PLANT_DISH_THRESHOLD_FACTOR : 1;
     const probability = computeSigmoid(logits[outputIndex] ?? -Infinity);
     return (
-      probability >= POSSIBLE_THRESHOLDS[allergen] * factor && !isExcludedAllergen(dish, allergen)
+      probability >= POSSIBLE_THRESHOLDS[allergen] * factor * dishFactor &&
+      !isExcludedAllergen(dish, allergen)
     );
   });
   return selectStrongestFindings([

@@ -2,7 +2,7 @@ import type { Nutrition, Range } from '@dishvane/core';
 
 import { clampValue } from '../collections';
 import type { ComposedDish } from '../composition/composeDish';
-import { flattenParts } from '../composition/parts';
+
 import { getNutritionFeatures } from '../model/features';
 import { predictOutputs, type LinearModel } from '../model/linearModel';
 import { sumNutrients, type Nutrients } from './nutrients';
@@ -42,6 +42,8 @@ const MARGINS = { min: 0.25, usual: 0.315, max: 0.55 };
 /** How fast the range widens where the likely error exceeds its median. */
 const MARGIN_SLOPE = 5;
 const PRINTED_KCAL_MACRO_MARGIN = 0.2;
+const CORRECTION_SHARES = { bareName: 0.9, described: 0.45 };
+const LOW_CARB_LIMIT_G = 10;
 const MIN_CORRECTED_SHARE = 0.2;
 const MAX_PORTION_SCALE = 1.5;
 const FINE_STEP_LIMIT_KCAL = 100;
@@ -60,11 +62,9 @@ function createRange(midpoint: number, margin: number, step = 1): Range {
  * Returns the share of the model's correction that applies. The model knows the bare names of
  * English chain menus, which omit the sides; on other rows the recipe alone is more accurate.
  */
-function getCorrectionShare({ course, parsed, parts }: ComposedDish): number {
+function getCorrectionShare({ course, parsed, isDescribed }: ComposedDish): number {
   if (course === 'drink' || parsed.language !== 'en') return 0;
-  return flattenParts(parts).some(({ mention }) => mention?.phrase.field === 'description')
-    ? 0.45
-    : 0.9;
+  return isDescribed ? CORRECTION_SHARES.described : CORRECTION_SHARES.bareName;
 }
 
 function correctNutrients(model: NutritionModel, dish: ComposedDish, recipe: Nutrients) {
@@ -80,6 +80,9 @@ function correctNutrients(model: NutritionModel, dish: ComposedDish, recipe: Nut
     const amount = (recipe[id] + offset) * Math.exp(share * (logRatios[outputIndex] ?? 0)) - offset;
     corrected[id] = Math.max(recipe[id] * MIN_CORRECTED_SHARE, amount);
   });
+  // A steak must not fail keto because chains serve it with fries that this menu does not print.
+  if (recipe.carbsG < LOW_CARB_LIMIT_G)
+    corrected.carbsG = Math.min(corrected.carbsG, recipe.carbsG + LOW_CARB_LIMIT_G);
   return corrected;
 }
 

@@ -4,6 +4,9 @@ import { hasConnector, type Phrase } from './phrases';
 
 /** One step of diet class outweighs any number of allergens. */
 const DIET_RANK_WEIGHT = 20;
+const MAX_OPTION_COUNT = 8;
+/** Between these foods a slash means "or"; elsewhere it separates ingredients. */
+const CHOICE_PROTEIN_IDS = 'chicken beef pork lamb duck shrimp fish tofu'.split(' ');
 
 function listFoods(phrase: Phrase) {
   return phrase.words.flatMap((word) => word.food ?? []);
@@ -12,6 +15,39 @@ function listFoods(phrase: Phrase) {
 function haveCommonRole(left: Phrase, right: Phrase): boolean {
   const roles = listFoods(left).map((food) => food.role);
   return listFoods(right).some((food) => roles.includes(food.role));
+}
+
+/** Returns whether the phrase is an alternative to the one before it. A surcharge may follow it. */
+function isFurtherOption(phrases: Phrase[], phraseIndex: number): boolean {
+  const [previous, phrase] = [phrases[phraseIndex - 1], phrases[phraseIndex]];
+  if (
+    !previous ||
+    !phrase ||
+    !['stated', 'offered'].includes(phrase.status) ||
+    listFoods(phrase).length === 0
+  )
+    return false;
+  if (hasConnector(phrase, 'or')) return true;
+  if (
+    !hasConnector(phrase, 'slash', 'comma') ||
+    phrase.connectors.length > 1 ||
+    !haveCommonRole(previous, phrase)
+  )
+    return false;
+  const listStart = phrases
+    .slice(Math.max(0, phraseIndex - MAX_OPTION_COUNT), phraseIndex)
+    .findLast((item) => hasConnector(item, 'choice') || !haveCommonRole(item, phrase));
+  const isProteinList =
+    hasConnector(phrase, 'slash') &&
+    [previous, phrase].every((item) =>
+      listFoods(item).some((food) => CHOICE_PROTEIN_IDS.includes(food.id))
+    );
+  return (
+    isProteinList ||
+    (listStart !== undefined &&
+      hasConnector(listStart, 'choice') &&
+      haveCommonRole(listStart, phrase))
+  );
 }
 
 /** Returns the options of the choice that ends with `lastOption`: "chicken, beef or tofu". */
@@ -36,9 +72,9 @@ function findOptions(phrases: Phrase[], lastOption: Phrase, lastIndex: number): 
 export function applyChoices(phrases: Phrase[]): void {
   phrases.forEach((phrase, phraseIndex) => {
     const isLastOption =
-      hasConnector(phrase, 'or') && !hasConnector(phrases[phraseIndex + 1], 'or');
-    if (!isLastOption || phrase.status !== 'stated' || listFoods(phrase).length === 0) return;
-    const options = findOptions(phrases, phrase, phraseIndex);
+      isFurtherOption(phrases, phraseIndex) && !isFurtherOption(phrases, phraseIndex + 1);
+    const options = isLastOption ? findOptions(phrases, phrase, phraseIndex) : [];
+    if (options.length < 2) return;
     const sharedWords = options
       .filter((option) => option.field === 'name' && listFoods(option).length > 1)
       .flatMap((option) => option.words.filter((word) => word.food?.kind === 'dish'));

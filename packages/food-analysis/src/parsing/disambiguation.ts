@@ -3,19 +3,30 @@ import { findMaxBy } from '../collections';
 import { getTypicalDietRank } from '../knowledge/contents';
 import { getFood, isKindOf, type Food } from '../knowledge/foods';
 import type { HeadNounRecord } from '../lexicon/schema';
+import { isAlternativeFood } from '../lexicon/substitutes';
 import { getMenuTermIndex } from '../lexicon/terms';
 import { createKey } from '../matching/tokenize';
+import { MARK_PATTERN } from './exclusions';
 import type { Field } from './phrases';
 import { isHeadInitial, type Word, type WordList } from './words';
 
 const HEAD_NOUNS: HeadNounRecord[] = headNounData;
 
+function findFoodsByKey(key: string): Food[] {
+  const senses = getMenuTermIndex().senses.get(key) ?? [];
+  return senses.flatMap(({ value }) => (value.kind === 'food' ? (getFood(value.id) ?? []) : []));
+}
+
 /** Returns the dish that `word` names together with its heading: "Greek" under "Salads". */
 function findSectionVariant(word: Word, sectionWord: Word): Food | undefined {
-  const sectionKey = createKey(sectionWord.senses[0]?.name ?? '').replaceAll(' ', '');
-  const variants = [word.key + sectionKey, sectionKey + word.key]
-    .flatMap((key) => getMenuTermIndex().senses.get(key) ?? [])
-    .flatMap(({ value }) => (value.kind === 'food' ? (getFood(value.id) ?? []) : []));
+  const sectionNames = [
+    sectionWord.senses[0]?.name,
+    ...(sectionWord.food?.names.en?.slice(0, 2) ?? []),
+  ];
+  const variants = sectionNames
+    .map((name = '') => createKey(name).replaceAll(' ', ''))
+    .flatMap((sectionKey) => [word.key + sectionKey, sectionKey + word.key])
+    .flatMap(findFoodsByKey);
   return [...word.foods, ...variants].find((food) => isKindOf(food, sectionWord.food?.id ?? ''));
 }
 
@@ -23,6 +34,38 @@ function assignFood(word: Word, food: Food | undefined): void {
   if (!food) return;
   word.food = food;
   word.modifier = undefined;
+}
+
+/** Drops what only looks like a claim: the "ve" of "we've", or "veggie" in a list of foods. */
+function resolveClaim(
+  word: Word,
+  previous: Word | undefined,
+  next: Word | undefined,
+  field: Field
+): void {
+  if (!word.claim) return;
+  const isDelimiter = (other: Word | undefined) =>
+    !other || other.kind === 'punctuation' || other.claim !== undefined;
+  const isLowerCaseMark = MARK_PATTERN.test(word.text) && word.claim.diet !== undefined;
+  if (isLowerCaseMark && !isDelimiter(next) && !(isDelimiter(previous) && next?.operator))
+    word.claim = undefined;
+  if (
+    word.key === 'veggie' &&
+    field === 'description' &&
+    !next?.food &&
+    !next?.operator?.startsWith('offer') &&
+    (previous ?? next)
+  ) {
+    word.claim = undefined;
+    assignFood(word, getFood('vegetable'));
+  }
+}
+
+/** Finds a term that starts inside the one before it: "lait de coco" in "riz au lait de coco". */
+function resolveOverlap(term: Word | undefined, connector: Word | undefined, word: Word): void {
+  if (!term?.food || connector?.operator !== 'of' || !word.food || !term.text.includes(' ')) return;
+  const lastKey = createKey(term.text).replace(/.* /, '');
+  assignFood(word, findFoodsByKey(lastKey + connector.key + word.key).find(isAlternativeFood));
 }
 
 /** Applies the first record of `HEAD_NOUNS` that fits the head noun of the name. */
@@ -49,6 +92,9 @@ function resolveHeadNoun({ words, language }: WordList, section: WordList): void
 export function disambiguateWords(wordList: WordList, field: Field, section: WordList): void {
   const { words } = wordList;
   const isName = field === 'name';
+  words.forEach((word, wordIndex) =>
+    resolveClaim(word, words[wordIndex - 1], words[wordIndex + 1], field)
+  );
   for (const word of words) {
     if (!word.food || word.foods.length < 2) continue;
     // Where missing accents leave two ingredients, the one that excludes more diners is assumed.
@@ -57,6 +103,9 @@ export function disambiguateWords(wordList: WordList, field: Field, section: Wor
       (food.kind === 'ingredient' ? 1 + getTypicalDietRank(food) : 0);
     assignFood(word, findMaxBy(word.foods, getPriority));
   }
+  words.forEach((word, wordIndex) =>
+    resolveOverlap(words[wordIndex - 2], words[wordIndex - 1], word)
+  );
   if (!isName) return;
   resolveHeadNoun(wordList, section);
 

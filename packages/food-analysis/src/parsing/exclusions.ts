@@ -20,7 +20,7 @@ export interface Exclusion {
   needsFood: boolean;
 }
 
-export const MAX_MARK_LENGTH = 3;
+export const MARK_PATTERN = /^(?:[a-z]{1,3}|ngci|[a-z]{2}oa)$/;
 
 export function createClaimExclusion({ claim, key, text, start }: Word): Exclusion {
   return {
@@ -31,7 +31,7 @@ export function createClaimExclusion({ claim, key, text, start }: Word): Exclusi
     uncertainAllergens: [],
     foodIds: claim?.foodIds ?? [],
     start,
-    isMark: /^[a-z]+$/.test(key) && key.length <= MAX_MARK_LENGTH,
+    isMark: MARK_PATTERN.test(key),
     needsFood: claim?.needsFood ?? false,
   };
 }

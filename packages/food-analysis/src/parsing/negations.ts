@@ -1,5 +1,5 @@
 import { hasRole } from '../knowledge/foods';
-import { createNegatedExclusion, MAX_MARK_LENGTH } from './exclusions';
+import { createNegatedExclusion, MARK_PATTERN } from './exclusions';
 import { hasConnector, hasOperator, isFoodOrAllergen, type Phrase } from './phrases';
 import type { Word } from './words';
 
@@ -50,7 +50,7 @@ function negatePrecedingList(phrases: Phrase[], phrase: Phrase, phraseIndex: num
 function applyPostfixNegation(phrases: Phrase[], phrase: Phrase, phraseIndex: number): void {
   const [firstWord, secondWord] = phrase.words;
   const startsWithFree =
-    (firstWord?.claim && !firstWord.claim.diet && firstWord.key.length > MAX_MARK_LENGTH) ||
+    (firstWord?.claim && !firstWord.claim.diet && !MARK_PATTERN.test(firstWord.key)) ||
     (isFoodOrAllergen(firstWord) && secondWord?.operator === 'without_postfix');
   phrase.words.forEach((word, wordIndex) => {
     const negatedWord = phrase.words[wordIndex - 1];

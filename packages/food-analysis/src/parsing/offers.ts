@@ -1,3 +1,4 @@
+import { isAlternativeFood } from '../lexicon/substitutes';
 import { hasConnector, hasOperator, isFoodOrAllergen, type Phrase } from './phrases';
 
 /** Wording that offers a variant or an addition: "vegan cheese on request", "add bacon +2". */
@@ -20,6 +21,17 @@ function isSurcharge(phrase: Phrase): boolean {
 /** Returns whether `phrase` has a price of its own: "gluten-free base £2". */
 function isPriced({ field, fieldText, start, end }: Phrase): boolean {
   return field !== 'name' && PRICE_PATTERN.test(fieldText.slice(start, end));
+}
+
+function isPricedExtra(phrase: Phrase): boolean {
+  return (
+    isPriced(phrase) && [phrase.words[0], phrase.words.at(-1)].some((word) => word?.key === 'extra')
+  );
+}
+
+/** Returns whether `phrase` names a free-from version of something: "vegan", "oat milk". */
+function isVariant({ exclusions, words }: Phrase): boolean {
+  return exclusions.length > 0 || words.some(({ food }) => food && isAlternativeFood(food));
 }
 
 /** Returns the phrases from the one at `startIndex` to the end of its sentence or bracket. */
@@ -46,7 +58,11 @@ function takeOfferedPhrases(phrases: Phrase[], endIndex: number): Phrase[] {
     const isOffered =
       offeredPhrases.every(isEmptyPhrase) ||
       isBareClaim ||
-      (isListed && phrase.exclusions.length > 0);
+      (isListed && isVariant(phrase)) ||
+      (hasConnector(offeredPhrases[0], 'or', 'slash') &&
+        offeredPhrases.some(isVariant) &&
+        phrase.field !== 'name' &&
+        phrase.words.length === 1);
     if (!isOffered) break;
     offeredPhrases.unshift(phrase);
   }
@@ -59,8 +75,13 @@ function findOfferedPhrases(phrases: Phrase[], phrase: Phrase, phraseIndex: numb
       ? [phrase]
       : takeOfferedPhrases(phrases, phraseIndex);
   }
-  if (phrase.exclusions.length > 0 && (hasOperator(phrase, 'also') || isPriced(phrase)))
-    return [phrase];
+  const previous = hasConnector(phrase, 'sentence', 'comma') ? undefined : phrases[phraseIndex - 1];
+  const isConditional =
+    hasOperator(phrase, 'also') ||
+    (previous && isEmptyPhrase(previous) && hasOperator(previous, 'also'));
+  if (isVariant(phrase) && (isConditional || isPriced(phrase)))
+    return takeOfferedPhrases(phrases, phraseIndex);
+  if (isPricedExtra(phrase)) return [phrase];
   if (hasConnector(phrase, 'add_on', 'offer')) return takeRestOfSentence(phrases, phraseIndex);
   if (isSurcharge(phrase)) return takeOfferedPhrases(phrases, phraseIndex);
   if (!hasOperator(phrase, 'offer_postfix')) return [];
@@ -86,11 +107,11 @@ export function applyOffers(phrases: Phrase[]): Offer[] {
     if (offers.at(-1)?.phrases.includes(phrase)) return;
     const offeredPhrases = findOfferedPhrases(phrases, phrase, phraseIndex);
     if (offeredPhrases.length === 0) return;
-    const isAddition = isSurcharge(phrase) || hasConnector(phrase, 'add_on');
+    const isAddition = isSurcharge(phrase) || isPriced(phrase) || hasConnector(phrase, 'add_on');
     for (const item of offeredPhrases) {
       const isDishName = item === phrases[0] && item.field === 'name';
       if (isDishName || item.words.some((word) => word.claim?.isOffer)) continue;
-      item.status = isAddition || item.exclusions.length > 0 ? 'offered' : 'uncertain';
+      item.status = isAddition || isVariant(item) ? 'offered' : 'uncertain';
     }
     offers.push({ phrases: offeredPhrases });
   });

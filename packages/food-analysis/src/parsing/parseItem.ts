@@ -9,7 +9,7 @@ import { applyNegations } from './negations';
 import { applyOffers, applyTraces, type Offer } from './offers';
 import { splitPhrases, type Field, type Phrase } from './phrases';
 import { applySubstitutes } from './substitutes';
-import { readWords, type WordList } from './words';
+import { MAX_FIELD_LENGTH, readWords, type WordList } from './words';
 
 export interface ParsedItem {
   /** The language of the menu where it is given, and otherwise that of the item's words. */
@@ -22,7 +22,6 @@ export interface ParsedItem {
   isTruncated: boolean;
 }
 
-const MAX_FIELD_LENGTH = 2000;
 /** The menu's language outvotes one word of a field, but not two. */
 const MENU_LANGUAGE_VOTES = 1.2;
 /** The most that the other fields of an item add to the votes of a field. */
@@ -54,7 +53,7 @@ export function parseItem(item: MenuItem, language: string | undefined): ParsedI
   const fields = listFields(item);
   const texts = [item.name, item.section ?? '', ...fields.map(({ text }) => text)];
   const priorVotes = getPriorVotes(texts.join(' ').slice(0, MAX_FIELD_LENGTH), language);
-  const readField = (text: string) => readWords(text.slice(0, MAX_FIELD_LENGTH), priorVotes);
+  const readField = (text: string) => readWords(text, priorVotes);
   const section = readField(item.section ?? '');
   const name = readField(item.name);
   const wordLists = [

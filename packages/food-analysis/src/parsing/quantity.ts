@@ -1,5 +1,7 @@
 import type { MenuItem } from '@dishvane/core';
 
+import { MAX_FIELD_LENGTH } from './words';
+
 export interface Quantity {
   kcal?: number;
   /** A volume counts as 1 g per ml. */
@@ -73,7 +75,8 @@ function findAmount(
 
 /** Reads the printed calories, weight, volume, count and diameter of `item`. */
 export function parseQuantity({ name, quantityText, description }: MenuItem): Quantity {
-  const normalizeText = (text: string) => text.normalize('NFKC').replaceAll('⁄', '/');
+  const normalizeText = (text: string) =>
+    text.slice(0, MAX_FIELD_LENGTH).normalize('NFKC').replaceAll('⁄', '/');
   const title = normalizeText(`${quantityText ?? ''} ${name}`).trim();
   const text = `${title} ; ${normalizeText(description ?? '')}`;
   if (!/\d/.test(text)) return { isVolume: false };

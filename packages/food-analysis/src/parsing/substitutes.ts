@@ -13,7 +13,7 @@ const CUT_IDS = (
 ).split(' ');
 const ANIMAL_IDS = ['beef', 'pork', 'lamb', 'chicken'];
 /** Unlike soy ("soy chicken"), these never season the meat that follows them. */
-const MEAT_REPLACER_IDS = ['jackfruit', 'seitan', 'meat_substitute'];
+const MEAT_REPLACER_IDS = ['jackfruit', 'seitan', 'meat_substitute', 'pea_protein', 'soy_protein'];
 const PLANT_CUT_BASE_IDS = ['cauliflower', 'celeriac', 'jackfruit', 'corn', 'cabbage', 'eggplant'];
 
 /** Words that do not separate two nouns: "jackfruit pulled pork". */
@@ -52,7 +52,8 @@ function resolveNounPair(attribute: Word, noun: Word): void {
   const isPlantCut =
     ['beef_steak', 'steak', 'chicken_wing', 'pork_rib'].includes(noun.food.id) &&
     isKindOf(attribute.food, ...PLANT_CUT_BASE_IDS);
-  const isBase = findSubstituteRecord(noun.food)?.baseIds.includes(attribute.food.id);
+  const replacedFood = (noun.food.id === 'meat' && getFood('minced_meat')) || noun.food;
+  const isBase = findSubstituteRecord(replacedFood)?.baseIds.includes(attribute.food.id);
   // In unspaced scripts, adjacent foods are a list: 玉米排骨 is corn with ribs.
   if (
     (isBase || isPlantCut) &&
@@ -80,11 +81,15 @@ export function applySubstitutes(phrases: Phrase[]): void {
     const nouns = phrase.words.filter(
       ({ senses }) => !TRANSPARENT_TERM_IDS.includes(senses[0]?.value.id ?? '')
     );
-    const isReversed = isHeadInitial(phrase.language);
+
     nouns.forEach((word, wordIndex) => {
       const [next, afterNext] = [nouns[wordIndex + 1], nouns[wordIndex + 2]];
       if (!next) return;
       if (next.operator !== 'made_from_postfix') {
+        const connector = phrase.words[phrase.words.indexOf(word) + 1];
+        const isReversed =
+          isHeadInitial(phrase.language) ||
+          (connector?.operator === 'of' && connector.kind === 'word');
         resolveNounPair(isReversed ? next : word, isReversed ? word : next);
       } else if (word.food && getTypicalDietRank(word.food) === 0) markSubstitute(afterNext);
     });

@@ -33,6 +33,7 @@ export interface WordList {
   words: Word[];
 }
 
+export const MAX_FIELD_LENGTH = 2000;
 const ALLERGEN_WORDS_BY_FOOD_ID = new Map(
   [...ALLERGEN_WORDS.values()].flatMap((record) =>
     (record.foodIds ?? []).map((foodId) => [foodId, record] as const)
@@ -77,7 +78,9 @@ function createWord(match: Match<Term>): Word {
   });
 }
 
-export function readWords(text: string, priorVotes?: LanguageVotes): WordList {
+/** Reads the first `MAX_FIELD_LENGTH` characters of `fullText`. */
+export function readWords(fullText: string, priorVotes?: LanguageVotes): WordList {
+  const text = fullText.slice(0, MAX_FIELD_LENGTH);
   const { language, matches } = matchTerms(getMenuTermIndex(), text, priorVotes);
   return { text, language, words: matches.map(createWord) };
 }

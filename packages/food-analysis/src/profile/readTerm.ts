@@ -31,6 +31,14 @@ function isAllowance(clause: readonly Match<ProfileTerm>[]): boolean {
   );
 }
 
+/** A method before a food only qualifies it: "raw onion" does not mean all raw food. */
+function listFoodTerms(clause: readonly Match<ProfileTerm>[]): ProfileTerm[] {
+  const terms = clause.map(({ senses }) => senses[0]?.value);
+  return terms.flatMap((term, termIndex) =>
+    term?.kind === 'food' && !(term.methods && terms[termIndex + 1]?.foodIds) ? term : []
+  );
+}
+
 /** Returns each run of unknown words as it was typed. */
 function listLiterals(text: string, clause: readonly Match<ProfileTerm>[]): string[] {
   const runs: { start: number; end: number }[] = [];
@@ -52,10 +60,7 @@ function listLiterals(text: string, clause: readonly Match<ProfileTerm>[]): stri
 export const readTerm = memoizeByKey((text: string): TermReading => {
   const clauses = splitClauses(matchTerms(getProfileTermIndex(), text, PRIOR_VOTES).matches);
   const readClauses = (selectedClauses: Match<ProfileTerm>[][]): TermReading => ({
-    terms: selectedClauses
-      .flat()
-      .flatMap(({ senses }) => senses[0]?.value ?? [])
-      .filter(({ kind }) => kind === 'food'),
+    terms: selectedClauses.flatMap(listFoodTerms),
     literals: selectedClauses.flatMap((clause) => listLiterals(text, clause)),
   });
   const isEmpty = ({ terms, literals }: TermReading) => terms.length + literals.length === 0;

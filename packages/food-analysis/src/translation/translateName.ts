@@ -2,9 +2,11 @@ import { capitalize, foldText } from '@dishvane/core';
 
 import type { ComposedDish } from '../composition/composeDish';
 import type { OperatorId } from '../lexicon/schema';
-import { isUnknownWord, type Word, type WordList } from '../parsing/words';
+import { isHeadInitial, isUnknownWord, type Word, type WordList } from '../parsing/words';
 import { translatePhrase } from './translatePhrase';
 
+/** A longer name is running text, which a word-for-word translation would garble. */
+const MAX_NAME_WORD_COUNT = 60;
 const OPERATOR_GLOSSES: Partial<Record<OperatorId, string>> = {
   with: 'with',
   with_postfix: 'and',
@@ -61,7 +63,7 @@ function isEnglish({ words, language }: WordList): boolean {
 }
 
 /** Returns the English name of the dish, or null where the printed name is English or unknown. */
-export function translateName({ item, parsed }: ComposedDish): string | null {
+export function translateName({ item, parsed, head }: ComposedDish): string | null {
   const { nameWords, phrases } = parsed;
   const hasEnglishAlternate = phrases.some(
     ({ field, language, words }) =>
@@ -72,7 +74,18 @@ export function translateName({ item, parsed }: ComposedDish): string | null {
   const isUnderstood =
     words.some(({ food }) => food) ||
     (words.some(({ modifier, claim }) => modifier ?? claim) && !words.some(isUnknownWord));
-  if (isEnglish(nameWords) || !isUnderstood) return null;
-  const englishName = translateWords(nameWords);
+  if (words.length > MAX_NAME_WORD_COUNT || isEnglish(nameWords) || !isUnderstood) return null;
+  // "De jamón" under "Croquetas" is "Ham croquettes".
+  const isFilling =
+    head?.phrase.field === 'section' &&
+    head.food.kind === 'dish' &&
+    words.every(({ food, operator }) => food ?? operator === 'of');
+  const sectionWords = isFilling ? [head.word] : [];
+  const englishName = translateWords({
+    ...nameWords,
+    words: isHeadInitial(nameWords.language)
+      ? [...sectionWords, ...words]
+      : [...words, ...sectionWords],
+  });
   return englishName && foldText(englishName) !== foldText(item.name) ? englishName : null;
 }

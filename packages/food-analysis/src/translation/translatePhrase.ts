@@ -1,11 +1,14 @@
 import { formatList, type LanguageCode } from '@dishvane/core';
 
+import { removeDuplicates } from '../collections';
 import { hasRole } from '../knowledge/foods';
 import { isHeadInitial, isUnknownWord, type Word } from '../parsing/words';
 import { getGloss, singularizeNoun } from './glosses';
 
 /** These languages put foods side by side where English needs "with" or "and". */
 const JUXTAPOSING_LANGUAGES: LanguageCode[] = ['zh', 'ja', 'ko', 'th', 'vi'];
+
+const TAIL_PATTERN = / (?:with|in|on) .*/;
 
 function isAdjective({ claim, food, modifier, kind }: Word): boolean {
   return (
@@ -17,12 +20,29 @@ function isStyleWord(word: Word | undefined): boolean {
   return word?.senses[0]?.value.id === 'style';
 }
 
+function listStems(text: string): string[] {
+  return text.toLowerCase().split(' ').map(singularizeNoun);
+}
+
+/** Returns whether `text` already says all of `gloss`, as "Margherita pizza" says "pizza". */
+function containsGloss(text: string, gloss: string): boolean {
+  const stems = listStems(text);
+  return listStems(gloss).every((stem) => stems.includes(stem));
+}
+
+/** Joins nouns, head last. The "with …" of an attribute moves behind the head. */
 function joinNouns(nouns: readonly Word[]): string {
-  return nouns
-    .map((word) =>
-      word.food && word !== nouns.at(-1) ? singularizeNoun(getGloss(word)) : getGloss(word)
-    )
-    .join(' ');
+  const glosses = nouns.map(getGloss);
+  const headGloss = glosses.pop() ?? '';
+  const attributes = glosses.map((gloss, nounIndex) => {
+    const words = gloss.replace(TAIL_PATTERN, '').split(' ');
+    const text = words
+      .filter((word) => word === 'and' || !containsGloss(headGloss, word))
+      .join(' ');
+    return nouns[nounIndex]?.food ? singularizeNoun(text) : text;
+  });
+  const tails = glosses.flatMap((gloss) => TAIL_PATTERN.exec(gloss)?.[0] ?? []);
+  return [...attributes, headGloss].filter(Boolean).join(' ') + tails.join('');
 }
 
 /** Joins foods that stand side by side, head last: "pork and chive dumplings", "beef with leek". */
@@ -49,13 +69,14 @@ function joinJuxtaposedNouns(nouns: readonly Word[]): string {
     : joinNouns(nouns);
 }
 
-/** Glosses overlap where two words say the same: "pizza" and "Margherita pizza". */
-function removeRepeatedWords(text: string): string {
-  const words = text.split(' ').filter(Boolean);
-  const stems = words.map((word) => singularizeNoun(word.toLowerCase()));
-  return words
-    .filter((word, at) => word === 'and' || stems.lastIndexOf(stems[at] ?? '') === at)
-    .join(' ');
+function removeRepeatedNouns(nouns: readonly Word[]): Word[] {
+  const glosses = nouns.map(getGloss);
+  return nouns.filter((noun, nounIndex) => {
+    const gloss = getGloss(noun);
+    return !glosses.some((other, otherIndex) =>
+      other === gloss ? otherIndex > nounIndex : containsGloss(other, gloss)
+    );
+  });
 }
 
 /** Translates a noun phrase: adjectives first, then the nouns with the head last. */
@@ -77,8 +98,10 @@ export function translatePhrase(words: readonly Word[], language: LanguageCode):
     else nouns.push(word);
   });
   if (isReversed && nouns.filter(isUnknownWord).length < 2) nouns.reverse();
-  const nounText = JUXTAPOSING_LANGUAGES.includes(language)
-    ? joinJuxtaposedNouns(nouns)
-    : joinNouns(nouns);
-  return removeRepeatedWords([...adjectives, nounText].join(' '));
+  const joinAll = JUXTAPOSING_LANGUAGES.includes(language) ? joinJuxtaposedNouns : joinNouns;
+  const nounText = joinAll(removeRepeatedNouns(nouns));
+  const newAdjectives = removeDuplicates(adjectives).filter(
+    (gloss) => !containsGloss(nounText, gloss)
+  );
+  return [...newAdjectives, nounText].join(' ').trim();
 }
