@@ -13,9 +13,12 @@ import {
   sliceRegion,
   type TextRegion,
 } from './geometry/textRegion';
+import { applyVocabulary } from './recognition/applyVocabulary';
 import type { PageReading } from './recognition/readPage';
 import { calculateConfidence } from './recognition/readRegion';
+import { resolveLookalikes } from './recognition/resolveLookalikes';
 import { resolveScripts } from './recognition/resolveScripts';
+import { respellWord } from './recognition/respellWord';
 import { calculateMedianStyle, type MeasuredWord, segmentReading } from './style/segmentReading';
 
 /** A line with a lower confidence is reported without text. */
@@ -111,7 +114,11 @@ function calculatePageBounds(
 
 /** Converts the readings of `image` to styled lines on a rectified page, from top to bottom. */
 export function createTextPage(image: RgbImage, { readings, pageAngle }: PageReading): TextPage {
-  const wordsByReading = resolveScripts(readings);
+  const wordsByReading = resolveScripts(readings).map((words, index) =>
+    words.map((word) =>
+      respellWord(applyVocabulary(resolveLookalikes(word)), readings[index]!.output)
+    )
+  );
   const segments = readings
     .flatMap((reading, index) =>
       segmentReading(image, reading, wordsByReading[index]!).map((words) =>

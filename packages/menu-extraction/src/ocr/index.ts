@@ -4,6 +4,7 @@ import { decodeImage } from '../image/rgbImage';
 import type { TextPage } from '../textPage';
 import { createTextPage } from './createTextPage';
 import { detectRegions } from './detection/detectRegions';
+import { mergeRegions } from './detection/mergeRegions';
 import { getModels } from './inference/models';
 import { convertToGray } from './recognition/cropRegion';
 import { readPage } from './recognition/readPage';
@@ -43,7 +44,9 @@ export async function loadOcrModels(): Promise<void> {
 export async function recognizePage(file: Buffer): Promise<TextPage> {
   const image = await runStage('decoding', () => decodeImage(file));
   const { runDetector, runRecognizer } = await getModels();
-  const regions = await runStage('detection', () => detectRegions(image, runDetector));
+  const regions = await runStage('detection', async () =>
+    mergeRegions(await detectRegions(image, runDetector))
+  );
   const pageReading = await runStage('recognition', () =>
     readPage(regions, createRegionReader(convertToGray(image), runRecognizer))
   );

@@ -1,3 +1,5 @@
+import { calculateSum, findMinimum } from '../collections';
+
 /** Returns the value at which the cumulative weight reaches `fraction`; 0 for no items. */
 export function calculateWeightedQuantile<Item>(
   items: readonly Item[],
@@ -5,7 +7,7 @@ export function calculateWeightedQuantile<Item>(
   getValue: (item: Item) => number,
   getWeight: (item: Item) => number
 ): number {
-  let remainingWeight = fraction * sumBy(items, getWeight);
+  let remainingWeight = fraction * calculateSum(items, getWeight);
   for (const item of items.toSorted((left, right) => getValue(left) - getValue(right))) {
     remainingWeight -= getWeight(item);
     if (remainingWeight <= 0) return getValue(item);
@@ -13,19 +15,14 @@ export function calculateWeightedQuantile<Item>(
   return 0;
 }
 
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
-
 export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-/** Returns the first item with the highest value. */
-export function findMaxBy<Item>(
+/** Returns the first item with the highest finite value. */
+export function findMaximum<Item>(
   items: readonly Item[],
   getValue: (item: Item) => number
 ): Item | undefined {
-  const values = items.map(getValue);
-  return items[values.indexOf(Math.max(...values))];
+  return findMinimum(items, (item) => -getValue(item));
 }

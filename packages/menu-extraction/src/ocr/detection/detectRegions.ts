@@ -10,17 +10,28 @@ const FIRST_PASS_PIXEL_COUNT = 880 ** 2;
 const SECOND_PASS_MAX_PIXEL_COUNT = 1400 ** 2;
 const MAX_ZOOM = 2;
 /** The detector merges or misses lines that are thinner than this in its input. */
-const MIN_THICKNESS_PX = 12;
-const TARGET_THICKNESS_PX = 17;
+const MIN_THICKNESS_PX = 13;
+const TARGET_THICKNESS_PX = 18;
 /** The margin around the text in the second pass, as a share of the image's longer side. */
 const TEXT_AREA_MARGIN = 0.08;
+/** The input normalization that the detector was trained with, in levels from 0 to 255. */
+const CHANNEL_STATISTICS = [
+  { mean: 123.7, deviation: 58.4 },
+  { mean: 116.3, deviation: 57.1 },
+  { mean: 103.5, deviation: 57.4 },
+];
 
 function convertToBgrPlanes({ pixels, width, height }: RgbImage): Float32Array {
   const pixelCount = width * height;
   const planes = new Float32Array(3 * pixelCount);
   for (let channel = 0; channel < 3; channel++) {
+    const { mean, deviation } = CHANNEL_STATISTICS[channel]!;
+    const valueByLevel = Float32Array.from(
+      { length: 256 },
+      (_, level) => (level - mean) / deviation
+    );
     for (let index = 0; index < pixelCount; index++) {
-      planes[channel * pixelCount + index] = pixels[3 * index + 2 - channel]! * (2 / 255) - 1;
+      planes[channel * pixelCount + index] = valueByLevel[pixels[3 * index + 2 - channel]!]!;
     }
   }
   return planes;

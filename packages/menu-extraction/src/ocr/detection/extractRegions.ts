@@ -1,5 +1,6 @@
+import { calculateSum } from '../../collections';
 import type { Box } from '../../textPage';
-import { calculateWeightedQuantile, sumBy } from '../statistics';
+import { calculateWeightedQuantile } from '../statistics';
 import {
   getAspectRatio,
   type Point,
@@ -12,7 +13,7 @@ import {
 
 const MIN_PIXEL_PROBABILITY = 0.3;
 const MIN_MEAN_PROBABILITY = 0.5;
-const MIN_PIXEL_COUNT = 8;
+const MIN_PIXEL_COUNT = 5;
 /** The detector marks a shrunken core; the margin is this ratio × area / perimeter. */
 const UNCLIP_RATIO = 1.6;
 /** The principal axis of a shorter component does not show the direction of its text. */
@@ -39,8 +40,8 @@ function findComponents({ probabilities, width, height, area }: ProbabilityMap):
     stack.push(index);
   };
   for (let seedIndex = 0; seedIndex < probabilities.length; seedIndex++) {
+    if (probabilities[seedIndex]! < MIN_PIXEL_PROBABILITY || isVisited[seedIndex]) continue;
     visitPixel(seedIndex);
-    if (stack.length === 0) continue;
     const points: Point[] = [];
     let probabilitySum = 0;
     for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
@@ -62,8 +63,8 @@ function findComponents({ probabilities, width, height, area }: ProbabilityMap):
 }
 
 function calculatePrincipalAngle(points: readonly Point[]): number {
-  const meanX = sumBy(points, ({ x }) => x) / points.length;
-  const meanY = sumBy(points, ({ y }) => y) / points.length;
+  const meanX = calculateSum(points, ({ x }) => x) / points.length;
+  const meanY = calculateSum(points, ({ y }) => y) / points.length;
   let covariance = 0;
   let varianceDifference = 0;
   for (const { x, y } of points) {
@@ -77,7 +78,10 @@ function calculatePrincipalAngle(points: readonly Point[]): number {
 function fitRectangle(points: readonly Point[], angle: number, pixelSize: number): TextRegion {
   const cosine = Math.cos(angle);
   const sine = Math.sin(angle);
-  let [start, end, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
+  let start = Infinity;
+  let end = -Infinity;
+  let top = Infinity;
+  let bottom = -Infinity;
   for (const { x, y } of points) {
     start = Math.min(start, x * cosine + y * sine);
     end = Math.max(end, x * cosine + y * sine);
@@ -105,10 +109,12 @@ function estimateLocalAngle(center: Point, directedRegions: readonly TextRegion[
   );
 }
 
-function unclipRegion(region: TextRegion): TextRegion {
-  const { length, thickness } = region;
-  const padding = (UNCLIP_RATIO * length * thickness) / (length + thickness);
-  return { ...region, length: length + padding, thickness: thickness + padding };
+/** The padding follows the mean thickness, as curvature inflates the bounding rectangle's. */
+function unclipRegion(core: TextRegion, coreArea: number): TextRegion {
+  const { length, thickness } = core;
+  const meanThickness = Math.min(thickness, coreArea / length);
+  const padding = (UNCLIP_RATIO * length * meanThickness) / (length + meanThickness);
+  return { ...core, length: length + padding + meanThickness / 2, thickness: thickness + padding };
 }
 
 /** Converts the detector's output to rectangles, each directed along its longer side. */
@@ -125,7 +131,8 @@ export function extractRegions(map: ProbabilityMap): TextRegion[] {
     unclipRegion(
       isDirected(core)
         ? core
-        : fitRectangle(points, estimateLocalAngle(core.center, directedRegions), pixelSize)
+        : fitRectangle(points, estimateLocalAngle(core.center, directedRegions), pixelSize),
+      points.length * pixelSize ** 2
     )
   );
 }

@@ -1,4 +1,5 @@
-import { findMaxBy, sumBy } from '../statistics';
+import { calculateSum } from '../../collections';
+import { findMaximum } from '../statistics';
 import type { Point } from './textRegion';
 
 /** The prior standard deviation of each coefficient of `listTerms`. */
@@ -52,9 +53,9 @@ function fitDisplacement(midlines: readonly Midline[]): PointTransform {
     COEFFICIENT_DEVIATIONS.forEach((deviation, index) => {
       const precision = deviation ** -2;
       const change =
-        (sumBy(rows, (row) => row.weight * row.terms[index]! * row.residual) -
+        (calculateSum(rows, (row) => row.weight * row.terms[index]! * row.residual) -
           precision * coefficients[index]!) /
-        (sumBy(rows, (row) => row.weight * row.terms[index]! ** 2) + precision);
+        (calculateSum(rows, (row) => row.weight * row.terms[index]! ** 2) + precision);
       coefficients[index]! += change;
       for (const row of rows) row.residual -= change * row.terms[index]!;
     });
@@ -71,7 +72,7 @@ function connectRowNeighbors(midlines: readonly Midline[], levelPoint: PointTran
   return lines
     .filter(({ start, end, thickness }) => end.x - start.x < MAX_PRICE_ASPECT_RATIO * thickness)
     .flatMap((line) => {
-      const neighbor = findMaxBy(
+      const neighbor = findMaximum(
         lines.filter(
           ({ end, y }) =>
             end.x < line.start.x && Math.abs(y - line.y) < MAX_PAIR_OFFSET * line.thickness

@@ -1,4 +1,5 @@
-import { findMaxBy, sumBy } from '../statistics';
+import { calculateSum } from '../../collections';
+import { findMaximum } from '../statistics';
 import { fitColumnTransform } from './alignColumns';
 import { fitRowTransform, type Midline, type PointTransform } from './levelRows';
 import {
@@ -22,8 +23,8 @@ export function fitPageTransform(
 ): PointTransform {
   const selectParallel = (angle: number): TextRegion[] =>
     regions.filter((region) => isParallel(region, angle));
-  const textAngle = findMaxBy([pageAngle, pageAngle + QUARTER_TURN], (angle) =>
-    sumBy(selectParallel(angle), getAspectRatio)
+  const textAngle = findMaximum([pageAngle, pageAngle + QUARTER_TURN], (angle) =>
+    calculateSum(selectParallel(angle), getAspectRatio)
   )!;
   const { left, top, right, bottom } = getBounds(
     regions.flatMap(getCorners).map((corner) => rotatePoint(corner, -textAngle))

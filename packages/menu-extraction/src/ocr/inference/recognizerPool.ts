@@ -2,7 +2,8 @@ import { Worker } from 'node:worker_threads';
 
 import type { InferenceSession } from 'onnxruntime-node';
 
-import { findMaxBy, sumBy } from '../statistics';
+import { calculateSum } from '../../collections';
+import { findMaximum } from '../statistics';
 
 /** Gray levels in row-major order, from -1 for ink to 1 for the background. */
 export interface GrayCrop {
@@ -17,19 +18,19 @@ export interface RecognizerInput {
   tallCrop?: GrayCrop;
 }
 
-/** Row-major matrices. A frame is 8 crop pixels wide and has 2 steps. */
-export interface RecognizerOutput {
-  /** Probabilities by step and class. */
-  bases: Float32Array;
-  innerMarks: Float32Array;
-  outerMarks: Float32Array;
-  /** The frames that may hold a Han character; each has a row in the next two matrices. */
+/** The classifiers of the head. `pretrained` is PP-OCRv4's own prediction of the base. */
+export type Factor = 'base' | 'innerMark' | 'outerMark' | 'han' | 'pretrained';
+
+/**
+ * The most probable classes of each factor as row-major matrices. `pretrained` has a row per frame
+ * of 8 crop pixels, `han` a row per entry of `hanFrames`, and the others a row per half frame.
+ */
+export interface RecognizerOutput extends Record<
+  `${Factor}${'Classes' | 'Probabilities'}`,
+  Float32Array
+> {
+  /** The frames that may hold a Han character. */
   hanFrames: Float32Array;
-  hanClasses: Float32Array;
-  hanProbabilities: Float32Array;
-  /** By frame, the base class that PP-OCRv4 alone finds most probable. */
-  pretrainedClasses: Float32Array;
-  pretrainedProbabilities: Float32Array;
   /** The probabilities that the glyphs are rotated counterclockwise by 0, 1, 2 or 3 × 90°. */
   orientations: Float32Array;
 }
@@ -57,7 +58,7 @@ class RecognizerThread {
   }
 
   get pendingPixelCount(): number {
-    return sumBy(this.requests, ({ pixelCount }) => pixelCount);
+    return calculateSum(this.requests, ({ pixelCount }) => pixelCount);
   }
 
   runRecognizer(input: RecognizerInput): Promise<RecognizerOutput> {
@@ -95,5 +96,6 @@ export function createRecognizerPool(
 ): Recognizer {
   const createWorker = (): Worker => new Worker(workerPath, { workerData, execArgv: [] });
   const threads = Array.from({ length: threadCount }, () => new RecognizerThread(createWorker));
-  return (input) => findMaxBy(threads, (thread) => -thread.pendingPixelCount)!.runRecognizer(input);
+  return (input) =>
+    findMaximum(threads, (thread) => -thread.pendingPixelCount)!.runRecognizer(input);
 }

@@ -1,5 +1,5 @@
 import type { RgbImage } from '../../image/rgbImage';
-import { getRegionPoint, rotatePoint, type TextRegion } from '../geometry/textRegion';
+import { getRegionPoint, type Point, rotatePoint, type TextRegion } from '../geometry/textRegion';
 import type { GrayCrop } from '../inference/recognizerPool';
 import { clampValue } from '../statistics';
 
@@ -22,19 +22,36 @@ export function convertToGray({ pixels, width, height }: RgbImage): GrayImage {
   return { levels, width, height };
 }
 
-function sampleBilinear({ levels, width, height }: GrayImage, x: number, y: number): number {
-  const column = clampValue(x - 0.5, 0, width - 1);
-  const row = clampValue(y - 0.5, 0, height - 1);
-  const fraction = column - (column | 0);
-  const index = (row | 0) * width + (column | 0);
-  const top = levels[index]! * (1 - fraction) + levels[index + 1]! * fraction;
-  const bottom = levels[index + width]! * (1 - fraction) + levels[index + width + 1]! * fraction;
-  return top + (bottom - top) * (row - (row | 0));
+/** Adds `sampleCount` bilinear samples to each element of `sums`, along a line through `image`. */
+function addRowSamples(
+  sums: Float32Array,
+  { levels, width, height }: GrayImage,
+  start: Point,
+  step: Point,
+  sampleCount: number
+): void {
+  let x = start.x + step.x / 2 - 0.5;
+  let y = start.y + step.y / 2 - 0.5;
+  for (let outputIndex = 0; outputIndex < sums.length; outputIndex++) {
+    for (let sample = 0; sample < sampleCount; sample++, x += step.x, y += step.y) {
+      const column = x < 0 ? 0 : x > width - 1 ? width - 1 : x;
+      const row = y < 0 ? 0 : y > height - 1 ? height - 1 : y;
+      const fraction = column - (column | 0);
+      const index = (row | 0) * width + (column | 0);
+      const top = levels[index]! * (1 - fraction) + levels[index + 1]! * fraction;
+      const bottom =
+        levels[index + width]! * (1 - fraction) + levels[index + width + 1]! * fraction;
+      sums[outputIndex]! += top + (bottom - top) * (row - (row | 0));
+    }
+  }
 }
 
 /** Stretches the levels to [-1, 1], and inverts them if the border is darker than the interior. */
 function normalizeLevels({ levels, width }: GrayCrop): void {
-  let [min, max, sum, borderSum] = [Infinity, -Infinity, 0, 0];
+  let min = Infinity;
+  let max = -Infinity;
+  let sum = 0;
+  let borderSum = 0;
   for (let index = 0; index < levels.length; index++) {
     const level = levels[index]!;
     if (level < min) min = level;
@@ -57,21 +74,18 @@ export function cropRegion(
   height: number
 ): GrayCrop {
   const oversampling = clampValue(Math.round(region.thickness / height), 1, MAX_OVERSAMPLING);
-  const origin = getRegionPoint(region, -region.length / 2, -region.thickness / 2);
-  const columnStep = rotatePoint({ x: region.length / width / oversampling, y: 0 }, region.angle);
-  const rowStep = rotatePoint({ x: 0, y: region.thickness / height / oversampling }, region.angle);
+  const step = rotatePoint({ x: region.length / width / oversampling, y: 0 }, region.angle);
   const levels = new Float32Array(width * height);
   for (let row = 0; row < height * oversampling; row++) {
-    const rowOffset = Math.floor(row / oversampling) * width;
-    let x = origin.x + (row + 0.5) * rowStep.x + columnStep.x / 2;
-    let y = origin.y + (row + 0.5) * rowStep.y + columnStep.y / 2;
-    for (let index = rowOffset; index < rowOffset + width; index++) {
-      for (let sample = 0; sample < oversampling; sample++) {
-        levels[index]! += sampleBilinear(image, x, y);
-        x += columnStep.x;
-        y += columnStep.y;
-      }
-    }
+    const offset = Math.floor(row / oversampling) * width;
+    const across = ((row + 0.5) / (height * oversampling) - 0.5) * region.thickness;
+    addRowSamples(
+      levels.subarray(offset, offset + width),
+      image,
+      getRegionPoint(region, -region.length / 2, across),
+      step,
+      oversampling
+    );
   }
   const crop = { levels, width, height };
   normalizeLevels(crop);

@@ -1,15 +1,24 @@
 import alphabet from '../../../models/recognizer-alphabet.json' with { type: 'json' };
-import type { RecognizerOutput } from '../inference/recognizerPool';
+import { calculateSum } from '../../collections';
+import type { Factor, RecognizerOutput } from '../inference/recognizerPool';
 
 export const FRAME_WIDTH_PX = 8;
 const STEPS_PER_FRAME = 2;
 const MIN_CANDIDATE_PROBABILITY = 0.001;
 const MAX_CANDIDATE_COUNT = 8;
-const BLANK_CLASS = 0;
+/** The head's readings count for at most this share beside PP-OCRv4's own. */
+const OVERRULED_SHARE = 0.3;
+const MIN_KEPT_PROBABILITY = 0.7;
 
-const BASES = ['', ...alphabet.bases];
-const INNER_MARKS = ['', ...alphabet.innerMarks];
-const OUTER_MARKS = ['', ...alphabet.outerMarks];
+/** The text of each class. The empty base is the CTC blank. */
+const CLASS_TEXTS: Record<Factor, string[]> = {
+  base: ['', ...alphabet.bases],
+  innerMark: ['', ...alphabet.innerMarks],
+  outerMark: ['', ...alphabet.outerMarks],
+  han: [...alphabet.hanCharacters],
+  pretrained: ['', ...alphabet.bases],
+};
+const UNKNOWN_TO_PRETRAINED = /[ \p{Sc}ßœŒđĐı]/u;
 const THAI_CLUSTER = /^[ก-ฮ][\u0e31-\u0e4d]+$/;
 
 export interface Candidate {
@@ -26,90 +35,101 @@ export interface Glyph extends Candidate {
   isRaised: boolean;
 }
 
-function listCandidates(matrix: Float32Array, step: number, classes: string[]): Candidate[] {
+export function countSteps(output: RecognizerOutput): number {
+  return STEPS_PER_FRAME * output.pretrainedClasses.length;
+}
+
+export function getStep({ x }: Glyph): number {
+  return Math.floor((x * STEPS_PER_FRAME) / FRAME_WIDTH_PX);
+}
+
+export function hasBase({ text }: Candidate, base: string | undefined): boolean {
+  return text.normalize('NFD')[0] === base;
+}
+
+function getColumnCount(output: RecognizerOutput, factor: Factor): number {
+  if (factor === 'pretrained') return 1;
+  const rowCount = factor === 'han' ? output.hanFrames.length : countSteps(output);
+  return output[`${factor}Classes`].length / rowCount;
+}
+
+export function listCandidates(output: RecognizerOutput, factor: Factor, row: number): Candidate[] {
+  const classes = output[`${factor}Classes`];
+  const probabilities = output[`${factor}Probabilities`];
+  const columnCount = getColumnCount(output, factor);
   const candidates: Candidate[] = [];
-  for (let index = 0; index < classes.length; index++) {
-    const probability = matrix[step * classes.length + index]!;
-    if (probability >= MIN_CANDIDATE_PROBABILITY)
-      candidates.push({ text: classes[index]!, probability });
+  for (let index = Math.max(0, row * columnCount); index < (row + 1) * columnCount; index++) {
+    if (probabilities[index]! < MIN_CANDIDATE_PROBABILITY) break;
+    candidates.push({
+      text: CLASS_TEXTS[factor][classes[index]!]!,
+      probability: probabilities[index]!,
+    });
   }
   return candidates;
 }
 
-function listHanCandidates(output: RecognizerOutput, step: number): Candidate[] {
-  const row = output.hanFrames.indexOf(Math.floor(step / STEPS_PER_FRAME));
-  const columnCount = row < 0 ? 0 : output.hanClasses.length / output.hanFrames.length;
-  return Array.from({ length: columnCount }, (_, column) => ({
-    text: alphabet.hanCharacters.charAt(output.hanClasses[row * columnCount + column]!),
-    probability: output.hanProbabilities[row * columnCount + column]!,
-  }));
-}
-
-/** Returns the combinations of `base` and the marks at `step` that form a real character. */
-function listMarkedCandidates(output: RecognizerOutput, step: number, base: string): Candidate[] {
-  const probabilities = new Map([[base, Number.EPSILON]]);
-  let sum = Number.EPSILON;
-  for (const inner of listCandidates(output.innerMarks, step, INNER_MARKS)) {
-    for (const outer of listCandidates(output.outerMarks, step, OUTER_MARKS)) {
-      const text = (base + inner.text + outer.text.replace(alphabet.raisedMark, '')).normalize();
-      if (text.length > 1 && !THAI_CLUSTER.test(text)) continue;
-      const probability = inner.probability * outer.probability;
-      probabilities.set(text, (probabilities.get(text) ?? 0) + probability);
-      sum += probability;
-    }
+/** Returns the combinations of `base` and `marks` that form a real character. */
+function combineMarks(base: string, marks: readonly Candidate[]): Candidate[] {
+  const unmarked = { text: base, probability: Number.EPSILON };
+  const candidates = [unmarked];
+  for (const mark of marks) {
+    const text = mark.text ? (base + mark.text).normalize() : base;
+    if (text === base) unmarked.probability += mark.probability;
+    else if (text.length === 1 || THAI_CLUSTER.test(text)) candidates.push({ ...mark, text });
   }
-  return Array.from(probabilities, ([text, probability]) => ({
-    text,
-    probability: probability / sum,
-  }));
+  return scaleCandidates(
+    candidates,
+    1 / calculateSum(candidates, ({ probability }) => probability)
+  );
 }
 
-function decodeGlyph(output: RecognizerOutput, step: number): Glyph {
-  const candidates = listCandidates(output.bases, step, BASES)
-    .filter(({ text }) => text !== '')
-    .flatMap((base) =>
-      (base.text === alphabet.hanBase
-        ? listHanCandidates(output, step)
-        : listMarkedCandidates(output, step, base.text)
-      ).map(({ text, probability }) => ({ text, probability: probability * base.probability }))
+function scaleCandidates(candidates: readonly Candidate[], scale: number): Candidate[] {
+  return candidates.map(({ text, probability }) => ({ text, probability: probability * scale }));
+}
+
+export function decodeGlyph(output: RecognizerOutput, step: number): Glyph {
+  const outerMarks = listCandidates(output, 'outerMark', step);
+  const marks = listCandidates(output, 'innerMark', step).flatMap((inner) =>
+    outerMarks.map((outer) => ({
+      text: inner.text + (outer.text === alphabet.raisedMark ? '' : outer.text),
+      probability: inner.probability * outer.probability,
+    }))
+  );
+  const expandBase = (base: string): Candidate[] =>
+    base === alphabet.hanBase
+      ? listCandidates(output, 'han', output.hanFrames.indexOf(Math.floor(step / STEPS_PER_FRAME)))
+      : combineMarks(base, marks);
+  const candidates = listCandidates(output, 'base', step)
+    .flatMap(({ text, probability }) =>
+      text ? scaleCandidates(expandBase(text), probability) : []
     )
     .sort((left, right) => right.probability - left.probability)
     .slice(0, MAX_CANDIDATE_COUNT);
-  const raisedIndex = step * OUTER_MARKS.length + OUTER_MARKS.indexOf(alphabet.raisedMark);
   return {
-    ...(candidates[0] ?? { text: '', probability: 0 }),
+    text: candidates[0]?.text ?? '',
+    probability: candidates[0]?.probability ?? 0,
     candidates,
     x: ((step + 0.5) * FRAME_WIDTH_PX) / STEPS_PER_FRAME,
-    isRaised: output.outerMarks[raisedIndex]! > 0.5,
+    isRaised: outerMarks[0]?.text === alphabet.raisedMark,
   };
 }
 
-/** Collapses a CTC path: returns the most probable index of each run of a non-blank class. */
-function findPeaks(
-  classes: ArrayLike<number>,
-  getProbability: (index: number) => number
-): number[] {
+/** Decodes by greedy CTC: returns the most probable row of each run of one non-blank class. */
+function findPeaks(output: RecognizerOutput, factor: 'base' | 'pretrained'): number[] {
+  const classes = output[`${factor}Classes`];
+  const probabilities = output[`${factor}Probabilities`];
+  const columnCount = getColumnCount(output, factor);
   const peaks: number[] = [];
-  for (let index = 0; index < classes.length; index++) {
-    if (classes[index] === BLANK_CLASS) continue;
-    if (classes[index] !== classes[index - 1]) peaks.push(index);
-    else if (getProbability(index) > getProbability(peaks.at(-1)!)) peaks[peaks.length - 1] = index;
+  for (let index = 0; index < classes.length; index += columnCount) {
+    if (classes[index] === 0) continue;
+    if (classes[index] !== classes[index - columnCount]) peaks.push(index);
+    else if (probabilities[index]! > probabilities[peaks.at(-1)!]!) peaks[peaks.length - 1] = index;
   }
-  return peaks;
+  return peaks.map((index) => index / columnCount);
 }
 
 export function decodeGlyphs(output: RecognizerOutput): Glyph[] {
-  const classes = Array.from({ length: output.bases.length / BASES.length }, (_, step) => {
-    const probabilities = output.bases.subarray(step * BASES.length);
-    let bestClass = BLANK_CLASS;
-    for (let index = 1; index < BASES.length && probabilities[bestClass]! <= 0.5; index++) {
-      if (probabilities[index]! > probabilities[bestClass]!) bestClass = index;
-    }
-    return bestClass;
-  });
-  return findPeaks(classes, (step) => output.bases[step * BASES.length + classes[step]!]!).map(
-    (step) => decodeGlyph(output, step)
-  );
+  return findPeaks(output, 'base').map((step) => decodeGlyph(output, step));
 }
 
 /**
@@ -117,33 +137,31 @@ export function decodeGlyphs(output: RecognizerOutput): Glyph[] {
  * spaces, accents and currency signs, so those are taken from the head's `glyphs`.
  */
 export function decodePretrainedGlyphs(
-  { pretrainedClasses, pretrainedProbabilities }: RecognizerOutput,
+  output: RecognizerOutput,
   glyphs: readonly Glyph[]
 ): Glyph[] {
   const keptGlyphs = glyphs.filter(
-    ({ text, probability }) => /[ \p{Sc}ßœŒđĐı]/u.test(text) && probability > 0.7
+    ({ text, probability }) =>
+      UNKNOWN_TO_PRETRAINED.test(text) && probability >= MIN_KEPT_PROBABILITY
   );
-  const pretrainedGlyphs = findPeaks(
-    pretrainedClasses,
-    (frame) => pretrainedProbabilities[frame]!
-  ).flatMap((frame) => {
+  const pretrainedGlyphs = findPeaks(output, 'pretrained').flatMap((frame) => {
     const x = (frame + 0.5) * FRAME_WIDTH_PX;
-    const isNear = (glyph: Glyph): boolean => Math.abs(glyph.x - x) < FRAME_WIDTH_PX;
-    if (keptGlyphs.some((glyph) => glyph.text !== ' ' && isNear(glyph))) return [];
-    const base = BASES[pretrainedClasses[frame]!]!;
-    const match = glyphs.find((glyph) => isNear(glyph) && glyph.text.normalize('NFD')[0] === base);
-    const candidate = { text: match?.text ?? base, probability: pretrainedProbabilities[frame]! };
-    const candidates = [candidate, ...((match ?? glyphs.find(isNear))?.candidates ?? [])];
+    const nearGlyphs = glyphs.filter(
+      (glyph) => glyph.text !== ' ' && Math.abs(glyph.x - x) < FRAME_WIDTH_PX
+    );
+    const [base] = listCandidates(output, 'pretrained', frame);
+    const match = nearGlyphs.find((glyph) => hasBase(glyph, base?.text));
+    const counterpart = match ?? nearGlyphs[0];
+    if (!base || (counterpart && keptGlyphs.includes(counterpart))) return [];
+    const candidate = { text: match?.text ?? base.text, probability: base.probability };
+    const otherCandidates = scaleCandidates(
+      counterpart?.candidates ?? [],
+      OVERRULED_SHARE * base.probability
+    );
     return [
       {
         ...candidate,
-        candidates: candidates.map((other) => ({
-          ...other,
-          probability: Math.min(
-            other.probability,
-            other === candidate ? 1 : 0.3 * candidate.probability
-          ),
-        })),
+        candidates: [candidate, ...otherCandidates],
         x,
         isRaised: match?.isRaised ?? false,
       },

@@ -14,5 +14,6 @@ export function formatWord(glyphs: readonly Glyph[]): string {
       return glyphs[index - 1]?.isRaised === false && /[\p{L}(]/u.test(text) ? ` ${text}` : text;
     })
     .join('')
+    .replace(/(?<=[一二三四五六七八九〇])[0Oo]+(?![\w.,])/g, (zeros) => '〇'.repeat(zeros.length))
     .replace(/\u0e4d([\u0e48-\u0e4b]?)\u0e32/g, '$1\u0e33'); // Thai SARA AM is read in two parts.
 }

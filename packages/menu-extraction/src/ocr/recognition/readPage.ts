@@ -1,3 +1,4 @@
+import { calculateSum } from '../../collections';
 import {
   alignRegion,
   getAspectRatio,
@@ -6,12 +7,13 @@ import {
   turnRegion,
   wrapAngle,
 } from '../geometry/textRegion';
-import { calculateWeightedQuantile, findMaxBy, sumBy } from '../statistics';
+import { calculateWeightedQuantile, findMaximum } from '../statistics';
 import { decodePretrainedGlyphs } from './decodeGlyphs';
 import { isAlphanumeric, type Reading, type RegionReader } from './readRegion';
 import { listPageScripts } from './resolveScripts';
 
-const ORIENTATION_SAMPLE_COUNT = 10;
+const ORIENTATION_SAMPLE_COUNT = 16;
+const MIN_SAMPLE_ASPECT_RATIO = 2;
 /** An upright region that is narrower than this holds vertical text or one narrow glyph. */
 const MAX_VERTICAL_ASPECT_RATIO = 0.7;
 const MIN_GLYPH_ASPECT_RATIO = 0.4;
@@ -29,8 +31,8 @@ export interface PageReading {
 /** Returns the page angle, a multiple of 90° from `skewAngle`, that makes most glyphs upright. */
 function choosePageAngle(samples: readonly Reading[], skewAngle: number): number {
   const angles = [0, 1, 2, 3].map((turnCount) => skewAngle + turnCount * QUARTER_TURN);
-  return findMaxBy(angles, (angle) =>
-    sumBy(samples, ({ region, output }) =>
+  return findMaximum(angles, (angle) =>
+    calculateSum(samples, ({ region, output }) =>
       output.orientations.at(Math.round((region.angle - angle) / QUARTER_TURN) % 4)!
     )
   )!;
@@ -48,7 +50,7 @@ function listDirections(region: TextRegion, pageAngle: number): TextRegion[] {
 
 /** Rises with each probable glyph and falls with each doubtful one. */
 function scoreReading({ glyphs }: Reading): number {
-  return sumBy(glyphs.filter(isAlphanumeric), ({ probability }) => probability - 0.6);
+  return calculateSum(glyphs.filter(isAlphanumeric), ({ probability }) => probability - 0.6);
 }
 
 function isDoubtful({ glyphs }: Reading): boolean {
@@ -71,12 +73,19 @@ function retryDoubtfulReadings(readings: Reading[], readRegion: RegionReader): P
         const options = [retry, reading];
         if (isLatinPage)
           options.push({ ...retry, glyphs: decodePretrainedGlyphs(retry.output, retry.glyphs) });
-        return findMaxBy(options, scoreReading)!;
+        return findMaximum(options, scoreReading)!;
       })
   );
 }
 
-/** Determines which way up the page is from its longest lines, and reads all `regions`. */
+/** Returns up to `ORIENTATION_SAMPLE_COUNT` elongated regions from all over the page. */
+function selectSamples(regions: readonly TextRegion[]): TextRegion[] {
+  const candidates = regions.filter((region) => getAspectRatio(region) >= MIN_SAMPLE_ASPECT_RATIO);
+  const stride = Math.ceil(candidates.length / ORIENTATION_SAMPLE_COUNT);
+  return candidates.filter((_, index) => index % stride === 0);
+}
+
+/** Determines which way up the page is, and reads all `regions`. */
 export async function readPage(
   regions: TextRegion[],
   readRegion: RegionReader
@@ -87,7 +96,7 @@ export async function readPage(
         const readings = listDirections(region, angle).map((directed) =>
           readRegion(directed, 'fast')
         );
-        return findMaxBy(await Promise.all(readings), scoreReading)!;
+        return findMaximum(await Promise.all(readings), scoreReading)!;
       })
     );
   const skewAngle = calculateWeightedQuantile(
@@ -96,12 +105,13 @@ export async function readPage(
     ({ angle }) => wrapAngle(angle, QUARTER_TURN),
     getAspectRatio
   );
-  const sortedRegions = regions.toSorted(
-    (left, right) => getAspectRatio(right) - getAspectRatio(left)
-  );
-  const samples = await readRegions(sortedRegions.slice(0, ORIENTATION_SAMPLE_COUNT), skewAngle);
+  const sampleRegions = selectSamples(regions);
+  const samples = await readRegions(sampleRegions, skewAngle);
   const pageAngle = choosePageAngle(samples, skewAngle);
-  const readings = pageAngle === skewAngle ? samples : [];
-  readings.push(...(await readRegions(sortedRegions.slice(readings.length), pageAngle)));
+  const otherRegions = regions.filter((region) => !sampleRegions.includes(region));
+  const readings =
+    pageAngle === skewAngle
+      ? [...samples, ...(await readRegions(otherRegions, pageAngle))]
+      : await readRegions(regions, pageAngle);
   return { pageAngle, readings: await retryDoubtfulReadings(readings, readRegion) };
 }

@@ -1,6 +1,7 @@
+import { calculateSum } from '../../collections';
 import { getAspectRatio, type TextRegion } from '../geometry/textRegion';
 import type { GrayCrop, Recognizer, RecognizerOutput } from '../inference/recognizerPool';
-import { clampValue, sumBy } from '../statistics';
+import { clampValue } from '../statistics';
 import { cropRegion, type GrayImage } from './cropRegion';
 import { decodeGlyphs, FRAME_WIDTH_PX, type Glyph } from './decodeGlyphs';
 
@@ -8,8 +9,9 @@ const CROP_HEIGHT_PX = 32;
 const TALL_CROP_HEIGHT_PX = 48;
 const MIN_FRAME_COUNT = 4;
 const MAX_FRAME_COUNT = 500;
-/** The crop width of a square region. */
-const UNIT_WIDTHS_PX = { fast: 32, precise: 48 };
+/** Crop pixels per unit of aspect ratio. Long lines are mostly narrow lower case and need more. */
+const UNIT_WIDTH_PX = { short: 31, long: 36, precise: 48 };
+const MIN_LONG_ASPECT_RATIO = 9;
 
 export interface Reading {
   region: TextRegion;
@@ -23,7 +25,10 @@ export type RegionReader = (region: TextRegion, mode: 'fast' | 'precise') => Pro
 
 export function createRegionReader(image: GrayImage, runRecognizer: Recognizer): RegionReader {
   return async (region, mode) => {
-    const frameCount = Math.round((getAspectRatio(region) * UNIT_WIDTHS_PX[mode]) / FRAME_WIDTH_PX);
+    const aspectRatio = getAspectRatio(region);
+    const lengthClass = aspectRatio < MIN_LONG_ASPECT_RATIO ? 'short' : 'long';
+    const unitWidth = UNIT_WIDTH_PX[mode === 'precise' ? mode : lengthClass];
+    const frameCount = Math.ceil((aspectRatio * unitWidth) / FRAME_WIDTH_PX);
     const width = FRAME_WIDTH_PX * clampValue(frameCount, MIN_FRAME_COUNT, MAX_FRAME_COUNT);
     const crop = cropRegion(image, region, width, CROP_HEIGHT_PX);
     const tallCrop =
@@ -40,5 +45,7 @@ export function isAlphanumeric({ text }: Glyph): boolean {
 /** Returns the mean probability of the letters, digits and currency signs; 0 if there are none. */
 export function calculateConfidence(glyphs: readonly Glyph[]): number {
   const scoredGlyphs = glyphs.filter(isAlphanumeric);
-  return sumBy(scoredGlyphs, ({ probability }) => probability) / Math.max(1, scoredGlyphs.length);
+  return (
+    calculateSum(scoredGlyphs, ({ probability }) => probability) / Math.max(1, scoredGlyphs.length)
+  );
 }

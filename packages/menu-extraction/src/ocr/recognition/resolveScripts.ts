@@ -1,5 +1,6 @@
-import { findMaxBy, sumBy } from '../statistics';
-import { type Glyph, splitWords } from './decodeGlyphs';
+import { calculateSum } from '../../collections';
+import { findMaximum } from '../statistics';
+import { type Glyph, joinTexts, splitWords } from './decodeGlyphs';
 import type { Reading } from './readRegion';
 
 const SCRIPT_PATTERNS = {
@@ -19,20 +20,31 @@ const ALPHABETS: Script[] = ['latin', 'cyrillic', 'greek'];
 const MIN_EVIDENCE_PROBABILITY = 0.9;
 const MIN_EVIDENCE_GLYPH_COUNT = 6;
 const MIN_SCRIPT_WEIGHT = 0.01;
+/** The weights of Vietnamese and of other non-ASCII Latin letters on a page that has too few. */
+const RARE_LETTER_GROUPS = [
+  { pattern: /[ăđơưẠ-ỹ]/iu, weight: 0.03 },
+  { pattern: /[À-ɏḀ-ỹ]/u, weight: 0.25 },
+];
+const MIN_RARE_LETTER_COUNT = 3;
 
-type ScriptWeights = (script: Script) => number;
+type ScriptWeights = (script: Script, text: string) => number;
 
 function getScript(text: string): Script | undefined {
   return SCRIPTS.find((script) => SCRIPT_PATTERNS[script].test(text));
 }
 
+function listCertainGlyphs(readings: readonly Reading[]): Glyph[] {
+  return readings.flatMap(({ glyphs }) =>
+    glyphs.filter(({ probability }) => probability >= MIN_EVIDENCE_PROBABILITY)
+  );
+}
+
 /** Returns Latin and the other scripts that the page evidently has, with their certain glyph counts. */
 export function listPageScripts(readings: readonly Reading[]): Map<Script, number> {
   const counts = new Map<Script, number>([['latin', 1]]);
-  for (const { text, probability } of readings.flatMap(({ glyphs }) => glyphs)) {
+  for (const { text } of listCertainGlyphs(readings)) {
     const script = getScript(text);
-    if (script && probability >= MIN_EVIDENCE_PROBABILITY)
-      counts.set(script, (counts.get(script) ?? 0) + 1);
+    if (script) counts.set(script, (counts.get(script) ?? 0) + 1);
   }
   const minCount = Math.min(MIN_EVIDENCE_GLYPH_COUNT, Math.max(...counts.values()) / 4);
   return new Map([...counts].filter(([script, count]) => script === 'latin' || count >= minCount));
@@ -42,7 +54,7 @@ function weightGlyph(glyph: Glyph, getWeight: ScriptWeights): Glyph {
   const candidates = glyph.candidates
     .map(({ text, probability }) => {
       const script = getScript(text);
-      return { text, probability: probability * (script ? getWeight(script) : 1) };
+      return { text, probability: probability * (script ? getWeight(script, text) : 1) };
     })
     .sort((left, right) => right.probability - left.probability);
   return { ...glyph, ...candidates[0], candidates };
@@ -51,19 +63,27 @@ function weightGlyph(glyph: Glyph, getWeight: ScriptWeights): Glyph {
 /** Reads each word in one alphabet, and penalizes the scripts that the rest of the page lacks. */
 export function resolveScripts(readings: readonly Reading[]): Glyph[][][] {
   const counts = listPageScripts(readings);
-  const getPageWeight: ScriptWeights = (script) => (counts.has(script) ? 1 : MIN_SCRIPT_WEIGHT);
+  const certainText = joinTexts(listCertainGlyphs(readings));
+  const absentGroups = RARE_LETTER_GROUPS.filter(
+    ({ pattern }) => certainText.split(pattern).length <= MIN_RARE_LETTER_COUNT
+  );
+  const getPageWeight: ScriptWeights = (script, text) =>
+    counts.has(script)
+      ? (absentGroups.find(({ pattern }) => pattern.test(text))?.weight ?? 1)
+      : MIN_SCRIPT_WEIGHT;
   const resolveWord = (word: Glyph[]): Glyph[] => {
     const variants = ALPHABETS.filter((alphabet) => counts.has(alphabet)).map((alphabet) => {
-      const getWeight: ScriptWeights = (script) =>
+      const getWeight: ScriptWeights = (script, text) =>
         script !== alphabet && ALPHABETS.includes(script)
           ? MIN_SCRIPT_WEIGHT ** 2
-          : getPageWeight(script);
+          : getPageWeight(script, text);
       const glyphs = word.map((glyph) => weightGlyph(glyph, getWeight));
       const score =
-        Math.log(counts.get(alphabet)!) + sumBy(glyphs, ({ probability }) => Math.log(probability));
+        Math.log(counts.get(alphabet)!) +
+        calculateSum(glyphs, ({ probability }) => Math.log(probability + Number.EPSILON));
       return { glyphs, score };
     });
-    return findMaxBy(variants, ({ score }) => score)!.glyphs;
+    return findMaximum(variants, ({ score }) => score)!.glyphs;
   };
   return readings.map(({ glyphs }) => splitWords(glyphs).map(resolveWord));
 }

@@ -19,7 +19,9 @@ export interface Span {
 export function createInkMask({ levels, width, height }: GrayCrop): InkMask {
   let threshold = 0;
   for (let iteration = 0; iteration < THRESHOLD_ITERATION_COUNT; iteration++) {
-    let [inkSum, inkCount, backgroundSum] = [0, 0, 0];
+    let inkSum = 0;
+    let inkCount = 0;
+    let backgroundSum = 0;
     for (let index = 0; index < levels.length; index++) {
       const level = levels[index]!;
       if (level < threshold) {

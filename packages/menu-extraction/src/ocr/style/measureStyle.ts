@@ -1,5 +1,5 @@
 import type { TextStyle } from '../../textPage';
-import { findMaxBy } from '../statistics';
+import { findMaximum } from '../statistics';
 import { countInk, findLongestRun, type InkMask, type Span } from './inkMask';
 
 const SLANT_CANDIDATES = [0, -0.1, 0.1, 0.2, 0.3, 0.4];
@@ -38,7 +38,10 @@ function measureColor(
   maskValue: number,
   sampleColor: ColorSampler
 ): Color {
-  let [red, green, blue, pixelCount] = [0, 0, 0, 0];
+  let red = 0;
+  let green = 0;
+  let blue = 0;
+  let pixelCount = 0;
   for (let row = rows.start; row < rows.end; row += COLOR_SAMPLING_STRIDE_PX) {
     for (let column = columns.start; column < columns.end; column += COLOR_SAMPLING_STRIDE_PX) {
       if (mask.isInk[row * mask.width + column] !== maskValue) continue;
@@ -68,7 +71,7 @@ function measureStrokeWidth({ mask, columns, rows }: WordArea): number {
 /** Returns the shear that concentrates the ink in the fewest columns. */
 function measureSlant({ mask: { isInk, width, height }, columns, rows }: WordArea): number {
   const columnCounts = new Uint8Array(columns.end - columns.start + 2 * height);
-  return findMaxBy(SLANT_CANDIDATES, (slant) => {
+  return findMaximum(SLANT_CANDIDATES, (slant) => {
     let pairCount = 0;
     columnCounts.fill(0);
     for (let row = rows.start; row < rows.end; row++) {
