@@ -1,6 +1,6 @@
 import { startAnalyzerPool } from '@dishvane/backend';
 
-import { startWebsite } from '../dev/links/website';
+import { startWebsite } from '../backend/src/links/__tests__/website';
 import { startDevServer } from '../dev/server/devServer';
 import { expectAccessible } from './support/accessibility';
 import { expect, test as baseTest } from './support/fixtures';

@@ -1,7 +1,7 @@
 import { expect, onTestFinished } from 'vitest';
 
 import { createPdf, drawSection } from '../../../../dev/links/createPdf';
-import { LOOPBACK_NETWORK, startWebsite } from '../../../../dev/links/website';
+import { LOOPBACK_NETWORK, startWebsite } from './website';
 import { extractLinkedMenu } from '../extractLinkedMenu';
 
 export const DISHES = ['Pad Thai', 'Green Curry', 'Tom Yum Soup', 'Chicken Satay', 'Fried Rice'];

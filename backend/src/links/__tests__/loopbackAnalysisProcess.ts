@@ -1,5 +1,5 @@
 // The analysis process of the tests whose restaurant site runs on loopback.
-import { LOOPBACK_NETWORK } from '../../../../dev/links/website';
+import { LOOPBACK_NETWORK } from './website';
 import { analyzeSource } from '../../analysis/analyzeSource';
 import { serveAnalyzer } from '../../analysis/serveAnalyzer';
 

@@ -1,7 +1,7 @@
 // Every URL and DNS answer here is that of a server that the test starts on loopback.
 import { describe, expect, it, vi } from 'vitest';
 
-import { LOOPBACK_NETWORK } from '../../../../dev/links/website';
+import { LOOPBACK_NETWORK } from './website';
 import { isPublicAddress } from '../network';
 import {
   DISHES,

@@ -29,6 +29,7 @@ describe('prices', () => {
 
   it.each([
     '<h2>Tacos, 4.00 each</h2><ul><li>Carnitas</li><li>Shrimp</li><li>Mushroom</li></ul>',
+    '<p><b>Tacos</b></p><p>4.00</p><p class="a">Carnitas</p><p class="a">Shrimp</p><p class="a">Mushroom</p>',
     '<h2>Tacos</h2><p>4.00 each</p><h4>Carnitas</h4><h4>Shrimp</h4><h4>Mushroom</h4>',
   ])('gives a group its price in %s', (markup) => {
     expect(
@@ -107,6 +108,24 @@ describe('item boundaries', () => {
     ]);
   });
 
+  it('keeps the options in a description with their dish', () => {
+    const options = [
+      'or with prawns <b>– 18</b></p>',
+      '</p><ul><li>Tofu <em>– fried</em><li>Chicken <em>– grilled</em><li>Beef <em>– braised</em></ul>',
+      '</p>',
+    ];
+    const page = renderRows(
+      ROWS,
+      (name, _, text) =>
+        `<p class="x">${name.toUpperCase()}</p><p class="y">${text.toLowerCase()} <b>– 14</b> ${options.shift()}`
+    );
+    expect(readMenu(page).items).toMatchObject([
+      { name: 'PAD THAI', price: '14', description: expect.stringContaining('prawns') },
+      { name: 'GREEN CURRY', price: '14', description: expect.stringContaining('Tofu') },
+      { name: 'TOM YUM', price: '14' },
+    ]);
+  });
+
   it('reads one item where every dish has the same variants', () => {
     const cards = renderRows(
       ROWS,
@@ -159,6 +178,25 @@ describe('item boundaries', () => {
         `<p><b>Aus der Küche</b></p>${renderRows(rows, (name, price) => `<p>${name} <b>${price}</b></p>`)}`
       )
     ).toEqual(rows);
+  });
+
+  it.each([
+    (name, price, text) =>
+      `<article class="post tag-thai diet-any"><h3>${name}</h3><p>${text}</p><b>${price}</b></article>`,
+    (name, price, text) =>
+      `<div><div class="name-price"><span>${name}</span><span>${price}</span></div><div>${text}</div></div>`,
+    (name, price, text) =>
+      `<div><div class="description"><h4>${name}</h4><p>${text}</p></div><div>${price}</div></div>`,
+    (name, price, text) =>
+      `<li><span class="key">A${name.length}</span>${name}<small>${price}</small><div>${text}</div></li>`,
+    (name, price, text) =>
+      `<div class="card ${name}"><button><span>${name}</span><br><span style="font-size:12px">${text}</span></button>${price}</div>`,
+    (name, price, text) =>
+      `<div><h4>${{ P: 'Monday', G: 'Tuesday', T: 'Friday' }[name[0]]}</h4><p class="a">${name}</p><p>${text}</p><p>${price}</p></div>`,
+  ])('is not misled by classes and labels around the name (%#)', (renderRow) => {
+    expect(
+      readItems(renderRows(ROWS, renderRow), ['name', 'price', 'description', 'printedAllergens'])
+    ).toEqual(ROWS);
   });
 
   it('reads lower-case names', () => {

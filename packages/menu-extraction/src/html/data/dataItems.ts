@@ -31,6 +31,8 @@ const PRICE_KEY =
   /^(?!old|original|compare|was).{0,12}price(?!_?(?:range|currency|valid|type|id|level))|^(?:preis|prix|precio|prezzo|pre[cç]o|prijs|fiyat|cost|p$|offers$)/i;
 const VARIANT_KEY = /^(?:price)?(?:sizes|variants|variations)$/i;
 const AMOUNT_KEY = /^(?:formatted\w*|amount|value|cents)$/i;
+const LIST_KEY =
+  /^(?:menu_?)?(?:items|dishes|products|entries|sections|groups|categories|plats|platos|piatti|gerichte)$/i;
 const ALLERGEN_KEY = /^al+erg/i;
 const DIET_KEY = /^(?:suitableForDiet|diet\w*|tags|labels|badges)$/i;
 const OPTION_KEY = /modifi|option|add_?on|extras|topping|varia|sizes|choices|offers|review/i;
@@ -102,6 +104,12 @@ function indexNames(nodes: readonly DataNode[], language: string) {
   return { namesById, sectionsByItemId };
 }
 
+function hasChildItems(object: DataObject): boolean {
+  return Object.entries(object).some(
+    ([key, value]) => LIST_KEY.test(key) && Array.isArray(value) && typeof value[0] === 'object'
+  );
+}
+
 /** Ordering systems store $9.50 as 950. */
 function hasPricesInCents(items: readonly DraftItem[], nodes: readonly DataNode[]): boolean {
   const amounts = items.flatMap(({ price }) => (price ? Number(price) : []));
@@ -139,10 +147,10 @@ export function readDataItems(nodes: readonly DataNode[], language: string): Dra
       (candidate) => NAME_KEY.test(candidate) && !Array.isArray(object[candidate])
     );
     const [name] = nameKey && (isMenuItem || !type) ? readTexts(object[nameKey], language) : [];
-    if (!name || !/\p{L}/u.test(name) || Array.isArray(object.items)) continue;
+    if (!name || !/\p{L}/u.test(name) || hasChildItems(object)) continue;
     const price =
       readAmount(object, '', 0) ??
-      (key === 'items' && parent ? readAmount(parent.object, '', 0) : undefined);
+      (LIST_KEY.test(key) && parent ? readAmount(parent.object, '', 0) : undefined);
     const descriptions = readProperties(object, DESCRIPTION_KEY, language);
     const section = price || isMenuItem || descriptions.length > 0 ? readSection(node) : undefined;
     if (!price && !isMenuItem && getFoodTextFeatures(section ?? '').headingTermCount === 0)

@@ -86,7 +86,9 @@ export function createDraftItem({ name: { field: nameField }, members }: ItemRec
   const descriptionFields: Field[] = [];
   members.forEach((field, index) => {
     const { wording, text } = field;
-    if (field === translation || wording.isInterfaceText || text === nameField.text) return;
+    const isItemNumber = field.index < nameField.index && /^\w?\d+\w?\.?$/.test(field.printedText);
+    if (isItemNumber || field === translation || wording.isInterfaceText || text === nameField.text)
+      return;
     const annotation = field.isIcon && !isDietMark(text) ? undefined : formatAnnotation(field);
     const isAddOnPrice =
       field !== priceField && field.prices.length > 0 && members[index - 1]?.wording.isAddOn;

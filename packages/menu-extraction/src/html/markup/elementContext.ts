@@ -62,11 +62,11 @@ const HINT_PATTERNS: [RoleHint, RegExp][] = [
   ],
   [
     'tag',
-    /\b(?:badges?|tags?|pill|chip|ribbon|allerg\w+|alerg\w+|diet\w*|rating|stars|kcal|calories)(?: \w+)?,/,
+    /\b(?:badges?|tags?|pill|chip|ribbon|allerg\w+|alerg\w+|diet\w*|rating|stars|kcal|calories)(?: info| list| icons?| codes?| text)?,/,
   ],
   [
     'section',
-    /\b(?:(?:sub)?section|(?:sub)?categor\w+|kategorie|cat|group|course|accordion|tab) (?:title|name|head\w*),/,
+    /\b(?:(?:sub)?section|(?:sub)?categor\w+|kategorie|cat|group|course|accordion|tab) (?:title|name|head\w*),|\bmenu category,/,
   ],
   ['name', /(?<!\bheading |\bsub ?)(?:name|title|titel|titre|titulo|titolo|\bnome?|nombre|naam),/],
 ];
@@ -100,6 +100,20 @@ function isBoilerplate(element: Element, parent: ElementContext, identifiers: st
     BOILERPLATE_ROLE_PATTERN.test(getAttribute(element, 'role')) ||
     BOILERPLATE_CLASS_PATTERN.test(identifiers + splitIdentifiers(getAttribute(element, 'id')))
   );
+}
+
+/** The class of a wrapper, such as "name-and-price", does not say which of its parts is which. */
+function findHint({ childNodes }: Element, identifiers: string): RoleHint | undefined {
+  const hint = identifiers
+    ? HINT_PATTERNS.find(([, pattern]) => pattern.test(identifiers))?.[0]
+    : undefined;
+  if (!hint || childNodes.some((child) => 'value' in child && /\p{L}/u.test(child.value)))
+    return hint;
+  const parts = childNodes.filter((child) => 'childNodes' in child && child.childNodes.length > 0);
+  const isList = new Set(parts.map(({ nodeName }) => nodeName)).size === 1;
+  if (hint === 'tag' || hint === 'description')
+    return parts.length <= 1 || (isList && parts[0]?.nodeName !== 'div') ? hint : undefined;
+  return parts.length <= 1 ? hint : undefined;
 }
 
 function getRank(tagName: string, className: string, style: string, parentRank: number): number {
@@ -141,6 +155,7 @@ export function createElementContext(element: Element, parent: ElementContext): 
     .filter(Boolean)
     .join('.');
   const isControl = tagName === 'button' || /\b(?:btn|button),/.test(identifiers);
+  const rank = getRank(tagName, className, style, parent.rank);
   const isFormatting = typeof format === 'string';
   return {
     element,
@@ -153,14 +168,13 @@ export function createElementContext(element: Element, parent: ElementContext): 
           ? selector
           : format + style + getAttribute(element, 'size') + getAttribute(element, 'color'))
       : '',
-    rank: getRank(tagName, className, style, parent.rank),
+    rank,
     fontSize: Number(/size:([\d.]+)p[xt]/.exec(style)?.[1] ?? parent.fontSize),
     hint:
-      (identifiers
-        ? HINT_PATTERNS.find(([, pattern]) => pattern.test(identifiers))?.[0]
-        : undefined) ??
-      // A wrapper's class, such as "price-list", says nothing about the blocks in it.
-      (/^(?:div|section|article|table|dl)$/.test(tagName) ? undefined : parent.hint),
+      findHint(element, identifiers) ??
+      (rank > Math.max(1, parent.rank) && parent.hint !== 'section' && parent.hint !== 'name'
+        ? undefined
+        : parent.hint),
     boilerplate: isBoilerplate(element, parent, identifiers) ? element : parent.boilerplate,
     href: isControl ? '#' : tagName === 'a' ? getAttribute(element, 'href') : parent.href,
   };

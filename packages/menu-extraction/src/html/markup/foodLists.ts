@@ -3,9 +3,8 @@ import { groupBy } from '../groupBy';
 import type { ItemRecord } from './records';
 
 const MIN_LIST_LENGTH = 3;
-const MIN_FOOD_SHARE = { priced: 0.25, unpriced: 0.5 };
-/** The vocabulary lacks most wines and beers, so a long price list needs no food words. */
-const MIN_DRINK_LIST_LENGTH = 7;
+const MIN_FOOD_SHARE = { longPriceList: 0.25, other: 0.5 };
+const MIN_LONG_LIST_LENGTH = 7;
 
 function hasFood({ name, members }: ItemRecord): boolean {
   return (
@@ -23,9 +22,13 @@ function hasPrice({ name, members }: ItemRecord): boolean {
 
 function selectListItems(list: readonly ItemRecord[]): ItemRecord[] {
   const isPriced = calculateMean(list, hasPrice) >= 0.5;
+  const isLong = list.length >= MIN_LONG_LIST_LENGTH;
   const isFoodList =
-    calculateMean(list, hasFood) >= MIN_FOOD_SHARE[isPriced ? 'priced' : 'unpriced'];
-  if (!isFoodList && !(list.length >= MIN_DRINK_LIST_LENGTH && list.every(hasPrice))) return [];
+    calculateMean(list, hasFood) >= MIN_FOOD_SHARE[isPriced && isLong ? 'longPriceList' : 'other'];
+  // The vocabulary lacks most wines and beers.
+  const isDrinkList =
+    list.every(hasPrice) && (isLong || list[0]?.name.previous?.field.wording.isHeadingTerm);
+  if (!isFoodList && !isDrinkList) return [];
   return list.filter((record) => {
     const { wording } = record.name.field;
     if (list.length < MIN_LIST_LENGTH && (wording.nameScore <= 0 || wording.isBusinessText))
@@ -39,5 +42,20 @@ export function selectFoodRecords(records: readonly ItemRecord[]): ItemRecord[] 
   const lists = groupBy(records, ({ name: { field } }) =>
     [field.context.path.slice(0, 2), field.context.format].join()
   );
-  return [...lists.values()].flatMap(selectListItems);
+  const items = new Set([...lists.values()].flatMap(selectListItems));
+  // A card with a class of its own, such as "featured", forms a list of one.
+  const getNameMarkup = ({ name: { field } }: ItemRecord) =>
+    [field.context.path[0], field.context.format, field.context.depth].join();
+  const nameMarkups = new Set([...items].map(getNameMarkup));
+  const loneRecords = new Set(
+    [...lists.values()].filter(({ length }) => length < MIN_LIST_LENGTH).flat()
+  );
+  return records.filter(
+    (record) =>
+      items.has(record) ||
+      (loneRecords.has(record) &&
+        hasPrice(record) &&
+        record.name.field.wording.nameScore > 0.5 &&
+        nameMarkups.has(getNameMarkup(record)))
+  );
 }

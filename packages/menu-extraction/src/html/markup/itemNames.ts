@@ -1,7 +1,7 @@
 import { calculateMean, calculateMedian, calculateSum } from '../../collections';
 import { hasCue } from '../../text/cues';
 import { groupBy } from '../groupBy';
-import { type Field, getCohesion } from './fields';
+import { type Field, getCohesion, startsLine } from './fields';
 import { compareProminence, type Phrase, type StyleGroup } from './phrases';
 import { findPricedNames } from './pricedNames';
 import { ALTERNATIVE_PATTERN } from './wording';
@@ -118,10 +118,36 @@ function isUnpricedItem(
   );
 }
 
+/** Returns whether `phrase` comes after a name, or as plain text after that name's description. */
+function followsName(phrase: Phrase, names: ReadonlySet<Phrase | undefined>): boolean {
+  const { previous } = phrase;
+  if (!previous || names.has(previous)) return names.has(previous);
+  return (
+    !isTitle(phrase) &&
+    !isTitle(previous) &&
+    previous.field.wording.nameScore < 0.5 &&
+    names.has(previous.previous)
+  );
+}
+
+/** Returns whether `phrase` continues a description after a price: "… 16, or with steak 18". */
+function isOption({ field, previous }: Phrase, names: ReadonlySet<Phrase>): boolean {
+  return (
+    previous !== undefined &&
+    !names.has(previous) &&
+    !startsLine(field) &&
+    previous.field.context === field.context &&
+    previous.field.wording.nameScore < 0.5
+  );
+}
+
 /** Returns the names in `group`, which has no prices, unless it describes or captions `names`. */
 function selectUnpricedNames(group: StyleGroup, names: ReadonlySet<Phrase | undefined>): Phrase[] {
-  const listStarts = group.phrases.filter(({ previous }) => previous?.group !== group);
-  const isDescription = calculateMean(listStarts, ({ previous }) => names.has(previous)) >= 0.5;
+  const listStarts = group.phrases.filter(
+    ({ previous }) =>
+      previous?.group !== group && (names.has(previous) || previous?.previous?.group !== group)
+  );
+  const isDescription = calculateMean(listStarts, (phrase) => followsName(phrase, names)) >= 0.5;
   const isCaption =
     calculateMean(group.phrases, ({ next }) => next?.group !== group && names.has(next)) >= 0.5;
   if (isDescription || isCaption) return [];
@@ -164,7 +190,15 @@ export function findItemNames(fields: readonly Field[], phrases: readonly Phrase
     for (const phrase of group.phrases) {
       const isItem =
         pricedNames.has(phrase) || (isPricedGroup && isUnpricedItem(phrase, pricedNames));
-      if (isItem && !((isHeadingGroup || isTitle(phrase)) && isHeading(phrase, !isHeadingGroup)))
+      if (
+        isItem &&
+        !(
+          (isHeadingGroup ||
+            isTitle(phrase) ||
+            (!isPricedGroup && phrase.field.wording.isHeadingTerm)) &&
+          isHeading(phrase, isPricedGroup && !isHeadingGroup)
+        )
+      )
         names.add(phrase);
     }
     if (
@@ -180,6 +214,9 @@ export function findItemNames(fields: readonly Field[], phrases: readonly Phrase
       if (!(isTitle(phrase) && isHeading(phrase))) names.add(phrase);
   }
   for (const phrase of findNestedNames(fields, names)) names.delete(phrase);
-  for (const phrase of phrases) if (isAlternative(phrase, fields, names)) names.add(phrase);
+  for (const phrase of phrases) {
+    if (isAlternative(phrase, fields, names)) names.add(phrase);
+    else if (isOption(phrase, names)) names.delete(phrase);
+  }
   return phrases.filter((phrase) => names.has(phrase) && !phrase.field.wording.isAddOn);
 }

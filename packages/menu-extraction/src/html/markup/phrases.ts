@@ -2,7 +2,7 @@ import { calculateMean } from '../../collections';
 import { getMainScript } from '../../text/characters';
 import { groupBy } from '../groupBy';
 import type { RoleHint } from './elementContext';
-import { type Field, getCohesion, startsLine } from './fields';
+import { type Field, getCohesion } from './fields';
 import { COHESION_PER_LEVEL, Spacing } from './textRuns';
 
 const MIN_SUBGROUP_SHARE = 0.2;

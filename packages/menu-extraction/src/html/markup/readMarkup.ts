@@ -34,9 +34,7 @@ export function readMarkup(document: HtmlDocument): MarkupContent {
   const { fields, boilerplate } = createFields(contentRuns);
   const phrases = createPhrases(fields);
   const candidates = createRecords(fields, phrases, findItemNames(fields, phrases)).records;
-  const names = selectFoodRecords(candidates)
-    .map(({ name }) => name)
-    .sort((first, second) => first.field.index - second.field.index);
+  const names = selectFoodRecords(candidates).map(({ name }) => name);
   const { records, headings, ownedFields } = createRecords(fields, phrases, names);
   const recordsByName = new Map(records.map((record) => [record.name.field, record]));
   const sections = new SectionTracker(document);

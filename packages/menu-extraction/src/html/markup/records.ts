@@ -50,16 +50,23 @@ function findDescriptionGroups(names: readonly Phrase[]): Set<StyleGroup> {
   return new Set(groups);
 }
 
-/** Returns whether `phrase` is short, plain and not one of a row of links. */
+/** Returns whether `phrase` is short, plain and not in a list of links or options. */
 function canBeHeading({ field, group, isMidLine, previous, next }: Phrase): boolean {
   const { wording, context } = field;
+  const isInList = [
+    previous?.isMidLine ? previous.previous : previous,
+    next?.isMidLine ? next.next : next,
+  ].some((neighbor) => neighbor?.group === group);
   return (
     !isMidLine &&
     wording.letterCount <= MAX_HEADING_LETTER_COUNT &&
     wording.nameScore > (context.rank > 1 ? -0.3 : 0.2) &&
     !(wording.isSentence && wording.letterCount > MAX_HEADING_LETTER_COUNT / 2) &&
     context.hint !== 'description' &&
-    (context.href === undefined || (previous?.group !== group && next?.group !== group)) &&
+    !(
+      (context.href !== undefined || (context.rank === 0 && context.path[0] === 'li')) &&
+      isInList
+    ) &&
     !hasCue(wording.foldedText, 'traces') &&
     !isStatement(field)
   );

@@ -1,3 +1,5 @@
+import { foldText } from '@dishvane/core';
+
 import { hasCue } from '../../text/cues';
 import { type Element, getAttribute, getText, type HtmlDocument } from '../htmlDocument';
 import { type ElementContext, PAGE_TITLE_RANK } from './elementContext';
@@ -27,16 +29,40 @@ function collectTabLabels({ elements }: HtmlDocument): Map<string, string> {
   const labels = new Map<string, string>();
   for (const element of elements.filter(({ tagName }) => /^(?:a|button|li)$/.test(tagName))) {
     const target = getAttribute(element, ...TARGET_ATTRIBUTES);
-    const label = /^[#.]?[\w-]+$/.test(target) ? getText(element) : '';
-    if (label && label.length <= MAX_TAB_LABEL_LENGTH)
+    // An item may carry the same attribute as its filter button.
+    const hasBlocks = element.childNodes.some(({ nodeName }) =>
+      /^(?:div|p|ul|ol|h\d)$/.test(nodeName)
+    );
+    const label =
+      /^[#.]?[\w-]+$/.test(target) && !(hasBlocks && element.tagName === 'li')
+        ? getText(element)
+        : '';
+    if (
+      label &&
+      label.length <= MAX_TAB_LABEL_LENGTH &&
+      !/\d[.,]\d|\p{Sc}/u.test(label) &&
+      !hasCue(foldText(label), 'menu')
+    )
       labels.set(target.replace('#', ''), label.replace(/^[^\p{L}\p{N}]+/u, ''));
   }
   return labels;
 }
 
+function listPanelKeys(element: Element): string[] {
+  const classSelectors = getAttribute(element, 'class')
+    .split(' ')
+    .map((name) => `.${name}`);
+  return [
+    getAttribute(element, 'id'),
+    getAttribute(element, 'data-w-tab', 'data-tab', 'data-category'),
+    ...classSelectors,
+  ];
+}
+
 /** Follows the headings and tab panels of a page in reading order. */
 export class SectionTracker {
   private readonly tabLabels: Map<string, string>;
+  private readonly panels = new Map<Element, TabPanel | undefined>();
   /** From the outermost heading to the innermost. */
   private headings: Field[] = [];
   /** The price that the innermost heading, or a line below it, sets for its items. */
@@ -108,17 +134,13 @@ export class SectionTracker {
   }
 
   private findPanel({ element, parent }: ElementContext): TabPanel | undefined {
-    if (!element || !parent) return undefined;
-    const category = getAttribute(element, 'data-category');
-    const keys = [
-      getAttribute(element, 'id'),
-      getAttribute(element, 'data-w-tab', 'data-tab'),
-      category,
-      ...getAttribute(element, 'class')
-        .split(' ')
-        .map((name) => `.${name}`),
-    ];
-    const label = keys.map((key) => this.tabLabels.get(key)).find(Boolean);
-    return label ? { element, label } : this.findPanel(parent);
+    if (!element || !parent || this.tabLabels.size === 0) return undefined;
+    if (!this.panels.has(element)) {
+      const label = listPanelKeys(element)
+        .map((key) => this.tabLabels.get(key))
+        .find(Boolean);
+      this.panels.set(element, label ? { element, label } : this.findPanel(parent));
+    }
+    return this.panels.get(element);
   }
 }

@@ -16,7 +16,12 @@ const NAME_END_PATTERNS = [
 const CLAUSE_END_PATTERN = /(?<=\p{L}{3})[,.] | (?=\(|served )/u;
 /** Foods that head a section more often than they name a dish. */
 const FOOD_CATEGORY_PATTERN =
-  /\b(?:pizz(?:as?|en?)|pastas?|pates|burgers?|sandwich(?:es|s)?|tacos|burritos|wraps|sushi|noodles|curries|steaks|salad(?:e?s|as)?|salate|ensaladas|insalate|soupe?s?|suppen|sopas|seafood|chicken|beef|pork|lamb|fisc?h|poissons|viandes|carnes|pescados|bee?rs?|biere?s?|cervezas|wines?|weine?|vino?s|cocktails|coffees?|teas?|smoothies)\b/g;
+  /\b(?:pizz(?:as?|en?)|pastas?|pates|burgers?|sandwich(?:es|s)?|tacos|burritos|wraps|sushi|noodles|curries|steaks|salad(?:e?s|as)?|salate|ensaladas|insalate|soupe?s?|suppen|zuppe|sopas|seafood|chicken|beef|pork|lamb|fisc?h|poissons|viandes|carnes|pescados|bee?rs?|biere?s?|cervezas|wines?|weine?|vino?s|cocktails|coffees?|teas?|smoothies)\b/g;
+/** Other things that restaurants price. */
+const SERVICE_PATTERN =
+  /\b(?:part(?:y|ies)|weddings?|events?|gift ?cards?|vouchers?|gutschein\w*|corkage|deposit|pfand|fees?|(?:t-)?shirts?|minimum|mindestbestellwert)\b/gi;
+/** A guest's review. */
+const QUOTATION_PATTERN = /^["“«].{20,}[.!] ?["”»]$/;
 /** The line between the choices of a set menu. */
 export const ALTERNATIVE_PATTERN = /^[ *~–—-]{0,6}(?:or|ou|oder|o|of|oppure)[ *~–—-]{0,6}$/i;
 const INTERFACE_TEXT_PATTERN =
@@ -52,17 +57,19 @@ export function describeWording(text: string) {
   const [name] = splitAtFirstMatch(words, NAME_END_PATTERNS);
   const foldedText = foldText(words);
   const letterCount = countLetters(name);
-  const food = getFoodTextFeatures(name);
+  const foodWords = name.replace(SERVICE_PATTERN, '');
+  const food = getFoodTextFeatures(QUOTATION_PATTERN.test(text) ? '' : foodWords);
   const hasFood = food.dishTermCount + food.ingredientTermCount > 0;
   const isSentence = /\p{L}{3}[.!?][”"»]?$|[\p{Ll}\d]{4}[.!?] \p{Lu}|[。！？]/u.test(name);
   const isBusinessText =
-    food.foodCoverage < 0.5 &&
-    (/@|©|\d:\d\d|\d{5}/.test(foldedText) ||
-      (['hours', 'phone', 'business', 'warning'] as const).some((cue) =>
-        hasCue(foldText(name), cue)
-      ));
+    (foodWords !== name && !hasFood) ||
+    (food.foodCoverage < 0.5 &&
+      (/@|©|\d:\d\d|\d{5}/.test(foldedText) ||
+        (['hours', 'phone', 'business', 'warning'] as const).some((cue) =>
+          hasCue(foldText(name), cue)
+        )));
   const isAddOn =
-    /^\+|大盛り?$|追加$/.test(text) ||
+    /^\+|^(?:or )?make it | (?:add|extra)$|大盛り?$|追加$/.test(text) ||
     (startsWithCue(foldedText, 'addOn') && !/^extra \S+ \S+/.test(foldedText));
   const penalty =
     Math.min(3, Math.max(0, letterCount - 30) / 25) +
@@ -93,7 +100,9 @@ export function describeWording(text: string) {
     isDietLabel: isDietLabel(words),
     // "Order of fries" and "Select oysters" are dishes.
     isInterfaceText:
-      (!hasFood && INTERFACE_TEXT_PATTERN.test(foldedText)) ||
+      (!hasFood &&
+        (INTERFACE_TEXT_PATTERN.test(foldedText) ||
+          (isBusinessText && hasOnlyCues(foldedText, 'hours')))) ||
       (text !== 'O' && ALTERNATIVE_PATTERN.test(text)),
     /** A course or a plural such as "Starters" and "Our pizzas". */
     isHeadingTerm:

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import type { LinkNetwork } from '../../backend/src/links/network';
+import type { LinkNetwork } from '../network';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
