@@ -1,7 +1,29 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
+
+import type { AppConfig } from './src/config/readAppConfig';
 
 const APP_ID = process.env.APP_ID ?? 'app.dishvane';
 const CAMERA_PERMISSION = 'Dishvane uses the camera to photograph the menus that you scan.';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'Expected an http(s) URL.' });
+const settingsSchema = z.object({
+  API_URL: httpUrlSchema,
+  TERMS_URL: httpUrlSchema,
+  PRIVACY_URL: httpUrlSchema,
+});
+
+/** Throws, which fails the export or native build, if a URL is missing or invalid. */
+function parseSettings(): AppConfig {
+  const { data: settings, error } = settingsSchema.safeParse(process.env);
+  if (error) {
+    throw new Error(`Invalid frontend/.env (see .env.example):\n${z.prettifyError(error)}`);
+  }
+  return {
+    apiUrl: settings.API_URL.replace(/\/$/, ''),
+    legalUrls: { terms: settings.TERMS_URL, privacy: settings.PRIVACY_URL },
+  };
+}
 
 const config: ExpoConfig = {
   name: 'Dishvane',
@@ -70,12 +92,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withAsyncStorageLimit',
   ],
-  // src/config/readAppConfig.ts validates these.
-  extra: {
-    API_URL: process.env.API_URL,
-    TERMS_URL: process.env.TERMS_URL,
-    PRIVACY_URL: process.env.PRIVACY_URL,
-  },
+  extra: parseSettings(),
 };
 
 export default config;

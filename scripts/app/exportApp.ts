@@ -6,7 +6,9 @@ import { z } from 'zod';
 import { exportProject } from './exportProject';
 
 const PLATFORMS = ['ios', 'android'];
-const BUNDLE_DIRECTORY = path.join(import.meta.dirname, '../../frontend/dist/_expo/static/js');
+const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../../frontend');
+const BUNDLE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist/_expo/static/js');
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 /** Source maps list each module by its path from the repository root. */
 const ENTRY_MODULE_PATH = '/frontend/index.ts';
 const FORBIDDEN_PATH_PATTERN = /^\/(dev|e2e|scripts|backend)\/|\/__tests__\//;
@@ -38,10 +40,11 @@ async function checkBundle(platform: string): Promise<void> {
   process.stdout.write(`${platform}: ${modulePaths.length} modules, none from dev/\n`);
 }
 
-// The Hermes compiler has no build for Linux on Arm, hence --no-bytecode.
+// app.config.ts requires the settings, but only a native build embeds their values.
+process.loadEnvFile(path.join(PROJECT_DIRECTORY, '.env.example'));
 await exportProject('frontend', [
   ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-  '--no-bytecode',
+  ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   '--source-maps',
 ]);
 for (const platform of PLATFORMS) await checkBundle(platform);

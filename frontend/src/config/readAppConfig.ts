@@ -1,21 +1,12 @@
 import Constants from 'expo-constants';
-import { z } from 'zod';
 
-import type { LegalUrls } from './legalUrls';
+import type { AppDependencies } from '@/services/dependencies';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
-const extraSchema = z.object({
-  API_URL: httpUrlSchema,
-  TERMS_URL: httpUrlSchema,
-  PRIVACY_URL: httpUrlSchema,
-});
+export type AppConfig = Pick<AppDependencies, 'apiUrl' | 'legalUrls'>;
 
-/** Returns the settings that app.config.ts embedded. Throws if one is missing or invalid. */
-export function readAppConfig(): { apiUrl: string; legalUrls: LegalUrls } {
-  const { data: extra, error } = extraSchema.safeParse(Constants.expoConfig?.extra);
-  if (error) throw new Error(`Invalid settings in frontend/.env:\n${z.prettifyError(error)}`);
-  return {
-    apiUrl: extra.API_URL.replace(/\/$/, ''),
-    legalUrls: { terms: extra.TERMS_URL, privacy: extra.PRIVACY_URL },
-  };
+/** Returns the settings that app.config.ts embedded in the native build. */
+export function readAppConfig(): AppConfig {
+  // app.config.ts fails the build unless `extra` is a valid AppConfig.
+  const { apiUrl, legalUrls } = Constants.expoConfig?.extra as AppConfig;
+  return { apiUrl, legalUrls };
 }
