@@ -2,8 +2,8 @@ import { createFakeAnalyzer } from '../dev/analyzer.fake';
 import { startDevServer } from '../dev/server/devServer';
 import { expectAccessible } from './support/accessibility';
 import { expect, test as baseTest } from './support/fixtures';
-import { getButton, scanSampleMenu } from './support/pastScans';
-import { analyzeSampleMenu } from './support/scanning';
+import { getButton, scanSampleMenu, selectTab } from './support/pastScans';
+import { analyzeSampleMenu, getDishCard } from './support/scanning';
 
 const POLL_URL_PATTERN = /\/scans\/[^/]+\?stage=/;
 
@@ -127,4 +127,30 @@ test('a 402 opens the Paywall, and a purchase returns to the photos', async ({ p
   await expect(getButton(page, 'Preview page 1')).toBeVisible();
   await getButton(page, 'Analyze').click();
   await expectResults(page);
+});
+
+test('a long menu scrolls to its last dish, and a tab change returns to the top', async ({
+  page,
+  diner,
+  scripts,
+}) => {
+  const items = Array.from({ length: 60 }, (_, index) => ({
+    section: `COURSE ${index}`,
+    name: `GRILLED SALMON ${index}`,
+  }));
+  scripts.push({ menu: { items } });
+  await analyzeSampleMenu(page, 'trattoria');
+  await selectTab(page, 'All dishes 60');
+  await expect(page.getByRole('heading', { name: 'Course 0', exact: true })).toBeVisible();
+
+  await getDishCard(page, 'Grilled Salmon 0').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(getDishCard(page, 'Grilled Salmon 59')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await selectTab(page, 'Top picks');
+  await expect(page.getByText('Nutrition is an estimate.')).toBeInViewport();
+  await expect(getButton(page, /, Score /)).toHaveCount(5);
+  expect(await getScansUsed(diner)).toBe(2);
 });

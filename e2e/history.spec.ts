@@ -115,3 +115,30 @@ test('History is searched by restaurant or dish, and a swipe deletes with Undo',
   await getButton(page, 'Delete').click();
   await expect.poll(async () => (await diner.request('GET', `/scans/${scanId}`)).status).toBe(404);
 });
+
+test('a new phone shows no recent scans until the newest have downloaded', async ({
+  page,
+  createDiner,
+  openApp,
+}) => {
+  const diner = await createDiner();
+  await scanSampleMenu(diner, 'thai-kitchen');
+  const { body: firstPage } = await diner.request('GET', '/sync/changes');
+  await scanSampleMenu(diner, 'casa-lola');
+  await page.route('**/sync/changes*', (route) =>
+    route.request().url().endsWith('cursor=0')
+      ? route.fulfill({ json: { ...firstPage, hasMore: true } })
+      : route.abort()
+  );
+  await openApp(diner);
+  await selectTab(page, 'History');
+  await expect(getButton(page, THAI_KITCHEN)).toBeVisible();
+
+  await selectTab(page, 'Home');
+  await expect(page.getByRole('heading', { name: 'Downloading from your account…' })).toBeVisible();
+  await expect(getButton(page, THAI_KITCHEN)).toBeHidden();
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(getButton(page, /Today/)).toHaveText([/Casa Lola/, /Thai Kitchen/]);
+});

@@ -71,3 +71,19 @@ test('photos shrink to 1600 pixels but never grow, and an invalid file loses no 
   await expect(page.getByText("We couldn't open that photo.")).toBeVisible();
   await expect(getButton(page, /^Preview page/)).toHaveCount(2);
 });
+
+test('closing Scan menu with photos asks before it discards them', async ({ page }) => {
+  await pickPhotos(page, getSampleMenuPath('trattoria'));
+  await expect(getButton(page, 'Preview page 1')).toBeVisible();
+
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog', { name: 'Discard your photos?' })).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Keep scanning').click();
+  await expect(getButton(page, 'Preview page 1')).toBeVisible();
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
+  await getButton(page, /^Scan menu/).click();
+  await expect(getButton(page, 'Analyze')).toBeDisabled();
+});

@@ -29,7 +29,7 @@ async function startPhoneWithBilling() {
         multiSet: async (entries) => entries.forEach(([key, value]) => rows.set(key, value)),
       },
       generateId: randomUUID,
-      clock: phone.stores.clock,
+      clock: { now: () => new Date() },
     }),
     subscribe: vi.fn(),
     finishPurchase: vi.fn(async () => undefined),

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import type { LegalUrls } from '@/config/legalUrls';
+import type { LegalUrls } from '@/services/dependencies';
 
 declare global {
   /** Set by browser tests before the app loads, so that one export works with any server. */

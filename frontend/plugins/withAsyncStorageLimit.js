@@ -1,6 +1,6 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-/** AsyncStorage's database on Android holds 6 MB by default, which is about 200 long scans. */
+/** AsyncStorage's database on Android holds 6 MB by default, which is about 25 scans of 60 dishes. */
 const DATABASE_SIZE_MB = 256;
 
 module.exports = function withAsyncStorageLimit(config) {

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, onTestFinished, vi } from 'vitest';
 
-import { createAppStores, type AppStores } from '@/store/createAppStores';
+import { createDataStores, type DataStores } from '@/store/createDataStores';
 
 const WAIT_OPTIONS = { timeout: 30_000, interval: 10 };
 
 /** The app's real data layer on in-memory storage that can fill up, fail or lose power. */
 export class SimulatedPhone {
-  stores: AppStores;
+  stores: DataStores;
   rows = new Map<string, string>();
   readKeys: string[] = [];
   /** A write that contains a row for which this returns true fails, as on a full disk. */
@@ -49,7 +49,7 @@ export class SimulatedPhone {
     await this.kill();
     this.readKeys = [];
     this.remainingWriteCount = Infinity;
-    this.stores = createAppStores({
+    this.stores = createDataStores({
       apiUrl: this.apiUrl,
       tokenStorage: {
         getToken: async () => this.token,

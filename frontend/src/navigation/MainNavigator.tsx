@@ -1,9 +1,9 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
 import { AnalyzeLinkScreen } from '@/screens/analyzeLink/AnalyzeLinkScreen';
-import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { AnalyzingScreen } from '@/screens/analyzing/AnalyzingScreen';
 import { DishDetailScreen } from '@/screens/dishDetail/DishDetailScreen';
+import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
 import { ResultsScreen } from '@/screens/results/ResultsScreen';
 import { OrderFormScreen } from '@/screens/saved/OrderFormScreen';

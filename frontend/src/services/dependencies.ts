@@ -1,3 +1,6 @@
+import type { Billing } from './billing/billing';
+import type { PhotoService } from './capture/photoService';
+
 export interface TokenStorage {
   getToken: () => Promise<string | null>;
   setToken: (token: string) => Promise<void>;
@@ -17,8 +20,8 @@ export interface Connectivity {
   subscribe: (listener: (isOnline: boolean) => void) => () => void;
 }
 
-/** The outside parts of the data layer, which the entry point passes in. */
-export interface AppDependencies {
+/** The external dependencies of the data layer. */
+export interface DataDependencies {
   apiUrl: string;
   tokenStorage: TokenStorage;
   keyValueStorage: KeyValueStorage;
@@ -26,4 +29,17 @@ export interface AppDependencies {
   /** Returns a random UUID. */
   generateId: () => string;
   clock: { now: () => Date };
+}
+
+/** The pages that both app stores require a subscription app to link to. */
+export interface LegalUrls {
+  terms: string;
+  privacy: string;
+}
+
+/** The external dependencies of the app, which the entry point passes to `createApp`. */
+export interface AppDependencies extends DataDependencies {
+  billing: Billing;
+  photoService: PhotoService;
+  legalUrls: LegalUrls;
 }

@@ -32,8 +32,11 @@ function createSelectorHook<State>(getStore: (stores: AppStores) => StoreApi<Sta
 }
 
 export const useAccountStore = createSelectorHook((stores) => stores.account);
+export const useAnalysisStore = createSelectorHook((stores) => stores.analysis);
 export const useAuthStore = createSelectorHook((stores) => stores.auth);
+export const useBillingStore = createSelectorHook((stores) => stores.billing);
 export const useMessageStore = createSelectorHook((stores) => stores.messages);
+export const usePageStore = createSelectorHook((stores) => stores.pages);
 export const useSavedStore = createSelectorHook((stores) => stores.saved);
 export const useScanStore = createSelectorHook((stores) => stores.scans);
 export const useSettingsStore = createSelectorHook((stores) => stores.settings);

@@ -4,7 +4,7 @@ import { verifyReceipt } from '../services/api/endpoints/billing';
 import { getErrorMessage } from '../services/api/errorMessages';
 import { hasErrorCode } from '../services/api/errors';
 import type { Billing, Entitlement, Plan } from '../services/billing/billing';
-import type { AppStores } from './createAppStores';
+import type { DataStores } from './createDataStores';
 
 const OPERATION_TIMEOUT_MS = 30_000;
 const PREMIUM_MESSAGE = 'Premium is on. Scan as many menus as you like.';
@@ -31,7 +31,7 @@ const FAILURE_STATUSES: Record<BusyStatus, BillingStatus> = {
   verifying: 'unverified',
 };
 
-export interface BillingState extends Pick<Billing, 'storeName' | 'subscriptionsUrl'> {
+interface BillingState extends Pick<Billing, 'storeName' | 'subscriptionsUrl'> {
   plans: Plan[];
   /** The progress or outcome of the latest operation. */
   status: BillingStatus;
@@ -53,7 +53,7 @@ function isReceiptRejection(error: unknown): boolean {
 /** Creates the Paywall's store, which also verifies unfinished purchases and renewals unasked. */
 export function createBillingStore(
   billing: Billing,
-  { apiClient, account, sync, messages }: AppStores
+  { apiClient, account, sync, messages }: DataStores
 ): StoreApi<BillingState> {
   let latestOperationId = 0;
   /** The `getVerificationKey` of the last entitlement that the server accepted or refused. */

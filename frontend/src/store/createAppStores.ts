@@ -1,49 +1,22 @@
-import { createApiClient } from '../services/api/client';
 import type { AppDependencies } from '../services/dependencies';
-import { createAccountStore } from './accountStore';
-import { createAuthStore } from './authStore';
-import { createMessageStore } from './messageStore';
-import { createSavedStore } from './savedStore';
-import { createScanStore } from './scanStore';
-import { createSettingsStore } from './settingsStore';
-import type { StoreContext } from './storeContext';
-import { createSyncStore } from './syncStore';
+import { createAnalysisStore } from './analysisStore';
+import { createBillingStore } from './billingStore';
+import { createDataStores } from './createDataStores';
+import { createPageStore } from './pageStore';
 
 export type AppStores = ReturnType<typeof createAppStores>;
 
-/** Creates the data layer. It imports nothing from React Native, so it also runs in Node.js. */
+/** Creates every store, and passes on the dependencies that screens use directly. */
 export function createAppStores(dependencies: AppDependencies) {
-  const messages = createMessageStore();
-  const apiClient = createApiClient(dependencies.apiUrl, handleUnauthorized);
-  const context: StoreContext = { ...dependencies, apiClient, messages };
-  const settings = createSettingsStore(context);
-  const sync = createSyncStore(context);
-  const auth = createAuthStore(context, sync);
-  const account = createAccountStore(context, sync);
-  const saved = createSavedStore(context, sync);
-  const scans = createScanStore(context, { sync, account, saved });
-
-  function handleUnauthorized(): void {
-    void auth.getState().expireSession();
-  }
-
-  /** Restores settings and session, and starts the sync. Call it once. */
-  async function start(): Promise<void> {
-    dependencies.connectivity.subscribe(sync.getState().setOnline);
-    await settings.getState().restoreSettings();
-    await auth.getState().restoreSession();
-  }
-
+  const { billing, photoService, clock, legalUrls } = dependencies;
+  const dataStores = createDataStores(dependencies);
   return {
-    apiClient,
-    clock: dependencies.clock,
-    messages,
-    settings,
-    sync,
-    auth,
-    account,
-    saved,
-    scans,
-    start,
+    ...dataStores,
+    billing: createBillingStore(billing, dataStores),
+    pages: createPageStore(photoService, dataStores.messages),
+    analysis: createAnalysisStore({ ...dependencies, apiClient: dataStores.apiClient }, dataStores),
+    clock,
+    legalUrls,
+    openSettings: photoService.openSettings,
   };
 }

@@ -1,9 +1,8 @@
 import { openBrowserAsync } from 'expo-web-browser';
-import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/base';
-import { LegalUrlsContext } from '@/config/legalUrls';
+import { useStores } from '@/store';
 
 const LINKS = [
   { name: 'terms', label: 'Terms of use' },
@@ -11,8 +10,7 @@ const LINKS = [
 ] as const;
 
 export function LegalLinks() {
-  const legalUrls = use(LegalUrlsContext);
-  if (!legalUrls) throw new Error('LegalLinks requires a LegalUrlsContext ancestor.');
+  const { legalUrls } = useStores();
   return (
     <View style={styles.row}>
       {LINKS.map(({ name, label }) => (

@@ -21,7 +21,7 @@ export function Badge({ label, tone = 'neutral', icon, variant = 'filled' }: Bad
   return (
     <View style={[styles.badge, variantStyle]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="captionStrong" style={[styles.label, { color: text }]}>
+      <Text variant="captionStrong" tone={tone} style={styles.label}>
         {label}
       </Text>
     </View>

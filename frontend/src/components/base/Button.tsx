@@ -22,6 +22,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
+  /** Limits the label's font scale, for a button that shares a row of fixed width. */
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -31,6 +33,7 @@ export function Button({
   size = 'regular',
   icon,
   loading = false,
+  maxFontSizeMultiplier,
   disabled,
   style,
   ...props
@@ -59,6 +62,7 @@ export function Button({
         variant={isSmall ? 'label' : 'button'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
-import { useStyles, type Theme } from '@/theme';
+import { ThemeProvider, useStyles, useTheme, type Theme } from '@/theme';
 
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -33,33 +33,42 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
+  const { isDark } = useTheme();
   const styles = useStyles(createStyles);
   return (
     <Portal>
-      <Modal
-        visible={visible}
-        dismissable={!loading}
-        onDismiss={onCancel}
-        overlayAccessibilityLabel="Dismiss dialog"
-        contentContainerStyle={styles.surface}
-      >
-        <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text color="textSecondary">{message}</Text>
-          {error ? <Notice role="alert" tone="danger" message={error} /> : null}
-          <View style={styles.actions}>
-            <Button
-              label={confirmLabel}
-              variant={destructive ? 'danger' : 'primary'}
-              loading={loading}
-              onPress={onConfirm}
-            />
-            <Button label={cancelLabel} variant="secondary" disabled={loading} onPress={onCancel} />
-          </View>
-        </ScrollView>
-      </Modal>
+      {/* A portal drops the context of a nested ThemeProvider, such as the camera's. */}
+      <ThemeProvider mode={isDark ? 'dark' : 'light'}>
+        <Modal
+          visible={visible}
+          dismissable={!loading}
+          onDismiss={onCancel}
+          overlayAccessibilityLabel="Dismiss dialog"
+          contentContainerStyle={styles.surface}
+        >
+          <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text color="textSecondary">{message}</Text>
+            {error ? <Notice role="alert" tone="danger" message={error} /> : null}
+            <View style={styles.actions}>
+              <Button
+                label={confirmLabel}
+                variant={destructive ? 'danger' : 'primary'}
+                loading={loading}
+                onPress={onConfirm}
+              />
+              <Button
+                label={cancelLabel}
+                variant="secondary"
+                disabled={loading}
+                onPress={onCancel}
+              />
+            </View>
+          </ScrollView>
+        </Modal>
+      </ThemeProvider>
     </Portal>
   );
 }

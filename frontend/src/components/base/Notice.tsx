@@ -26,7 +26,7 @@ interface NoticeProps {
 }
 
 export function Notice({ tone = 'neutral', icon, title, message, role, children }: NoticeProps) {
-  const { text, softFill } = useTheme().tones[tone];
+  const { softFill } = useTheme().tones[tone];
   const styles = useStyles(createStyles);
   useAnnouncement(role && [title, message].filter(Boolean).join('. '));
   return (
@@ -34,7 +34,7 @@ export function Notice({ tone = 'neutral', icon, title, message, role, children 
       <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
       <View style={styles.content}>
         {title ? (
-          <Text variant="button" style={{ color: text }}>
+          <Text variant="button" tone={tone}>
             {title}
           </Text>
         ) : null}

@@ -8,6 +8,8 @@ import {
 
 import { Badge } from '@/components/base';
 
+import { sortByPresence } from './sortByPresence';
+
 export interface AllergenBadgeProps {
   foodName: string;
   level: FindingLevel;
@@ -18,17 +20,17 @@ export interface AllergenBadgeProps {
 /** Returns the diner's own allergies and restrictions first, and present before possible. */
 export function listAllergenBadges({ analysis, exclusions }: Dish): AllergenBadgeProps[] {
   const badges = [
-    ...exclusions.map(({ foodName, level }) => ({ foodName, level, isExcluded: true })),
-    ...analysis.allergens.map(({ allergen, level }) => ({
+    ...sortByPresence(exclusions).map(({ foodName, level }) => ({
+      foodName,
+      level,
+      isExcluded: true,
+    })),
+    ...sortByPresence(analysis.allergens).map(({ allergen, level }) => ({
       foodName: getAllergenName(allergen),
       level,
       isExcluded: false,
     })),
-  ].sort(
-    (left, right) =>
-      Number(right.isExcluded) - Number(left.isExcluded) ||
-      Number(isPresent(right)) - Number(isPresent(left))
-  );
+  ];
   return badges.filter(
     (badge) => badges.find(({ foodName }) => foodName === badge.foodName) === badge
   );

@@ -8,7 +8,7 @@ import {
   type Dish,
 } from '@dishvane/core';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Card, Text } from '@/components/base';
 import { useStyles, type Theme } from '@/theme';
@@ -20,6 +20,7 @@ import {
   type AllergenBadgeProps,
 } from './AllergenBadge';
 import { formatCalories, formatRange, formatSubtitle } from './dishText';
+import { formatMenuName } from './formatMenuName';
 import { ScoreRing } from './ScoreRing';
 
 interface DishCardProps {
@@ -27,6 +28,7 @@ interface DishCardProps {
   /** Adds the dish's tips below the reason. */
   showsTips?: boolean;
   onPress: (dish: Dish) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Joins the possible allergens that are not the diner's own into one badge, to keep cards short. */
@@ -42,20 +44,24 @@ function listCardBadges(dish: Dish): AllergenBadgeProps[] {
     : badges;
 }
 
+/** The no-break spaces and word joiners allow a line break only between two macros. */
 function formatMacros({ analysis: { nutrition } }: Dish): string {
   return MACROS.map((macro) =>
     [capitalize(MACRO_NAMES[macro]), formatRange(nutrition[macro]), 'g'].join('\u00a0')
-  ).join(' · ');
+  )
+    .join('\u00a0· ')
+    .replaceAll('–', '–\u2060');
 }
 
-export const DishCard = memo(function DishCard({ dish, showsTips, onPress }: DishCardProps) {
+export const DishCard = memo(function DishCard({ dish, showsTips, onPress, style }: DishCardProps) {
   const styles = useStyles(createStyles);
+  const name = formatMenuName(dish.name);
   const subtitle = formatSubtitle(dish);
   const badges = listCardBadges(dish);
   const calories = isKcalKnown(dish.analysis) ? formatCalories(dish) : 'Nutrition unknown';
   const tips = showsTips ? dish.tips.join(' ') : '';
   const accessibleName = [
-    dish.name,
+    name,
     `Score ${dish.score}, ${getVerdictLabel(dish)}`,
     dish.reason,
     tips,
@@ -67,11 +73,11 @@ export const DishCard = memo(function DishCard({ dish, showsTips, onPress }: Dis
     <Card
       aria-label={accessibleName.filter(Boolean).join(', ')}
       onPress={() => onPress(dish)}
-      style={styles.card}
+      style={[styles.card, style]}
     >
       <View style={styles.header}>
         <View style={styles.facts}>
-          <Text variant="heading">{dish.name}</Text>
+          <Text variant="heading">{name}</Text>
           {subtitle !== '' && (
             <Text variant="bodySmall" color="textSecondary">
               {subtitle}
@@ -96,8 +102,8 @@ export const DishCard = memo(function DishCard({ dish, showsTips, onPress }: Dis
       )}
       {badges.length > 0 && (
         <View style={styles.badges}>
-          {badges.map((badge) => (
-            <AllergenBadge key={badge.foodName} {...badge} />
+          {badges.map((badge, index) => (
+            <AllergenBadge key={index} {...badge} />
           ))}
         </View>
       )}

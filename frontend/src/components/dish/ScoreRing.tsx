@@ -10,11 +10,17 @@ const VERDICT_COLORS: Record<Verdict, ColorName> = {
   avoid: 'danger',
 };
 
-export function ScoreRing({ dish, size }: { dish: Dish; size?: number }) {
+interface ScoreRingProps {
+  dish: Dish;
+  size?: number;
+  animated?: boolean;
+}
+
+export function ScoreRing({ dish, ...ringProps }: ScoreRingProps) {
   const color = VERDICT_COLORS[dish.verdict];
   return (
     <View style={styles.container}>
-      <Ring value={dish.score} label="Score" color={color} size={size} />
+      <Ring value={dish.score} label="Score" color={color} {...ringProps} />
       <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.4}>
         {getVerdictLabel(dish)}
       </Text>

@@ -4,8 +4,19 @@ import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '@/components/base';
 
+const FORM_TEXT = {
+  title: 'Discard your changes?',
+  message: "You haven't saved them yet.",
+  cancelLabel: 'Keep editing',
+};
+
+interface DiscardChangesDialogProps {
+  hasChanges: boolean;
+  text?: typeof FORM_TEXT;
+}
+
 /** While `hasChanges` is true, asks before any button or gesture closes the current screen. */
-export function DiscardChangesDialog({ hasChanges }: { hasChanges: boolean }) {
+export function DiscardChangesDialog({ hasChanges, text = FORM_TEXT }: DiscardChangesDialogProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => {
@@ -15,10 +26,8 @@ export function DiscardChangesDialog({ hasChanges }: { hasChanges: boolean }) {
   return (
     <ConfirmDialog
       visible={blockedAction !== null}
-      title="Discard your changes?"
-      message="You haven't saved them yet."
+      {...text}
       confirmLabel="Discard"
-      cancelLabel="Keep editing"
       destructive
       onConfirm={() => {
         setBlockedAction(null);

@@ -1,4 +1,6 @@
+export { Deferred } from './Deferred';
 export { DiscardChangesDialog } from './DiscardChangesDialog';
+export { FullScreenModal } from './FullScreenModal';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { ScreenTitle } from './ScreenTitle';

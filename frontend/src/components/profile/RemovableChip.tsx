@@ -7,7 +7,7 @@ export function RemovableChip({ label, onRemove }: { label: string; onRemove: ()
   const styles = useStyles(createStyles);
   return (
     <Touchable aria-label={`Remove ${label}`} onPress={onRemove} style={styles.chip}>
-      <Text variant="label" style={styles.label}>
+      <Text variant="label" tone="primary" style={styles.label}>
         {label}
       </Text>
       <Icon name="close" size={16} tone="primary" />
@@ -29,5 +29,5 @@ const createStyles = ({ radii, spacing, tones }: Theme) =>
       borderRadius: radii.sheet,
       backgroundColor: tones.primary.fill,
     },
-    label: { flexShrink: 1, color: tones.primary.text },
+    label: { flexShrink: 1 },
   });

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { Card, Icon, IconTile, Text } from '@/components/base';
+import { formatMenuName } from '@/components/dish/formatMenuName';
 import { useScanStore, useStores, type ScanSummary } from '@/store';
 import { useStyles, type Theme } from '@/theme';
 
@@ -27,7 +28,7 @@ export function ScanRow({ summary, onPress, showsLanguage = false, ...props }: S
   const { clock } = useStores();
   const refreshBestPick = useScanStore((state) => state.refreshBestPick);
   const loadScan = useScanStore((state) => state.loadScan);
-  const { bestPickName } = summary;
+  const bestPickName = summary.bestPickName && formatMenuName(summary.bestPickName);
 
   // Only the rows on screen are scored again after an allergy changes, not the whole history.
   useEffect(() => {

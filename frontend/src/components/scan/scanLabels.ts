@@ -2,11 +2,17 @@ import { isLanguageCode, LANGUAGE_NAMES } from '@dishvane/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
+import { formatMenuName } from '@/components/dish/formatMenuName';
+
 export const DAYS_PER_WEEK = 7;
 const DAYS_PER_YEAR = 365;
+const MAX_ACRONYM_LENGTH = 4;
 
 export function getRestaurantLabel(restaurantName: string | null): string {
-  return restaurantName || 'Unnamed restaurant';
+  if (!restaurantName) return 'Unnamed restaurant';
+  return restaurantName.length > MAX_ACRONYM_LENGTH
+    ? formatMenuName(restaurantName)
+    : restaurantName;
 }
 
 export function getLanguageName(language: string): string | null {

@@ -2,9 +2,11 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, type SectionListProps } from 'react-native';
 
-import { EmptyState, Text } from '@/components/base';
+import { Text } from '@/components/base';
 import { useSyncStore } from '@/store';
 import { useStyles, type Theme } from '@/theme';
+
+import { DownloadState } from './DownloadState';
 
 /** One screen of rows and their headings. */
 const INITIAL_ROW_COUNT = 8;
@@ -25,7 +27,6 @@ export function SyncedSectionList<Item extends { id: string }>({
   ...props
 }: SyncedSectionListProps<Item>) {
   const styles = useStyles(createStyles);
-  const isOnline = useSyncStore((state) => state.isOnline);
   const hasCompletedSync = useSyncStore((state) => state.hasCompletedSync);
   const synchronize = useSyncStore((state) => state.synchronize);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -37,15 +38,6 @@ export function SyncedSectionList<Item extends { id: string }>({
     void synchronize().then(() => setIsRefreshing(false));
   }
 
-  const downloadText = isOnline
-    ? 'Downloading from your account…'
-    : 'Go online to finish downloading.';
-  const downloadState = (
-    <EmptyState
-      icon={isOnline ? 'cloud-download-outline' : 'cloud-offline-outline'}
-      title={downloadText}
-    />
-  );
   return (
     <SectionList
       ref={listRef}
@@ -55,13 +47,9 @@ export function SyncedSectionList<Item extends { id: string }>({
           {section.title}
         </Text>
       )}
-      ListEmptyComponent={hasCompletedSync ? emptyState : downloadState}
+      ListEmptyComponent={hasCompletedSync ? emptyState : <DownloadState />}
       ListHeaderComponent={
-        !hasCompletedSync && props.sections.length > 0 ? (
-          <Text variant="bodySmall" color="textSecondary" align="center">
-            {downloadText}
-          </Text>
-        ) : null
+        !hasCompletedSync && props.sections.length > 0 ? <DownloadState isCompact /> : null
       }
       refreshing={isRefreshing}
       onRefresh={refreshRecords}

@@ -8,7 +8,7 @@ import { Screen, ScreenHeader, ScreenTitle } from '@/components/layout';
 import { getFieldErrors } from '@/forms/getFieldErrors';
 import { useScanGuard } from '@/hooks/useScanGuard';
 import type { MainScreenProps } from '@/navigation/types';
-import { useAnalysisStore } from '@/store/scanFlow';
+import { useAnalysisStore } from '@/store';
 import { useTheme } from '@/theme';
 
 const linkFormSchema = z.object({ url: linkUrlSchema });

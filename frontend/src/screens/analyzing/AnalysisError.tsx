@@ -1,7 +1,7 @@
 import { formatList, LANGUAGE_NAMES, NO_MENU_MESSAGE } from '@dishvane/core';
 
 import { Button, EmptyState, Text, useAnnouncement } from '@/components/base';
-import type { AnalysisFailure } from '@/store/scanFlow';
+import type { AnalysisFailure } from '@/store';
 
 const PHOTO_HINT = `Fill the frame with one page, hold still and use the torch in dim light. We read ${formatList(Object.values(LANGUAGE_NAMES))}.`;
 

@@ -1,4 +1,5 @@
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { ActivityIndicator, Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
 import { Card, Icon, IconTile, Text, useAnnouncement } from '@/components/base';
@@ -13,6 +14,9 @@ const STAGES: Record<ScanProgress['stage'], { stepIndex: number; fraction: numbe
   matching: { stepIndex: 2, fraction: 0.9 },
 };
 
+/** Of the window's height. Large text shrinks the photo, so that the steps stay in view. */
+const PHOTO_HEIGHT_RATIO = 0.26;
+
 function StepMarker({ offset }: { offset: number }) {
   const { colors } = useTheme();
   if (offset === 0) return <ActivityIndicator aria-hidden color={colors.primary} />;
@@ -23,7 +27,7 @@ function StepMarker({ offset }: { offset: number }) {
   );
 }
 
-export function AnalysisProgress({
+export const AnalysisProgress = memo(function AnalysisProgress({
   input,
   progress,
 }: {
@@ -31,6 +35,8 @@ export function AnalysisProgress({
   progress: ScanProgress;
 }) {
   const styles = useStyles(createStyles);
+  const { height, fontScale } = useWindowDimensions();
+  const photoHeight = (height * PHOTO_HEIGHT_RATIO) / fontScale;
   const { stepIndex, fraction } = STAGES[progress.stage];
   const uploadedFraction = progress.stage === 'uploading' ? progress.uploadedFraction : 0;
   const steps = [
@@ -43,7 +49,10 @@ export function AnalysisProgress({
     <View style={styles.container}>
       <View style={styles.subject}>
         {input.source === 'photo' ? (
-          <Image source={{ uri: input.pageUris[0] }} style={styles.photo} />
+          <Image
+            source={{ uri: input.pageUris[0] }}
+            style={[styles.photo, { height: photoHeight }]}
+          />
         ) : (
           <IconTile icon="link" size={96} />
         )}
@@ -79,7 +88,7 @@ export function AnalysisProgress({
       </Card>
     </View>
   );
-}
+});
 
 const BAR_HEIGHT = 6;
 
@@ -87,7 +96,7 @@ const createStyles = ({ colors, radii, shadows, spacing }: Theme) =>
   StyleSheet.create({
     container: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxl },
     subject: { alignSelf: 'center', borderRadius: radii.sheet, boxShadow: shadows.primary },
-    photo: { width: 132, height: 176, borderRadius: radii.card },
+    photo: { aspectRatio: 3 / 4, borderRadius: radii.card },
     steps: { gap: spacing.lg, padding: spacing.xl },
     barContainer: { height: BAR_HEIGHT },
     bar: { height: BAR_HEIGHT, borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },

@@ -1,10 +1,10 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/base';
 import { Screen } from '@/components/layout';
 import type { MainScreenProps } from '@/navigation/types';
-import { useAnalysisStore, usePageStore } from '@/store/scanFlow';
+import { useAnalysisStore, usePageStore } from '@/store';
 
 import { AnalysisError } from './AnalysisError';
 import { AnalysisProgress } from './AnalysisProgress';
@@ -15,6 +15,12 @@ export function AnalyzingScreen({ navigation }: MainScreenProps<'Analyzing'>) {
   );
   const clearPages = usePageStore((state) => state.clearPages);
   const isFocused = useIsFocused();
+  const isLimitReached = analysis.status === 'failed' && analysis.failure.code === 'limit_reached';
+  const isClosing = isLimitReached || analysis.status === 'done' || analysis.status === 'cancelled';
+
+  // The screen stays visible during its exit transition, so it keeps its last content.
+  const [shownAnalysis, setShownAnalysis] = useState(analysis);
+  if (!isClosing && analysis !== shownAnalysis) setShownAnalysis(analysis);
 
   // The system's Back action cancels, so that no scan counts unseen.
   usePreventRemove(analysis.status === 'running', () => void cancelAnalysis());
@@ -22,17 +28,16 @@ export function AnalyzingScreen({ navigation }: MainScreenProps<'Analyzing'>) {
   useEffect(() => {
     if (!isFocused) return;
     if (analysis.status === 'done') {
-      // Reusing the key keeps the tabs mounted.
-      const tabsRoute = { key: navigation.getState().routes[0]?.key, name: 'Tabs' } as const;
-      navigation.reset({
-        routes: [tabsRoute, { name: 'Results', params: { scanId: analysis.scanId } }],
-      });
+      // Keeping the tabs' route with its nested state keeps their screens mounted.
+      const tabRoutes = navigation.getState().routes.slice(0, 1);
+      const resultsRoute = { name: 'Results', params: { scanId: analysis.scanId } };
+      navigation.dispatch({ type: 'RESET', payload: { routes: [...tabRoutes, resultsRoute] } });
     } else if (analysis.status === 'cancelled') {
       navigation.popTo('Tabs', { screen: 'Home' });
-    } else if (analysis.status === 'failed' && analysis.failure.code === 'limit_reached') {
+    } else if (isLimitReached) {
       navigation.replace('Paywall');
     }
-  }, [analysis, isFocused, navigation]);
+  }, [analysis, isFocused, isLimitReached, navigation]);
 
   function openCamera(): void {
     clearPages();
@@ -50,12 +55,12 @@ export function AnalyzingScreen({ navigation }: MainScreenProps<'Analyzing'>) {
         />
       }
     >
-      {analysis.status === 'running' && input && (
-        <AnalysisProgress input={input} progress={analysis.progress} />
+      {shownAnalysis.status === 'running' && input && (
+        <AnalysisProgress input={input} progress={shownAnalysis.progress} />
       )}
-      {analysis.status === 'failed' && analysis.failure.code !== 'limit_reached' && (
+      {shownAnalysis.status === 'failed' && (
         <AnalysisError
-          failure={analysis.failure}
+          failure={shownAnalysis.failure}
           onRetry={() => void retryAnalysis()}
           onTakePhotos={openCamera}
           onEditLink={() => navigation.goBack()}

@@ -1,8 +1,9 @@
-import { getAllergenName, isPresent, type DishSnapshot } from '@dishvane/core';
+import { getAllergenName, type DishSnapshot } from '@dishvane/core';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/base';
 import { AllergenBadge } from '@/components/dish/AllergenBadge';
+import { sortByPresence } from '@/components/dish/sortByPresence';
 import { useStyles, type Theme } from '@/theme';
 
 import { DetailCard } from './DetailCard';
@@ -11,9 +12,9 @@ import { MenuQuote } from './MenuQuote';
 /** The allergens that `Warnings` does not show, and the menu's general notice. */
 export function AllergenCard({ snapshot: { dish, notices } }: { snapshot: DishSnapshot }) {
   const styles = useStyles(createStyles);
-  const findings = dish.analysis.allergens
-    .filter((finding) => !dish.exclusions.some(({ allergen }) => allergen === finding.allergen))
-    .sort((left, right) => Number(isPresent(right)) - Number(isPresent(left)));
+  const findings = sortByPresence(dish.analysis.allergens).filter(
+    (finding) => !dish.exclusions.some(({ allergen }) => allergen === finding.allergen)
+  );
   const menuTexts = [...new Set(findings.map(({ menuText }) => menuText))];
   const hasOwnAllergen = findings.length < dish.analysis.allergens.length;
   return (

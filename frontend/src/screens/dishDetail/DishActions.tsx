@@ -3,9 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/base';
+import { formatMenuName } from '@/components/dish/formatMenuName';
 import { useMessageStore, useSavedStore } from '@/store';
 import { useStyles, type Theme } from '@/theme';
 
+const MAX_FONT_SCALE = 1.4;
 const FEEDBACK_MESSAGES: Record<FeedbackValue, string> = {
   up: 'Got it. Dishes like this will rank higher.',
   down: 'Got it. Dishes like this will score lower.',
@@ -45,6 +47,7 @@ export function DishActions({ snapshot }: { snapshot: DishSnapshot }) {
       {isOrdered ? (
         <Button
           label="In My Orders"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           icon="checkmark"
           variant="secondary"
           onPress={() =>
@@ -59,9 +62,14 @@ export function DishActions({ snapshot }: { snapshot: DishSnapshot }) {
       ) : (
         <Button
           label="Add to My Orders"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onPress={() =>
             addOrder(
-              { dishName: dish.name, restaurantName: restaurantName ?? '', note: '' },
+              {
+                dishName: formatMenuName(dish.name),
+                restaurantName: restaurantName ?? '',
+                note: '',
+              },
               snapshot
             )
           }
@@ -75,5 +83,5 @@ export function DishActions({ snapshot }: { snapshot: DishSnapshot }) {
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     actions: { flexDirection: 'row', gap: spacing.sm },
-    orderButton: { flex: 1 },
+    orderButton: { flex: 1, paddingHorizontal: spacing.sm },
   });

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/base';
 import { formatSubtitle } from '@/components/dish/dishText';
 import { FavoriteButton } from '@/components/dish/FavoriteButton';
+import { formatMenuName } from '@/components/dish/formatMenuName';
 import { ScoreRing } from '@/components/dish/ScoreRing';
-import { Screen, ScreenHeader } from '@/components/layout';
+import { Deferred, Screen, ScreenHeader } from '@/components/layout';
 import { UnavailableScreen } from '@/components/layout/UnavailableScreen';
 import type { MainScreenProps } from '@/navigation/types';
 import { useDishSnapshot } from '@/store';
@@ -28,7 +29,8 @@ export function DishDetailScreen({ navigation, route }: MainScreenProps<'DishDet
 
   const { snapshot } = result;
   const { dish } = snapshot;
-  const subtitles = [formatSubtitle(dish), dish.analysis.summary].filter(Boolean);
+  const { summary } = dish.analysis;
+  const subtitle = formatSubtitle(dish);
   return (
     <Screen
       header={<ScreenHeader onBack={goBack} trailing={<FavoriteButton snapshot={snapshot} />} />}
@@ -38,23 +40,24 @@ export function DishDetailScreen({ navigation, route }: MainScreenProps<'DishDet
       <View style={styles.summary}>
         <View style={styles.names}>
           <Text role="heading" variant="display" style={styles.name}>
-            {dish.name}
+            {formatMenuName(dish.name)}
           </Text>
-          {subtitles.map((subtitle) => (
-            <Text key={subtitle} variant="bodySmall" color="textSecondary">
+          {subtitle !== '' && (
+            <Text variant="bodySmall" color="textSecondary">
               {subtitle}
             </Text>
-          ))}
+          )}
         </View>
-        <ScoreRing dish={dish} size={68} />
+        <ScoreRing dish={dish} size={68} animated />
       </View>
+      <Warnings dish={dish} />
+      {summary !== null && <Text variant="bodySmall">{summary}</Text>}
       {dish.description !== '' && (
         <Text variant="bodySmall" color="textSecondary">
           <Text variant="label">On the menu: </Text>
           {dish.description}
         </Text>
       )}
-      <Warnings dish={dish} />
       {dish.exclusions.length === 0 && <ScoreCard dish={dish} />}
       {dish.tips.length > 0 && (
         <DetailCard title="When you order" icon="bulb-outline">
@@ -67,8 +70,10 @@ export function DishDetailScreen({ navigation, route }: MainScreenProps<'DishDet
       )}
       <AllergenCard snapshot={snapshot} />
       <NutritionCard dish={dish} />
-      <StaffCard snapshot={snapshot} />
-      {dish.exclusions.length > 0 && <ScoreCard dish={dish} />}
+      <Deferred>
+        <StaffCard snapshot={snapshot} />
+        {dish.exclusions.length > 0 && <ScoreCard dish={dish} />}
+      </Deferred>
     </Screen>
   );
 }

@@ -4,20 +4,20 @@ import {
   type DishSnapshot,
   type LanguageCode,
 } from '@dishvane/core';
-import { getFoodName, resolveProfile } from '@dishvane/food-analysis/profile';
+import { getFoodName } from '@dishvane/food-analysis/profile';
 import { useMemo, useState } from 'react';
-import { Modal } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button, Text } from '@/components/base';
-import { Screen, ScreenHeader } from '@/components/layout';
+import { formatMenuName } from '@/components/dish/formatMenuName';
+import { FullScreenModal, Screen, ScreenHeader } from '@/components/layout';
+import { resolveExclusions } from '@/services/offline/resolveExclusions';
 import { useAccountStore } from '@/store';
 
 import { DetailCard } from './DetailCard';
 
 function StaffQuestion({ language, isEnlarged }: { language: LanguageCode; isEnlarged: boolean }) {
   const profile = useAccountStore((state) => state.effectiveProfile);
-  const resolvedProfile = useMemo(() => resolveProfile(profile), [profile]);
+  const resolvedProfile = useMemo(() => resolveExclusions(profile), [profile]);
   return (
     <>
       {buildStaffQuestion(resolvedProfile, language, getFoodName).map((paragraph) => (
@@ -52,18 +52,13 @@ export function StaffCard({ snapshot }: { snapshot: DishSnapshot }) {
         size="small"
         onPress={() => setIsEnlarged(true)}
       />
-      <Modal
-        visible={isEnlarged}
-        animationType="fade"
-        aria-label="Show the staff"
-        onRequestClose={closeModal}
-      >
-        <SafeAreaProvider>
-          <Screen header={<ScreenHeader title={snapshot.dish.name} onClose={closeModal} />}>
-            <StaffQuestion language={language} isEnlarged />
-          </Screen>
-        </SafeAreaProvider>
-      </Modal>
+      <FullScreenModal label="Show the staff" visible={isEnlarged} onClose={closeModal}>
+        <Screen
+          header={<ScreenHeader title={formatMenuName(snapshot.dish.name)} onClose={closeModal} />}
+        >
+          <StaffQuestion language={language} isEnlarged />
+        </Screen>
+      </FullScreenModal>
     </DetailCard>
   );
 }

@@ -1,15 +1,13 @@
 import { isPresent, type Dish } from '@dishvane/core';
 
 import { Notice, Text } from '@/components/base';
+import { sortByPresence } from '@/components/dish/sortByPresence';
 
 import { MenuQuote } from './MenuQuote';
 
 /** The diner's own allergies and restrictions that the dish has or may have. */
 export function Warnings({ dish }: { dish: Dish }) {
-  const exclusions = [...dish.exclusions].sort(
-    (left, right) => Number(isPresent(right)) - Number(isPresent(left))
-  );
-  return exclusions.map((exclusion, index) => {
+  return sortByPresence(dish.exclusions).map((exclusion, index) => {
     const { foodName, restriction } = exclusion;
     const [tone, verb] = isPresent(exclusion)
       ? (['danger', 'Contains'] as const)

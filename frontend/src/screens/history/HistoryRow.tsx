@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/base';
 import { getRestaurantLabel } from '@/components/scan/scanLabels';
 import { ScanRow } from '@/components/scan/ScanRow';
+import { useRecycledItem } from '@/hooks/useRecycledItem';
 import type { ScanSummary } from '@/store';
 import { useStyles, type Theme } from '@/theme';
 
 import { SwipeToDelete } from './SwipeToDelete';
 
+const ROWS_PER_SCREEN = 6;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface HistoryRowProps {
@@ -19,7 +21,7 @@ interface HistoryRowProps {
   onDelete: (scanId: string) => void;
 }
 
-export const HistoryRow = memo(function HistoryRow({
+const DeletableScanRow = memo(function DeletableScanRow({
   summary,
   isEditing,
   onOpen,
@@ -52,6 +54,12 @@ export const HistoryRow = memo(function HistoryRow({
     </SwipeToDelete>
   );
 });
+
+export function HistoryRow({ summary, index, ...props }: HistoryRowProps & { index: number }) {
+  return (
+    <DeletableScanRow summary={useRecycledItem(summary, index < ROWS_PER_SCREEN)} {...props} />
+  );
+}
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, SearchField } from '@/components/base';
 import { Screen, ScreenHeader } from '@/components/layout';
 import { SyncedSectionList } from '@/components/sync/SyncedSectionList';
+import { getRecycledRowKey } from '@/hooks/useRecycledItem';
 import { useScanGuard } from '@/hooks/useScanGuard';
 import type { TabScreenProps } from '@/navigation/types';
-import { useScanStore, useStores } from '@/store';
+import { useScanStore, useScanSummaries, useStores } from '@/store';
 import { useStyles, type Theme } from '@/theme';
 
 import { HistoryRow } from './HistoryRow';
@@ -33,7 +34,7 @@ function NoScansState() {
 export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
   const styles = useStyles(createStyles);
   const { clock } = useStores();
-  const summaries = useScanStore((state) => state.summaries);
+  const summaries = useScanSummaries();
   const deleteScan = useScanStore((state) => state.deleteScan);
   const [query, setQuery] = useState('');
   const [isEditing, setIsEditing] = useState(false);
@@ -74,11 +75,11 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
       )}
       <SyncedSectionList
         sections={sections}
-        // Keys by index let a search update the mounted rows instead of replacing them.
-        keyExtractor={(_summary, index) => String(index)}
-        renderItem={({ item }) => (
+        keyExtractor={getRecycledRowKey}
+        renderItem={({ item, index }) => (
           <HistoryRow
             summary={item}
+            index={index}
             isEditing={isEditing}
             onOpen={openScan}
             onDelete={deleteScan}

@@ -9,10 +9,12 @@ import { useStyles, type Theme } from '@/theme';
 import { ActionCard } from './ActionCard';
 import { RecentScans } from './RecentScans';
 import { ScanCounter } from './ScanCounter';
+import { useHistoryPreload } from './useHistoryPreload';
 
 export function HomeScreen() {
   const styles = useStyles(createStyles);
   const { isOffline, openScanScreen } = useScanGuard();
+  useHistoryPreload();
   return (
     <Screen
       header={

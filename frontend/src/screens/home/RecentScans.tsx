@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, Text } from '@/components/base';
 import { ScanRow } from '@/components/scan/ScanRow';
-import { useScanStore, useSyncStore } from '@/store';
+import { DownloadState } from '@/components/sync/DownloadState';
+import { useScanSummaries, useSyncStore } from '@/store';
 import { useStyles, type Theme } from '@/theme';
 
 const RECENT_SCAN_COUNT = 3;
@@ -11,7 +12,7 @@ const RECENT_SCAN_COUNT = 3;
 export function RecentScans() {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const summaries = useScanStore((state) => state.summaries);
+  const summaries = useScanSummaries();
   const hasCompletedSync = useSyncStore((state) => state.hasCompletedSync);
   return (
     <>
@@ -30,7 +31,10 @@ export function RecentScans() {
           style={styles.link}
         />
       </View>
-      {summaries.length > 0 ? (
+      {/* The oldest scans download first, so the recent ones are unknown until the last page. */}
+      {!hasCompletedSync ? (
+        <DownloadState />
+      ) : summaries.length > 0 ? (
         <View style={styles.list}>
           {summaries.slice(0, RECENT_SCAN_COUNT).map((summary) => (
             <ScanRow
@@ -40,14 +44,12 @@ export function RecentScans() {
             />
           ))}
         </View>
-      ) : hasCompletedSync ? (
+      ) : (
         <EmptyState
           icon="restaurant"
           title="No scans yet — try your first menu."
           message="You can reopen it here, even offline."
         />
-      ) : (
-        <EmptyState icon="cloud-download-outline" title="Getting your scans…" />
       )}
     </>
   );

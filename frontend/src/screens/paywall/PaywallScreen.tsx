@@ -6,8 +6,7 @@ import { LegalLinks } from '@/components/app/LegalLinks';
 import { Text } from '@/components/base';
 import { Screen, ScreenHeader } from '@/components/layout';
 import type { MainScreenProps } from '@/navigation/types';
-import { useAccountStore, useStores } from '@/store';
-import { useBillingStore } from '@/store/useBillingStore';
+import { useAccountStore, useBillingStore, useStores } from '@/store';
 import { useTheme } from '@/theme';
 
 import { BenefitsCard } from './BenefitsCard';

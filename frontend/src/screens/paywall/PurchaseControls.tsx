@@ -1,8 +1,6 @@
 import { Button, Notice } from '@/components/base';
 import type { Plan } from '@/services/billing/billing';
-import { useSyncStore } from '@/store';
-import type { BillingStatus } from '@/store/billingStore';
-import { useBillingStore } from '@/store/useBillingStore';
+import { useBillingStore, useSyncStore, type BillingStatus } from '@/store';
 import type { Tone } from '@/theme';
 
 import { formatPlanPrice } from './formatPlanPrice';

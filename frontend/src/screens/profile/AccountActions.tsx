@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { openURL } from 'expo-linking';
 
-import { useAccountStore, useAuthStore, useSyncStore } from '@/store';
-import { useBillingStore } from '@/store/useBillingStore';
+import { useAccountStore, useAuthStore, useBillingStore, useSyncStore } from '@/store';
 
 import { ConfirmedActionRow } from './ConfirmedActionRow';
 import { SettingsGroup } from './SettingsGroup';

@@ -12,6 +12,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, IconTile, Text, Touchable } from '@/components/base';
+import { formatMenuName } from '@/components/dish/formatMenuName';
 import { useAccountStore } from '@/store';
 import { MIN_TOUCH_SIZE, useStyles, type Theme } from '@/theme';
 
@@ -71,7 +72,7 @@ export const Combinations = memo(function Combinations({
           {combination.dishes.map((dish) => (
             <Touchable key={dish.id} onPress={() => onDishPress(dish)} style={styles.row}>
               <Text variant="label" style={styles.rowText}>
-                {dish.translatedName ?? dish.name}
+                {formatMenuName(dish.translatedName ?? dish.name)}
               </Text>
               <Icon name="chevron-forward" size={16} color="textSecondary" />
             </Touchable>

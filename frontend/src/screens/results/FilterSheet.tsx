@@ -9,7 +9,7 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Chip, Text } from '@/components/base';
+import { Button, Chip, ChipGroup, Text } from '@/components/base';
 import { formatDishCount } from '@/components/scan/scanLabels';
 import { useStyles, type Theme } from '@/theme';
 
@@ -96,7 +96,7 @@ export function FilterSheet({ filter, matchCount, onChange, onClose }: FilterShe
             />
           </View>
           <Text variant="button">Maximum calories</Text>
-          <View role="radiogroup" aria-label="Maximum calories" style={styles.options}>
+          <ChipGroup label="Maximum calories">
             {MAX_KCAL_OPTIONS.map((maxKcal) => (
               <Chip
                 key={String(maxKcal)}
@@ -106,10 +106,11 @@ export function FilterSheet({ filter, matchCount, onChange, onClose }: FilterShe
                 onPress={() => onChange({ ...filter, maxKcal })}
               />
             ))}
-          </View>
+          </ChipGroup>
           <Button
             label={`Show ${formatDishCount(matchCount)}`}
             onPress={() => sheetRef.current?.close()}
+            style={styles.closeButton}
           />
         </View>
       </BottomSheetScrollView>
@@ -134,5 +135,5 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
     rowText: { flex: 1 },
-    options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.md },
+    closeButton: { marginTop: spacing.md },
   });

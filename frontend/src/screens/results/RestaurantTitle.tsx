@@ -1,9 +1,9 @@
 import { restaurantNameSchema, type Scan } from '@dishvane/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, Text, TextField, Touchable } from '@/components/base';
-import { formatDishCount, getLanguageName } from '@/components/scan/scanLabels';
+import { formatDishCount, getLanguageName, getRestaurantLabel } from '@/components/scan/scanLabels';
 import { useScanStore } from '@/store';
 import { MIN_TOUCH_SIZE, useStyles, type Theme } from '@/theme';
 
@@ -13,11 +13,11 @@ function formatSummary({ language, dishes }: Scan): string {
 }
 
 /** The restaurant name, which a tap turns into a text field, above the language and dish count. */
-export function RestaurantTitle({ scan }: { scan: Scan }) {
+export const RestaurantTitle = memo(function RestaurantTitle({ scan }: { scan: Scan }) {
   const styles = useStyles(createStyles);
   const renameScan = useScanStore((state) => state.renameScan);
   const [draftName, setDraftName] = useState<string | null>(null);
-  const savedName = scan.restaurantName ?? '';
+  const savedName = scan.restaurantName ? getRestaurantLabel(scan.restaurantName) : '';
 
   if (draftName !== null) {
     const saveName = () => {
@@ -51,17 +51,23 @@ export function RestaurantTitle({ scan }: { scan: Scan }) {
       style={styles.title}
     >
       <View style={styles.nameRow}>
-        <Text variant="title" numberOfLines={1} style={styles.name}>
+        <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
           {title}
         </Text>
         <Icon name="pencil" size={16} color="textSecondary" />
       </View>
-      <Text variant="bodySmall" color="textSecondary" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="bodySmall"
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
         {formatSummary(scan)}
       </Text>
     </Touchable>
   );
-}
+});
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({

@@ -1,20 +1,19 @@
 import type { Dish, Scan } from '@dishvane/core';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
-import { FlatList, Keyboard, StyleSheet, View, type ListRenderItem } from 'react-native';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View, type FlatList } from 'react-native';
 
 import { Button, Notice, SearchField, SegmentedTabs, Text } from '@/components/base';
-import { DishCard } from '@/components/dish/DishCard';
-import { Screen, ScreenHeader } from '@/components/layout';
+import { Deferred, Screen, ScreenHeader } from '@/components/layout';
 import { useStyles, type Theme } from '@/theme';
 
 import { Combinations } from './Combinations';
+import { DishList } from './DishList';
 import { EmptyResults } from './EmptyResults';
 import { FilterSheet } from './FilterSheet';
 import { RestaurantTitle } from './RestaurantTitle';
 import {
   countActiveFilters,
-  createDishRow,
   createSectionRows,
   EMPTY_FILTER,
   groupDishesByTab,
@@ -29,12 +28,11 @@ const TAB_LABELS: [ResultTab, string][] = [
   ['all', 'All dishes'],
   ['avoid', 'Avoid'],
 ];
-/** The cards that fill a phone's screen. Rendering no more at once keeps a tab change quick. */
-const ROWS_PER_SCREEN = 4;
 
 export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateScores: boolean }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const listRef = useRef<FlatList<ResultRow>>(null);
   const [tab, setTab] = useState<ResultTab>('topPicks');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -47,7 +45,7 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
     () =>
       tab === 'all'
         ? createSectionRows(searchDishes(dishesByTab.all, query))
-        : dishesByTab[showsNearest ? 'nearest' : tab].map(createDishRow),
+        : dishesByTab[showsNearest ? 'nearest' : tab],
     [dishesByTab, query, showsNearest, tab]
   );
 
@@ -59,17 +57,9 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
     Keyboard.dismiss();
     setIsFilterOpen(true);
   };
-  const renderRow = useCallback<ListRenderItem<ResultRow>>(
-    ({ item }) =>
-      'dish' in item ? (
-        <DishCard dish={item.dish} showsTips={showsNearest} onPress={openDish} />
-      ) : (
-        <Text role="heading" variant="heading" style={styles.sectionHeading}>
-          {item.heading}
-        </Text>
-      ),
-    [openDish, showsNearest, styles]
-  );
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [tab, filter]);
 
   const header = (
     <>
@@ -81,6 +71,7 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
             icon="options-outline"
             variant={activeFilterCount > 0 ? 'primary' : 'secondary'}
             size="small"
+            maxFontSizeMultiplier={1.2}
             onPress={openFilter}
           />
         }
@@ -121,17 +112,12 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
   return (
     <View style={styles.container}>
       <Screen header={header} scrollable={false}>
-        <FlatList
-          key={tab}
+        <DishList
+          ref={listRef}
           data={rows}
-          renderItem={renderRow}
-          initialNumToRender={ROWS_PER_SCREEN}
-          maxToRenderPerBatch={ROWS_PER_SCREEN}
-          windowSize={5}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.list}
+          showsTips={showsNearest}
+          onDishPress={openDish}
           ListHeaderComponent={listHeader}
-          ListHeaderComponentStyle={styles.listHeader}
           ListEmptyComponent={
             <EmptyResults
               tab={tab}
@@ -142,11 +128,13 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
           }
           ListFooterComponent={
             tab === 'topPicks' && dishesByTab.topPicks.length > 0 ? (
-              <Combinations
-                dishes={dishesByTab.all}
-                profile={scan.scoredProfile}
-                onDishPress={openDish}
-              />
+              <Deferred>
+                <Combinations
+                  dishes={dishesByTab.all}
+                  profile={scan.scoredProfile}
+                  onDishPress={openDish}
+                />
+              </Deferred>
             ) : null
           }
         />
@@ -167,7 +155,4 @@ const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     container: { flex: 1 },
     tabs: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-    list: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-    listHeader: { gap: spacing.sm },
-    sectionHeading: { marginTop: spacing.sm },
   });

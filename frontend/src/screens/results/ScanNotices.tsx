@@ -1,16 +1,19 @@
-import { formatList, type Scan } from '@dishvane/core';
-import { resolveProfile } from '@dishvane/food-analysis/profile';
+import { formatList, type ProfileFields, type Scan } from '@dishvane/core';
 import { openBrowserAsync } from 'expo-web-browser';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Icon, Text, type IconName } from '@/components/base';
+import { Deferred } from '@/components/layout';
 import { useScanGuard } from '@/hooks/useScanGuard';
+import { resolveExclusions } from '@/services/offline/resolveExclusions';
 import { useScanStore } from '@/store';
 import { useStyles, useTheme, type Theme, type Tone } from '@/theme';
 
 /** A longer menu notice is collapsed, so that the first pick stays on the first screen. */
 const MAX_EXPANDED_NOTICE_LENGTH = 120;
+/** At a font scale of 1. With less room, a notice's button wraps below its text. */
+const MIN_TEXT_WIDTH = 160;
 
 interface NoticeLineProps {
   icon: IconName;
@@ -23,12 +26,15 @@ interface NoticeLineProps {
 function NoticeLine({ icon, tone, text, lineCount, action }: NoticeLineProps) {
   const styles = useStyles(createStyles);
   const backgroundColor = useTheme().tones[tone].softFill;
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.notice, { backgroundColor }]}>
-      <Icon name={icon} size={16} tone={tone} />
-      <Text variant="caption" numberOfLines={lineCount} style={styles.noticeText}>
-        {text}
-      </Text>
+      <View style={[styles.noticeContent, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <Icon name={icon} size={16} tone={tone} />
+        <Text variant="caption" numberOfLines={lineCount} style={styles.text}>
+          {text}
+        </Text>
+      </View>
       {action && <Button variant="text" size="small" {...action} />}
     </View>
   );
@@ -49,11 +55,18 @@ function MenuNotice({ text }: { text: string }) {
   );
 }
 
-/** Returns the restrictions that can only be matched as typed, on a menu that is not in English. */
-function listUntranslatedRestrictions({ language, scoredProfile }: Scan): string[] {
-  if (language === 'en') return [];
-  return resolveProfile({ ...scoredProfile, likes: [], dislikes: [] }).restrictionTerms.flatMap(
-    ({ literals }) => literals.map((literal) => `“${literal}”`)
+/** Names the restrictions that can only be matched as typed. */
+function UntranslatedRestrictionsNotice({ profile }: { profile: ProfileFields }) {
+  const quotedLiterals = resolveExclusions(profile).restrictionTerms.flatMap(({ literals }) =>
+    literals.map((literal) => `“${literal}”`)
+  );
+  if (quotedLiterals.length === 0) return null;
+  return (
+    <NoticeLine
+      icon="language"
+      tone="warning"
+      text={`We can only look for ${formatList(quotedLiterals)} as you typed it, and this menu isn't in English. Ask the staff.`}
+    />
   );
 }
 
@@ -67,13 +80,12 @@ export const ScanNotices = memo(function ScanNotices({ scan, canUpdateScores }: 
   const updateScores = useScanStore((state) => state.updateScores);
   const { isOffline, openScanScreen } = useScanGuard();
   const { hardToReadPages, notices, url } = scan;
-  const untranslatedRestrictions = listUntranslatedRestrictions(scan);
   const pageNames = `${hardToReadPages.length > 1 ? 'pages' : 'page'} ${formatList(hardToReadPages.map(String))}`;
   return (
     <View style={styles.container}>
       <View style={styles.disclaimer}>
         <Icon name="information-circle-outline" size={14} color="textSecondary" />
-        <Text variant="caption" color="textSecondary" style={styles.disclaimerText}>
+        <Text variant="caption" color="textSecondary" style={styles.text}>
           Nutrition is an estimate. Allergens: Confirm with staff.
         </Text>
       </View>
@@ -95,12 +107,10 @@ export const ScanNotices = memo(function ScanNotices({ scan, canUpdateScores }: 
           }
         />
       )}
-      {untranslatedRestrictions.length > 0 && (
-        <NoticeLine
-          icon="language"
-          tone="warning"
-          text={`We can only look for ${formatList(untranslatedRestrictions)} as you typed it, and this menu isn't in English. Ask the staff.`}
-        />
+      {scan.language !== 'en' && (
+        <Deferred>
+          <UntranslatedRestrictionsNotice profile={scan.scoredProfile} />
+        </Deferred>
       )}
       {notices.length > 0 && <MenuNotice text={notices.join(' ')} />}
       {url !== null && (
@@ -120,12 +130,20 @@ const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({
     container: { gap: spacing.sm },
     disclaimer: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    disclaimerText: { flex: 1 },
+    text: { flex: 1 },
     notice: {
       flexDirection: 'row',
-      alignItems: 'center',
-      paddingLeft: spacing.md,
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
       borderRadius: radii.button,
     },
-    noticeText: { flex: 1, margin: spacing.sm },
+    noticeContent: {
+      flexDirection: 'row',
+      flexGrow: 1,
+      flexShrink: 1,
+      alignItems: 'center',
+      gap: spacing.sm,
+      padding: spacing.sm,
+      paddingLeft: spacing.md,
+    },
   });

@@ -9,10 +9,12 @@ import {
   type Scan,
 } from '@dishvane/core';
 
+import { formatMenuName } from '@/components/dish/formatMenuName';
 import { createSearchText } from '@/services/offline/searchText';
 
 export type ResultTab = 'topPicks' | 'all' | 'avoid';
-export type ResultRow = { key: string; heading: string } | { key: string; dish: Dish };
+/** A dish, or the heading of a section. */
+export type ResultRow = Dish | string;
 
 export interface DishFilter {
   hidesConflicts: boolean;
@@ -51,19 +53,20 @@ export function groupDishesByTab(
   };
 }
 
-export function searchDishes(dishes: Dish[], query: string): Dish[] {
-  const words = createSearchText(query).split(' ').filter(Boolean);
-  if (words.length === 0) return dishes;
-  return dishes.filter(({ name, translatedName, alternateName, description, section }) => {
-    const text = createSearchText(
-      [name, translatedName, alternateName, description, section].join(' ')
-    );
-    return words.every((word) => text.includes(word));
-  });
+const searchTextCache = new WeakMap<Dish, string>();
+
+function getDishSearchText(dish: Dish): string {
+  const { name, translatedName, alternateName, description, section } = dish;
+  const text =
+    searchTextCache.get(dish) ??
+    createSearchText([name, translatedName, alternateName, description, section].join(' '));
+  searchTextCache.set(dish, text);
+  return text;
 }
 
-export function createDishRow(dish: Dish): ResultRow {
-  return { key: dish.id, dish };
+export function searchDishes(dishes: Dish[], query: string): Dish[] {
+  const words = createSearchText(query).split(' ').filter(Boolean);
+  return dishes.filter((dish) => words.every((word) => getDishSearchText(dish).includes(word)));
 }
 
 /** Returns the sections in menu order, each with its dishes best first. */
@@ -72,8 +75,8 @@ export function createSectionRows(dishes: Dish[]): ResultRow[] {
   return sections.flatMap((section, index) => {
     const heading = section ?? (index > 0 ? 'Other dishes' : null);
     return [
-      ...(heading === null ? [] : [{ key: `section:${section}`, heading }]),
-      ...sortByRank(dishes.filter((dish) => dish.section === section)).map(createDishRow),
+      ...(heading === null ? [] : [formatMenuName(heading)]),
+      ...sortByRank(dishes.filter((dish) => dish.section === section)),
     ];
   });
 }

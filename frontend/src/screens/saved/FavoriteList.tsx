@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { useMemo } from 'react';
 
 import { EmptyState, IconButton } from '@/components/base';
+import { formatMenuName } from '@/components/dish/formatMenuName';
 import { SyncedSectionList } from '@/components/sync/SyncedSectionList';
 import { useSavedStore } from '@/store';
 
@@ -20,7 +21,7 @@ export function FavoriteList() {
       sections={sections}
       renderItem={({ item }) => (
         <SavedCard
-          title={item.dish.name}
+          title={formatMenuName(item.dish.name)}
           snapshot={item}
           footerText={`Saved ${format(item.savedAt, 'd MMM yyyy')}`}
         >

@@ -1,10 +1,11 @@
 import { MAX_NOTE_LENGTH, orderFieldsSchema, type OrderFields } from '@dishvane/core';
 import { useFormik } from 'formik';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { Button, Text, TextField } from '@/components/base';
 import { DiscardChangesDialog, Screen, ScreenHeader } from '@/components/layout';
 import { getFieldErrors } from '@/forms/getFieldErrors';
+import { useCloseAfterSave } from '@/hooks/useCloseAfterSave';
 import type { MainScreenProps } from '@/navigation/types';
 import { useSavedStore } from '@/store';
 
@@ -24,7 +25,7 @@ export function OrderFormScreen({ navigation, route }: MainScreenProps<'OrderFor
   const addOrder = useSavedStore((state) => state.addOrder);
   const updateOrder = useSavedStore((state) => state.updateOrder);
   const [initialValues] = useState(() => (order ? orderFieldsSchema.parse(order) : EMPTY_FIELDS));
-  const [isSaved, setIsSaved] = useState(false);
+  const { isSaved, markSaved } = useCloseAfterSave();
   const form = useFormik({
     initialValues,
     validate: (values) => getFieldErrors(orderFieldsSchema, values),
@@ -32,14 +33,9 @@ export function OrderFormScreen({ navigation, route }: MainScreenProps<'OrderFor
       // An order that another phone removed while the form was open is added again.
       if (order) updateOrder(order.id, getChangedFields(values, initialValues));
       else addOrder(values, null);
-      setIsSaved(true);
+      markSaved();
     },
   });
-
-  // Leaves after the render that turns DiscardChangesDialog off.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   function getFieldProps(name: keyof OrderFields) {
     const value = form.values[name];

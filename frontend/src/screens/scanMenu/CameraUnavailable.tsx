@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, EmptyState } from '@/components/base';
-import { useScanFlow } from '@/store/scanFlow';
+import { useStores } from '@/store';
 
 interface CameraUnavailableProps {
   isDenied: boolean;
@@ -10,7 +10,7 @@ interface CameraUnavailableProps {
 }
 
 export function CameraUnavailable({ isDenied, onPickPhotos }: CameraUnavailableProps) {
-  const { openSettings } = useScanFlow();
+  const { openSettings } = useStores();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState

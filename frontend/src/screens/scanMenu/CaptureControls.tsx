@@ -32,7 +32,13 @@ export function CaptureControls({ onPickPhotos, onTakePhoto, onAnalyze }: Captur
         <View style={styles.shutterCenter} />
       </Touchable>
       <View style={styles.trailing}>
-        <Button label="Analyze" disabled={!onAnalyze} onPress={() => onAnalyze?.()} />
+        <Button
+          label="Analyze"
+          disabled={!onAnalyze}
+          onPress={() => onAnalyze?.()}
+          maxFontSizeMultiplier={1.2}
+          style={styles.analyzeButton}
+        />
       </View>
     </View>
   );
@@ -43,6 +49,7 @@ const createStyles = ({ colors, radii, spacing }: Theme) =>
     controls: { flexDirection: 'row', alignItems: 'center', padding: spacing.lg },
     leading: { flex: 1, alignItems: 'flex-start' },
     trailing: { flex: 1, alignItems: 'flex-end' },
+    analyzeButton: { width: '90%', maxWidth: 112, paddingHorizontal: spacing.xs },
     shutter: {
       width: 72,
       height: 72,

@@ -1,9 +1,8 @@
-import { Image, Modal, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/base';
-import { Screen, ScreenHeader } from '@/components/layout';
-import { usePageStore } from '@/store/scanFlow';
+import { FullScreenModal, Screen, ScreenHeader } from '@/components/layout';
+import { usePageStore } from '@/store';
 import { useStyles, type Theme } from '@/theme';
 
 /** One page at full size, with buttons that reorder it without a drag. */
@@ -40,13 +39,11 @@ export function PagePreview({ uri, onClose }: { uri: string; onClose: () => void
     </View>
   );
   return (
-    <Modal animationType="fade" aria-label="Page preview" onRequestClose={onClose}>
-      <SafeAreaProvider>
-        <Screen header={header} footer={footer} scrollable={false}>
-          <Image source={{ uri }} aria-label={title} resizeMode="contain" style={styles.fill} />
-        </Screen>
-      </SafeAreaProvider>
-    </Modal>
+    <FullScreenModal label="Page preview" onClose={onClose}>
+      <Screen header={header} footer={footer} scrollable={false}>
+        <Image source={{ uri }} aria-label={title} resizeMode="contain" style={styles.fill} />
+      </Screen>
+    </FullScreenModal>
   );
 }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/base';
-import { usePageStore } from '@/store/scanFlow';
+import { usePageStore } from '@/store';
 import { useStyles, useTheme, type Theme } from '@/theme';
 
 import { PagePreview } from './PagePreview';

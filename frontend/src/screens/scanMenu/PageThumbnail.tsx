@@ -1,10 +1,10 @@
+import { useRef } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useRef } from 'react';
 
 import { Icon, Text, Touchable } from '@/components/base';
-import { usePageStore } from '@/store/scanFlow';
+import { usePageStore } from '@/store';
 import { MIN_TOUCH_SIZE, useStyles, type Theme } from '@/theme';
 
 export const THUMBNAIL_SIZE = { width: 52, height: 68 };

@@ -6,10 +6,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState } from 'react';
 
 import { IconButton, Text } from '@/components/base';
-import { Screen, ScreenHeader } from '@/components/layout';
+import { DiscardChangesDialog, Screen, ScreenHeader } from '@/components/layout';
 import { useScanGuard } from '@/hooks/useScanGuard';
-import { useMessageStore } from '@/store';
-import { useAnalysisStore, usePageStore } from '@/store/scanFlow';
+import { useAnalysisStore, useMessageStore, usePageStore } from '@/store';
 import { ThemeProvider } from '@/theme';
 
 import { CameraUnavailable } from './CameraUnavailable';
@@ -19,6 +18,12 @@ import { useCameraAccess } from './useCameraAccess';
 import { Viewfinder } from './Viewfinder';
 
 type CameraStatus = 'starting' | 'ready' | 'capturing' | 'failed';
+
+const DISCARD_TEXT = {
+  title: 'Discard your photos?',
+  message: "This menu hasn't been analyzed yet.",
+  cancelLabel: 'Keep scanning',
+};
 
 function ScanMenuContent() {
   const navigation = useNavigation();
@@ -34,6 +39,9 @@ function ScanMenuContent() {
 
   // The screen stays mounted below Analyzing and the Paywall, so the photos survive both.
   useEffect(() => clearPages, [clearPages]);
+
+  // The camera unmounts while the screen is covered, and starts again on return.
+  if (!isFocused && cameraStatus !== 'starting') setCameraStatus('starting');
 
   const pageCount = pageUris.length + pendingPageCount;
   const isFull = pageCount >= MAX_IMAGE_COUNT;
@@ -83,7 +91,7 @@ function ScanMenuContent() {
         />
       }
     >
-      <Text role="heading" variant="heading" align="center">
+      <Text role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.4}>
         {`Page ${Math.min(pageCount + 1, MAX_IMAGE_COUNT)} of ${MAX_IMAGE_COUNT}`}
       </Text>
     </ScreenHeader>
@@ -110,6 +118,8 @@ function ScanMenuContent() {
         onTakePhoto={cameraStatus === 'ready' && !isFull ? () => void takePhoto() : undefined}
         onAnalyze={canAnalyze ? () => guardScan(analyzePages) : undefined}
       />
+      {/* While Analyzing covers this screen, its result or its Cancel closes both. */}
+      <DiscardChangesDialog hasChanges={isFocused && pageCount > 0} text={DISCARD_TEXT} />
     </Screen>
   );
 }

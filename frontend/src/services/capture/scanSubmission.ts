@@ -3,7 +3,7 @@ import { POLL_INTERVAL_MS, SCAN_TIMEOUT_MS, type Scan, type ScanStage } from '@d
 import type { ApiClient } from '../api/client';
 import { cancelScan, cancelUpload, createScan, pollScan } from '../api/endpoints/scans';
 import { hasErrorCode } from '../api/errors';
-import type { AppDependencies } from '../dependencies';
+import type { DataDependencies } from '../dependencies';
 import type { PhotoService } from './photoService';
 
 /** The system closes a request's socket while the app is in the background, so one may fail. */
@@ -12,7 +12,7 @@ const MAX_CONSECUTIVE_POLL_FAILURES = 3;
 export type ScanInput = { source: 'photo'; pageUris: string[] } | { source: 'link'; url: string };
 export type ScanProgress = { stage: 'uploading'; uploadedFraction: number } | { stage: ScanStage };
 
-export interface SubmissionDependencies extends Pick<AppDependencies, 'clock' | 'generateId'> {
+export interface SubmissionDependencies extends Pick<DataDependencies, 'clock' | 'generateId'> {
   apiClient: ApiClient;
   photoService: PhotoService;
 }

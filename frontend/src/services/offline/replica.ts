@@ -30,6 +30,8 @@ import {
 import { createScanEntry, type ScanEntry } from './scanEntry';
 
 const MAX_CACHED_SCAN_COUNT = 8;
+/** Keeps the serialization of a new scan out of the first frame of Results. */
+const NEW_SCAN_WRITE_DELAY_MS = 400;
 
 /** `held`: it can still be undone. `accepted`: the server applied it, and its result is awaited. */
 type EditStatus = 'held' | 'unsent' | 'accepted';
@@ -129,10 +131,9 @@ export class Replica {
     const account = predictAccount(this.serverData, scan, now);
     this.cacheScan(scan);
     this.storeChanges({ ...EMPTY_COLLECTIONS, account, scans: { [scan.id]: scan } });
-    // Compression is deferred so that it does not delay the first frame of Results.
     setTimeout(() => {
       if (this.state.cachedScans[scan.id] === scan) this.writeScanBodies({ [scan.id]: scan });
-    });
+    }, NEW_SCAN_WRITE_DELAY_MS);
   }
 
   /**

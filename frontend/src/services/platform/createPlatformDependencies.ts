@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 
 import { API_ROUTES } from '../api/routes';
-import type { AppDependencies, Connectivity } from '../dependencies';
+import type { DataDependencies, Connectivity } from '../dependencies';
 
 function createConnectivity(apiUrl: string): Connectivity {
   // NetInfo's default reachabilityUrl belongs to a third party, and configure() drops listeners,
@@ -24,7 +24,7 @@ function createConnectivity(apiUrl: string): Connectivity {
 }
 
 /** Returns the platform's implementation of every dependency except the token storage. */
-export function createPlatformDependencies(apiUrl: string): Omit<AppDependencies, 'tokenStorage'> {
+export function createPlatformDependencies(apiUrl: string): Omit<DataDependencies, 'tokenStorage'> {
   return {
     apiUrl,
     keyValueStorage: AsyncStorage,

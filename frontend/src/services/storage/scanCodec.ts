@@ -1,17 +1,22 @@
 import { scanSchema, type Scan } from '@dishvane/core';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
-/** Higher levels block the JavaScript thread longer for a few percent in size. */
-const COMPRESSION_LEVEL = 3;
+/** Android cannot read an AsyncStorage row of 2 MB or more. */
+const MAX_UNCOMPRESSED_BYTES = 1.75 * 2 ** 20;
 
-/** Returns `scan` as Base64 of deflated JSON, because AsyncStorage holds only text. */
+/**
+ * Returns `scan` as JSON, or as Base64 of deflated JSON if that exceeds `MAX_UNCOMPRESSED_BYTES`.
+ * Smaller scans are not compressed, because both directions block the JavaScript thread.
+ */
 export function encodeScan(scan: Scan): string {
-  const bytes = deflateSync(strToU8(JSON.stringify(scan)), { level: COMPRESSION_LEVEL });
-  return btoa(strFromU8(bytes, true));
+  const json = JSON.stringify(scan);
+  const bytes = strToU8(json);
+  if (bytes.length <= MAX_UNCOMPRESSED_BYTES) return json;
+  return btoa(strFromU8(deflateSync(bytes, { level: 1 }), true));
 }
 
 /** Inverts `encodeScan`. Throws if `text` is corrupt. */
 export function decodeScan(text: string): Scan {
-  const bytes = inflateSync(strToU8(atob(text), true));
-  return scanSchema.parse(JSON.parse(strFromU8(bytes)));
+  const json = text.startsWith('{') ? text : strFromU8(inflateSync(strToU8(atob(text), true)));
+  return scanSchema.parse(JSON.parse(json));
 }

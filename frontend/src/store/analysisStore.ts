@@ -1,16 +1,16 @@
 import type { Scan, ScanErrorCode } from '@dishvane/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getErrorMessage } from '../../services/api/errorMessages';
-import { hasErrorCode } from '../../services/api/errors';
+import { getErrorMessage } from '../services/api/errorMessages';
+import { hasErrorCode } from '../services/api/errors';
 import {
   createScanSubmission,
   type ScanInput,
   type ScanProgress,
   type ScanSubmission,
   type SubmissionDependencies,
-} from '../../services/capture/scanSubmission';
-import type { AppStores } from '../createAppStores';
+} from '../services/capture/scanSubmission';
+import type { DataStores } from './createDataStores';
 
 const TIMEOUT_MESSAGE = 'The analysis took longer than a minute.';
 const UNSENT_CANCEL_MESSAGE =
@@ -22,13 +22,13 @@ export interface AnalysisFailure {
   message: string;
 }
 
-export type Analysis =
+type Analysis =
   | { status: 'running'; progress: ScanProgress }
   | { status: 'failed'; failure: AnalysisFailure }
   | { status: 'done'; scanId: string }
   | { status: 'cancelled' };
 
-export interface AnalysisState {
+interface AnalysisState {
   analysis: Analysis;
   input: ScanInput | null;
   isCancelling: boolean;
@@ -55,7 +55,7 @@ function getFailureCode(error: unknown): AnalysisFailure['code'] {
 
 export function createAnalysisStore(
   dependencies: SubmissionDependencies,
-  { sync, scans, messages }: Pick<AppStores, 'sync' | 'scans' | 'messages'>
+  { sync, scans, messages }: Pick<DataStores, 'sync' | 'scans' | 'messages'>
 ): StoreApi<AnalysisState> {
   let submission: ScanSubmission | undefined;
   let abortController = new AbortController();

@@ -1,13 +1,13 @@
 import { MAX_IMAGE_COUNT } from '@dishvane/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { PhotoService } from '../../services/capture/photoService';
-import type { MessageStore } from '../messageStore';
+import type { PhotoService } from '../services/capture/photoService';
+import type { MessageStore } from './messageStore';
 
 const PAGE_LIMIT_MESSAGE = `A scan can have up to ${MAX_IMAGE_COUNT} pages, so the rest were left out.`;
 const UNREADABLE_PHOTO_MESSAGE = "We couldn't open that photo. Try another one.";
 
-export interface PageState {
+interface PageState {
   /** The compressed photos, in page order. */
   pageUris: string[];
   /** Photos that are still being compressed. */

@@ -1,0 +1,12 @@
+import { useDeferredValue } from 'react';
+
+/** Keys rows by index, so that a search or filter updates the mounted rows and replaces none. */
+export function getRecycledRowKey(_item: unknown, index: number): string {
+  return String(index);
+}
+
+/** Returns the item that a recycled row shows. Below the first screen, it changes after the frame. */
+export function useRecycledItem<Item>(item: Item, isOnFirstScreen: boolean): Item {
+  const deferredItem = useDeferredValue(item);
+  return isOnFirstScreen ? item : deferredItem;
+}

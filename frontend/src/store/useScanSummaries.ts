@@ -1,0 +1,15 @@
+import { useDeferredValue } from 'react';
+
+import type { ScanSummary } from './scanStore';
+import { useScanStore } from './StoreProvider';
+
+/**
+ * Returns the scans, newest first. A new scan shifts every row of the covered lists, so it is added
+ * in a background render, after its Results screen. Every other change shows at once.
+ */
+export function useScanSummaries(): ScanSummary[] {
+  const summaries = useScanStore((state) => state.summaries);
+  const previousSummaries = useDeferredValue(summaries);
+  const hasNewScan = previousSummaries.length > 0 && summaries.length > previousSummaries.length;
+  return hasNewScan ? previousSummaries : summaries;
+}
