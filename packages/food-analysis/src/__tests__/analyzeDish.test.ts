@@ -61,6 +61,16 @@ describe('fields of the item', () => {
     ).toBe('typical');
   });
 
+  it.each(['Panini / Wraps', 'Burgers & sandwiches', 'Panini / Wxqps'])(
+    'takes the bread that all of "%s" share',
+    (section) => {
+      const analysis = analyzeItem('Tuna', { section });
+      expect(findAllergen(analysis, 'gluten').level).toBe('typical');
+      expect(analysis.nutrition.carbsG.min).toBeGreaterThan(20);
+      expect(listMeatIds(analysis)).toEqual(['tuna']);
+    }
+  );
+
   it('keeps a side or a drink apart from the dish of its heading', () => {
     expect(analyzeItem('Fries', { section: 'Burgers' }).recipeIds).not.toContain('burger');
     expect(analyzeItem('Cola', { section: 'Pizza' }).course).toBe('drink');
@@ -284,6 +294,27 @@ describe('modifications', () => {
     expect(analyzeItem('Margherita', fields).modifications).toMatchObject([
       { kind: 'offer', text },
     ]);
+  });
+
+  it.each([
+    ['vegan cheese on request', ['mozzarella']],
+    ['can be made vegan', ['mozzarella', 'pepperoni']],
+    ['gluten-free base +2', ['wheat_flour']],
+    ['add chicken +3', []],
+  ])('knows what "%s" removes', (description, expectedIds) => {
+    const offers = analyzeItem('Pepperoni pizza', { description }).modifications.filter(
+      ({ kind }) => kind === 'offer'
+    );
+    expect(offers.flatMap(({ removedIngredientIds }) => removedIngredientIds).sort()).toEqual(
+      expectedIds
+    );
+  });
+
+  it('does not omit what defines the dish', () => {
+    const removedIds = analyzeItem('BLT', {
+      description: 'bacon, lettuce, tomato',
+    }).modifications.flatMap(({ removedIngredientIds }) => removedIngredientIds);
+    expect(removedIds).not.toContain('bacon');
   });
 
   it('names main ingredients by their everyday food', () => {

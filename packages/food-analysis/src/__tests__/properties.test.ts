@@ -3,7 +3,11 @@ import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 
 import { analyzeDish } from '..';
-import { getIngredient, getIngredientRecords } from '../knowledge/ingredients';
+import { composeDish } from '../composition/composeDish';
+import { findKnownAllergens } from '../findings/allergenFindings';
+import { listTypicalAllergens } from '../knowledge/contents';
+import { getFood, getRecipeRecords } from '../knowledge/foods';
+import { getIngredientRecords } from '../knowledge/ingredients';
 import { getMenuTermIndex } from '../lexicon/terms';
 import { matchTerms } from '../matching/matchTerms';
 import { readCases } from './readCases';
@@ -77,16 +81,19 @@ describe('any item', () => {
   });
 });
 
-describe('every name of an ingredient', () => {
+describe('every name of a food', () => {
+  const foods = [...getIngredientRecords().keys(), ...getRecipeRecords().keys()].map(getFood);
+
   it.each(LANGUAGE_CODES)('gives its allergens in %s', (language) => {
-    const missedNames = [...getIngredientRecords().keys()]
-      .map(getIngredient)
-      .flatMap(({ names, allergens }) =>
-        (allergens.length > 0 ? (names[language] ?? []) : []).filter((name) => {
-          const foundAllergens = listPresentAllergens({ name }, language);
-          return !allergens.every((allergen) => foundAllergens.includes(allergen));
-        })
-      );
+    const missedNames = foods.flatMap((food) => {
+      const allergens = listTypicalAllergens(food);
+      return (allergens.length > 0 ? (food.names[language] ?? []) : []).filter((name) => {
+        const findings = findKnownAllergens(composeDish({ name }, language)).filter(isPresent);
+        return !allergens.every((allergen) =>
+          findings.some((finding) => finding.allergen === allergen)
+        );
+      });
+    });
     expect(missedNames).toEqual([]);
   });
 });

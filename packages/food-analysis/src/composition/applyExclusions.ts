@@ -12,7 +12,7 @@ const GLUTEN_SOURCE_IDS = ['wheat', 'barley', 'rye', 'spelt', 'seitan', 'bulgur'
 /** Printed words that name a form of food and only imply the animal. */
 const FORM_IDS = ['sausage', 'beef_patty', 'sausage_patty', 'minced_meat', 'vanilla_ice_cream'];
 
-function violatesDiet(food: Ingredient, { diet }: Exclusion): boolean {
+export function violatesDiet(food: Ingredient, { diet }: Exclusion): boolean {
   return diet !== undefined && getDietRank(food.dietClass) > getDietRank(diet);
 }
 

@@ -4,7 +4,7 @@ import { clampValue, removeDuplicates, sumBy } from '../collections';
 import { getFood, isKindOf, isRecipe } from '../knowledge/foods';
 import type { Phrase } from '../parsing/phrases';
 import type { Word } from '../parsing/words';
-import { createPart, flattenParts, getWeightG, type Part } from './parts';
+import { createPart, flattenParts, getWeightG, markPossible, type Part } from './parts';
 
 /** The weight of food for which a modifier's `typical` grams are given. */
 const REFERENCE_WEIGHT_G = 180;
@@ -46,7 +46,12 @@ export function applyModifiers(
   const methods: CookingMethod[] = [];
   const appliedModifiers = new Set();
   let hasPrintedHeadMethod = false;
-  for (const phrase of phrases) {
+  const alternativeWords = phrases
+    .filter(({ status }) => status === 'alternative')
+    .flatMap(({ words }) => words);
+  additions.push(...alternativeWords.flatMap((word) => createAdditions(word, [])));
+  additions.forEach(markPossible);
+  for (const phrase of phrases.filter(({ status }) => status === 'stated')) {
     const phraseParts = printedParts.filter(({ mention }) => mention?.phrase === phrase);
     const targets = phraseParts.length > 0 ? phraseParts : parts.slice(0, 1);
     const isHead = targets.some((part) => part === parts[0]);

@@ -3,7 +3,7 @@ import { isPresent } from '@dishvane/core';
 import { sumBy } from '../collections';
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import { isMeatAlternative, resolveDefaultProteins } from './defaultProtein';
-import { isQualified, type Mention } from './mentions';
+import { isAttributeOf, isQualified, type Mention } from './mentions';
 import { mergePrintedParts } from './mergePrintedParts';
 import { getWeightG, scaleParts, type Part } from './parts';
 import { createHeadPart, createPrintedPart } from './printedParts';
@@ -12,6 +12,8 @@ import { hasBase } from './selectHead';
 /** Headings too broad to add a protein to the items under them. */
 const BROAD_SECTION_FOOD_IDS = ['egg', 'cold_cut'];
 
+const PLAIN_SALAD_IDS = ['salad', 'garden_salad', 'green_salad'];
+const MIN_FULL_LIST_LENGTH = 4;
 /** The most that toppings add to a recipe, relative to its weight. */
 const MAX_TOPPING_SHARE = 0.3;
 
@@ -34,7 +36,9 @@ function selectFurtherMentions(mentions: readonly Mention[], head: Mention | und
       isKindOf(head.food, 'wine') &&
       phrase.field === 'description' &&
       !mention.word.allergenWord;
-    if (mention === head || isTastingNote || repeatsHead || seenKeys.has(key)) return false;
+    const isTableware = ['bowl', 'platter'].includes(food.id);
+    if (mention === head || isTableware || isTastingNote || repeatsHead || seenKeys.has(key))
+      return false;
     seenKeys.add(key);
     if (phrase.field !== 'section') return true;
     return (
@@ -44,6 +48,14 @@ function selectFurtherMentions(mentions: readonly Mention[], head: Mention | und
       !hasOwnProtein
     );
   });
+}
+
+/** A plain salad is nothing but its listed ingredients, so a full list rules out visible others. */
+function removeUnlistedToppings(head: Part, printedParts: readonly Part[]): void {
+  if (!PLAIN_SALAD_IDS.includes(head.food.id) || printedParts.length < MIN_FULL_LIST_LENGTH) return;
+  head.parts = head.parts.filter(
+    (part) => isPresent(part) || !hasRole(part.food, 'cheese', 'protein')
+  );
 }
 
 /** Limits the weight of flavours and toppings: a long list of them does not make a larger dish. */
@@ -96,9 +108,11 @@ export function assembleParts(head: Mention | undefined, mentions: readonly Ment
   }
   for (const headPart of headParts) {
     const printedParts = [...otherParts].filter(isPresent);
-    const isAttribute = ({ mention }: Part) =>
-      mention?.isInTitle === true || mention?.phrase === head?.phrase;
-    mergeInto(headPart, printedParts, printedParts.filter(isAttribute));
+    const attributes = printedParts.filter(
+      ({ mention }) => mention && head && isAttributeOf(mention, head)
+    );
+    mergeInto(headPart, printedParts, attributes);
+    removeUnlistedToppings(headPart, printedParts);
     limitToppings(headPart, [...otherParts]);
   }
   return [...headParts, ...otherParts];

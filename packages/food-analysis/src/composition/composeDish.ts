@@ -9,7 +9,12 @@ import { applyClaims, listDishExclusions } from './applyClaims';
 import { applyModifiers } from './applyModifiers';
 import { applySize } from './applySize';
 import { assembleParts } from './assembleParts';
-import { getImpliedCuisine, listCuisineParts, listSectionParts } from './contextParts';
+import {
+  getImpliedCuisine,
+  listCompanionParts,
+  listCuisineParts,
+  listSectionParts,
+} from './contextParts';
 import { getServedCourse, getUsualCourse } from './course';
 import { listLeaves, type Leaf } from './leaves';
 import { listMentions, selectSectionPhrases, type Mention } from './mentions';
@@ -68,11 +73,12 @@ export function composeDish(item: MenuItem, language: string | undefined): Compo
   const head = selectHead(mentions);
 
   const printedParts = assembleParts(head, mentions);
-  const { additions, methods } = applyModifiers(printedParts, statedPhrases);
+  const { additions, methods } = applyModifiers(printedParts, phrases);
   const exclusions = listDishExclusions(claimPhrases, head);
   const impliedCuisine = getImpliedCuisine(parsed, head);
   const contextParts = [
     ...listCuisineParts(impliedCuisine, item.name),
+    ...listCompanionParts(head),
     ...listSectionParts(parsed, phrases, head),
   ];
   const parts = applyClaims(

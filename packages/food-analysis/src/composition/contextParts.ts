@@ -6,6 +6,7 @@ import type { ParsedItem } from '../parsing/parseItem';
 import type { Phrase } from '../parsing/phrases';
 import type { Mention } from './mentions';
 import { createPart, type Part } from './parts';
+import { hasBase } from './selectHead';
 
 /** Cuisines whose staple sauces are in most dishes without being printed, by the menu's language. */
 const CUISINES_BY_LANGUAGE: Partial<Record<LanguageCode, CuisineId>> = {
@@ -15,6 +16,8 @@ const CUISINES_BY_LANGUAGE: Partial<Record<LanguageCode, CuisineId>> = {
   th: 'thai',
   vi: 'vietnamese',
 };
+
+const COMPANION_IDS = { pasta: 'parmesan', noodle: 'soy_sauce', rice_noodle: 'soy_sauce' };
 
 /** Returns the cuisine that the language implies for a savoury dish without a known recipe. */
 export function getImpliedCuisine(
@@ -40,22 +43,34 @@ export function listCuisineParts(cuisine: CuisineId | undefined, menuText: strin
     .map((food) => createPart(food, 0, { level: 'possible', source: 'cuisine', menuText }));
 }
 
+/** Returns the unprinted foods that often come with `head`, such as grated cheese with pasta. */
+export function listCompanionParts(head: Mention | undefined): Part[] {
+  if (!head) return [];
+  return Object.entries(COMPANION_IDS)
+    .flatMap(([foodId, companionId]) =>
+      isKindOf(head.food, foodId) ? (getFood(companionId) ?? []) : []
+    )
+    .map((food) =>
+      createPart(food, 0, { level: 'possible', source: 'cuisine', menuText: head.word.text })
+    );
+}
+
 /** Returns the dishes of a mixed heading as possible parts: "Tuna" under "Sandwiches & wraps". */
 export function listSectionParts(
   { phrases }: ParsedItem,
   appliedPhrases: readonly Phrase[],
   head: Mention | undefined
 ): Part[] {
-  if (head && (head.food.kind === 'dish' || hasRole(head.food, 'bread', 'starch', 'drink')))
-    return [];
-  return phrases
+  if (head && (hasBase(head.food) || hasRole(head.food, 'drink'))) return [];
+  const words = phrases
     .filter((phrase) => phrase.status === 'stated' && !appliedPhrases.includes(phrase))
-    .flatMap(({ words }) => words)
-    .flatMap(({ food, text: menuText }) => {
-      if (food?.kind !== 'dish') return [];
-      const part = createPart(food, 0, { level: 'possible', source: 'section', menuText });
-      const isFilling = (child: Part) =>
-        food.replaceableIds.includes(child.food.id) && !hasRole(child.food, 'bread');
-      return { ...part, parts: part.parts.filter((child) => !isFilling(child)) };
-    });
+    .flatMap((phrase) => phrase.words);
+  if (words.some(({ food }) => head && food && isKindOf(head.food, food.id))) return [];
+  return words.flatMap(({ food, text: menuText }) => {
+    if (food?.kind !== 'dish' || (head?.food.kind === 'dish' && !hasBase(food))) return [];
+    const part = createPart(food, 0, { level: 'possible', source: 'section', menuText });
+    const isFilling = (child: Part) =>
+      food.replaceableIds.includes(child.food.id) && !hasRole(child.food, 'bread');
+    return { ...part, parts: part.parts.filter((child) => !isFilling(child)) };
+  });
 }

@@ -4,6 +4,7 @@ import { removeDuplicates, sumBy } from '../collections';
 import { hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
 import type { Role } from '../knowledge/schema';
 import { MODIFIERS } from '../lexicon/terms';
+import { sumNutrients } from '../nutrition/nutrients';
 import type { Phrase } from '../parsing/phrases';
 import { flattenParts, getWeightG, type Part } from './parts';
 
@@ -25,6 +26,7 @@ const COURSES_BY_ROLE: Record<Role, Course> = {
 };
 const MIN_MEAL_PROTEIN_G = 60;
 const MIN_SALAD_MEAL_WEIGHT_G = 260;
+const MIN_MEAL_KCAL = 380;
 const MIN_MEAL_WEIGHT_G = 330;
 /** Proteins that are a small plate when they come alone. */
 const APPETIZER_IDS = ['cured_pork', 'oyster', 'anchovy', 'fish_roe', 'foie_gras', 'snail', 'egg'];
@@ -47,6 +49,12 @@ function isMeal(parts: readonly Part[], head: Part): boolean {
     flattenParts(additions).filter(({ food }) => hasRole(food, 'protein', 'cheese')),
     (part) => part.weightG
   );
+  if (
+    isKindOf(head.food, 'salad', 'soup') &&
+    getFoodCourse(head.food) === 'starter' &&
+    sumNutrients(parts).kcal >= MIN_MEAL_KCAL
+  )
+    return true;
   if (isKindOf(head.food, 'salad', 'baked_potato')) {
     const hasFilling = additions.some(
       ({ food }) =>

@@ -49,6 +49,7 @@ function isFilling({ food, mention }: Part, recipe: Recipe): boolean {
     return (!recipe.cuisine || isKindOf(recipe, 'carpaccio')) && !isKindOf(recipe, 'curry', 'stew');
   return (
     hasRole(food, 'protein', 'vegetable', 'cheese') ||
+    (food.kind === 'dish' && mention?.isInTitle === true && !hasBase(food)) ||
     isKindOf(food, 'potato', 'sweet_potato', 'hummus', 'peanut_butter')
   );
 }

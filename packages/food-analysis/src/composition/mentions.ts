@@ -1,4 +1,4 @@
-import type { Food } from '../knowledge/foods';
+import { getFood, hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
 import type { Role } from '../knowledge/schema';
 import { hasConnector, type Phrase } from '../parsing/phrases';
 import { isHeadInitial, type Word } from '../parsing/words';
@@ -17,6 +17,21 @@ export interface Mention {
 /** Returns whether a claim or a plant beside the food may make it a substitute. */
 export function isQualified({ phrase, word }: Mention): boolean {
   return phrase.exclusions.length > 0 || word.isSubstitute === true;
+}
+
+/**
+ * Returns whether `mention` says what kind of dish `head` is, as in "lentil and spinach curry" or
+ * "Burrito: beans", rather than what is served with it, as in "rice, beans and goulash".
+ */
+export function isAttributeOf({ phrase, isInTitle }: Mention, head: Mention): boolean {
+  if (phrase === head.phrase) return true;
+  if (!isInTitle || head.phrase.field !== 'name') return isInTitle;
+  const isAfterHead = phrase.start > head.phrase.start;
+  if (isAfterHead && /^\s*[-–—:(（]/.test(phrase.fieldText.slice(head.phrase.end))) return true;
+  const hasOwnAttribute =
+    head.phrase.words.filter(({ food }) => food).length > 1 ||
+    (head.word.text.includes(' ') && !isAfterHead);
+  return hasOwnAttribute && isAfterHead === isHeadInitial(phrase.language);
 }
 
 function getRole(food: Food, phrase: Phrase, wordIndex: number): Role | undefined {
@@ -39,9 +54,30 @@ export function listMentions(phrases: readonly Phrase[]): Mention[] {
   });
 }
 
+function isBreadWord({ food }: Word): boolean {
+  const parts = food && isRecipe(food) ? [...food.typical.keys()].map(getFood) : [];
+  return [food, ...parts].some((part) => part && hasRole(part, 'bread'));
+}
+
+/** Returns one dish of a list whose legible dishes are all served in bread: "Panini / Wraps". */
+function findCommonBreadPhrase(listedPhrases: readonly Phrase[]): Phrase | undefined {
+  const legiblePhrases = listedPhrases.filter(({ words }) =>
+    words.some(
+      ({ senses, isApproximate }) =>
+        senses.length > 0 && !isApproximate && senses[0]?.value.id !== 'roll'
+    )
+  );
+  if (!legiblePhrases.every(({ words }) => words.some(isBreadWord))) return undefined;
+  // A burger would add its beef, and a pizza its cheese.
+  const isPlain = ({ words }: Phrase) =>
+    !words.some(({ food }) => food && isKindOf(food, 'burger', 'hot_dog', 'pizza'));
+  return legiblePhrases.find(isPlain) ?? legiblePhrases[0];
+}
+
 /**
  * Returns the phrases of the heading that apply to every item under it. Of a nested heading
- * ("Lunch - Tacos") each level counts; a level that lists several things states nothing.
+ * ("Lunch - Tacos") each level counts; a level that lists several things states only the bread
+ * that they share.
  */
 export function selectSectionPhrases(phrases: readonly Phrase[]): Phrase[] {
   const sectionPhrases = phrases.filter((phrase) => phrase.field === 'section');
@@ -51,8 +87,13 @@ export function selectSectionPhrases(phrases: readonly Phrase[]): Phrase[] {
     const separator = phrase.fieldText.slice(previous.end, phrase.start);
     return hasConnector(phrase, 'and', 'or', 'slash', 'plus') || /[,、，・·•|]/.test(separator);
   };
-  return sectionPhrases.filter(
-    (phrase, phraseIndex) =>
-      phrase.status === 'stated' && !continuesList(phraseIndex) && !continuesList(phraseIndex + 1)
+  const listedPhrases = sectionPhrases.filter(
+    (_, phraseIndex) => continuesList(phraseIndex) || continuesList(phraseIndex + 1)
   );
+  const breadPhrase = findCommonBreadPhrase(listedPhrases);
+  return sectionPhrases.flatMap((phrase) => {
+    if (phrase === breadPhrase)
+      return { ...phrase, exclusions: [], words: phrase.words.filter(isBreadWord) };
+    return phrase.status === 'stated' && !listedPhrases.includes(phrase) ? phrase : [];
+  });
 }

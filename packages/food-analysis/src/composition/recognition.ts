@@ -6,9 +6,6 @@ import { isProseWord } from '../parsing/prose';
 import { isUnknownWord, type Word } from '../parsing/words';
 import type { Mention } from './mentions';
 
-/** A shorter word one edit away from a food may well be another word. */
-const MIN_TRUSTED_APPROXIMATION_LENGTH = 8;
-
 const MIN_LISTED_FOOD_COUNT = 3;
 
 function listWords({ phrases }: ParsedItem, ...fields: Field[]): Word[] {
@@ -18,12 +15,7 @@ function listWords({ phrases }: ParsedItem, ...fields: Field[]): Word[] {
 }
 
 function isDoubtfulWord(word: Word): boolean {
-  return (
-    isUnknownWord(word) ||
-    (word.isApproximate &&
-      Math.max(word.key.length, word.senses[0]?.name.length ?? 0) <
-        MIN_TRUSTED_APPROXIMATION_LENGTH)
-  );
+  return isUnknownWord(word) || (word.isApproximate && !word.operator);
 }
 
 function countFoods(words: readonly Word[]): number {
@@ -47,6 +39,14 @@ function listUnspecifiedSauces({ phrases }: ParsedItem): string[] {
 /** Returns whether the dish changes or its contents are unsaid: "Pie of the day". */
 function isUnspecifiedDish(parsed: ParsedItem, head: Mention | undefined): boolean {
   const words = listWords(parsed, 'name', 'alternateName', 'description');
+  // Under a name such as "The Brooklyn", a list of toppings may omit the bread that they are on.
+  if (
+    head?.phrase.field === 'description' &&
+    !words.some(
+      ({ food }) => food && (food.kind === 'dish' || hasRole(food, 'bread', 'starch', 'drink'))
+    )
+  )
+    return true;
   if (!head || !isRecipe(head.food) || countFoods(words) > 1) return false;
   const isChanging = words.some(({ senses }) =>
     ['daily', 'special', 'chefs'].includes(senses[0]?.value.id ?? '')
@@ -94,6 +94,6 @@ export function isRecognizedDish(parsed: ParsedItem, head: Mention | undefined):
   const nameWords = listWords(parsed, 'name');
   if (countFoods(listWords(parsed, 'name', 'alternateName', 'description')) > 1) return true;
   const unknownCount = nameWords.filter(isUnknownWord).length;
-  if (word.isApproximate) return unknownCount === 0 && !isDoubtfulWord(word);
+  if (word.isApproximate) return false;
   return unknownCount === 0 || isRecipe(food) || !hasRole(food, 'seasoning', 'fat');
 }

@@ -20,6 +20,9 @@ const HEAD_RANKS = {
 /** The head noun of a phrase outranks an attribute up to one rank above it: "bacon fries". */
 const HEAD_NOUN_BONUS = 1.2;
 
+/** "Caprese" under "Panini" is a panini, but "Caprese salad" is not. */
+const SALAD_PATTERN = /sala[dt]|салат|σαλατ|さらだ|沙拉|샐러드|สลัด/;
+
 function getHeadRank({ food, role }: Mention): number {
   if (role === 'seasoning' || role === 'fat') return HEAD_RANKS.seasoning;
   if (role === 'sauce' || role === 'stock') return HEAD_RANKS.sauce;
@@ -73,7 +76,7 @@ export function hasBase(food: Food): boolean {
 }
 
 /** Returns whether `filling` under the heading `container` is one: "Carnitas" under "Tacos". */
-function isFillingOf(filling: Food, container: Food): boolean {
+function isFillingOf({ food: filling, word }: Mention, container: Food): boolean {
   if (isKindOf(filling, container.id)) return false;
   const isDrink = (food: Food) =>
     hasRole(food, 'drink') || (isRecipe(food) && food.course === 'drink');
@@ -84,7 +87,8 @@ function isFillingOf(filling: Food, container: Food): boolean {
     (hasBase(container) || isKindOf(container, 'salad')) &&
     !hasBase(filling) &&
     ['main', 'starter'].includes(filling.course ?? '') &&
-    !isKindOf(filling, 'soup', 'salad') &&
+    !isKindOf(filling, 'soup') &&
+    !SALAD_PATTERN.test(word.key) &&
     !containsFood(filling, 'chicken_wing')
   );
 }
@@ -101,28 +105,27 @@ export function selectHead(mentions: readonly Mention[]): Mention | undefined {
   const alternateHead = selectTitleHead(selectFirstPhrase('alternateName'));
   const nameHead = findMaxBy([titleHead ?? [], alternateHead ?? []].flat(), getHeadRank);
 
-  const sectionHead = selectTitleHead(selectField('section'));
+  const sectionMentions = selectField('section');
+  const sectionHead =
+    sectionMentions.find(({ food }) => food.id === 'pizza') ?? selectTitleHead(sectionMentions);
+  // Pizzas have fancy names, so a list of pizza toppings outweighs the name: "Cocktail".
+  const isPizzaSection =
+    sectionHead?.food.id === 'pizza' && !(nameHead && containsFood(nameHead.food, 'yeast'));
+  if (
+    isPizzaSection &&
+    selectField('description')
+      .slice(0, 2)
+      .some(({ food }) => isKindOf(food, 'mozzarella'))
+  )
+    return sectionHead;
   const isContainer =
     sectionHead &&
     (sectionHead.food.kind === 'dish' || hasRole(sectionHead.food, 'bread', 'starch', 'drink'));
   const hasOwnBread = selectField('name').some(
     ({ role, isInTitle }) => role === 'bread' && !isInTitle
   );
-  if (isContainer && (!nameHead || (!hasOwnBread && isFillingOf(nameHead.food, sectionHead.food))))
+  if (isContainer && (!nameHead || (!hasOwnBread && isFillingOf(nameHead, sectionHead.food))))
     return sectionHead;
-
-  // Pizzas have fancy names, so a list of pizza toppings outweighs the name: "Cocktail".
-  const listsPizzaToppings = selectField('description')
-    .slice(0, 2)
-    .some(({ food }) => isKindOf(food, 'mozzarella'));
-  if (
-    sectionHead?.food.id === 'pizza' &&
-    listsPizzaToppings &&
-    nameHead &&
-    !containsFood(nameHead.food, 'yeast')
-  ) {
-    return sectionHead;
-  }
 
   const describedHead = selectTitleHead(selectFirstPhrase('description'));
   const isDescribedDish =

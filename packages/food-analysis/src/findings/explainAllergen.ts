@@ -91,7 +91,7 @@ export function explainAllergen(leaf: Leaf, allergen: AllergenId, level: Finding
     case 'substitute':
       return `It is likely made with ${origin.food.name}, which may contain ${getAllergenName(allergen)}.`;
     case 'cuisine':
-      return `Dishes of this cuisine often have ${fullDescription}.`;
+      return `Dishes of this kind often have ${fullDescription}.`;
     case 'section':
       return `It is listed under “${origin.menuText}”, so it may have ${description}.`;
     case 'modifier':

@@ -1,12 +1,14 @@
-import { formatList, isPresent, type Modification } from '@dishvane/core';
+import { isPresent, type Modification } from '@dishvane/core';
 
 import { removeDuplicates } from '../collections';
 import type { ComposedDish } from '../composition/composeDish';
 import { flattenParts, getWeightG, type Part } from '../composition/parts';
+import { containsFood } from '../knowledge/contents';
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import { sumNutrients } from '../nutrition/nutrients';
-import type { Offer } from '../parsing/offers';
+
 import { hasConnector } from '../parsing/phrases';
+import { describeOffer } from './offerTips';
 
 /** Dishes that are put together to order, so that a kitchen can leave out one of their parts. */
 const ASSEMBLED_DISH_IDS = [
@@ -59,12 +61,19 @@ function createChange(
 function listSeparableParts({ parts: [head, ...additions] }: ComposedDish): Part[] {
   if (!head) return [];
   const isAssembled = isKindOf(head.food, ...ASSEMBLED_DISH_IDS);
+  const isCookedTogether = isKindOf(head.food, 'soup', 'stew', 'curry', 'pie', 'dumpling', 'cake');
   const recipeParts = head.parts.filter(
-    (part) => isAssembled && !part.isNamed && !part.mention?.isInTitle
+    (part) =>
+      isAssembled && !part.isNamed && !hasRole(part.food, 'protein') && !part.mention?.isInTitle
   );
   const printedParts = additions.filter(
-    ({ mention }) =>
-      mention && !mention.isInTitle && !hasConnector(mention.phrase, 'in', 'made_from', 'contains')
+    ({ food, mention }) =>
+      mention &&
+      !mention.isInTitle &&
+      (!isCookedTogether || hasRole(food, 'bread') || isKindOf(food, 'rice')) &&
+      !containsFood(head.food, food.id) &&
+      !(mention.phrase.field === 'name' && hasRole(food, 'protein')) &&
+      !hasConnector(mention.phrase, 'in', 'made_from', 'contains')
   );
   return [...recipeParts, ...printedParts].filter(
     (part) => isPresent(part) && getWeightG(part) > 0
@@ -117,36 +126,14 @@ function listMethodChanges(dish: ComposedDish): Modification[] {
     : [];
 }
 
-function describeOffer({ phrases }: Offer): Modification[] {
-  const labels = removeDuplicates(
-    phrases.flatMap(({ exclusions }) =>
-      exclusions.map(({ label }) => label.replace(/ option$/, ''))
-    )
-  );
-  const foodNames = removeDuplicates(
-    phrases
-      .filter(({ status }) => status !== 'stated')
-      .flatMap(({ words }) => words.flatMap(({ food }) => food?.name ?? []))
-  );
-  if (labels.length + foodNames.length === 0) return [];
-  const article = /^[aeiou]/.test(labels[0] ?? '') ? 'an' : 'a';
-  const subject =
-    foodNames.length === 0
-      ? `${article} ${formatList(labels, 'or')} version`
-      : `${formatList(
-          labels.filter((label) => !foodNames[0]?.includes(label)),
-          'or'
-        )} ${formatList(foodNames, 'or')}`.trim();
-  const text = `The menu offers ${subject} on request.`;
-  return [{ kind: 'offer', text, removedIngredientIds: [], savedKcal: 0, savedCarbsG: 0 }];
-}
-
 /** Returns the menu's offers and the changes that a kitchen can usually make. */
 export function findModifications(dish: ComposedDish): Modification[] {
   const isChangeable = dish.isRecognized && !['drink', 'sauce'].includes(dish.course);
   const parts = isChangeable ? listSeparableParts(dish).slice(0, MAX_CHANGE_COUNT) : [];
   return [
-    ...dish.parsed.offers.slice(0, MAX_CHANGE_COUNT).flatMap(describeOffer),
+    ...dish.parsed.offers
+      .slice(0, MAX_CHANGE_COUNT)
+      .flatMap((offer) => describeOffer(offer, dish.leaves)),
     ...(isChangeable ? listMethodChanges(dish) : []),
     ...parts.flatMap((part) => listPartChanges(dish, part)),
   ];

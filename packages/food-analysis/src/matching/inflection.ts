@@ -48,7 +48,7 @@ export function findWordForms(index: TermIndex, word: string): WordForm[] {
       .get(word.slice(stemLength))
       ?.forEach((endingMask, ending) => {
         const key = stem + ending;
-        const languageMask = (index.vocabulary.get(key) ?? 0) & endingMask;
+        const languageMask = (index.vocabulary.get(key)?.languageMask ?? 0) & endingMask;
         if (languageMask) masksByKey.set(key, (masksByKey.get(key) ?? 0) | languageMask);
       });
   }

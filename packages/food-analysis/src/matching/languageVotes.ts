@@ -11,7 +11,7 @@ export type LanguageVotes = Partial<Record<LanguageCode, number>>;
 const CHARACTER_VOTE = 0.5;
 /** Words of one or two letters occur in most languages. */
 const SHORT_WORD_VOTE = 0.5;
-const INFLECTED_VOTE_FACTOR = 0.8;
+const PART_VOTE_FACTOR = 0.6;
 
 const listLanguages = memoizeByKey((mask: LanguageMask) =>
   LANGUAGE_CODES.filter((language) => mask & getLanguageMask(language))
@@ -23,6 +23,24 @@ function getScriptMask(character: string): LanguageMask {
   if (/[\u3040-\u30ff]/.test(character)) return getLanguageMask('ja');
   return getLanguageMask('zh') | getLanguageMask('ja');
 }
+
+/**
+ * Finds the languages in which a word is a term, and those in which it is only a part of one, as
+ * "con" is in the English "chili con carne".
+ */
+export const getWordLanguageFinder = memoizeByKey((index: TermIndex) =>
+  memoizeByKey((word: string) => {
+    let termMask = 0;
+    let wordMask = 0;
+    for (const { key, languageMask } of getWordFormFinder(index)(word)) {
+      const formMask = (index.vocabulary.get(key)?.languageMask ?? 0) & languageMask;
+      for (const sense of index.senses.get(key) ?? [])
+        termMask |= getLanguageMask(sense.language) & formMask;
+      wordMask |= formMask;
+    }
+    return { termMask, partMask: wordMask & ~termMask };
+  })
+);
 
 /** Returns `priorVotes` plus, per language, the number of `tokens` that are words of it. */
 export function countLanguageVotes(
@@ -38,13 +56,9 @@ export function countLanguageVotes(
     if (kind === 'character') addVotes(getScriptMask(key), CHARACTER_VOTE);
     if (kind !== 'word') continue;
     const weight = key.length > 2 ? 1 : SHORT_WORD_VOTE;
-    const exactMask = index.vocabulary.get(key) ?? 0;
-    const inflectedMask = getWordFormFinder(index)(key).reduce(
-      (mask, form) => (form.isInflected ? mask | form.languageMask : mask),
-      0
-    );
-    addVotes(exactMask, weight);
-    addVotes(inflectedMask & ~exactMask, weight * INFLECTED_VOTE_FACTOR);
+    const { termMask, partMask } = getWordLanguageFinder(index)(key);
+    addVotes(termMask, weight);
+    addVotes(partMask, weight * PART_VOTE_FACTOR);
   }
   return votes;
 }

@@ -1,7 +1,12 @@
 import type { LanguageCode } from '@dishvane/core';
 
 import { ALL_LANGUAGES, type WordForm } from './inflection';
-import { countLanguageVotes, getTopLanguage, type LanguageVotes } from './languageVotes';
+import {
+  countLanguageVotes,
+  getTopLanguage,
+  getWordLanguageFinder,
+  type LanguageVotes,
+} from './languageVotes';
 import { mergeUnknownCharacters } from './mergeUnknownCharacters';
 import { getWordFormFinder, getWordResolver, type WordPart } from './resolveWord';
 import { selectSenses, type LanguageContext } from './selectSenses';
@@ -62,7 +67,7 @@ function isInsideTerm(
 function createUnits(index: TermIndex, tokens: readonly Token[], language: LanguageCode): Unit[] {
   const resolveWord = (key: string, tokenIndex: number): WordPart[] => {
     const parts = getWordResolver(index)(language)(key);
-    const forms = parts.length > 1 ? getWordFormFinder(index)(key) : [];
+    const forms = parts[0]?.key === key ? [] : getWordFormFinder(index)(key);
     return isInsideTerm(index, tokens, tokenIndex, forms)
       ? [{ key, forms, isApproximate: false }]
       : parts;
@@ -195,7 +200,8 @@ export function matchTerms<Value>(
   const language = getTopLanguage(votes);
   const languageMask = getLanguageMask(language);
   const foreignTokens = tokens.filter(
-    (token) => !((index.vocabulary.get(token.key) ?? 0) & languageMask)
+    ({ kind, key }) =>
+      kind === 'word' && !(getWordLanguageFinder(index)(key).termMask & languageMask)
   );
   const context = { language, votes, foreignVotes: countLanguageVotes(index, foreignTokens) };
   const matches = segmentUnits(index, text, createUnits(index, tokens, language), context);

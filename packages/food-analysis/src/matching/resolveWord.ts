@@ -3,20 +3,19 @@ import type { LanguageCode } from '@dishvane/core';
 import { memoizeByKey } from '../memoize';
 import { isCompounding, splitCompound, type CompoundPart } from './compounds';
 import { findWordForms, type WordForm } from './inflection';
-import { findNearestWord, listConfusedSpellings, listTypingVariants } from './spelling';
-import { getLanguageMask, type LanguageMask, type TermIndex } from './termIndex';
+import { findNearestWord, findRespelling } from './spelling';
+import { getLanguageMask, type TermIndex } from './termIndex';
 
 /** A printed word, or one part of a compound. `forms` is empty when it is unknown. */
 export interface WordPart {
   key: string;
   forms: WordForm[];
-  /** True when `forms` come from the nearest word by edit distance. */
+  /** True when `forms` come from a similar word that may not be the printed one. */
   isApproximate: boolean;
 }
 
 const MAX_WORD_LENGTH = 60;
-const MIN_CONFUSED_WORD_LENGTH = 4;
-const MIN_MISTYPED_WORD_LENGTH = 5;
+
 const MIN_COMPOUND_LENGTH = 5;
 /** From this length, a word is tried as a German or Dutch compound on a menu in any language. */
 const MIN_FOREIGN_COMPOUND_LENGTH = 9;
@@ -24,21 +23,6 @@ const MIN_FOREIGN_COMPOUND_LENGTH = 9;
 export const getWordFormFinder = memoizeByKey((index: TermIndex) =>
   memoizeByKey((word: string) => findWordForms(index, word))
 );
-
-function findCorrectedForms(index: TermIndex, word: string, mask: LanguageMask): WordForm[] {
-  const spellings = [
-    ...(word.length >= MIN_CONFUSED_WORD_LENGTH || /\d/.test(word)
-      ? listConfusedSpellings(word)
-      : []),
-    ...(word.length >= MIN_MISTYPED_WORD_LENGTH ? listTypingVariants(word) : []),
-  ];
-  const minLength = /\d/.test(word) ? 0 : Math.min(word.length, MIN_MISTYPED_WORD_LENGTH);
-  const isWord = (key: string) =>
-    key.length >= minLength && ((index.vocabulary.get(key) ?? 0) & mask) !== 0;
-  const spelling =
-    spellings.find(isWord) ?? spellings.find((key) => isWord(key.replace(/(?:e?s|n)$/, '')));
-  return spelling ? getWordFormFinder(index)(spelling) : [];
-}
 
 function listCompoundSplits(index: TermIndex, word: string, language: LanguageCode) {
   if (word.length < MIN_COMPOUND_LENGTH) return [];
@@ -71,17 +55,21 @@ function resolveWord(index: TermIndex, word: string, language: LanguageCode): Wo
     return createWhole(forms);
   }
   const isVocabularyWord = forms.some((form) => form.languageMask & languageMask);
-  const correctedForms =
-    isVocabularyWord || index.senses.has(word) ? [] : findCorrectedForms(index, word, languageMask);
-  if (correctedForms.length > 0) return createWhole([...correctedForms, ...forms]);
+  const respelling =
+    isVocabularyWord || index.senses.has(word)
+      ? undefined
+      : findRespelling(index, word, languageMask);
+  if (respelling) return createWhole([...getForms(respelling), ...forms]);
 
-  const nearestWord = forms.length > 0 ? undefined : findNearestWord(index, word, languageMask);
+  const nearestWord = forms.some(({ key }) => key === word || index.senses.has(key))
+    ? undefined
+    : findNearestWord(index, word, languageMask);
   const isForeignTerm = index.senses.has(word) && word.length > MIN_COMPOUND_LENGTH;
   const maySplit = isCompounding(language) || !(nearestWord ?? isForeignTerm);
   const splits = maySplit ? listCompoundSplits(index, word, language) : [];
   const fullSplit = splits.find((parts) => parts.length > 0 && parts.every((part) => part.isKnown));
   if (fullSplit) return createParts(fullSplit);
-  if (nearestWord) return createWhole(getForms(nearestWord), true);
+  if (nearestWord) return createWhole(getForms(nearestWord.word), !nearestWord.isCertain);
   if (isForeignTerm) return createWhole(forms);
   return splits[0]?.length ? createParts(splits[0]) : createWhole(forms);
 }

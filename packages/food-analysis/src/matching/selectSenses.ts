@@ -39,6 +39,9 @@ const ACCENT_MISMATCH_COST = 0.12;
 /** Printed accents outweigh the language: "thé" is tea on an English menu too. */
 const PRINTED_ACCENT_MISMATCH_COST = 0.45;
 
+/** More than a further term costs, so that two exact syllables beat one inexact name. */
+const TONE_MISMATCH_COST = 1.2;
+
 function getLanguageCost(sense: Sense<unknown>, candidate: Candidate, context: LanguageContext) {
   if (sense.language === context.language)
     return sense.isFallback && !candidate.isVerbatim ? TIE_BREAK_COST : 0;
@@ -48,6 +51,8 @@ function getLanguageCost(sense: Sense<unknown>, candidate: Candidate, context: L
   const minLength = MIN_FOREIGN_KEY_LENGTH + (candidate.isVerbatim ? 0 : 1);
   const isPlausible =
     candidate.key.length >= minLength ||
+    (candidate.printedText.length >= MIN_FOREIGN_KEY_LENGTH &&
+      candidate.printedText.toLowerCase() === `${candidate.key}s`) ||
     /[^ -~]/.test(candidate.printedText) ||
     voteShare >= MIN_FOREIGN_VOTE_SHARE ||
     (context.foreignVotes[sense.language] ?? 0) >= MIN_FOREIGN_VOTE_COUNT;
@@ -66,7 +71,8 @@ function getSpellingCost(sense: Sense<unknown>, candidate: Candidate): number {
   if (getSpelling(sense.name) === getSpelling(candidate.printedText)) return 0;
   // Other tone marks make another Vietnamese word, and a single katakana is no particle.
   const isOtherWord = candidate.unitCount === 1 && ['vi', 'ja'].includes(sense.language);
-  return isOtherWord ? Infinity : PRINTED_ACCENT_MISMATCH_COST;
+  if (isOtherWord || (sense.language === 'en' && candidate.key.length <= 2)) return Infinity;
+  return sense.language === 'vi' ? TONE_MISMATCH_COST : PRINTED_ACCENT_MISMATCH_COST;
 }
 
 function getSenseCost(sense: Sense<unknown>, candidate: Candidate, context: LanguageContext) {

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
+import { findMaxBy } from '../collections';
 import { memoizeByKey } from '../memoize';
 import type { LanguageMask, TermIndex } from './termIndex';
 
@@ -13,9 +14,28 @@ const CONFUSIONS = (
 /** Folded letters of equal shape in upper or lower case, position by position. */
 const LATIN_HOMOGLYPHS = 'abcehkmoptxy';
 const CYRILLIC_HOMOGLYPHS = 'авсенкмортху';
-const MIN_EDIT_WORD_LENGTH = 6;
-const MIN_ANY_EDIT_WORD_LENGTH = 7;
-const MIN_TWO_EDIT_WORD_LENGTH = 11;
+const ALPHABETS = [
+  'abcdefghijklmnopqrstuvwxyz',
+  'абвгдежзиклмнопрстуфхцчшщыьэюя',
+  'αβγδεζηθικλμνξοπρστυφχψω',
+];
+/** A word in this many names is common enough to be the likeliest reading of a short misprint. */
+const MIN_COMMON_NAME_COUNT = 6;
+/** Per kind of slip, the shortest misprint that is read as a common word and as any word. */
+const MIN_LENGTHS = {
+  doubledLetter: { common: 3, any: 5 },
+  missingLetter: { common: 3, any: 6 },
+  otherEdit: { common: 5, any: 7 },
+};
+const MIN_CONFUSED_LENGTH = 4;
+const MIN_TWO_EDIT_LENGTH = 10;
+/** A shorter word one edit away from a term may well be another word. */
+const MIN_CERTAIN_LENGTH = 8;
+
+interface Correction {
+  word: string;
+  isCertain: boolean;
+}
 
 function replaceLetters(word: string, sourceLetters: string, targetLetters: string): string {
   return Array.from(word, (letter) => targetLetters[sourceLetters.indexOf(letter)] ?? letter).join(
@@ -24,7 +44,7 @@ function replaceLetters(word: string, sourceLetters: string, targetLetters: stri
 }
 
 /** Returns the spellings that differ from `word` by one systematic confusion of letters. */
-export function listConfusedSpellings(word: string): string[] {
+function listConfusedSpellings(word: string): string[] {
   const spellings = new Set([
     replaceLetters(word, '015', 'ols'),
     replaceLetters(word, '015', 'ois'),
@@ -43,59 +63,129 @@ export function listConfusedSpellings(word: string): string[] {
   return [...spellings];
 }
 
-function listDoublings(word: string): string[] {
-  return Array.from(
-    word.slice(1),
-    (letter, at) => word.slice(0, at + 1) + letter + word.slice(at + 1)
-  );
+function removeDoubleLetters(word: string): string {
+  return word.replace(/(.)\1+/g, '$1');
 }
 
-/** Returns the spellings with a double letter added, removed or moved, or two letters transposed. */
-export function listTypingVariants(word: string): string[] {
-  const singleSpellings = Array.from(
-    word.matchAll(/(.)\1/g),
-    ({ index }) => word.slice(0, index) + word.slice(index + 1)
-  );
-  const transpositions = Array.from(
-    word.slice(2),
-    (letter, at) => word.slice(0, at + 1) + letter + word.charAt(at + 1) + word.slice(at + 3)
-  );
-  return [
-    ...singleSpellings,
-    ...[word, ...singleSpellings].flatMap(listDoublings),
-    ...transpositions,
-  ];
+function addToGroup(groups: Map<string, string[]>, key: string, word: string): void {
+  const group = groups.get(key);
+  if (group) group.push(word);
+  else groups.set(key, [word]);
 }
 
-const getWordBuckets = memoizeByKey((index: TermIndex) => {
-  const buckets = new Map<string, [string, LanguageMask][]>();
-  for (const entry of index.vocabulary) {
-    const bucketKey = entry[0].charAt(0) + entry[0].length;
-    const bucket = buckets.get(bucketKey);
-    if (bucket) bucket.push(entry);
-    else buckets.set(bucketKey, [entry]);
+/** Groups the vocabulary by its spelling without double letters, and by first letter and length. */
+const getSpellingIndex = memoizeByKey((index: TermIndex) => {
+  const wordsBySkeleton = new Map<string, string[]>();
+  const longWordsByShape = new Map<string, string[]>();
+  for (const word of index.vocabulary.keys()) {
+    addToGroup(wordsBySkeleton, removeDoubleLetters(word), word);
+    if (word.length >= MIN_TWO_EDIT_LENGTH)
+      addToGroup(longWordsByShape, word.charAt(0) + word.length, word);
   }
-  return buckets;
+  return { wordsBySkeleton, longWordsByShape };
 });
 
-/** Returns the nearest word of `languageMask` with the same first letter, within one or two edits. */
-export function findNearestWord(
+/** Returns `word` with each letter of its alphabet in place of `removedCount` letters, anywhere. */
+function listSplices(word: string, removedCount: number): string[] {
+  const alphabet = ALPHABETS.find((letters) => letters.includes(word.charAt(1))) ?? '';
+  const splices: string[] = [];
+  for (let at = 0; at <= word.length - removedCount; at++) {
+    const [before, after] = [word.slice(0, at), word.slice(at + removedCount)];
+    for (const letter of alphabet) splices.push(before + letter + after);
+    if (removedCount > 0)
+      splices.push(before + after, before + after.charAt(0) + word.charAt(at) + after.slice(1));
+  }
+  return splices;
+}
+
+function getNameCount(index: TermIndex, word: string, languageMask: LanguageMask): number {
+  const usage = index.vocabulary.get(word);
+  return usage && usage.languageMask & languageMask ? usage.nameCount : 0;
+}
+
+/** Returns the word that `word` is apart from confused or doubled letters. */
+export function findRespelling(
   index: TermIndex,
   word: string,
   languageMask: LanguageMask
 ): string | undefined {
-  if (word.length < MIN_EDIT_WORD_LENGTH) return undefined;
-  let nearestWord: string | undefined;
-  let maxDistance = word.length < MIN_TWO_EDIT_WORD_LENGTH ? 1 : 2;
-  for (const length of [word.length + 1, word.length, word.length - 1]) {
-    // In a short word, only a missing letter is likelier than another word.
-    if (length <= word.length && word.length < MIN_ANY_EDIT_WORD_LENGTH) continue;
-    for (const [candidate, mask] of getWordBuckets(index).get(word.charAt(0) + length) ?? []) {
-      const editDistance = mask & languageMask ? distance(word, candidate) : Infinity;
-      if (editDistance > maxDistance) continue;
-      nearestWord = candidate;
-      maxDistance = editDistance - 1;
-    }
-  }
-  return nearestWord;
+  const confusedSpellings = listConfusedSpellings(word).filter(
+    (spelling) =>
+      /\d/.test(word) ||
+      spelling.length >=
+        Math.min(Math.max(word.length, MIN_CONFUSED_LENGTH), MIN_LENGTHS.doubledLetter.any)
+  );
+  return (
+    confusedSpellings.find((spelling) => getNameCount(index, spelling, languageMask) > 0) ??
+    selectWord(index, [removeDoubleLetters(word)], word, languageMask, MIN_LENGTHS.doubledLetter) ??
+    confusedSpellings.find(
+      (spelling) => getNameCount(index, spelling.replace(/(?:e?s|n)$/, ''), languageMask) > 0
+    )
+  );
+}
+
+/** Returns the commonest word that has one of `skeletons` and that `word` is long enough for. */
+function selectWord(
+  index: TermIndex,
+  skeletons: readonly string[],
+  word: string,
+  languageMask: LanguageMask,
+  minLengths: { common: number; any: number }
+): string | undefined {
+  if (word.length < minLengths.common) return undefined;
+  const { wordsBySkeleton } = getSpellingIndex(index);
+  const minNameCount = word.length >= minLengths.any ? 1 : MIN_COMMON_NAME_COUNT;
+  const candidates = skeletons
+    .filter((skeleton) => wordsBySkeleton.has(skeleton))
+    .flatMap((skeleton) => wordsBySkeleton.get(skeleton) ?? [])
+    .filter((candidate) => getNameCount(index, candidate, languageMask) >= minNameCount);
+  return findMaxBy(candidates, (candidate) => getNameCount(index, candidate, languageMask));
+}
+
+function findTwoEditWord(
+  index: TermIndex,
+  word: string,
+  languageMask: LanguageMask
+): string | undefined {
+  if (word.length < MIN_TWO_EDIT_LENGTH) return undefined;
+  return [1, 2, 0, -1]
+    .flatMap(
+      (extraLength) =>
+        getSpellingIndex(index).longWordsByShape.get(
+          word.charAt(0) + (word.length + extraLength)
+        ) ?? []
+    )
+    .find(
+      (candidate) =>
+        getNameCount(index, candidate, languageMask) > 0 && distance(word, candidate) <= 2
+    );
+}
+
+/** Returns the likeliest word of `languageMask` within one edit of `word`, or two if it is long. */
+export function findNearestWord(
+  index: TermIndex,
+  word: string,
+  languageMask: LanguageMask
+): Correction | undefined {
+  const skeleton = removeDoubleLetters(word);
+  const completedWord = selectWord(
+    index,
+    listSplices(skeleton, 0),
+    word,
+    languageMask,
+    MIN_LENGTHS.missingLetter
+  );
+  const nearestWord =
+    completedWord ??
+    selectWord(index, listSplices(skeleton, 1), word, languageMask, MIN_LENGTHS.otherEdit) ??
+    findTwoEditWord(index, word, languageMask);
+  if (!nearestWord) return undefined;
+  const isCommonCompletion =
+    completedWord !== undefined &&
+    word.length > MIN_LENGTHS.missingLetter.common &&
+    getNameCount(index, completedWord, languageMask) >= MIN_COMMON_NAME_COUNT;
+  return {
+    word: nearestWord,
+    isCertain: isCommonCompletion || nearestWord.length >= MIN_CERTAIN_LENGTH,
+  };
 }

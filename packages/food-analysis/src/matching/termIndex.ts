@@ -29,8 +29,8 @@ export interface TermIndex<Value = unknown> {
   senses: Map<string, Sense<Value>[]>;
   /** The joined leading words of every name that has further words. */
   prefixes: Set<string>;
-  /** The languages in which each word occurs in a name. */
-  vocabulary: Map<string, LanguageMask>;
+  /** Per word, the languages and the number of the names in which it occurs. */
+  vocabulary: Map<string, { languageMask: LanguageMask; nameCount: number }>;
 }
 
 export function getLanguageMask(language: LanguageCode): LanguageMask {
@@ -45,14 +45,17 @@ function addName<Value>(
 ): void {
   const words = createKey(name)
     .replace('&', ' and ')
-    .split(/[ '’.,/()!・·-]+/);
+    .split(/[ '’.,/()!・·-]+/)
+    .filter(Boolean);
   const isSpaced = !hasUnspacedScript(name);
   const languageMask = getLanguageMask(language);
   let key = '';
   for (const word of words) {
     if (isSpaced) {
       if (key) index.prefixes.add(key);
-      index.vocabulary.set(word, (index.vocabulary.get(word) ?? 0) | languageMask);
+      const usage = index.vocabulary.get(word) ?? { languageMask: 0, nameCount: 0 };
+      if (usage.nameCount++ === 0) index.vocabulary.set(word, usage);
+      usage.languageMask |= languageMask;
     }
     key += word;
   }

@@ -14,12 +14,12 @@ export interface Token {
 
 /** Thai, kana, Han and Hangul. */
 const UNSPACED_RANGES =
-  '\\u0e01-\\u0e30\\u0e32\\u0e33\\u0e40-\\u0e46\\u3005\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc' +
+  '\\u0e01-\\u0e30\\u0e32\\u0e33\\u0e40-\\u0e46\\u3005\u3006\\u3041-\\u3096\\u30a1-\\u30fa\\u30fc' +
   '\\u3400-\\u9fff\\uac00-\\ud7af\\uf900-\\ufaff\\uff66-\\uff9d';
 const CHARACTER = `[${UNSPACED_RANGES}][\\p{M}\\uff9e\\uff9f]*|[\\u1100-\\u115f][\\u1160-\\u11ff]+`;
 const LETTER = `(?:(?![${UNSPACED_RANGES}])[\\p{L}\\p{M}])`;
-/** Headings are often set with spaces between capitals. */
-const SPACED_WORD = '\\p{Lu}(?: \\p{Lu}(?!\\p{L})){3,}';
+/** Capitals that are set apart by spaces or full stops: "S O U P", "B.L.T.". */
+const SPACED_WORD = '\\p{Lu}(?:(?: \\p{Lu}(?!\\p{L})){3,}|(?:\\.\\p{Lu}(?!\\p{L})){2,}\\.?)';
 /** OCR reads o, l and s as 0, 1 and 5, so these digits can be part of a word. */
 const WORD =
   `${SPACED_WORD}|(?:[015](?=${LETTER}{4}))?${LETTER}(?:${LETTER}|\\p{Cf}|[015]{1,2}(?=${LETTER})|[|!](?=\\p{Ll}))*` +
@@ -30,8 +30,7 @@ const PUNCTUATION = '[,.;:!?()[\\]/|&+•·\\n、。，；：！？（）【】�
 const TOKEN_PATTERN = new RegExp(`(${CHARACTER})|(${WORD})|(${NUMBER})|${PUNCTUATION}`, 'gu');
 const UNSPACED_PATTERN = new RegExp(`[${UNSPACED_RANGES}]`);
 /** Text that folding only puts in lower case. */
-const FOLDED_PATTERN =
-  /^[\w ,.&()\u0e01-\u0e32\u0e34-\u0e4e \u3041-\u3096\u4e00-\u9fff\uac00-\ud7af-]*$/;
+const FOLDED_PATTERN = /^[\w ,.&() \u3041-\u3096\u4e00-\u9fff\uac00-\ud7af-]*$/;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 
 export function hasUnspacedScript(text: string): boolean {
@@ -71,7 +70,8 @@ export function tokenizeText(text: string): Token[] {
   return Array.from(correctedText.matchAll(TOKEN_PATTERN), (match) => {
     const [printedText, character, word, number] = match;
     const kind = character ? 'character' : word ? 'word' : number ? 'number' : 'punctuation';
-    const key = printedText === '\n' ? ',' : createKey(printedText).replaceAll(' ', '');
+    const key =
+      printedText === '\n' ? ',' : createKey(printedText).replace(word ? /[ .]/g : /\s/, '');
     return { kind, key, start: match.index, end: match.index + printedText.length };
   });
 }

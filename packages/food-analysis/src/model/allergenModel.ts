@@ -9,6 +9,7 @@ import {
 
 import type { ComposedDish } from '../composition/composeDish';
 import { isExcludedAllergen, selectStrongestFindings } from '../findings/allergenFindings';
+import { isAlternativeFood } from '../lexicon/substitutes';
 import { getAllergenFeatures } from './features';
 import { predictOutputs, computeSigmoid, type LinearModel } from './linearModel';
 
@@ -42,6 +43,30 @@ const PLANT_DISH_THRESHOLD_FACTOR = 1.5;
 const TRAINED_LANGUAGES: LanguageCode[] = ['en', 'de'];
 const UNTRAINED_THRESHOLD_FACTOR = 2.2;
 
+/** The probability from which an allergen is `typical`: most restaurants declare it. */
+const TYPICAL_THRESHOLD = 0.72;
+
+function getThresholdFactor(
+  dish: ComposedDish,
+  allergen: AllergenId,
+  isPlantDish: boolean
+): number {
+  const isLikeTrainingRow = !dish.isDescribed && TRAINED_LANGUAGES.includes(dish.parsed.language);
+  return (
+    (isLikeTrainingRow ? 1 : UNTRAINED_THRESHOLD_FACTOR) *
+    (isPlantDish && ANIMAL_ALLERGENS.includes(allergen) ? PLANT_DISH_THRESHOLD_FACTOR : 1)
+  );
+}
+
+/** Returns whether a claim, negation or substitute sets the dish apart from the usual one. */
+function isFreeFromDish({ parsed }: ComposedDish): boolean {
+  return parsed.phrases.some(
+    ({ exclusions, words }) =>
+      exclusions.length > 0 ||
+      words.some(({ food, isSubstitute }) => isSubstitute ?? (food && isAlternativeFood(food)))
+  );
+}
+
 /** Returns `findings` plus the allergens that restaurants often declare for dishes like `dish`. */
 export function addLikelyAllergens(
   model: LinearModel,
@@ -53,24 +78,20 @@ export function addLikelyAllergens(
   const isPlantDish = dish.leaves.every(
     (leaf) => !isPresent(leaf) || leaf.ingredient.dietClass === 'vegan'
   );
-  const isLikeTrainingRow = !dish.isDescribed && TRAINED_LANGUAGES.includes(dish.parsed.language);
-  const dishFactor = isLikeTrainingRow ? 1 : UNTRAINED_THRESHOLD_FACTOR;
-  const likelyAllergens = ALLERGEN_IDS.filter((allergen, outputIndex) => {
-    const factor =
-      isPlantDish && ANIMAL_ALLERGENS.includes(allergen) ? PLANT_DISH_THRESHOLD_FACTOR : 1;
+  const likelyFindings = ALLERGEN_IDS.flatMap((allergen, outputIndex): AllergenFinding[] => {
     const probability = computeSigmoid(logits[outputIndex] ?? -Infinity);
-    return (
-      probability >= POSSIBLE_THRESHOLDS[allergen] * factor * dishFactor &&
-      !isExcludedAllergen(dish, allergen)
-    );
+    const factor = getThresholdFactor(dish, allergen, isPlantDish);
+    if (probability < POSSIBLE_THRESHOLDS[allergen] * factor || isExcludedAllergen(dish, allergen))
+      return [];
+    const isTypical = probability >= TYPICAL_THRESHOLD * factor && !isFreeFromDish(dish);
+    return [
+      {
+        allergen,
+        level: isTypical ? 'typical' : 'possible',
+        menuText: dish.head?.word.text ?? dish.item.name,
+        explanation: `${isTypical ? 'Most' : 'Some'} restaurants list ${getAllergenName(allergen)} for dishes like this one.`,
+      },
+    ];
   });
-  return selectStrongestFindings([
-    ...findings,
-    ...likelyAllergens.map((allergen) => ({
-      allergen,
-      level: 'possible' as const,
-      menuText: dish.head?.word.text ?? dish.item.name,
-      explanation: `Some restaurants list ${getAllergenName(allergen)} for dishes like this one.`,
-    })),
-  ]);
+  return selectStrongestFindings([...findings, ...likelyFindings]);
 }

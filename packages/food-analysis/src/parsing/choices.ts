@@ -1,6 +1,7 @@
 import { findMaxBy, sumBy } from '../collections';
 import { getTypicalDietRank, listTypicalAllergens } from '../knowledge/contents';
 import { hasConnector, type Phrase } from './phrases';
+import { isHeadInitial } from './words';
 
 /** One step of diet class outweighs any number of allergens. */
 const DIET_RANK_WEIGHT = 20;
@@ -76,8 +77,14 @@ export function applyChoices(phrases: Phrase[]): void {
     const options = isLastOption ? findOptions(phrases, phrase, phraseIndex) : [];
     if (options.length < 2) return;
     const sharedWords = options
-      .filter((option) => option.field === 'name' && listFoods(option).length > 1)
-      .flatMap((option) => option.words.filter((word) => word.food?.kind === 'dish'));
+      .filter(({ field }) => field === 'name')
+      .flatMap((option) =>
+        option.words.filter(
+          ({ food, modifier }) =>
+            (food?.kind === 'dish' && listFoods(option).length > 1) ||
+            (modifier?.typical && option === (isHeadInitial(option.language) ? phrase : options[0]))
+        )
+      );
     for (const option of options) {
       option.words = option.words.filter((word) => !sharedWords.includes(word));
       option.status = 'alternative';

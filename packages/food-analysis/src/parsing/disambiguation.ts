@@ -1,6 +1,6 @@
 import headNounData from '../../data/lexicon/head-nouns.json' with { type: 'json' };
 import { findMaxBy } from '../collections';
-import { getTypicalDietRank } from '../knowledge/contents';
+import { containsFood, getTypicalDietRank } from '../knowledge/contents';
 import { getFood, isKindOf, type Food } from '../knowledge/foods';
 import type { HeadNounRecord } from '../lexicon/schema';
 import { isAlternativeFood } from '../lexicon/substitutes';
@@ -10,6 +10,8 @@ import { MARK_PATTERN } from './exclusions';
 import type { Field } from './phrases';
 import { isHeadInitial, type Word, type WordList } from './words';
 
+/** Between romanized Japanese words, "no" means "of": "ebi no tempura". */
+const ROMAJI_PATTERN = /^(?:(?:[kgsztdnhbpmyrw]|sh|ch|ts|n[kgdz]|mp)?[aiueo])+n?$/;
 const HEAD_NOUNS: HeadNounRecord[] = headNounData;
 
 function findFoodsByKey(key: string): Food[] {
@@ -44,9 +46,10 @@ function resolveClaim(
   field: Field
 ): void {
   if (!word.claim) return;
+  if (field === 'section' && word.key.length === 1 && previous?.key !== '(') word.claim = undefined;
   const isDelimiter = (other: Word | undefined) =>
     !other || other.kind === 'punctuation' || other.claim !== undefined;
-  const isLowerCaseMark = MARK_PATTERN.test(word.text) && word.claim.diet !== undefined;
+  const isLowerCaseMark = MARK_PATTERN.test(word.text) && word.claim?.diet !== undefined;
   if (isLowerCaseMark && !isDelimiter(next) && !(isDelimiter(previous) && next?.operator))
     word.claim = undefined;
   if (
@@ -59,6 +62,17 @@ function resolveClaim(
     word.claim = undefined;
     assignFood(word, getFood('vegetable'));
   }
+}
+
+/** In English, a soy burger is made of soy, but soy wings are seasoned with soy sauce. */
+function resolveSoy(word: Word, next: Word | undefined): void {
+  const dish = next?.food;
+  if (word.key !== 'soy' || !word.food || dish?.kind !== 'dish' || !containsFood(dish, 'meat'))
+    return;
+  const isMinced =
+    isKindOf(dish, 'burger', 'hot_dog', 'chicken_nugget', 'cutlet') ||
+    containsFood(dish, 'ground_beef');
+  if (!isMinced) assignFood(word, getFood('soy_sauce'));
 }
 
 /** Finds a term that starts inside the one before it: "lait de coco" in "riz au lait de coco". */
@@ -92,10 +106,23 @@ function resolveHeadNoun({ words, language }: WordList, section: WordList): void
 export function disambiguateWords(wordList: WordList, field: Field, section: WordList): void {
   const { words } = wordList;
   const isName = field === 'name';
-  words.forEach((word, wordIndex) =>
-    resolveClaim(word, words[wordIndex - 1], words[wordIndex + 1], field)
-  );
+  words.forEach((word, wordIndex) => {
+    const [previous, next] = [words[wordIndex - 1], words[wordIndex + 1]];
+    resolveClaim(word, previous, next, field);
+    resolveSoy(word, next);
+    if (
+      word.key === 'no' &&
+      [previous, next].every((other) => ROMAJI_PATTERN.test(other?.key ?? ''))
+    )
+      word.operator = 'of';
+  });
   for (const word of words) {
+    // "Savoyarde" is a garnish before it is an origin.
+    if (word.modifier?.cuisine)
+      assignFood(
+        word,
+        word.foods.find(({ kind }) => kind === 'component')
+      );
     if (!word.food || word.foods.length < 2) continue;
     // Where missing accents leave two ingredients, the one that excludes more diners is assumed.
     const getPriority = (food: Food) =>
@@ -112,7 +139,12 @@ export function disambiguateWords(wordList: WordList, field: Field, section: Wor
   const sectionDishes = section.words.filter((word) => word.food?.kind === 'dish');
   const sectionDish = sectionDishes.length === 1 ? sectionDishes[0] : undefined;
   const firstWord = words.find((word) => word.kind !== 'punctuation' && !word.operator);
-  if (sectionDish && firstWord && !firstWord.claim && firstWord.food?.kind !== 'ingredient') {
+  if (
+    sectionDish &&
+    firstWord &&
+    !firstWord.claim &&
+    (firstWord.food?.kind !== 'ingredient' || sectionDish.food?.role === 'drink')
+  ) {
     assignFood(firstWord, findSectionVariant(firstWord, sectionDish));
   }
   if (!sectionDish && !words.some((word) => word.food)) {

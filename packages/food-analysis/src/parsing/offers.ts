@@ -7,6 +7,8 @@ export interface Offer {
 }
 
 const MAX_OFFER_PHRASE_COUNT = 8;
+/** A marker more words than this into a phrase belongs to a sentence, not to the foods. */
+const MAX_MARKER_DISTANCE = 5;
 const PRICE_PATTERN = /[$€£¥]|\d[.,]\d\d$|\d ?(?:p|c|円|元|원|extra|more)$/i;
 
 function isEmptyPhrase(phrase: Phrase): boolean {
@@ -84,7 +86,9 @@ function findOfferedPhrases(phrases: Phrase[], phrase: Phrase, phraseIndex: numb
   if (isPricedExtra(phrase)) return [phrase];
   if (hasConnector(phrase, 'add_on', 'offer')) return takeRestOfSentence(phrases, phraseIndex);
   if (isSurcharge(phrase)) return takeOfferedPhrases(phrases, phraseIndex);
-  if (!hasOperator(phrase, 'offer_postfix')) return [];
+  const markerIndex = phrase.words.findIndex(({ operator }) => operator === 'offer_postfix');
+  const isDistant = markerIndex > MAX_MARKER_DISTANCE && !isVariant(phrase);
+  if (markerIndex < 0 || isDistant) return [];
   // "Auf Wunsch mit Speck" and "on request: vegan" put the marker first.
   const next = phrases[phraseIndex + 1];
   const isLeading =

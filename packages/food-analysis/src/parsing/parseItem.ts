@@ -64,13 +64,19 @@ export function parseItem(item: MenuItem, language: string | undefined): ParsedI
   for (const { field, wordList } of wordLists) disambiguateWords(wordList, field, section);
   const nameWords = { ...name, words: name.words.map((word) => ({ ...word })) };
 
+  const isVeganDish = wordLists.some(
+    ({ field, wordList: { words } }) =>
+      ['section', 'statement'].includes(field) &&
+      words.some(({ claim }) => claim?.diet === 'vegan') &&
+      words.every(({ kind, operator }) => kind !== 'punctuation' && !operator)
+  );
   const offers: Offer[] = [];
   const phrases = wordLists.flatMap(({ field, wordList }) => {
     const fieldPhrases = splitPhrases(wordList, field);
     applyTraces(fieldPhrases);
     applyNegations(fieldPhrases);
     offers.push(...applyOffers(fieldPhrases));
-    applySubstitutes(fieldPhrases);
+    applySubstitutes(fieldPhrases, isVeganDish);
     if (field !== 'section') applyChoices(fieldPhrases);
     return fieldPhrases;
   });

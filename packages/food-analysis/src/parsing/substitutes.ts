@@ -2,6 +2,7 @@ import { getTypicalDietRank } from '../knowledge/contents';
 import { getFood, hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
 import { isNamedIn } from '../knowledge/naming';
 import { findSubstituteRecord } from '../lexicon/substitutes';
+import type { Sense } from '../matching/termIndex';
 import { hasConnector, hasOperator, type Phrase } from './phrases';
 import { isHeadInitial, type Word } from './words';
 
@@ -14,6 +15,11 @@ const CUT_IDS = (
 const ANIMAL_IDS = ['beef', 'pork', 'lamb', 'chicken'];
 /** Unlike soy ("soy chicken"), these never season the meat that follows them. */
 const MEAT_REPLACER_IDS = ['jackfruit', 'seitan', 'meat_substitute', 'pea_protein', 'soy_protein'];
+/** On a dish that is marked vegan, these imitate the food after them: "chickpea tuna". */
+const IMITATION_BASE_IDS =
+  'legume nut mushroom jackfruit heart_of_palm banana_blossom carrot cauliflower watermelon'.split(
+    ' '
+  );
 const PLANT_CUT_BASE_IDS = ['cauliflower', 'celeriac', 'jackfruit', 'corn', 'cabbage', 'eggplant'];
 
 /** Words that do not separate two nouns: "jackfruit pulled pork". */
@@ -42,26 +48,31 @@ function markSubstitute(word: Word | undefined): void {
   word.isSubstitute = true;
 }
 
+/** Returns whether `noun` is made from `base`, rather than served or seasoned with it. */
+function isMadeFrom(noun: Food, sense: Sense<unknown>, base: Food, isVeganDish: boolean): boolean {
+  if (isVeganDish && isKindOf(base, ...IMITATION_BASE_IDS)) return true;
+  const isCut = isKindOf(noun, 'beef_steak', 'steak', 'chicken_wing', 'pork_rib');
+  const isBase =
+    findSubstituteRecord((noun.id === 'meat' && getFood('minced_meat')) || noun)?.baseIds.includes(
+      base.id
+    ) ||
+    (isCut && isKindOf(base, ...PLANT_CUT_BASE_IDS));
+  const mayBeSeasoned =
+    (base.id === 'soy' && isCut && sense.language === 'en') ||
+    ANIMAL_IDS.flatMap((id) => getFood(id) ?? []).some((animal) =>
+      isNamedIn(animal, sense.name, sense.language)
+    );
+  return isBase && (!mayBeSeasoned || isKindOf(base, ...MEAT_REPLACER_IDS));
+}
+
 /** Resolves `noun` after `attribute`: "cashew cheese", "tuna steak", "cheddar cheese". */
-function resolveNounPair(attribute: Word, noun: Word): void {
-  if (!attribute.food || !noun.food) return;
+function resolveNounPair(attribute: Word, noun: Word, isVeganDish: boolean): void {
   const sense = noun.senses[0];
-  const namesAnimal = ANIMAL_IDS.flatMap((id) => getFood(id) ?? []).some(
-    (animal) => sense && isNamedIn(animal, sense.name, sense.language)
-  );
-  const isPlantCut =
-    ['beef_steak', 'steak', 'chicken_wing', 'pork_rib'].includes(noun.food.id) &&
-    isKindOf(attribute.food, ...PLANT_CUT_BASE_IDS);
-  const replacedFood = (noun.food.id === 'meat' && getFood('minced_meat')) || noun.food;
-  const isBase = findSubstituteRecord(replacedFood)?.baseIds.includes(attribute.food.id);
+  if (!attribute.food || !noun.food || !sense) return;
   // In unspaced scripts, adjacent foods are a list: 玉米排骨 is corn with ribs.
-  if (
-    (isBase || isPlantCut) &&
-    (!namesAnimal || isKindOf(attribute.food, ...MEAT_REPLACER_IDS)) &&
-    noun.kind === 'word'
-  )
-    markSubstitute(noun);
-  else if (attribute.food.ancestorIds.includes(noun.food.id) || isBareCut(noun, attribute.food)) {
+  if (noun.kind === 'word' && isMadeFrom(noun.food, sense, attribute.food, isVeganDish)) {
+    noun.isSubstitute = getTypicalDietRank(noun.food) > 0;
+  } else if (attribute.food.ancestorIds.includes(noun.food.id) || isBareCut(noun, attribute.food)) {
     noun.food = undefined;
     noun.allergenWord = undefined;
   }
@@ -76,7 +87,7 @@ function isPlantPhrase(phrase: Phrase): boolean {
 }
 
 /** Marks the animal foods that the menu says are made from a plant, and drops redundant nouns. */
-export function applySubstitutes(phrases: Phrase[]): void {
+export function applySubstitutes(phrases: Phrase[], isVeganDish: boolean): void {
   phrases.forEach((phrase, phraseIndex) => {
     const nouns = phrase.words.filter(
       ({ senses }) => !TRANSPARENT_TERM_IDS.includes(senses[0]?.value.id ?? '')
@@ -90,7 +101,7 @@ export function applySubstitutes(phrases: Phrase[]): void {
         const isReversed =
           isHeadInitial(phrase.language) ||
           (connector?.operator === 'of' && connector.kind === 'word');
-        resolveNounPair(isReversed ? next : word, isReversed ? word : next);
+        resolveNounPair(isReversed ? next : word, isReversed ? word : next, isVeganDish);
       } else if (word.food && getTypicalDietRank(word.food) === 0) markSubstitute(afterNext);
     });
     const isSource =

@@ -58,6 +58,13 @@ function findEmbeddedClaim(foodId: string, key: string): ClaimRecord | undefined
 }
 
 function createWord(match: Match<Term>): Word {
+  // A guess must not remove an allergen: "Megan" is not "vegan".
+  const firstTerm = match.senses[0]?.value;
+  if (
+    match.isApproximate &&
+    (firstTerm?.kind === 'claim' || (firstTerm?.kind === 'operator' && firstTerm.id !== 'with'))
+  )
+    match.senses = [];
   const terms = match.senses.map((sense) => sense.value);
   const listIds = (kind: Term['kind']) =>
     terms.flatMap((term) => (term.kind === kind ? term.id : []));

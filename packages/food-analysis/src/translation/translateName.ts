@@ -48,7 +48,7 @@ function translateWords({ words, language }: WordList): string {
     segments
       .filter(Boolean)
       .join(' ')
-      .replace(/ (?=[,.:;!?)\]])|(?<=[([]) /g, '')
+      .replace(/ (?=[,.:;!?)\]])|(?<=[([]) | ?\( ?\)|^(?:and|or) | (?:with|and|or|in|on)$/g, '')
   );
 }
 
@@ -56,8 +56,10 @@ function isEnglish({ words, language }: WordList): boolean {
   return (
     language === 'en' &&
     words.every(
-      ({ senses, food }) =>
-        !food || senses.length === 0 || senses.some((sense) => sense.language === 'en')
+      ({ senses, food, operator }) =>
+        !(food ?? operator) ||
+        senses.length === 0 ||
+        senses.some((sense) => sense.language === 'en')
     )
   );
 }
@@ -71,9 +73,10 @@ export function translateName({ item, parsed, head }: ComposedDish): string | nu
   );
   if (hasEnglishAlternate && nameWords.language !== 'en') return item.alternateName ?? null;
   const { words } = nameWords;
+  const knownCount = words.filter(({ food, modifier, claim }) => food ?? modifier ?? claim).length;
   const isUnderstood =
-    words.some(({ food }) => food) ||
-    (words.some(({ modifier, claim }) => modifier ?? claim) && !words.some(isUnknownWord));
+    words.some(({ food }) => food) &&
+    words.filter(isUnknownWord).length <= Math.ceil(knownCount / 3);
   if (words.length > MAX_NAME_WORD_COUNT || isEnglish(nameWords) || !isUnderstood) return null;
   // "De jamón" under "Croquetas" is "Ham croquettes".
   const isFilling =

@@ -8,7 +8,7 @@ import { getGloss, singularizeNoun } from './glosses';
 /** These languages put foods side by side where English needs "with" or "and". */
 const JUXTAPOSING_LANGUAGES: LanguageCode[] = ['zh', 'ja', 'ko', 'th', 'vi'];
 
-const TAIL_PATTERN = / (?:with|in|on) .*/;
+const TAIL_PATTERN = /(?:^| )(?:with|in|on) .*/;
 
 function isAdjective({ claim, food, modifier, kind }: Word): boolean {
   return (
@@ -42,7 +42,7 @@ function joinNouns(nouns: readonly Word[]): string {
     return nouns[nounIndex]?.food ? singularizeNoun(text) : text;
   });
   const tails = glosses.flatMap((gloss) => TAIL_PATTERN.exec(gloss)?.[0] ?? []);
-  return [...attributes, headGloss].filter(Boolean).join(' ') + tails.join('');
+  return [...attributes, headGloss, ...tails.map((tail) => tail.trim())].filter(Boolean).join(' ');
 }
 
 /** Joins foods that stand side by side, head last: "pork and chive dumplings", "beef with leek". */
@@ -74,7 +74,11 @@ function removeRepeatedNouns(nouns: readonly Word[]): Word[] {
   return nouns.filter((noun, nounIndex) => {
     const gloss = getGloss(noun);
     return !glosses.some((other, otherIndex) =>
-      other === gloss ? otherIndex > nounIndex : containsGloss(other, gloss)
+      other === gloss
+        ? otherIndex > nounIndex
+        : [gloss, ...(noun.food?.names.en?.slice(0, 2) ?? [])].some((name) =>
+            containsGloss(other, name)
+          )
     );
   });
 }
@@ -93,11 +97,11 @@ export function translatePhrase(words: readonly Word[], language: LanguageCode):
     if (words[wordIndex + 1]?.operator === 'without_postfix') {
       adjectives.unshift(`${singularizeNoun(getGloss(word))}-free`);
     } else if (isStyleWord(words[wordIndex + (isHeadInitial(language) ? -1 : 1)])) {
-      adjectives.unshift(`${getGloss(word)}-style`);
+      adjectives.unshift(getGloss(word).replace(/(?:[ -]style)?$/, '-style'));
     } else if (isAdjective(word)) adjectives.push(getGloss(word));
     else nouns.push(word);
   });
-  if (isReversed && nouns.filter(isUnknownWord).length < 2) nouns.reverse();
+  if (isReversed && !nouns.some(isUnknownWord)) nouns.reverse();
   const joinAll = JUXTAPOSING_LANGUAGES.includes(language) ? joinJuxtaposedNouns : joinNouns;
   const nounText = joinAll(removeRepeatedNouns(nouns));
   const newAdjectives = removeDuplicates(adjectives).filter(
