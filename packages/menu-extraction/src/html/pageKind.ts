@@ -20,7 +20,7 @@ const RECIPE_PATTERN =
 const ARTICLE_PATTERN =
   /\b(?:reviews?|blog|wikipedia|guide|meal plan|calories|\d+ (?:best|\w+ (?:dishes|foods))|top \d+|to (?:try|eat)|must[- ]try|ideas|kritik|resena|recensione)\b/;
 const SHOP_PATTERN =
-  /\b(?:shipping|(?:in|out of) stock|wish ?list|sku|sort by|returns|grocer\w*|supermarket|aisles?|brands?|subscribe (?:&|and) save|per (?:kg|100 ?g)|versand\w*|lieferzeit|auf lager|supermarkt|en stock|frais de port|epicerie|supermarche|supermercado|gastos de envio|spedizion\w+|verzend\w+|frete)\b|\/ ?(?:kg|100 ?g|lb)\b|送料|在庫/g;
+  /^(?:shop|store|products)\b|\b(?:online[- ]?(?:shop|store|kaufen)|free(?= shipping)|shipping|(?:in|out of) stock|wish ?list|sku|sort by|returns|grocer\w*|supermarket|aisles?|brands?|subscribe (?:&|and) save|per (?:kg|100 ?g)|versand\w*|lieferzeit|auf lager|supermarkt|en stock|frais de port|epicerie|supermarche|supermercado|gastos de envio|spedizion\w+|verzend\w+|frete)\b|\/ ?(?:kg|100 ?g|lb)\b|送料|在庫/g;
 
 function isShop(items: readonly DraftItem[], pageText: string, isRestaurant: boolean): boolean {
   const cueCount = new Set(pageText.match(SHOP_PATTERN)).size;

@@ -38,7 +38,9 @@ export async function readPdfPages(file: Buffer): Promise<TextPage[]> {
   const pages = contents.map(createTextPage);
   if (pages.some(({ lines }) => lines.length > MAX_PAGE_LINE_COUNT))
     throw createLimitError('A page of this PDF', MAX_PAGE_LINE_COUNT, 'lines');
-  const scannedEntries = [...contents.entries()].filter(([, content]) => needsRecognition(content));
+  const scannedEntries = [...contents.entries()].filter(([, content]) =>
+    needsRecognition(content, contents)
+  );
   if (scannedEntries.length === 0) return pages;
   return usePdfDocument(file, MAX_IMAGE_PIXELS, async (document) => {
     for (const [index, content] of scannedEntries)

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { calculateMean, calculateSum } from '../collections';
@@ -17,7 +19,7 @@ const MAX_UNMAPPED_SHARE = 0.1;
 /** The share of a page that images without text on them must cover to be worth recognizing. */
 const MIN_IMAGE_SHARE = { withBodyText: 0.25, withoutBodyText: 0.05 };
 const BAND_COUNT = 10;
-const MIN_BACKGROUND_BAND_COUNT = 4;
+const MIN_BACKGROUND_BAND_COUNT = 2;
 const LETTER_COMPLEXITY = 100;
 const MIN_OUTLINED_LETTER_COUNT = 80;
 const MAX_OUTLINED_LINE_HEIGHT_SHARE = 0.03;
@@ -42,7 +44,18 @@ function isBackground(box: Box, glyphs: readonly Glyph[]): boolean {
   const bandIndexes = glyphs
     .filter((glyph) => containsPoint(box, glyph))
     .map(({ y }) => Math.floor((BAND_COUNT * (y - box.top)) / getHeight(box)));
-  return new Set(bandIndexes).size >= MIN_BACKGROUND_BAND_COUNT;
+  return (
+    new Set(bandIndexes.filter((index) => index > 0 && index < BAND_COUNT - 1)).size >=
+    MIN_BACKGROUND_BAND_COUNT
+  );
+}
+
+/** A short page shows the same background as a full one, with less text on it. */
+function isTemplateImage(box: Box, contents: readonly PageContent[]): boolean {
+  return contents.some(
+    ({ imageBoxes, glyphs }) =>
+      imageBoxes.some((other) => isDeepStrictEqual(other, box)) && isBackground(box, glyphs)
+  );
 }
 
 function getPageShare({ left, top, right, bottom }: Box, { width, height }: PageContent): number {
@@ -63,13 +76,16 @@ function hasUnreliableText(content: PageContent): boolean {
 }
 
 /** Returns whether the page may show text that its text layer lacks, as an image or as outlines. */
-export function needsRecognition(content: PageContent): boolean {
+export function needsRecognition(
+  content: PageContent,
+  allContents: readonly PageContent[]
+): boolean {
   const { glyphs, imageBoxes, paths, height } = content;
   const hasBodyText = glyphs.length >= MIN_BODY_GLYPH_COUNT;
   const imageShare = calculateSum(imageBoxes, (box) => {
     const share = getPageShare(box, content);
     if (hasBodyText && share < MIN_IMAGE_SHARE.withBodyText / 2) return 0;
-    return hasBodyText && isBackground(box, glyphs) ? 0 : share;
+    return hasBodyText && isTemplateImage(box, allContents) ? 0 : share;
   });
   const outlines = paths.filter(
     ({ box, complexity }) =>

@@ -79,6 +79,26 @@ describe('prices', () => {
     ).toEqual(['Cheeseburger | $9.50', 'Hot Dog | $7.00', 'Fries | $4.25', 'Milkshake | $5.00']);
   });
 
+  it('pairs a column of names with a column of prices', () => {
+    const table = '<table><tr><td>Pad Thai<br>Green Curry<br>Tom Yum<td>$13<br>$14<br>$9</table>';
+    expect(readItems(table)).toEqual(['Pad Thai | $13', 'Green Curry | $14', 'Tom Yum | $9']);
+  });
+
+  it.each([
+    (name, price, text) => `<div data-price="${price}"><h3>${name}</h3><p>${text}</p></div>`,
+    (name, price, text) =>
+      renderCard(
+        name,
+        `<select><option>Size<option>Small - ${price}<option>Large - $20</select>`,
+        text
+      ),
+    (name, price, text) => renderCard(name, `<button>Add to cart - ${price}</button>`, text),
+    (name, price, text) => `<p><strong>${name}</strong> (${price}): ${text}</p>`,
+    (name, price, text) => `<p>${name} - ${price} - ${text}</p>`,
+  ])('finds a price in an attribute, a control or the middle of a line (%#)', (renderRow) => {
+    expect(readItems(renderRows(ROWS, renderRow))).toEqual(ROWS);
+  });
+
   it('keeps a vintage in the name of a wine', () => {
     const wines = [
       'Chablis 2021 | 48',
@@ -197,6 +217,19 @@ describe('item boundaries', () => {
     expect(
       readItems(renderRows(ROWS, renderRow), ['name', 'price', 'description', 'printedAllergens'])
     ).toEqual(ROWS);
+  });
+
+  it.each([
+    (name, price, text) => `<div><h4>${name}</h4><h4>${text}</h4><h4>${price}</h4></div>`,
+    (name, price, text) =>
+      `<div><div class="front"><h3>${name}</h3></div>${renderCard(name, price, text)}</div>`,
+  ])('keeps a dish whose name could head a section (%#)', (renderRow) => {
+    const rows = [
+      ...ROWS,
+      'Salad | $7.00 | Lettuce, onion, sesame',
+      'Fish Tacos | $12.00 | Cod, cabbage, lime',
+    ];
+    expect(readItems(renderRows(rows, renderRow))).toEqual(rows);
   });
 
   it('reads lower-case names', () => {

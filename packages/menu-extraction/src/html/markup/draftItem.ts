@@ -70,7 +70,7 @@ function joinDescription(fields: readonly Field[], priceField?: Field): string {
     description += (isSeparate && !hasPunctuation ? ', ' : ' ') + text;
     previous = field;
   }
-  return description.trim();
+  return description.replace(/^[ )\]:]+/, '').trim();
 }
 
 export function createDraftItem({ name: { field: nameField }, members }: ItemRecord): DraftItem {

@@ -5,10 +5,12 @@ import type { ItemRecord } from './records';
 const MIN_LIST_LENGTH = 3;
 const MIN_FOOD_SHARE = { longPriceList: 0.25, other: 0.5 };
 const MIN_LONG_LIST_LENGTH = 7;
+/** Half of a guest's name is often a food in some language. */
+const MIN_CERTAIN_FOOD_COVERAGE = 0.7;
 
-function hasFood({ name, members }: ItemRecord): boolean {
+function hasFood({ name, members }: ItemRecord, minNameCoverage = 0): boolean {
   return (
-    name.field.wording.hasFood ||
+    (name.field.wording.hasFood && name.field.wording.food.foodCoverage >= minNameCoverage) ||
     members.some(
       ({ wording }) =>
         wording.hasFood && wording.food.foodCoverage > (wording.isSentence ? 0.45 : 0.3)
@@ -23,8 +25,10 @@ function hasPrice({ name, members }: ItemRecord): boolean {
 function selectListItems(list: readonly ItemRecord[]): ItemRecord[] {
   const isPriced = calculateMean(list, hasPrice) >= 0.5;
   const isLong = list.length >= MIN_LONG_LIST_LENGTH;
+  const minNameCoverage = isPriced || isLong ? 0 : MIN_CERTAIN_FOOD_COVERAGE;
   const isFoodList =
-    calculateMean(list, hasFood) >= MIN_FOOD_SHARE[isPriced && isLong ? 'longPriceList' : 'other'];
+    calculateMean(list, (record) => hasFood(record, minNameCoverage)) >=
+    MIN_FOOD_SHARE[isPriced && isLong ? 'longPriceList' : 'other'];
   // The vocabulary lacks most wines and beers.
   const isDrinkList =
     list.every(hasPrice) && (isLong || list[0]?.name.previous?.field.wording.isHeadingTerm);

@@ -64,7 +64,9 @@ function introducesList(
     context.hint === 'section' ||
     hasCue(wording.foldedText, 'menu');
   return [...groupBy(listFollowers(phrase), ({ group }) => group)].some(([group, members]) => {
-    if (members.length < (isCourse && members.every(isTitle) ? 1 : 2)) return false;
+    const isOnlyDish = (member: Phrase) =>
+      isTitle(member) && pricedNames.has(member) && member.field.text !== phrase.field.text;
+    if (members.length < 2 && !(isCourse && members.every(isOnlyDish))) return false;
     const readsAsDishes =
       calculateMean(
         members,

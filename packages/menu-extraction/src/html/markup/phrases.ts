@@ -134,7 +134,7 @@ function describeGroup(phrases: Phrase[]): StyleGroup {
     ({ field: { wording, context }, isMidLine }) =>
       wording.nameScore +
       (context.hint ? HINT_SCORES[context.hint] : 0) +
-      Math.min(1.5, context.rank) +
+      Math.min(context.rank > 3 ? 1.5 : 1, context.rank) +
       0.3 * Number(wording.isUpperCase) +
       0.5 * Number(wording.food.dishTermCount > 0) -
       Number(isMidLine)

@@ -6,6 +6,7 @@ import { selectFoodRecords } from './foodLists';
 import { findItemNames } from './itemNames';
 import { separateLegends } from './legendRuns';
 import { createPhrases } from './phrases';
+import { interleavePriceColumns } from './priceColumns';
 import { createRecords } from './records';
 import { SectionTracker } from './sections';
 import { collectTextRuns, type TextRun } from './textRuns';
@@ -31,7 +32,7 @@ function addNote(notes: DraftNote[], run: TextRun, section: string | null): void
 /** Reads the items that the visible markup of `document` lists. */
 export function readMarkup(document: HtmlDocument): MarkupContent {
   const { contentRuns, legendRuns } = separateLegends(collectTextRuns(document));
-  const { fields, boilerplate } = createFields(contentRuns);
+  const { fields, boilerplate } = createFields(interleavePriceColumns(contentRuns));
   const phrases = createPhrases(fields);
   const candidates = createRecords(fields, phrases, findItemNames(fields, phrases)).records;
   const names = selectFoodRecords(candidates).map(({ name }) => name);

@@ -15,7 +15,7 @@ const MAX_RUN_COUNT = 50_000;
 const MAX_SPLIT_TITLE_LENGTH = 36;
 /** Hidden elements are read, as they are usually the tabs of a menu. Struck-out prices are not. */
 const SKIPPED_TAGS = new Set(
-  'head script style template svg math select textarea iframe object video audio canvas del s strike rt rp'.split(
+  'head script style template svg math textarea iframe object video audio canvas del s strike rt rp'.split(
     ' '
   )
 );
@@ -129,6 +129,10 @@ class RunCollector {
       !CURRENCY_PATTERN.test(getText(element))
     ) {
       previous.text += formatSuperscript(getText(element).replace(/^\*(?=\w)/, ''), previous.text);
+    } else if (tagName === 'select') {
+      const pricedOption = element.childNodes.map(getText).find((text) => /\p{Sc}/u.test(text));
+      this.addText(pricedOption ?? '', createElementContext(element, parent));
+      this.commonDepth = Math.min(this.commonDepth, parent.depth);
     } else if (!SKIPPED_TAGS.has(tagName)) {
       this.visitContent(element, createElementContext(element, parent));
       this.commonDepth = Math.min(this.commonDepth, parent.depth);
@@ -154,6 +158,13 @@ class RunCollector {
     )
       this.addText(getAttribute(element, 'content'), context);
     if (isBlock) this.spacing = Math.min(this.spacing, Spacing.lineBreak);
+    // A script would print this price.
+    const dataPrice =
+      isBlock && !isEmpty && context.href === undefined && getAttribute(element, 'data-price');
+    if (dataPrice && !this.runs.slice(firstRunIndex).some(({ text }) => /\d/.test(text))) {
+      this.addText(dataPrice, { ...context, hint: 'price' });
+      this.spacing = Spacing.lineBreak;
+    }
     if (isEmpty && /^(?:p|hr|tr)$/.test(element.tagName)) this.spacing = Spacing.blankLine;
   }
 

@@ -17,6 +17,7 @@ const CLAUSE_END_PATTERN = /(?<=\p{L}{3})[,.] | (?=\(|served )/u;
 /** Foods that head a section more often than they name a dish. */
 const FOOD_CATEGORY_PATTERN =
   /\b(?:pizz(?:as?|en?)|pastas?|pates|burgers?|sandwich(?:es|s)?|tacos|burritos|wraps|sushi|noodles|curries|steaks|salad(?:e?s|as)?|salate|ensaladas|insalate|soupe?s?|suppen|zuppe|sopas|seafood|chicken|beef|pork|lamb|fisc?h|poissons|viandes|carnes|pescados|bee?rs?|biere?s?|cervezas|wines?|weine?|vino?s|cocktails|coffees?|teas?|smoothies)\b/g;
+const FUNCTION_WORD_PATTERN = /\b(?:our|the|and|nos|les|und|unsere|nuestr[ao]s|nostr[ei])\b/g;
 /** Other things that restaurants price. */
 const SERVICE_PATTERN =
   /\b(?:part(?:y|ies)|weddings?|events?|gift ?cards?|vouchers?|gutschein\w*|corkage|deposit|pfand|fees?|(?:t-)?shirts?|minimum|mindestbestellwert)\b/gi;
@@ -49,6 +50,21 @@ export function splitNameLine(text: string): [name: string, description: string]
   );
 }
 
+/** Tells "Starters" and "Soups & Salads" from "Fish Tacos". */
+function namesCourse(name: string, headingTermCount: number): boolean {
+  const foldedName = foldText(name);
+  const categoryCount = Math.min(
+    countMatches(foldedName, FOOD_CATEGORY_PATTERN),
+    1 + countMatches(foldedName, /[&/]| (?:and|und|et|y|e) /g)
+  );
+  const maxWordCount = categoryCount + (headingTermCount > 0 ? headingTermCount + 1 : 0);
+  return (
+    maxWordCount > 0 &&
+    countMatches(foldedName.replace(FUNCTION_WORD_PATTERN, ''), /\p{L}{3,}|\p{Lo}+/gu) <=
+      maxWordCount
+  );
+}
+
 export type Wording = ReturnType<typeof describeWording>;
 
 /** Describes what `text` says, without regard to its markup. */
@@ -70,7 +86,8 @@ export function describeWording(text: string) {
         )));
   const isAddOn =
     /^\+|^(?:or )?make it | (?:add|extra)$|大盛り?$|追加$/.test(text) ||
-    (startsWithCue(foldedText, 'addOn') && !/^extra \S+ \S+/.test(foldedText));
+    (startsWithCue(foldedText, 'addOn') &&
+      !/^extra \S+ \S+|^add to (?:cart|order|ba)/.test(foldedText));
   const penalty =
     Math.min(3, Math.max(0, letterCount - 30) / 25) +
     0.5 *
@@ -105,14 +122,6 @@ export function describeWording(text: string) {
           (isBusinessText && hasOnlyCues(foldedText, 'hours')))) ||
       (text !== 'O' && ALTERNATIVE_PATTERN.test(text)),
     /** A course or a plural such as "Starters" and "Our pizzas". */
-    isHeadingTerm:
-      penalty < 0.8 &&
-      countMatches(
-        name.replace(/\b(?:our|the|and|nos|les|und|unsere|nuestr[ao]s|nostr[ei])\b/gi, ''),
-        /\p{L}{3,}|\p{Lo}+/gu
-      ) <=
-        (food.headingTermCount > 0 ? food.headingTermCount + 1 : 0) +
-          countMatches(foldText(name), FOOD_CATEGORY_PATTERN) &&
-      (food.headingTermCount > 0 || hasFood),
+    isHeadingTerm: penalty < 0.8 && namesCourse(name, food.headingTermCount),
   };
 }

@@ -119,7 +119,8 @@ describe('OCR', () => {
     ['text converted to outlines', outlines, true],
     ['text that is partly outlines', DESSERT_SECTION + outlines, true],
   ])('decides whether to run on %s', async (_, content, isExpected) => {
-    expect(needsRecognition(await readContent({ content, image }))).toBe(isExpected);
+    const pageContent = await readContent({ content, image });
+    expect(needsRecognition(pageContent, [pageContent])).toBe(isExpected);
   });
 
   it.each([
