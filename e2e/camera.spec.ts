@@ -6,7 +6,8 @@ import { expectAccessible } from './support/accessibility';
 import { getLaunchOptions } from './support/browser';
 import { expect, test as baseTest } from './support/fixtures';
 import { getButton, selectTab } from './support/pastScans';
-import { getDishCard, getSampleMenuPath } from './support/scanning';
+import { getSampleMenuPath } from './support/sampleMenus';
+import { getDishCard } from './support/scanning';
 
 /** Chromium's fake camera plays a Motion JPEG file, of which a JPEG is the one-frame case. */
 const test = baseTest.extend({

@@ -5,7 +5,8 @@ import sharp from 'sharp';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/pastScans';
-import { getDishCard, getSampleMenuPath, pickPhotos } from './support/scanning';
+import { getSampleMenuPath } from './support/sampleMenus';
+import { getDishCard, pickPhotos } from './support/scanning';
 
 const getThumbnailImage = (page, pageNumber) =>
   getButton(page, `Preview page ${pageNumber}`).locator('img');

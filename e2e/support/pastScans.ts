@@ -4,7 +4,7 @@ import type { Scan } from '@dishvane/core';
 import type { Locator, Page } from '@playwright/test';
 
 import type { SignedInClient } from '../../dev/server/apiClient';
-import { getSampleMenuPath } from './scanning';
+import { getSampleMenuPath } from './sampleMenus';
 
 /** Scans the photo `dev/sample-menus/<menuName>.jpg` through the API. */
 export async function scanSampleMenu(diner: SignedInClient, menuName: string): Promise<Scan> {

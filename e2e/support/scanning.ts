@@ -1,12 +1,6 @@
-import { fileURLToPath } from 'node:url';
-
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
 import { getButton } from './pastScans';
-
-export function getSampleMenuPath(menuName: string): string {
-  return fileURLToPath(new URL(`../../dev/sample-menus/${menuName}.jpg`, import.meta.url));
-}
 
 /** Adds pages on Scan menu. */
 export async function pickPhotos(

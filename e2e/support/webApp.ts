@@ -9,7 +9,7 @@ import sirv from 'sirv';
 
 import { exportProject } from '../../scripts/app/exportProject';
 
-export interface WebApp {
+interface WebApp {
   url: string;
   close: () => Promise<void>;
 }

@@ -10,8 +10,12 @@ export function StoreProvider({ stores, children }: PropsWithChildren<{ stores: 
   useEffect(() => {
     const { synchronize, flushEdits } = stores.sync.getState();
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void synchronize();
-      if (appState === 'background') void flushEdits();
+      if (appState === 'active') {
+        stores.scans.getState().refreshToday();
+        void synchronize();
+      } else if (appState === 'background') {
+        void flushEdits();
+      }
     });
     return () => subscription.remove();
   }, [stores]);

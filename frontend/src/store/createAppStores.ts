@@ -8,14 +8,13 @@ export type AppStores = ReturnType<typeof createAppStores>;
 
 /** Creates every store, and passes on the dependencies that screens use directly. */
 export function createAppStores(dependencies: AppDependencies) {
-  const { billing, photoService, clock, legalUrls } = dependencies;
+  const { billing, photoService, legalUrls } = dependencies;
   const dataStores = createDataStores(dependencies);
   return {
     ...dataStores,
     billing: createBillingStore(billing, dataStores),
     pages: createPageStore(photoService, dataStores.messages),
     analysis: createAnalysisStore({ ...dependencies, apiClient: dataStores.apiClient }, dataStores),
-    clock,
     legalUrls,
     openSettings: photoService.openSettings,
   };

@@ -1,4 +1,5 @@
 import type { ProfileFields, Scan } from '@dishvane/core';
+import { isSameDay } from 'date-fns/isSameDay';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AccountSession } from '../services/offline/accountSession';
@@ -22,6 +23,10 @@ export interface ScanSummary extends Omit<ScanEntry, 'bestPick' | 'pendingProfil
 interface ScanState {
   /** Newest first. */
   summaries: ScanSummary[];
+  /** The reference date of labels such as "Yesterday". */
+  today: Date;
+  /** A phone keeps a suspended app in memory for days, so call this when it resumes. */
+  refreshToday: () => void;
   /** Shows a finished scan at once, counts it, and stores it in the background. */
   saveScan: (scan: Scan) => void;
   /** Reads a scan into the cache that `useScan` renders. Resolves to false if it is unavailable. */
@@ -77,8 +82,14 @@ export function createScanStore(
     });
   }
 
-  const store = createStore<ScanState>()(() => ({
+  const store = createStore<ScanState>()((set, get) => ({
     summaries: [],
+    today: clock.now(),
+
+    refreshToday() {
+      const today = clock.now();
+      if (!isSameDay(today, get().today)) set({ today });
+    },
 
     saveScan(scan) {
       const { session } = sync.getState();

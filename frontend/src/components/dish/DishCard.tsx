@@ -76,7 +76,7 @@ export const DishCard = memo(function DishCard({ dish, showsTips, onPress, style
       style={[styles.card, style]}
     >
       <View style={styles.header}>
-        <View style={styles.facts}>
+        <View style={styles.details}>
           <Text variant="heading">{name}</Text>
           {subtitle !== '' && (
             <Text variant="bodySmall" color="textSecondary">
@@ -115,7 +115,7 @@ const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     card: { gap: spacing.sm, padding: spacing.md },
     header: { flexDirection: 'row', gap: spacing.xs },
-    facts: { flex: 1 },
+    details: { flex: 1 },
     calories: { marginTop: spacing.xs },
     badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   });

@@ -3,12 +3,12 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { Card, Icon, IconTile, Text } from '@/components/base';
 import { formatMenuName } from '@/components/dish/formatMenuName';
-import { useScanStore, useStores, type ScanSummary } from '@/store';
+import { useScanStore, type ScanSummary } from '@/store';
 import { useStyles, type Theme } from '@/theme';
 
 import { formatDishCount, formatScanDate, getLanguageName, getRestaurantLabel } from './scanLabels';
 
-const MAX_LOAD_WAIT_MS = 150;
+const LOAD_TIMEOUT_MS = 150;
 
 // React skips constant elements when a search gives the row another scan.
 const SOURCE_ICONS = { photo: <IconTile icon="restaurant" />, link: <IconTile icon="link" /> };
@@ -25,7 +25,7 @@ interface ScanRowProps extends Pick<
 
 export function ScanRow({ summary, onPress, showsLanguage = false, ...props }: ScanRowProps) {
   const styles = useStyles(createStyles);
-  const { clock } = useStores();
+  const today = useScanStore((state) => state.today);
   const refreshBestPick = useScanStore((state) => state.refreshBestPick);
   const loadScan = useScanStore((state) => state.loadScan);
   const bestPickName = summary.bestPickName && formatMenuName(summary.bestPickName);
@@ -37,13 +37,13 @@ export function ScanRow({ summary, onPress, showsLanguage = false, ...props }: S
 
   /** Reading the scan first spares Results a frame with a spinner. */
   function openScan(): void {
-    const timeout = new Promise((resolve) => setTimeout(resolve, MAX_LOAD_WAIT_MS));
+    const timeout = new Promise((resolve) => setTimeout(resolve, LOAD_TIMEOUT_MS));
     void Promise.race([loadScan(summary.id), timeout]).then(() => onPress());
   }
 
   const title = getRestaurantLabel(summary.restaurantName);
   const details = [
-    formatScanDate(summary.createdAt, clock.now()),
+    formatScanDate(summary.createdAt, today),
     showsLanguage ? getLanguageName(summary.language) : null,
     formatDishCount(summary.dishCount),
   ].filter((detail) => detail !== null);

@@ -23,15 +23,21 @@ const MACRO_COLORS: Record<Macro, ColorName> = {
 const MIN_FULL_BAR_G = 100;
 const NAME_WIDTH = 56;
 const AMOUNT_WIDTH = 76;
+/** The two columns grow with the font scale up to this factor, which still fits 320 points. */
+const MAX_COLUMN_SCALE = 1.7;
 
 function MacroBar({ dish, macro }: { dish: Dish; macro: Macro }) {
   const styles = useStyles(createStyles);
   const backgroundColor = useTheme().colors[MACRO_COLORS[macro]];
-  const { fontScale } = useWindowDimensions();
+  const columnScale = Math.min(useWindowDimensions().fontScale, MAX_COLUMN_SCALE);
   const fullBarG = Math.max(MIN_FULL_BAR_G, ...MACROS.map((key) => dish[key]));
   return (
     <View accessible style={styles.row}>
-      <Text variant="bodySmall" color="textSecondary" style={{ minWidth: NAME_WIDTH * fontScale }}>
+      <Text
+        variant="bodySmall"
+        color="textSecondary"
+        style={{ minWidth: NAME_WIDTH * columnScale }}
+      >
         {capitalize(MACRO_NAMES[macro])}
       </Text>
       <View style={styles.track}>
@@ -39,7 +45,7 @@ function MacroBar({ dish, macro }: { dish: Dish; macro: Macro }) {
           style={[styles.bar, { backgroundColor, width: `${(100 * dish[macro]) / fullBarG}%` }]}
         />
       </View>
-      <Text variant="bodySmall" align="right" style={{ minWidth: AMOUNT_WIDTH }}>
+      <Text variant="bodySmall" align="right" style={{ minWidth: AMOUNT_WIDTH * columnScale }}>
         {formatRange(dish.analysis.nutrition[macro])} g
       </Text>
     </View>

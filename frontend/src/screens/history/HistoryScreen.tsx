@@ -7,7 +7,7 @@ import { SyncedSectionList } from '@/components/sync/SyncedSectionList';
 import { getRecycledRowKey } from '@/hooks/useRecycledItem';
 import { useScanGuard } from '@/hooks/useScanGuard';
 import type { TabScreenProps } from '@/navigation/types';
-import { useScanStore, useScanSummaries, useStores } from '@/store';
+import { useScanStore, useScanSummaries } from '@/store';
 import { useStyles, type Theme } from '@/theme';
 
 import { HistoryRow } from './HistoryRow';
@@ -33,14 +33,14 @@ function NoScansState() {
 
 export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
   const styles = useStyles(createStyles);
-  const { clock } = useStores();
+  const today = useScanStore((state) => state.today);
   const summaries = useScanSummaries();
   const deleteScan = useScanStore((state) => state.deleteScan);
   const [query, setQuery] = useState('');
   const [isEditing, setIsEditing] = useState(false);
   const sections = useMemo(
-    () => groupScansByDate(searchScans(summaries, query), clock.now()),
-    [summaries, query, clock]
+    () => groupScansByDate(searchScans(summaries, query), today),
+    [summaries, query, today]
   );
   const openScan = useCallback(
     (scanId: string) => navigation.navigate('Results', { scanId }),

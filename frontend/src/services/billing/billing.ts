@@ -16,7 +16,7 @@ export interface Entitlement extends PurchaseReceipt {
   purchaseId: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   { status: 'purchased'; entitlement: Entitlement } | { status: 'cancelled' | 'pending' };
 
 /** An app store's billing. Its asynchronous methods reject when the store fails. */
