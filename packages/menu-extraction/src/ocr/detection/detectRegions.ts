@@ -4,6 +4,7 @@ import { getBounds, getCorners, type TextRegion } from '../geometry/textRegion';
 import type { Detector } from '../inference/models';
 import { calculateWeightedQuantile } from '../statistics';
 import { extractRegions } from './extractRegions';
+import { hasLightText } from './hasLightText';
 
 const DETECTOR_STRIDE_PX = 32;
 const FIRST_PASS_PIXEL_COUNT = 880 ** 2;
@@ -21,7 +22,10 @@ const CHANNEL_STATISTICS = [
   { mean: 103.5, deviation: 57.4 },
 ];
 
-function convertToBgrPlanes({ pixels, width, height }: RgbImage): Float32Array {
+/** Inverts a page with light text, of which the detector misses more. */
+function convertToBgrPlanes(image: RgbImage): Float32Array {
+  const { pixels, width, height } = image;
+  const isInverted = hasLightText(image);
   const pixelCount = width * height;
   const planes = new Float32Array(3 * pixelCount);
   for (let channel = 0; channel < 3; channel++) {
@@ -30,6 +34,7 @@ function convertToBgrPlanes({ pixels, width, height }: RgbImage): Float32Array {
       { length: 256 },
       (_, level) => (level - mean) / deviation
     );
+    if (isInverted) valueByLevel.reverse();
     for (let index = 0; index < pixelCount; index++) {
       planes[channel * pixelCount + index] = valueByLevel[pixels[3 * index + 2 - channel]!]!;
     }

@@ -12,12 +12,14 @@ import {
 } from '../geometry/textRegion';
 
 const MIN_PIXEL_PROBABILITY = 0.3;
-const MIN_MEAN_PROBABILITY = 0.5;
-const MIN_PIXEL_COUNT = 5;
+const MIN_MEAN_PROBABILITY = 0.45;
+const MIN_PIXEL_COUNT = 3;
 /** The detector marks a shrunken core; the margin is this ratio × area / perimeter. */
 const UNCLIP_RATIO = 1.6;
 /** The principal axis of a shorter component does not show the direction of its text. */
 const MIN_DIRECTED_ASPECT_RATIO = 5;
+/** The detector marks a lone digit with a few pixels; its region is at least this many lines thick. */
+const MIN_GLYPH_SIDE = 1.15;
 
 /** The detector's output: for each pixel, the probability that it is in the core of a line. */
 interface ProbabilityMap {
@@ -97,12 +99,16 @@ function fitRectangle(points: readonly Point[], angle: number, pixelSize: number
   return getAspectRatio(region) >= 1 ? region : turnRegion(region, 1);
 }
 
-/** Returns the direction, modulo 90°, of the `directedRegions` that are nearest to `center`. */
-function estimateLocalAngle(center: Point, directedRegions: readonly TextRegion[]): number {
+/** Returns the median of a property over the `regions` that are nearest to `center`. */
+function calculateLocalMedian(
+  center: Point,
+  regions: readonly TextRegion[],
+  getValue: (region: TextRegion) => number
+): number {
   return calculateWeightedQuantile(
-    directedRegions,
+    regions,
     0.5,
-    (region) => wrapAngle(region.angle, QUARTER_TURN),
+    getValue,
     (region) =>
       region.length /
       (region.length + Math.hypot(region.center.x - center.x, region.center.y - center.y)) ** 2
@@ -117,22 +123,36 @@ function unclipRegion(core: TextRegion, coreArea: number): TextRegion {
   return { ...core, length: length + padding + meanThickness / 2, thickness: thickness + padding };
 }
 
+/** Fits a short component at the angle of the nearby `lines`, and enlarges a speck to their size. */
+function fitShortRegion(
+  points: readonly Point[],
+  lines: readonly TextRegion[],
+  pixelSize: number
+): TextRegion {
+  const angle = calculateLocalMedian(points[0]!, lines, (line) =>
+    wrapAngle(line.angle, QUARTER_TURN)
+  );
+  const region = unclipRegion(
+    fitRectangle(points, angle, pixelSize),
+    points.length * pixelSize ** 2
+  );
+  const side =
+    MIN_GLYPH_SIDE * calculateLocalMedian(region.center, lines, ({ thickness }) => thickness);
+  return region.length < side ? { ...region, length: side, thickness: side } : region;
+}
+
 /** Converts the detector's output to rectangles, each directed along its longer side. */
 export function extractRegions(map: ProbabilityMap): TextRegion[] {
   const pixelSize = (map.area.right - map.area.left) / map.width;
-  const components = findComponents(map).map((points) => ({
-    points,
-    core: fitRectangle(points, calculatePrincipalAngle(points), pixelSize),
-  }));
-  const isDirected = (core: TextRegion): boolean =>
-    getAspectRatio(core) >= MIN_DIRECTED_ASPECT_RATIO;
-  const directedRegions = components.map(({ core }) => core).filter(isDirected);
-  return components.map(({ points, core }) =>
-    unclipRegion(
-      isDirected(core)
-        ? core
-        : fitRectangle(points, estimateLocalAngle(core.center, directedRegions), pixelSize),
-      points.length * pixelSize ** 2
-    )
+  const components = findComponents(map);
+  const longRegions = components.map((points) => {
+    const core = fitRectangle(points, calculatePrincipalAngle(points), pixelSize);
+    return getAspectRatio(core) >= MIN_DIRECTED_ASPECT_RATIO
+      ? unclipRegion(core, points.length * pixelSize ** 2)
+      : undefined;
+  });
+  const lines = longRegions.filter((region) => region !== undefined);
+  return components.map(
+    (points, index) => longRegions[index] ?? fitShortRegion(points, lines, pixelSize)
   );
 }

@@ -22,13 +22,15 @@ function calculateTextAngle(regions: readonly TextRegion[]): number {
   return Math.atan2(sumComponent(Math.sin), sumComponent(Math.cos)) / 2;
 }
 
-/** Returns `line` extended over `fragment`, if they overlap and lie on one baseline. */
+/** Returns `line` extended over `fragment`, if they overlap on one baseline. It absorbs specks. */
 function extendLine(line: TextRegion, fragment: TextRegion): TextRegion | undefined {
   const offset = rotatePoint(
     { x: fragment.center.x - line.center.x, y: fragment.center.y - line.center.y },
     -line.angle
   );
   const thickness = Math.max(line.thickness, fragment.thickness);
+  const isInside = Math.abs(offset.x) < line.length / 2 && Math.abs(offset.y) < line.thickness / 2;
+  if (isInside && fragment.length === fragment.thickness) return line;
   const drift = (Math.abs(wrapAngle(fragment.angle - line.angle, Math.PI)) * fragment.length) / 2;
   if (
     Math.abs(offset.x) > (line.length + fragment.length) / 2 ||

@@ -48,7 +48,7 @@ export function findInitializer(graph: GraphProto, name?: string): TensorProto |
   return graph.initializer.find((tensor) => tensor.name === name);
 }
 
-export function readFloats({ rawData, floatData }: TensorProto): Float32Array {
+export function readFloats({ rawData, floatData }: TensorProto): Float32Array<ArrayBuffer> {
   return rawData.length > 0
     ? new Float32Array(new Uint8Array(rawData).buffer)
     : Float32Array.from(floatData);
@@ -58,7 +58,7 @@ export function readFloats({ rawData, floatData }: TensorProto): Float32Array {
 export function setInitializer(
   graph: GraphProto,
   name: string,
-  values: Float32Array,
+  values: Float32Array<ArrayBuffer>,
   dims: bigint[] = [BigInt(values.length)]
 ): string {
   const rawData = new Uint8Array(values.buffer);

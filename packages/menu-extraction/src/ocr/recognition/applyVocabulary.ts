@@ -12,6 +12,7 @@ const TOKEN_REWARD = 2.5;
 /** A Han character that occurs in no term. */
 const PLACEHOLDER = '龘';
 
+/** Counts the unknown characters of `text`, and its tokens: those characters and its foods. */
 function measureText(text: string): { unknownCount: number; tokenCount: number } {
   const { knownCoverage, dishTermCount, ingredientTermCount } = getFoodTextFeatures(text);
   const unknownCount = Math.round((1 - knownCoverage) * text.replace(/[^\p{L}\p{M}]/gu, '').length);

@@ -1,30 +1,19 @@
 import alphabet from '../../../models/recognizer-alphabet.json' with { type: 'json' };
-import { calculateSum } from '../../collections';
-import type { Factor, RecognizerOutput } from '../inference/recognizerPool';
+import { calculateMedian, calculateSum } from '../../collections';
+import type { RecognizerOutput } from '../inference/recognizerPool';
+import { type Candidate, listCandidates, STEPS_PER_FRAME } from './candidates';
+import { findBasePeaks, findGreedyPeaks } from './findPeaks';
 
 export const FRAME_WIDTH_PX = 8;
-const STEPS_PER_FRAME = 2;
-const MIN_CANDIDATE_PROBABILITY = 0.001;
 const MAX_CANDIDATE_COUNT = 8;
+/** Glyphs that exceed both distances belong to different words, even without a decoded space. */
+const MAX_GLYPH_DISTANCE = { pitches: 2.4, units: 1.25 };
 /** The head's readings count for at most this share beside PP-OCRv4's own. */
 const OVERRULED_SHARE = 0.3;
 const MIN_KEPT_PROBABILITY = 0.7;
 
-/** The text of each class. The empty base is the CTC blank. */
-const CLASS_TEXTS: Record<Factor, string[]> = {
-  base: ['', ...alphabet.bases],
-  innerMark: ['', ...alphabet.innerMarks],
-  outerMark: ['', ...alphabet.outerMarks],
-  han: [...alphabet.hanCharacters],
-  pretrained: ['', ...alphabet.bases],
-};
 const UNKNOWN_TO_PRETRAINED = /[ \p{Sc}ßœŒđĐı]/u;
 const THAI_CLUSTER = /^[ก-ฮ][\u0e31-\u0e4d]+$/;
-
-export interface Candidate {
-  text: string;
-  probability: number;
-}
 
 /** One printed character with its marks, or a space. */
 export interface Glyph extends Candidate {
@@ -35,37 +24,12 @@ export interface Glyph extends Candidate {
   isRaised: boolean;
 }
 
-export function countSteps(output: RecognizerOutput): number {
-  return STEPS_PER_FRAME * output.pretrainedClasses.length;
-}
-
 export function getStep({ x }: Glyph): number {
   return Math.floor((x * STEPS_PER_FRAME) / FRAME_WIDTH_PX);
 }
 
-export function hasBase({ text }: Candidate, base: string | undefined): boolean {
+export function hasBase({ text }: Candidate, base: string): boolean {
   return text.normalize('NFD')[0] === base;
-}
-
-function getColumnCount(output: RecognizerOutput, factor: Factor): number {
-  if (factor === 'pretrained') return 1;
-  const rowCount = factor === 'han' ? output.hanFrames.length : countSteps(output);
-  return output[`${factor}Classes`].length / rowCount;
-}
-
-export function listCandidates(output: RecognizerOutput, factor: Factor, row: number): Candidate[] {
-  const classes = output[`${factor}Classes`];
-  const probabilities = output[`${factor}Probabilities`];
-  const columnCount = getColumnCount(output, factor);
-  const candidates: Candidate[] = [];
-  for (let index = Math.max(0, row * columnCount); index < (row + 1) * columnCount; index++) {
-    if (probabilities[index]! < MIN_CANDIDATE_PROBABILITY) break;
-    candidates.push({
-      text: CLASS_TEXTS[factor][classes[index]!]!,
-      probability: probabilities[index]!,
-    });
-  }
-  return candidates;
 }
 
 /** Returns the combinations of `base` and `marks` that form a real character. */
@@ -99,10 +63,11 @@ export function decodeGlyph(output: RecognizerOutput, step: number): Glyph {
     base === alphabet.hanBase
       ? listCandidates(output, 'han', output.hanFrames.indexOf(Math.floor(step / STEPS_PER_FRAME)))
       : combineMarks(base, marks);
-  const candidates = listCandidates(output, 'base', step)
-    .flatMap(({ text, probability }) =>
-      text ? scaleCandidates(expandBase(text), probability) : []
-    )
+  const bases = listCandidates(output, 'base', step).filter(({ text }) => text !== '');
+  // The blank's share is partly doubt about the position only, so it counts by its square root.
+  const scale = calculateSum(bases, ({ probability }) => probability) ** -0.5;
+  const candidates = bases
+    .flatMap(({ text, probability }) => scaleCandidates(expandBase(text), scale * probability))
     .sort((left, right) => right.probability - left.probability)
     .slice(0, MAX_CANDIDATE_COUNT);
   return {
@@ -114,22 +79,19 @@ export function decodeGlyph(output: RecognizerOutput, step: number): Glyph {
   };
 }
 
-/** Decodes by greedy CTC: returns the most probable row of each run of one non-blank class. */
-function findPeaks(output: RecognizerOutput, factor: 'base' | 'pretrained'): number[] {
-  const classes = output[`${factor}Classes`];
-  const probabilities = output[`${factor}Probabilities`];
-  const columnCount = getColumnCount(output, factor);
-  const peaks: number[] = [];
-  for (let index = 0; index < classes.length; index += columnCount) {
-    if (classes[index] === 0) continue;
-    if (classes[index] !== classes[index - columnCount]) peaks.push(index);
-    else if (probabilities[index]! > probabilities[peaks.at(-1)!]!) peaks[peaks.length - 1] = index;
-  }
-  return peaks.map((index) => index / columnCount);
-}
-
-export function decodeGlyphs(output: RecognizerOutput): Glyph[] {
-  return findPeaks(output, 'base').map((step) => decodeGlyph(output, step));
+/** Decodes a crop in which a square of the photo is `unitWidthPx` wide. */
+export function decodeGlyphs(output: RecognizerOutput, unitWidthPx: number): Glyph[] {
+  const glyphs = findBasePeaks(output).map((step) => decodeGlyph(output, step));
+  const distances = glyphs.slice(1).map(({ x }, index) => x - glyphs[index]!.x);
+  const maxDistance = Math.max(
+    MAX_GLYPH_DISTANCE.pitches * calculateMedian(distances),
+    MAX_GLYPH_DISTANCE.units * unitWidthPx
+  );
+  return glyphs.flatMap((glyph, index) =>
+    (distances[index] ?? 0) > maxDistance
+      ? [glyph, { ...glyph, text: ' ', probability: 1, x: glyph.x + unitWidthPx / 2 }]
+      : [glyph]
+  );
 }
 
 /**
@@ -144,15 +106,17 @@ export function decodePretrainedGlyphs(
     ({ text, probability }) =>
       UNKNOWN_TO_PRETRAINED.test(text) && probability >= MIN_KEPT_PROBABILITY
   );
-  const pretrainedGlyphs = findPeaks(output, 'pretrained').flatMap((frame) => {
+  const frames = Array.from(output.pretrainedClasses, (_, frame) =>
+    listCandidates(output, 'pretrained', frame)
+  );
+  const pretrainedGlyphs = findGreedyPeaks(frames).flatMap(({ row: frame, ...base }) => {
     const x = (frame + 0.5) * FRAME_WIDTH_PX;
     const nearGlyphs = glyphs.filter(
       (glyph) => glyph.text !== ' ' && Math.abs(glyph.x - x) < FRAME_WIDTH_PX
     );
-    const [base] = listCandidates(output, 'pretrained', frame);
-    const match = nearGlyphs.find((glyph) => hasBase(glyph, base?.text));
+    const match = nearGlyphs.find((glyph) => hasBase(glyph, base.text));
     const counterpart = match ?? nearGlyphs[0];
-    if (!base || (counterpart && keptGlyphs.includes(counterpart))) return [];
+    if (counterpart && keptGlyphs.includes(counterpart)) return [];
     const candidate = { text: match?.text ?? base.text, probability: base.probability };
     const otherCandidates = scaleCandidates(
       counterpart?.candidates ?? [],
@@ -170,16 +134,16 @@ export function decodePretrainedGlyphs(
   return [...keptGlyphs, ...pretrainedGlyphs].sort((left, right) => left.x - right.x);
 }
 
-/** Splits `glyphs` at spaces. */
+/** Splits `glyphs` at spaces, and omits stray leader dots. */
 export function splitWords(glyphs: readonly Glyph[]): Glyph[][] {
   const words: Glyph[][] = [[]];
   for (const glyph of glyphs) {
     if (glyph.text === ' ') words.push([]);
     else words.at(-1)!.push(glyph);
   }
-  return words.filter((word) => word.length > 0);
+  return words.filter((word) => word.some(({ text }) => text !== '.'));
 }
 
-export function joinTexts(candidates: readonly Candidate[]): string {
-  return candidates.map(({ text }) => text).join('');
+export function joinTexts(items: readonly { text: string }[]): string {
+  return items.map(({ text }) => text).join('');
 }

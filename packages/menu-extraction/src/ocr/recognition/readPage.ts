@@ -1,3 +1,5 @@
+import { ScanError } from '@dishvane/core';
+
 import { calculateSum } from '../../collections';
 import {
   alignRegion,
@@ -10,8 +12,11 @@ import {
 import { calculateWeightedQuantile, findMaximum } from '../statistics';
 import { decodePretrainedGlyphs } from './decodeGlyphs';
 import { isAlphanumeric, type Reading, type RegionReader } from './readRegion';
+import { splitStacks } from './splitStacks';
 import { listPageScripts } from './resolveScripts';
 
+/** The most text on one page, as a sum of aspect ratios: about 15,000 Latin characters. */
+const MAX_TEXT_LENGTH = 6000;
 const ORIENTATION_SAMPLE_COUNT = 16;
 const MIN_SAMPLE_ASPECT_RATIO = 2;
 /** An upright region that is narrower than this holds vertical text or one narrow glyph. */
@@ -19,8 +24,10 @@ const MAX_VERTICAL_ASPECT_RATIO = 0.7;
 const MIN_GLYPH_ASPECT_RATIO = 0.4;
 /** A line with a less probable glyph is read again. */
 const MIN_SETTLED_PROBABILITY = 0.7;
+/** A glyph of this probability makes a reading neither better nor worse. */
+const NEUTRAL_PROBABILITY = 0.5;
 /** Limits second readings per page, as a sum of aspect ratios. */
-const RETRY_BUDGET = 100;
+const RETRY_BUDGET = 60;
 
 export interface PageReading {
   /** The direction of the page's x axis in the image, in radians. */
@@ -50,7 +57,10 @@ function listDirections(region: TextRegion, pageAngle: number): TextRegion[] {
 
 /** Rises with each probable glyph and falls with each doubtful one. */
 function scoreReading({ glyphs }: Reading): number {
-  return calculateSum(glyphs.filter(isAlphanumeric), ({ probability }) => probability - 0.6);
+  return calculateSum(
+    glyphs.filter(isAlphanumeric),
+    ({ probability }) => probability - NEUTRAL_PROBABILITY
+  );
 }
 
 function isDoubtful({ glyphs }: Reading): boolean {
@@ -90,6 +100,12 @@ export async function readPage(
   regions: TextRegion[],
   readRegion: RegionReader
 ): Promise<PageReading> {
+  if (calculateSum(regions, getAspectRatio) > MAX_TEXT_LENGTH) {
+    throw new ScanError(
+      'invalid_image',
+      'This photo has too much text. Take one photo of each page.'
+    );
+  }
   const readRegions = (subset: TextRegion[], angle: number): Promise<Reading[]> =>
     Promise.all(
       subset.map(async (region) => {
@@ -113,5 +129,6 @@ export async function readPage(
     pageAngle === skewAngle
       ? [...samples, ...(await readRegions(otherRegions, pageAngle))]
       : await readRegions(regions, pageAngle);
-  return { pageAngle, readings: await retryDoubtfulReadings(readings, readRegion) };
+  const lineReadings = await splitStacks(readings, pageAngle, readRegion);
+  return { pageAngle, readings: await retryDoubtfulReadings(lineReadings, readRegion) };
 }

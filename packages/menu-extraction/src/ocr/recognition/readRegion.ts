@@ -34,8 +34,13 @@ export function createRegionReader(image: GrayImage, runRecognizer: Recognizer):
     const tallCrop =
       mode === 'precise' ? cropRegion(image, region, width, TALL_CROP_HEIGHT_PX) : undefined;
     const output = await runRecognizer({ crop, tallCrop });
-    return { region, crop, output, glyphs: decodeGlyphs(output) };
+    return { region, crop, output, glyphs: decodeGlyphs(output, width / aspectRatio) };
   };
+}
+
+/** Converts a column of the crop to an offset from the center of the region, in image pixels. */
+export function getColumnOffset({ region, crop }: Reading, column: number): number {
+  return (column / crop.width - 0.5) * region.length;
 }
 
 export function isAlphanumeric({ text }: Glyph): boolean {

@@ -1,7 +1,8 @@
 import { isKnownWord } from '@dishvane/food-analysis';
 
 import type { RecognizerOutput } from '../inference/recognizerPool';
-import { countSteps, decodeGlyph, getStep, type Glyph, hasBase, joinTexts } from './decodeGlyphs';
+import { countSteps } from './candidates';
+import { decodeGlyph, getStep, type Glyph, hasBase, joinTexts } from './decodeGlyphs';
 import { searchSpellings } from './searchSpellings';
 
 const LETTER_RUN = /[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Greek}]+/gu;

@@ -1,5 +1,5 @@
 import type { RecognizerOutput } from '../inference/recognizerPool';
-import { listCandidates } from './decodeGlyphs';
+import { listCandidates } from './candidates';
 
 const BEAM_WIDTH = 20;
 /** Hypotheses below this share of the best one's probability are dropped. */

@@ -1,4 +1,5 @@
 import type { GrayCrop } from '../inference/recognizerPool';
+import { findMaximum } from '../statistics';
 
 const THRESHOLD_ITERATION_COUNT = 2;
 
@@ -46,15 +47,25 @@ export function countInk({ isInk, width }: InkMask, columns: Span, rows: Span): 
   return inkCount;
 }
 
-/** Returns the longest run in `range` whose indices satisfy `predicate`, or its empty midpoint. */
+/** Returns the maximal runs in `range` whose indices satisfy `predicate`. */
+export function findRuns(range: Span, predicate: (index: number) => boolean): Span[] {
+  const runs: Span[] = [];
+  for (let index = range.start; index < range.end; index++) {
+    if (!predicate(index)) continue;
+    const run = runs.at(-1);
+    if (run?.end === index) run.end++;
+    else runs.push({ start: index, end: index + 1 });
+  }
+  return runs;
+}
+
+/** Returns the longest of `findRuns`, or the empty span at the midpoint of `range`. */
 export function findLongestRun(range: Span, predicate: (index: number) => boolean): Span {
   const midpoint = Math.round((range.start + range.end) / 2);
-  let longestRun = { start: midpoint, end: midpoint };
-  let start = range.start;
-  for (let index = range.start; index < range.end; index++) {
-    if (!predicate(index)) start = index + 1;
-    else if (index + 1 - start > longestRun.end - longestRun.start)
-      longestRun = { start, end: index + 1 };
-  }
-  return longestRun;
+  return (
+    findMaximum(findRuns(range, predicate), ({ start, end }) => end - start) ?? {
+      start: midpoint,
+      end: midpoint,
+    }
+  );
 }

@@ -1,4 +1,5 @@
 import type { TextStyle } from '../../textPage';
+import { CJK_CHARACTER } from '../recognition/candidates';
 import { findMaximum } from '../statistics';
 import { countInk, findLongestRun, type InkMask, type Span } from './inkMask';
 
@@ -9,7 +10,7 @@ const MIN_EM_SHARE = 0.3;
 
 /** Typical extents of the ink above and below the baseline in em; the first match applies. */
 const ASCENTS: [RegExp, number][] = [
-  [/[\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana}]/u, 0.9],
+  [CJK_CHARACTER, 0.9],
   [/[\p{Lu}\p{N}\p{Sc}bdfhklßбфβδζθλξ()/&%!?โใไ]/u, 0.72],
   [/[t\p{sc=Thai}]/u, 0.64],
 ];

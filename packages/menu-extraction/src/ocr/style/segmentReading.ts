@@ -1,9 +1,10 @@
 import type { RgbImage } from '../../image/rgbImage';
 import type { TextStyle } from '../../textPage';
 import { getRegionPoint, rotatePoint, type TextRegion } from '../geometry/textRegion';
+import { CJK_CHARACTER } from '../recognition/candidates';
 import type { Glyph } from '../recognition/decodeGlyphs';
 import { formatWord } from '../recognition/formatWord';
-import type { Reading } from '../recognition/readRegion';
+import { getColumnOffset, type Reading } from '../recognition/readRegion';
 import { calculateWeightedQuantile, clampValue } from '../statistics';
 import { countInk, createInkMask, findLongestRun, type InkMask, type Span } from './inkMask';
 import { type ColorSampler, measureStyle } from './measureStyle';
@@ -13,7 +14,6 @@ const MIN_GUTTER_EM = 0.9;
 const MAX_GLYPH_REACH = 0.6;
 /** Leader dots and underlines lie below this share of the crop's height. */
 const CORE_ROW_SHARES = { start: 0.22, end: 0.6 };
-const SINGLE_CJK_GLYPH = /^[\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katakana}]$/u;
 
 export interface MeasuredWord {
   text: string;
@@ -82,7 +82,7 @@ function splitAtGutters(words: readonly MeasuredWord[]): MeasuredWord[][] {
       previous &&
       (word.extent.start - previous.extent.end < minGutter ||
         // Short CJK names are letter-spaced to the width of the longest one.
-        (SINGLE_CJK_GLYPH.test(previous.text) && SINGLE_CJK_GLYPH.test(word.text)));
+        [previous, word].every(({ text }) => text.length === 1 && CJK_CHARACTER.test(text)));
     if (isContinuation) segments.at(-1)!.push(word);
     else segments.push([word]);
   });
@@ -98,7 +98,6 @@ export function segmentReading(
   const { region, crop } = reading;
   const mask = createInkMask(crop);
   const sampleColor = createColorSampler(image, reading);
-  const getOffset = (column: number): number => (column / crop.width - 0.5) * region.length;
   return splitAtGutters(
     locateWords(words, mask, region).map((columns, index) => {
       const glyphs = words[index]!;
@@ -107,7 +106,10 @@ export function segmentReading(
       return {
         text,
         glyphs,
-        extent: { start: getOffset(columns.start), end: getOffset(columns.end) },
+        extent: {
+          start: getColumnOffset(reading, columns.start),
+          end: getColumnOffset(reading, columns.end),
+        },
         style: { ...style, fontSize: (style.fontSize * region.thickness) / crop.height },
       };
     })
