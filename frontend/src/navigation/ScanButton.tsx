@@ -1,4 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GradientFill, Icon, Touchable } from '@/components/base';
@@ -8,7 +9,7 @@ import { useStyles, type Theme } from '@/theme';
 const DIAMETER = 64;
 
 /** The raised button in the centre of the tab bar. */
-export function ScanButton() {
+export const ScanButton = memo(function ScanButton() {
   const styles = useStyles(createStyles);
   const { isOffline, openScanScreen } = useScanGuard();
   return (
@@ -25,7 +26,7 @@ export function ScanButton() {
       <Icon name="camera" size={28} color={isOffline ? 'outline' : 'white'} />
     </Touchable>
   );
-}
+});
 
 const createStyles = ({ colors, shadows, spacing }: Theme) =>
   StyleSheet.create({

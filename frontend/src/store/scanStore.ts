@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AccountSession } from '../services/offline/accountSession';
 import { getCurrentScan } from '../services/offline/currentScores';
+import { NEW_SCAN_DELAY_MS } from '../services/offline/replica';
 import { getBestPickName, getScoringKey, type ScanEntry } from '../services/offline/scanEntry';
 import { createSearchText } from '../services/offline/searchText';
 import type { AccountStore } from './accountStore';
@@ -95,7 +96,7 @@ export function createScanStore(
       const { session } = sync.getState();
       if (scan.status !== 'done' || scan.userId !== session?.replica.state.data.user.id) return;
       session.replica.addScan(scan, clock.now());
-      void session.synchronize();
+      setTimeout(() => void session.synchronize(), NEW_SCAN_DELAY_MS);
     },
 
     async loadScan(scanId) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles, useTheme, type Theme, type Tone } from '@/theme';
@@ -13,7 +14,12 @@ interface BadgeProps {
   variant?: 'filled' | 'dashed';
 }
 
-export function Badge({ label, tone = 'neutral', icon, variant = 'filled' }: BadgeProps) {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  variant = 'filled',
+}: BadgeProps) {
   const { text, fill } = useTheme().tones[tone];
   const styles = useStyles(createStyles);
   const variantStyle =
@@ -26,7 +32,7 @@ export function Badge({ label, tone = 'neutral', icon, variant = 'filled' }: Bad
       </Text>
     </View>
   );
-}
+});
 
 const createStyles = ({ radii, spacing }: Theme) =>
   StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 
 import { Card, Icon, IconTile, Text } from '@/components/base';
 import { formatMenuName } from '@/components/dish/formatMenuName';
@@ -9,6 +9,8 @@ import { useStyles, type Theme } from '@/theme';
 import { formatDishCount, formatScanDate, getLanguageName, getRestaurantLabel } from './scanLabels';
 
 const LOAD_TIMEOUT_MS = 150;
+/** The window width, at a font scale of 1, below which the text needs the icon's space. */
+const MIN_WIDTH_FOR_ICON = 280;
 
 // React skips constant elements when a search gives the row another scan.
 const SOURCE_ICONS = { photo: <IconTile icon="restaurant" />, link: <IconTile icon="link" /> };
@@ -25,6 +27,7 @@ interface ScanRowProps extends Pick<
 
 export function ScanRow({ summary, onPress, showsLanguage = false, ...props }: ScanRowProps) {
   const styles = useStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
   const today = useScanStore((state) => state.today);
   const refreshBestPick = useScanStore((state) => state.refreshBestPick);
   const loadScan = useScanStore((state) => state.loadScan);
@@ -57,7 +60,7 @@ export function ScanRow({ summary, onPress, showsLanguage = false, ...props }: S
       style={styles.row}
       {...props}
     >
-      {SOURCE_ICONS[summary.source]}
+      {width / fontScale >= MIN_WIDTH_FOR_ICON && SOURCE_ICONS[summary.source]}
       <View style={styles.content}>
         <Text variant="heading" numberOfLines={2}>
           {title}

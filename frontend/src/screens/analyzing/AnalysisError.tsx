@@ -3,7 +3,9 @@ import { formatList, LANGUAGE_NAMES, NO_MENU_MESSAGE } from '@dishvane/core';
 import { Button, EmptyState, Text, useAnnouncement } from '@/components/base';
 import type { AnalysisFailure } from '@/store';
 
-const PHOTO_HINT = `Fill the frame with one page, hold still and use the torch in dim light. We read ${formatList(Object.values(LANGUAGE_NAMES))}.`;
+const PHOTO_HINT = 'Fill the frame with one page, hold still and use the torch in dim light.';
+const LANGUAGE_NOTE = `We read ${formatList(Object.values(LANGUAGE_NAMES))}.`;
+const NO_CHARGE_NOTE = "This didn't count as a scan.";
 
 interface AnalysisErrorProps {
   failure: AnalysisFailure;
@@ -13,10 +15,10 @@ interface AnalysisErrorProps {
   onEditLink: () => void;
 }
 
-function NoChargeNote() {
+function Footnote({ text }: { text: string }) {
   return (
     <Text variant="caption" color="textSecondary" align="center">
-      This didn't count as a scan.
+      {text}
     </Text>
   );
 }
@@ -38,7 +40,7 @@ export function AnalysisError({
           message={code === 'invalid_image' ? message : PHOTO_HINT}
         >
           <Button label="Retake photos" icon="camera" onPress={onTakePhotos} />
-          <NoChargeNote />
+          <Footnote text={`${NO_CHARGE_NOTE} ${LANGUAGE_NOTE}`} />
         </EmptyState>
       );
     case 'link_unreadable':
@@ -46,7 +48,7 @@ export function AnalysisError({
         <EmptyState icon="unlink-outline" title="We couldn't read that link" message={message}>
           <Button label="Use a photo or screenshot" icon="camera" onPress={onTakePhotos} />
           <Button label="Edit the link" variant="secondary" onPress={onEditLink} />
-          <NoChargeNote />
+          <Footnote text={NO_CHARGE_NOTE} />
         </EmptyState>
       );
     default:

@@ -63,6 +63,7 @@ export function DishList({ showsTips, onDishPress, ...listProps }: DishListProps
       initialNumToRender={ROWS_PER_SCREEN}
       maxToRenderPerBatch={ROWS_PER_SCREEN}
       windowSize={RENDER_WINDOW_SIZE}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}

@@ -1,6 +1,6 @@
 import type { Dish, Scan } from '@dishvane/core';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View, type FlatList } from 'react-native';
 
 import { Button, Notice, SearchField, SegmentedTabs, Text } from '@/components/base';
@@ -18,6 +18,7 @@ import {
   EMPTY_FILTER,
   groupDishesByTab,
   searchDishes,
+  type DishFilter,
   type ResultRow,
   type ResultTab,
 } from './resultRows';
@@ -57,9 +58,15 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
     Keyboard.dismiss();
     setIsFilterOpen(true);
   };
-  useLayoutEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [tab, filter]);
+  const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  const changeTab = (nextTab: ResultTab) => {
+    scrollToTop();
+    setTab(nextTab);
+  };
+  const changeFilter = (nextFilter: DishFilter) => {
+    scrollToTop();
+    setFilter(nextFilter);
+  };
 
   const header = (
     <>
@@ -85,7 +92,7 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
             label: `${label} ${dishesByTab[value].length}`,
           }))}
           value={tab}
-          onChange={setTab}
+          onChange={changeTab}
         />
       </View>
     </>
@@ -143,7 +150,7 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
         <FilterSheet
           filter={filter}
           matchCount={dishesByTab.all.length}
-          onChange={setFilter}
+          onChange={changeFilter}
           onClose={() => setIsFilterOpen(false)}
         />
       )}

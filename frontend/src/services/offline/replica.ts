@@ -30,8 +30,8 @@ import {
 import { createScanEntry, type ScanEntry } from './scanEntry';
 
 const MAX_CACHED_SCAN_COUNT = 8;
-/** Keeps the serialization of a new scan out of the first frame of Results. */
-const NEW_SCAN_WRITE_DELAY_MS = 400;
+/** Keeps the storage and sync of a new scan out of the transition to Results. */
+export const NEW_SCAN_DELAY_MS = 500;
 
 /** `held`: it can still be undone. `accepted`: the server applied it, and its result is awaited. */
 type EditStatus = 'held' | 'unsent' | 'accepted';
@@ -133,7 +133,7 @@ export class Replica {
     this.storeChanges({ ...EMPTY_COLLECTIONS, account, scans: { [scan.id]: scan } });
     setTimeout(() => {
       if (this.state.cachedScans[scan.id] === scan) this.writeScanBodies({ [scan.id]: scan });
-    }, NEW_SCAN_WRITE_DELAY_MS);
+    }, NEW_SCAN_DELAY_MS);
   }
 
   /**
