@@ -35,20 +35,21 @@ function isCopy(first: DraftItem, second: DraftItem): boolean {
   );
 }
 
-/** Adds to `item` what only `other` says about it. */
-function completeItem(item: DraftItem, other: DraftItem): DraftItem {
-  const knownAllergens = findAllergensInText(item.description ?? '');
-  const addsAllergen = findAllergensInText(other.description ?? '').some(
+function combineDescriptions(description = '', otherDescription = ''): string {
+  if (otherDescription.includes(description)) return otherDescription;
+  if (description.includes(otherDescription)) return description;
+  const knownAllergens = findAllergensInText(description);
+  const addsAllergen = findAllergensInText(otherDescription).some(
     (allergen) => !knownAllergens.includes(allergen)
   );
-  const isExtended = other.description?.includes(item.description ?? '');
+  return addsAllergen ? `${description}; ${otherDescription}` : description;
+}
+
+/** Adds to `item` what only `other` says about it. */
+function completeItem(item: DraftItem, other: DraftItem): DraftItem {
   return {
     ...item,
-    description: isExtended
-      ? other.description
-      : addsAllergen
-        ? `${item.description}; ${other.description}`
-        : item.description,
+    description: combineDescriptions(item.description, other.description),
     annotations: [...new Set([...(item.annotations ?? []), ...(other.annotations ?? [])])],
     section: item.section ?? other.section,
     price: item.price ?? other.price,

@@ -29,9 +29,8 @@ function isShop(items: readonly DraftItem[], pageText: string, isRestaurant: boo
       (text) => text.search(QUANTITY_PATTERN) >= 0 || /\b(?:pack|jar|bag|tin)\b/i.test(text)
     )
   );
-  const dishShare = calculateMean(
-    items,
-    ({ name, section }) => getFoodTextFeatures(`${name}, ${section ?? ''}`).dishTermCount > 0
+  const dishShare = calculateMean(items, ({ name, section }) =>
+    [name, section ?? ''].some((text) => getFoodTextFeatures(text).dishTermCount > 0)
   );
   const evidence = Math.min(3, cueCount) + Number(packageShare > 0.5) + Number(dishShare < 0.3);
   return evidence >= (isRestaurant ? 4 : 2);

@@ -8,6 +8,7 @@ import { describeWording, type Wording } from './wording';
 
 const MAX_PRICED_LINE_LENGTH = 500;
 const MIN_MENU_PRICE_COUNT = 5;
+const RATING_PATTERN = /^(?:[34][.,]\d|5[.,]0)$/;
 /** "The burger ($14) was dry." */
 const PROSE_PRICE_PATTERN = /\(\p{Sc}[\d.,]+\),? (?!with|served)\p{Ll}.*[.!]$/u;
 
@@ -74,6 +75,7 @@ function groupByMarkup(drafts: readonly FieldDraft[]): FieldDraft[][] {
 
 /** Returns the fields whose plain numbers are item numbers, ratings, counts or parts of names. */
 function findFalsePrices(drafts: readonly FieldDraft[]): FieldDraft[] {
+  const numberCount = calculateSum(drafts, ({ prices }) => prices.length > 0);
   const certainCount = calculateSum(drafts, hasPriceNotation);
   const currencyCount = calculateSum(drafts, ({ prices }) =>
     prices.some(({ hasCurrency }) => hasCurrency)
@@ -87,14 +89,18 @@ function findFalsePrices(drafts: readonly FieldDraft[]): FieldDraft[] {
     const stepCount = values.filter((value, index) => value - 1 === values[index - 1]).length;
     const isSequence =
       stepCount >= Math.max(2, 0.6 * values.length) && (certainCount > 0 || values[0] === 1);
+    const isRating =
+      numbers.length <= numberCount / 2 &&
+      numbers.every(({ printedText }) => RATING_PATTERN.test(printedText));
     const isOtherNotation =
+      certainCount > 0.4 * numberCount &&
       !group.some(hasPriceNotation) &&
-      (numbers.length <= certainCount / 4 ||
-        (numbers.length <= currencyCount && currencyCount > MIN_MENU_PRICE_COUNT));
+      (numbers.length <= certainCount / 4 || numbers.length <= currencyCount);
     const isRare = calculateMean(group, ({ prices }) => prices.length > 0) < 0.2;
     return numbers.filter(
       ({ printedText }) =>
         isSequence ||
+        isRating ||
         isOtherNotation ||
         isRare ||
         /[★⭐] ?\d|\b(?:199|20[0-2])[1-9]$/.test(printedText)

@@ -75,7 +75,12 @@ function introducesList(
     if (!members.some((member) => pricedNames.has(member)))
       return dishGroups.has(group) && (isCourse || (readsAsDishes && !isAmongItems));
     if (pricedNames.has(phrase))
-      return (isCourse && readsAsDishes) || members.every(({ field }) => field.context.rank > 1);
+      return (
+        (isCourse &&
+          readsAsDishes &&
+          members.every(({ field }) => compareProminence(phrase.field, field) > 0)) ||
+        members.every(({ field }) => field.context.rank > 1)
+      );
     return isCourse || readsAsDishes || !isAmongItems;
   });
 }
