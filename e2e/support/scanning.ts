@@ -1,6 +1,7 @@
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
 import { getButton } from './pastScans';
+import { getSampleMenuPath } from './sampleMenus';
 
 /** Adds pages on Scan menu. */
 export async function pickPhotos(

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View, type FlatList } from 'react-native';
 
-import { Button, Notice, SearchField, SegmentedTabs, Text } from '@/components/base';
+import { Button, Notice, SearchField, SegmentedTabs } from '@/components/base';
 import { Deferred, Screen, ScreenHeader } from '@/components/layout';
 import { useStyles, type Theme } from '@/theme';
 
