@@ -1,51 +1,10 @@
-import { findAllergensInText } from '@dishvane/food-analysis';
-
 import type { DraftItem } from '../menu/menuDraft';
 import { joinLines } from '../text/joinLines';
 import type { PageLayout } from './analyzePage';
+import type { DoubtfulLine } from './doubtfulLines';
 import type { ItemBlock } from './itemBlocks';
 import { isUnreadText } from './legibility';
-import { getRoleProbability } from './roles';
 import type { Segment } from './segments';
-
-const MIN_DOUBTFUL_PROBABILITY = 0.2;
-const MAX_DOUBTFUL_LINE_COUNT = 3;
-
-/**
- * Returns the lines below `block` that were given to another item or to none, although they may
- * describe this one, and that name an allergen. Reporting it for both items is the safe error.
- */
-function findDoubtfulLines(block: ItemBlock, layout: PageLayout): Segment[] {
-  const ownSegments = [block.name, ...block.members];
-  const doubtfulLines: Segment[] = [];
-  let next = ownSegments.findLast(({ profile }) => profile.letterCount >= 2)?.below;
-  while (
-    next &&
-    !ownSegments.includes(next) &&
-    !next.profile.hasWarning &&
-    doubtfulLines.length < MAX_DOUBTFUL_LINE_COUNT
-  ) {
-    const probability =
-      getRoleProbability(layout.probabilities, next, 'description') +
-      getRoleProbability(layout.probabilities, next, 'continuation');
-    const isLinkedElsewhere =
-      next.above && !ownSegments.includes(next.above) && !doubtfulLines.includes(next.above);
-    if (
-      probability < MIN_DOUBTFUL_PROBABILITY ||
-      isLinkedElsewhere ||
-      next.profile.legendEntryCount > 0
-    )
-      break;
-    if (
-      doubtfulLines.length === 0 &&
-      layout.blocks.some(({ members }) => members.some((member) => member === next))
-    )
-      break;
-    doubtfulLines.push(next);
-    next = next.below;
-  }
-  return doubtfulLines.filter(({ text }) => findAllergensInText(text).length > 0);
-}
 
 /** Returns the text of a description line. An add-on keeps its price, which marks it as optional. */
 function getDescriptionText(segment: Segment, itemPrice: Segment | undefined): string {
@@ -56,7 +15,11 @@ function getDescriptionText(segment: Segment, itemPrice: Segment | undefined): s
 }
 
 /** Returns the item of `block`, or several when its name line lists several names. */
-export function createDraftItems(block: ItemBlock, layout: PageLayout): DraftItem[] {
+export function createDraftItems(
+  block: ItemBlock,
+  layout: PageLayout,
+  doubtfulLines: readonly DoubtfulLine[]
+): DraftItem[] {
   const alternateLines: string[] = [];
   const descriptionLines: string[] = [];
   let currentLines: string[] = [];
@@ -77,7 +40,10 @@ export function createDraftItems(block: ItemBlock, layout: PageLayout): DraftIte
 
   const price = layout.prices.get(block);
   const annotationLines: string[] = [];
-  for (const segment of [...block.members, ...findDoubtfulLines(block, layout)]) {
+  for (const segment of [
+    ...block.members,
+    ...doubtfulLines.filter((line) => line.isProbable).map((line) => line.segment),
+  ]) {
     if (block.nameLines.includes(segment)) continue;
     const { profile, text } = segment;
     if (profile.letterCount < 2) annotationLines.push(text);
@@ -90,6 +56,8 @@ export function createDraftItems(block: ItemBlock, layout: PageLayout): DraftIte
     description: joinLines(descriptionLines),
     annotations: annotationLines,
     price: price?.prices[0]?.text ?? null,
-    hasUnreadText: [block.name, ...block.members].some(isUnreadText),
+    hasUnreadText:
+      [block.name, ...block.members].some(isUnreadText) ||
+      doubtfulLines.some((line) => !line.isProbable),
   }));
 }

@@ -1,8 +1,9 @@
 import type { Box } from '../textPage';
 import { getGapEm } from './features/relations';
 import { getUnionBox, isSameRow } from './geometry';
-import { getRoleProbability, type Role, type RoleProbabilities } from './roles';
-import { getWordNeighbor, type Segment } from './segments';
+import { findRowPartners } from './pairedColumns';
+import { getRoleProbability, MEMBER_ROLES, type Role, type RoleProbabilities } from './roles';
+import { getOwnPrice, getWordNeighbor, type Segment } from './segments';
 import { completesHyphenatedWord, isLegendLine, isWarningLine, selectRoles } from './selectRoles';
 
 /** The segments of one dish or drink. */
@@ -53,6 +54,11 @@ export function buildItemBlocks(
   findLink: (segment: Segment) => Link | undefined
 ): { blocks: ItemBlock[]; roles: Role[] } {
   const roles = selectRoles(segments, probabilities);
+  const rowPartners = findRowPartners(
+    segments.filter(({ index }) => roles[index] === 'name' || roles[index] === 'alternate')
+  );
+  for (const [right, left] of rowPartners)
+    roles[right.index] = getOwnPrice(left) ? 'alternate' : 'description';
   const blocksBySegment = new Map<Segment, ItemBlock | undefined>();
 
   const findParent = (segment: Segment, role: Role) => {
@@ -60,6 +66,7 @@ export function buildItemBlocks(
       return segment.text === '' && segment.prices.length > 0 ? undefined : findMarkParent(segment);
     }
     if (role === 'name' || isLegendLine(segment)) return undefined;
+    if (rowPartners.has(segment)) return rowPartners.get(segment);
     if (completesHyphenatedWord(segment)) return segment.above;
     const minProbability = isWarningLine(segment)
       ? MIN_NOTE_LINK_PROBABILITY
@@ -75,7 +82,7 @@ export function buildItemBlocks(
     const role = roles[segment.index] ?? 'other';
     const parent = findParent(segment, role);
     let block = parent && resolveBlock(parent);
-    const isItemText = role === 'continuation' || role === 'alternate' || role === 'description';
+    const isItemText = MEMBER_ROLES.includes(role);
     if (parent && block) {
       block.members.push(segment);
       if (role === 'continuation' && block.nameLines.includes(parent))

@@ -1,9 +1,11 @@
 import { findMinimum } from '../collections';
+import { getUpperCaseShare } from '../text/characters';
 import type { TextLine } from '../textPage';
 import { getCenterY, getHeight, getRowOverlap, getUnionBox, getWidth } from './geometry';
 
 const MIN_ROW_OVERLAP = 0.6;
 const MAX_WORD_GAP_EM = 0.5;
+const MAX_JUSTIFIED_GAP_EM = 1.5;
 const MAX_AFFIX_GAP_EM = 3;
 const MAX_LETTER_SPACING_EM = 6;
 const NEARBY_DISTANCE_EM = 9;
@@ -32,7 +34,15 @@ function isGutter(left: TextLine, right: TextLine, lines: readonly TextLine[]): 
     else if (box.left < left.box.right - 0.4 * em && box.right > right.box.left + 0.4 * em)
       crossingCount += 1;
   }
-  if (!isLetterSpaced(left) || !isLetterSpaced(right)) return alignedCount > crossingCount;
+  if (!isLetterSpaced(left) || !isLetterSpaced(right)) {
+    const isWideGap =
+      right.box.left - left.box.right > MAX_WORD_GAP_EM * em &&
+      right.text.length > 1 &&
+      left.text.length > 1;
+    return isWideGap
+      ? alignedCount > 1 || crossingCount < 1 + 3 * alignedCount
+      : alignedCount > crossingCount;
+  }
   return (
     crossingCount === 0 &&
     (right.box.left - left.box.right > 1.6 * em || left.text.length + right.text.length > 3)
@@ -65,8 +75,11 @@ function getJoinedSuffix(
     return gapEm < MAX_LETTER_SPACING_EM && !isGutter(left, right, lines) ? right.text : null;
   }
   const hasWideLetter = WIDE_LETTER_PATTERN.test(left.text) || WIDE_LETTER_PATTERN.test(right.text);
+  const isSameType =
+    Math.abs(Math.log(left.strokeRatio / right.strokeRatio)) < 0.2 &&
+    Math.abs(getUpperCaseShare(left.text) - getUpperCaseShare(right.text)) < 0.3;
   const isWordGap =
-    gapEm < (hasWideLetter ? 3 : 1) * MAX_WORD_GAP_EM &&
+    gapEm < (hasWideLetter || isSameType ? MAX_JUSTIFIED_GAP_EM : MAX_WORD_GAP_EM) &&
     /[\p{L},&]$/u.test(left.text) &&
     /^[\p{L}&]/u.test(right.text);
   return isWordGap && !isGutter(left, right, lines)

@@ -1,15 +1,15 @@
-import type { TreeEnsemble } from './treeEnsemble';
+import type { Classifier } from './classifier';
 
 /** The classifiers of layout analysis, in the order in which they run. */
 export interface LayoutModel {
   /** `ROLES` from a segment and its neighbours. */
-  initialRole: TreeEnsemble;
+  initialRole: Classifier;
   /** `ROLES` again, given the initial roles of the whole page. */
-  role: TreeEnsemble;
+  role: Classifier;
   /** Whether a segment belongs to the same item as a neighbour. */
-  link: TreeEnsemble;
+  link: Classifier;
   /** Whether a price is an item's first price. */
-  price: TreeEnsemble;
+  price: Classifier;
   /** `BOUNDARY_KINDS` of a position in a name line. */
-  boundary: TreeEnsemble;
+  boundary: Classifier;
 }

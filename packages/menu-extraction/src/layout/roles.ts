@@ -13,6 +13,9 @@ export const ROLES = [
 ] as const;
 export type Role = (typeof ROLES)[number];
 
+/** The roles of an item's segments other than its first. */
+export const MEMBER_ROLES: readonly Role[] = ['continuation', 'alternate', 'description'];
+
 /** What follows a position inside a name line. `item` is the name of a further item. */
 export const BOUNDARY_KINDS = ['none', 'description', 'alternate', 'item'] as const;
 export type BoundaryKind = (typeof BOUNDARY_KINDS)[number];

@@ -7,12 +7,16 @@ import { getCenterY, getHeight, getWidth } from './geometry';
 import { joinFragments } from './joinFragments';
 import { linkNeighbors } from './neighbors';
 import { createPriceRepairer } from './repairPrices';
+import { splitAtGutters } from './splitAtGutters';
 import { rotateVerticalText } from './verticalText';
 
 /** Neighbour search is quadratic in a page's segments. A dense menu page has about 400. */
 const MAX_SEGMENT_COUNT = 1500;
 const MAX_LINE_LENGTH = 400;
 const MIN_FONT_SIZE_SHARE = 0.55;
+/** The first price of "7.998.99", where OCR lost the space between two size columns. */
+const ADJOINING_PRICE_PATTERN = /\d([.,])\d\d(?=\d{1,2}\1\d\d(?!\d))/g;
+const MISREAD_LEADER_PATTERN = /^(?:[0oce.·]{5,}|000+)$/;
 const MAX_STROKE_RATIO = 0.35;
 
 /** The extent and type style of a range of characters in a line. Sizes are natural logarithms. */
@@ -67,6 +71,14 @@ export function getWordNeighbor(segment: Segment, side: 'left' | 'right'): Segme
   let next = segment[side];
   while (next && next.profile.letterCount < 2) next = next[side];
   return next;
+}
+
+/** Returns the price on `segment`'s row, unless other words are nearer to it. */
+export function getOwnPrice(segment: Segment | undefined): Segment | undefined {
+  const price = segment && getRowPrice(segment);
+  return price && (price === segment || getWordNeighbor(price, 'left') === segment)
+    ? price
+    : undefined;
 }
 
 const countVisibleCharacters = (text: string) => text.replace(/\s/g, '').length;
@@ -156,7 +168,12 @@ function createSegment(line: TextLine, part: LinePart, index: number, pageWidth:
 }
 
 function normalizeLine(line: TextLine): TextLine {
-  const text = line.text.slice(0, MAX_LINE_LENGTH).normalize('NFC').replace(/\s+/g, ' ').trim();
+  const text = line.text
+    .slice(0, MAX_LINE_LENGTH)
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .replace(ADJOINING_PRICE_PATTERN, '$& ')
+    .trim();
   // The ink of a few letters, or of stacked Hangul, can measure far smaller than their type.
   const minFontSize = Math.max(
     1,
@@ -175,16 +192,21 @@ function normalizeLine(line: TextLine): TextLine {
 
 /** Splits the lines of `page` into segments, ordered from top to bottom, and links neighbours. */
 export function createSegments(page: TextPage): Segment[] {
-  const lines = page.lines.slice(0, MAX_SEGMENT_COUNT).map(normalizeLine);
-  const segments = joinFragments(rotateVerticalText({ ...page, lines }))
+  const lines = page.lines
+    .slice(0, MAX_SEGMENT_COUNT)
+    .map(normalizeLine)
+    .filter(({ text }) => !MISREAD_LEADER_PATTERN.test(text));
+  const segments = joinFragments(splitAtGutters(rotateVerticalText({ ...page, lines })))
     .sort((first, second) => getCenterY(first.box) - getCenterY(second.box))
     .flatMap((line) => splitLine(line.text).map((part) => ({ line, part })))
     .slice(0, MAX_SEGMENT_COUNT)
     .map(({ line, part }, index) => createSegment(line, part, index, page.width));
   const repairPrice = createPriceRepairer(segments.flatMap(({ prices }) => prices));
-  for (const segment of segments) {
-    if (segment.line.confidence < 1) segment.prices = segment.prices.map(repairPrice);
-  }
+  const isTextLayer = lines.every(
+    ({ confidence, sourceCorners }) => confidence === 1 && !sourceCorners
+  );
+  if (!isTextLayer)
+    for (const segment of segments) segment.prices = segment.prices.map(repairPrice);
   linkNeighbors(segments);
   return segments;
 }

@@ -1,13 +1,22 @@
-import { findMinimum } from '../collections';
+import { calculateSum, findMinimum } from '../collections';
 import { startsWithCue } from '../text/cues';
 import { isLegendText } from '../text/legend';
 import { isExplicitPrice } from '../text/prices';
+import { describePriceCadence } from './features/priceCadence';
 import { getGapEm, getStyleDistance } from './features/relations';
-import { getRoleProbability, type Role, type RoleProbabilities, ROLES } from './roles';
-import { getRowPrice, getWordNeighbor, type Segment } from './segments';
+import {
+  getRoleProbability,
+  MEMBER_ROLES,
+  type Role,
+  type RoleProbabilities,
+  ROLES,
+} from './roles';
+import { getOwnPrice, getRowPrice, type Segment } from './segments';
 
-const MIN_NAME_PROBABILITY = 0.45;
-const ITEM_ROLES = new Set<Role | undefined>(['name', 'continuation', 'alternate', 'description']);
+const MIN_NAME_PROBABILITY = 0.4;
+const MIN_UNPRICED_NAME_PROBABILITY = 0.5;
+const MIN_BILINGUAL_SHARE = 0.3;
+const ITEM_ROLES = new Set<Role | undefined>(['name', ...MEMBER_ROLES]);
 const MAX_LINE_GAP_EM = 2;
 const MAX_LIST_ENTRY_WORD_COUNT = 4;
 const MAX_SAME_STYLE_DISTANCE = 9;
@@ -33,52 +42,73 @@ export function isWarningLine({ profile }: Segment): boolean {
   return profile.hasWarning && !/^\W?al+erg\w+ ?:/.test(profile.foldedText);
 }
 
-/** Returns the price on `segment`'s row, unless other words are nearer to it. */
-function getOwnPrice(segment: Segment | undefined): Segment | undefined {
-  const price = segment && getRowPrice(segment);
-  return price && (price === segment || getWordNeighbor(price, 'left') === segment)
-    ? price
-    : undefined;
-}
-
-function selectProbableRole(segment: Segment, probabilities: RoleProbabilities): Role {
+function selectProbableRole(
+  segment: Segment,
+  probabilities: RoleProbabilities,
+  isBilingual: boolean
+): Role {
   const { profile } = segment;
   const isNote =
     (isLegendLine(segment) || isWarningLine(segment)) &&
     !getOwnPrice(segment)?.prices.some(isExplicitPrice);
   if (profile.letterCount < 2 || isNote) return 'other';
   if (completesHyphenatedWord(segment)) return 'continuation';
-  const isName = getRoleProbability(probabilities, segment, 'name') >= MIN_NAME_PROBABILITY;
+  const [isPriced] = describePriceCadence(
+    segment,
+    (other) => getRoleProbability(probabilities, other, 'name') >= MIN_NAME_PROBABILITY
+  );
+  const isName =
+    getRoleProbability(probabilities, segment, 'name') >=
+    (isPriced ? MIN_NAME_PROBABILITY : MIN_UNPRICED_NAME_PROBABILITY);
+  const candidates = ROLES.filter(
+    (candidate) => (candidate !== 'alternate' || isBilingual) && (candidate !== 'name' || isPriced)
+  );
   const role = isName
     ? 'name'
-    : findMinimum(ROLES, (candidate) => -getRoleProbability(probabilities, segment, candidate));
+    : findMinimum(
+        candidates,
+        (candidate) => -getRoleProbability(probabilities, segment, candidate)
+      );
   const isOption =
     startsWithCue(profile.foldedText, 'addOnOnly') ||
     (profile.isSizeLabel && profile.food.dishTermCount === 0);
   return role === 'name' && isOption ? 'other' : (role ?? 'other');
 }
 
+/** Returns whether `segment` reads as a short name on its own, unlike a part of a sentence. */
+function isListEntry({ profile }: Segment): boolean {
+  const isFragment =
+    profile.startsLowerCase || profile.startsWithConnector || profile.endsWithConnector;
+  return (
+    profile.wordCount <= MAX_LIST_ENTRY_WORD_COUNT &&
+    profile.commaCount === 0 &&
+    !profile.hasServing &&
+    !isFragment
+  );
+}
+
+/** Returns whether `segment` is a dish with allergen codes but no price, set like the name above. */
+function isCodedEntry(segment: Segment, roles: readonly Role[]): boolean {
+  const { above, profile } = segment;
+  if (!above || roles[above.index] !== 'name' || !profile.hasMarks || !getOwnPrice(above))
+    return false;
+  return (
+    isListEntry(segment) &&
+    isListEntry(above) &&
+    getStyleDistance(segment, above) < MAX_SAME_STYLE_DISTANCE / 3
+  );
+}
+
 /** Returns the foods that are listed without prices below a line such as "Tacos, 4.00 each". */
 function findGroupEntries(heading: Segment): Segment[] {
   const entries: Segment[] = [];
   for (let entry = heading.below; entry; entry = entry.below) {
-    const {
-      wordCount,
-      commaCount,
-      startsLowerCase,
-      startsWithConnector,
-      endsWithConnector,
-      hasServing,
-    } = entry.profile;
     const previous = entries.at(-1);
-    const isProse =
-      wordCount > MAX_LIST_ENTRY_WORD_COUNT ||
-      commaCount > 0 ||
-      startsLowerCase ||
-      startsWithConnector ||
-      endsWithConnector ||
-      hasServing;
-    if (isProse || getRowPrice(entry) || getGapEm(entry, previous ?? heading) > MAX_LINE_GAP_EM)
+    if (
+      !isListEntry(entry) ||
+      getRowPrice(entry) ||
+      getGapEm(entry, previous ?? heading) > MAX_LINE_GAP_EM
+    )
       break;
     if (previous && getStyleDistance(previous, entry) > MAX_SAME_STYLE_DISTANCE) break;
     entries.push(entry);
@@ -121,13 +151,20 @@ export function selectRoles(
   segments: readonly Segment[],
   probabilities: RoleProbabilities
 ): Role[] {
-  const roles = segments.map((segment) => selectProbableRole(segment, probabilities));
+  const countRole = (role: Role) =>
+    calculateSum(segments, (segment) => getRoleProbability(probabilities, segment, role));
+  const isBilingual = countRole('alternate') >= MIN_BILINGUAL_SHARE * countRole('name');
+  const roles = segments.map((segment) => selectProbableRole(segment, probabilities, isBilingual));
   for (const segment of segments) {
     const entries = getOwnPrice(segment)?.isPricePerUnit ? findGroupEntries(segment) : [];
     if (entries.length > 1) {
       roles[segment.index] = 'heading';
       for (const { index } of entries) roles[index] = 'name';
-    } else if (mustStartItem(segment, roles)) roles[segment.index] = 'name';
+    } else if (
+      segment.profile.letterCount >= 2 &&
+      (mustStartItem(segment, roles) || isCodedEntry(segment, roles))
+    )
+      roles[segment.index] = 'name';
   }
   if (roles.includes('name')) return roles;
   // A close-up of a line or two gives the classifier no context.

@@ -29,14 +29,8 @@ export function createFeatureVector(...lists: ArrayLike<number | boolean>[]): Fe
   return vector;
 }
 
-/** Returns the probability of each class. */
-export function predictClasses(ensemble: TreeEnsemble, vector: FeatureVector): number[] {
-  const { featureCount, classCount, roots, features, thresholds, targets, leafLogits } = ensemble;
-  if (vector.length !== featureCount) {
-    throw new Error(
-      `The layout weights expect ${featureCount} features but got ${vector.length}; retrain them.`
-    );
-  }
+export function predictTreeLogits(ensemble: TreeEnsemble, vector: FeatureVector): number[] {
+  const { classCount, roots, features, thresholds, targets, leafLogits } = ensemble;
   const logits = new Array<number>(classCount).fill(0);
   for (let node of roots) {
     for (let feature; (feature = features[node] ?? -1) >= 0;) {
@@ -47,8 +41,5 @@ export function predictClasses(ensemble: TreeEnsemble, vector: FeatureVector): n
       logits[index] = (logits[index] ?? 0) + (leafLogits[offset + index] ?? 0);
     }
   }
-  const maxLogit = Math.max(...logits);
-  const exponentials = logits.map((logit) => Math.exp((logit - maxLogit) / LOGIT_SCALE));
-  const total = exponentials.reduce((sum, value) => sum + value);
-  return exponentials.map((value) => value / total);
+  return logits.map((logit) => logit / LOGIT_SCALE);
 }

@@ -7,7 +7,7 @@ import {
 
 import { extractAnnotations, extractMarks } from '../text/annotations';
 import { getBracketDepth } from '../text/characters';
-import { startsWithCue } from '../text/cues';
+import { removeFinalCue, startsWithCue } from '../text/cues';
 import { parseLegend } from '../text/legend';
 import { detectLanguage } from './detectLanguage';
 import { interpretNotes } from './interpretNotes';
@@ -71,7 +71,7 @@ function finalizeItem(item: DraftItem, context: MarkContext): MenuItem {
     context
   );
   return {
-    name: cleanText(name.text.slice(0, MAX_NAME_LENGTH)),
+    name: cleanText(removeFinalCue(name.text.slice(0, MAX_NAME_LENGTH), 'priceLabel')),
     alternateName: cleanText(alternateName.text.slice(0, MAX_NAME_LENGTH)) || null,
     description: cleanText(description.text),
     section: cleanText(section.text.slice(0, MAX_NAME_LENGTH)) || null,

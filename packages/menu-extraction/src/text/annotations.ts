@@ -21,7 +21,7 @@ const DIET_MARK_PATTERN = new RegExp(`^(?:${DIET_ABBREVIATIONS}|${DIET_WORDS})$`
 const SHORT_CODE = String.raw`[A-Za-z]\d?|\d{1,2}[a-f]?`;
 const BRACKETED_CODE = `${DIET_WORDS}|${DIET_ABBREVIATIONS}|S[EFU]|TN|C[ER]|M[OU]|LU|${SHORT_CODE}`;
 const BRACKETED_PATTERN = new RegExp(
-  String.raw`[(（[{] ?(?:${BRACKETED_CODE})(?:(?: ?[,./|;，、+] ?| )(?:${BRACKETED_CODE})){0,15}[,.*]? ?[)）\]}]`,
+  String.raw`[(（[{|] ?(?:${BRACKETED_CODE})(?:(?: ?[,./|;，、+] ?| )(?:${BRACKETED_CODE})){0,15}[,.*]? ?[)）\]}]`,
   'gi'
 );
 const SUPERSCRIPT = '[⁰¹²³⁴-⁹ᴬ-ᵂᵃ-ᵛᶜᶠʰʲˡʳⁱⁿ]';
@@ -36,7 +36,8 @@ const TRAILING_PATTERNS = [
   String.raw`(?<=^|\p{Ll} ?)A(?:[,. ] ?[B-R]){1,8}`,
 ].map((source) => new RegExp(`${source}$`, 'u'));
 const SINGLE_CODE_PATTERN = /(?<=^| )(?:[A-Z]{1,2}|[a-z]|\d{1,2})$|[*†‡]{1,3}/g;
-const COUNT_PATTERN = /^\d{1,2} ?[x×] |(?<= )[x×] ?\d{1,2}$/g;
+/** "2 x", "x 2" and litres without a unit. */
+const UNITLESS_QUANTITY_PATTERN = /^\d{1,2} ?[x×] |(?<= )(?:[x×] ?\d{1,2}|0[.,]\d{1,2})$/g;
 
 export function isDietMark(code: string): boolean {
   return DIET_MARK_PATTERN.test(code);
@@ -62,7 +63,7 @@ export function extractAnnotations(
   const text = /[\d½¼¾⅓]/.test(printedText)
     ? printedText
         .replace(QUANTITY_PATTERN, removeQuantity)
-        .replace(COUNT_PATTERN, removeQuantity)
+        .replace(UNITLESS_QUANTITY_PATTERN, removeQuantity)
         .replace(/[(（[][ ,/|.-]*[)）\]]/g, ' ')
     : printedText;
   return { ...extractMarks(text, isLegendCode), quantities };
@@ -78,7 +79,9 @@ export function extractMarks(
     marks.push({ printedText: match, codes: splitCodes(match) });
     return ' ';
   };
+  // OCR splits small capitals, and "G F" must not read as the codes G and F.
   let text = printedText
+    .replace(/(?<!\b[A-E] )\b([GD]) F\b(?!,? ?[A-Z]\b(?! F))/g, '$1F')
     .replace(BRACKETED_PATTERN, removeMarks)
     .replace(SUPERSCRIPT_PATTERN, removeMarks)
     .trim();

@@ -31,6 +31,8 @@ const ITEM_NUMBER_PATTERN =
   /^(?:(?:#|№|N[or]\.) ?\d{1,3}[.:)]?|[A-Z]{0,2}\d{1,3}[a-zA-Z]? ?(?:[.):、](?!\d{1,2}(?!\d)|\.)|[-–] )|[A-Z]\d{1,2} (?=\p{Lu})|[①-⑳])\s*(?=.{0,6}\p{L}|$)/u;
 const LEADING_ORNAMENT_PATTERN = /^[^\p{L}\p{N}(（[【「"“'‘«¿¡&+#№]+/u;
 const TRAILING_ORNAMENTS = ' .…·•・_-–—―~=|/:：*+@';
+/** The price with tax that Japanese menus add in brackets. */
+const TAXED_PRICE_PATTERN = /^ ?\(.{0,3}\d[\d,]{2,5}円\)?$/;
 const PRICE_UNIT_PATTERN =
   /^ ?(?:\/ ?\d{0,3} ?\p{L}[\p{L}\p{M}]{0,6}\.?|\([SML]\)|\+ ?(?:tax|税))(?= *$| *[$€£(])/iu;
 
@@ -81,7 +83,12 @@ function isInnerPrice(before: string, after: string): boolean {
 function isPriceSuffix(after: string, isExplicit: boolean): boolean {
   if (extractAnnotations(after).marks.some(({ codes }) => codes.length > 1)) return false;
   // A single attached letter is a misread currency sign.
-  if (after.length === 1 || hasOnlyCues(foldText(after), 'perUnit')) return true;
+  if (
+    after.length === 1 ||
+    TAXED_PRICE_PATTERN.test(after) ||
+    hasOnlyCues(foldText(after), 'perUnit')
+  )
+    return true;
   const endsWithMark = /[( ,]\p{L}\)?$/u.test(after);
   return (
     isExplicit && !endsWithMark && (countLetters(after) < 2 || hasOnlyCues(foldText(after), 'size'))
@@ -94,7 +101,7 @@ function createPart(line: string, start: number, end: number, group?: PriceGroup
   const itemNumber = ITEM_NUMBER_PATTERN.exec(head.slice(bullet.length))?.[0] ?? '';
   const textOffset = bullet.length + itemNumber.length;
   const ornaments = group
-    ? `${TRAILING_ORNAMENTS},([`
+    ? `${TRAILING_ORNAMENTS},([$€£¥`
     : /[.…·_]{2} ?$/.test(head.slice(-3))
       ? ' .…·_'
       : ' ';
@@ -110,7 +117,13 @@ function createPart(line: string, start: number, end: number, group?: PriceGroup
       isLabel && text.search(QUANTITY_PATTERN) < 0
         ? ''
         : group
-          ? removeFinalCue(removeFinalCue(text, 'priceLabel'), 'perUnit')
+          ? removeFinalCue(
+              text,
+              group.prices.length > 1 &&
+                /\p{L}/u.test(line.slice(group.prices[0]?.end, group.prices[1]?.start))
+                ? 'size'
+                : 'perUnit'
+            )
           : text,
     textStart: start + textOffset,
     prices: group?.prices ?? [],

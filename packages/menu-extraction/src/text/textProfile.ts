@@ -32,9 +32,10 @@ export function createTextProfile(text: string) {
     delimiterOffset < 0 ? annotations.text : annotations.text.slice(0, delimiterOffset + 2);
   const startsUpperCase = (word = '') => word.charAt(0) !== word.charAt(0).toLowerCase();
   const firstLetter = words[0]?.charAt(0) ?? '';
+  const food = getFoodTextFeatures(annotations.text);
   return {
     foldedText,
-    food: getFoodTextFeatures(annotations.text),
+    food,
     script: getMainScript(text),
     letterCount: countLetters(annotations.text),
     headLetterCount: countLetters(head),
@@ -61,6 +62,10 @@ export function createTextProfile(text: string) {
     hasMarks: annotations.marks.length > 0,
     hasQuantity: annotations.quantities.length > 0,
     hasConnector: hasCue(foldedText, 'connector'),
+    isHeadingTerm:
+      food.headingTermCount > 0 &&
+      food.headingTermCount >= longWords.length &&
+      countLetters(text) <= 12 * food.headingTermCount,
     hasAddOn: hasCue(foldedText, 'addOn'),
     hasChoice: hasCue(foldedText, 'choice'),
     hasHours: hasCue(foldedText, 'hours'),

@@ -1,4 +1,5 @@
 import { groupSegments, predictRoles } from '../../src/layout/analyzePage';
+import type { Classifier } from '../../src/layout/classifier';
 import { findBoundaryCandidates } from '../../src/layout/features/boundaryFeatures';
 import { describeContexts } from '../../src/layout/features/contextFeatures';
 import { findLinkCandidates } from '../../src/layout/features/linkFeatures';
@@ -6,19 +7,42 @@ import { findPriceCandidates } from '../../src/layout/features/priceFeatures';
 import { type DescribedSegment, describeSegments } from '../../src/layout/features/segmentFeatures';
 import type { ItemBlock } from '../../src/layout/itemBlocks';
 import type { LayoutModel } from '../../src/layout/layoutModel';
+import { scaleInputs } from '../../src/layout/network';
 import { BOUNDARY_KINDS, type RoleProbabilities, ROLES } from '../../src/layout/roles';
-import type { FeatureVector, TreeEnsemble } from '../../src/layout/treeEnsemble';
+import type { FeatureVector } from '../../src/layout/treeEnsemble';
 import type { TrainingPage } from './trainingPage';
+import { fitInputScaling, trainNetwork } from './trainNetwork';
 import { type Example, type TrainingOptions, trainTrees } from './trainTrees';
 
 export const FOLD_COUNT = 4;
 
-const STAGE_OPTIONS: Record<keyof LayoutModel, TrainingOptions> = {
-  initialRole: { classCount: ROLES.length, treeCount: 180, maxDepth: 6, learningRate: 0.14 },
-  role: { classCount: ROLES.length, treeCount: 120, maxDepth: 6, learningRate: 0.1 },
-  link: { classCount: 2, treeCount: 60, maxDepth: 5, learningRate: 0.1 },
-  price: { classCount: 2, treeCount: 140, maxDepth: 6, learningRate: 0.08 },
-  boundary: { classCount: BOUNDARY_KINDS.length, treeCount: 140, maxDepth: 6, learningRate: 0.12 },
+/** `epochCount` is that of the networks; with 0, the stage has only trees. */
+type StageOptions = TrainingOptions & { epochCount: number };
+
+const STAGE_OPTIONS: Record<keyof LayoutModel, StageOptions> = {
+  initialRole: {
+    classCount: ROLES.length,
+    treeCount: 260,
+    maxDepth: 6,
+    learningRate: 0.1,
+    epochCount: 0,
+  },
+  role: {
+    classCount: ROLES.length,
+    treeCount: 120,
+    maxDepth: 6,
+    learningRate: 0.08,
+    epochCount: 5,
+  },
+  link: { classCount: 2, treeCount: 60, maxDepth: 5, learningRate: 0.1, epochCount: 0 },
+  price: { classCount: 2, treeCount: 140, maxDepth: 6, learningRate: 0.08, epochCount: 0 },
+  boundary: {
+    classCount: BOUNDARY_KINDS.length,
+    treeCount: 180,
+    maxDepth: 6,
+    learningRate: 0.1,
+    epochCount: 8,
+  },
 };
 
 export interface WeightedPage extends TrainingPage {
@@ -90,6 +114,32 @@ function listBoundaryExamples({ blocks, labels, weight }: PageState): Example[] 
   });
 }
 
+/** Returns a getter of the classifier without one fold. The complete one has every fold's network. */
+function fitClassifier(
+  examples: (Example & { fold: number })[],
+  options: StageOptions
+): (excludedFold?: number) => Classifier {
+  const scaling = fitInputScaling(examples);
+  const scaledExamples = examples.map((example) => ({
+    ...example,
+    features: scaleInputs(scaling, example.features),
+  }));
+  const foldClassifiers = Array.from({ length: FOLD_COUNT }, (_, excludedFold) => {
+    const isIncluded = ({ fold }: { fold: number }) => fold !== excludedFold;
+    const networks =
+      options.epochCount > 0
+        ? [trainNetwork(scaledExamples.filter(isIncluded), options.classCount, options.epochCount)]
+        : [];
+    return { trees: trainTrees(examples.filter(isIncluded), options), scaling, networks };
+  });
+  return (excludedFold = FOLD_COUNT) =>
+    foldClassifiers[excludedFold] ?? {
+      trees: trainTrees(examples, options),
+      scaling,
+      networks: foldClassifiers.flatMap(({ networks }) => networks),
+    };
+}
+
 /**
  * Trains every stage on the out-of-fold predictions of the stages before it, so that it learns
  * from realistic errors. The returned function gives the model that was trained without
@@ -110,49 +160,44 @@ export function fitLayoutModel(
     };
   });
   const fitStage = (stage: keyof LayoutModel, listExamples: (page: PageState) => Example[]) => {
-    const pageExamples = pages.map((page) => ({ fold: page.fold, examples: listExamples(page) }));
-    reportProgress(
-      `Training ${stage} on ${pageExamples.flatMap(({ examples }) => examples).length} examples`
+    const examples = pages.flatMap((page) =>
+      listExamples(page).map((example) => ({ ...example, fold: page.fold }))
     );
-    const ensembles: TreeEnsemble[] = [];
-    return (excludedFold = FOLD_COUNT) =>
-      (ensembles[excludedFold] ??= trainTrees(
-        pageExamples.flatMap(({ fold, examples }) => (fold === excludedFold ? [] : examples)),
-        STAGE_OPTIONS[stage]
-      ));
+    reportProgress(`Training ${stage} on ${examples.length} examples`);
+    return fitClassifier(examples, STAGE_OPTIONS[stage]);
   };
 
-  const getInitialRoleEnsemble = fitStage('initialRole', listRoleExamples);
+  const getInitialRoleClassifier = fitStage('initialRole', listRoleExamples);
   for (const page of pages) {
     const probabilities = predictRoles(
-      getInitialRoleEnsemble(page.fold),
+      getInitialRoleClassifier(page.fold),
       page.describedSegments,
       page.vectors
     );
     page.vectors = describeContexts(page.segments, page.describedSegments, probabilities);
   }
-  const getRoleEnsemble = fitStage('role', listRoleExamples);
+  const getRoleClassifier = fitStage('role', listRoleExamples);
   for (const page of pages)
     page.probabilities = predictRoles(
-      getRoleEnsemble(page.fold),
+      getRoleClassifier(page.fold),
       page.describedSegments,
       page.vectors
     );
-  const getLinkEnsemble = fitStage('link', listLinkExamples);
+  const getLinkClassifier = fitStage('link', listLinkExamples);
   for (const page of pages)
     page.blocks = groupSegments(
-      getLinkEnsemble(page.fold),
+      getLinkClassifier(page.fold),
       page.segments,
       page.probabilities
     ).blocks;
-  const getPriceEnsemble = fitStage('price', listPriceExamples);
-  const getBoundaryEnsemble = fitStage('boundary', listBoundaryExamples);
+  const getPriceClassifier = fitStage('price', listPriceExamples);
+  const getBoundaryClassifier = fitStage('boundary', listBoundaryExamples);
 
   return (excludedFold) => ({
-    initialRole: getInitialRoleEnsemble(excludedFold),
-    role: getRoleEnsemble(excludedFold),
-    link: getLinkEnsemble(excludedFold),
-    price: getPriceEnsemble(excludedFold),
-    boundary: getBoundaryEnsemble(excludedFold),
+    initialRole: getInitialRoleClassifier(excludedFold),
+    role: getRoleClassifier(excludedFold),
+    link: getLinkClassifier(excludedFold),
+    price: getPriceClassifier(excludedFold),
+    boundary: getBoundaryClassifier(excludedFold),
   });
 }

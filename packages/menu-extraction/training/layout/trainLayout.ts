@@ -15,8 +15,8 @@ import { createSyntheticPage } from './synthetic/syntheticPage';
 
 const WEIGHTS_PATH = join(import.meta.dirname, '../../src/layout/layout.weights.json');
 const SYNTHETIC_PAGE_COUNT = 1600;
-const SYNTHETIC_WEIGHT = 0.35;
-const AUGMENTED_COPY_COUNT = 2;
+const SYNTHETIC_WEIGHT = 0.2;
+const AUGMENTED_COPY_COUNT = 1;
 const AUGMENTED_WEIGHT = 0.5;
 
 const printLine = (text: string) => void process.stdout.write(`${text}\n`);

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { parseTextPages } from '../parseTextPages';
 import { buildTextPage } from './pages';
+import { PRINTED_CASES } from './printedCases';
 
 const STARTER_ROWS = [
   '# Starters',
@@ -62,6 +63,24 @@ describe('layout', () => {
       'Desserts: Apple pie',
       'Desserts: Tiramisu',
     ]);
+  });
+
+  it('splits a line that OCR merged across the gutter', () => {
+    const { rows, tabStopsEm, expectedItems } = PRINTED_CASES.find(
+      ({ kind }) => kind === 'tight columns'
+    );
+    const page = buildTextPage(rows, { tabStopsEm });
+    const [left, right] = page.lines.slice(2, 4);
+    const words = [left, right].map((line) => ({ ...line, ...line.box }));
+    const mergedLine = {
+      ...left,
+      text: `${left.text} ${right.text}`,
+      box: { ...left.box, right: right.box.right },
+      words,
+    };
+    expect(
+      parseTextPages([{ ...page, lines: page.lines.toSpliced(2, 2, mergedLine) }]).items
+    ).toMatchObject(expectedItems);
   });
 
   it('makes one item of a bilingual pair', () => {

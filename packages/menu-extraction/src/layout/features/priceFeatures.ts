@@ -69,6 +69,14 @@ function findColumnPositions(segments: readonly Segment[]): Map<Segment, ColumnP
   );
 }
 
+/** Returns whether `segment` is a year in a wine table, with the price further along the row. */
+function isVintage({ prices: [price], right }: Segment): boolean {
+  if (!/^(?:19[5-9]|20[0-3])\d$/.test(price?.text ?? '')) return false;
+  let next = right;
+  while (next?.prices.length === 0) next = next.right;
+  return (next?.prices[0]?.value ?? Infinity) < 300;
+}
+
 function getDistanceEm({ box, name }: ItemBlock, segment: Segment): number {
   const gapX = Math.max(0, -getOverlapX(box, segment.box)) * (segment.box.right < box.left ? 3 : 1);
   const offsetY = Math.abs(getCenterY(segment.box) - getCenterY(name.box));
@@ -121,7 +129,9 @@ export function findPriceCandidates(
   segments: readonly Segment[],
   probabilities: RoleProbabilities
 ): PriceCandidate[] {
-  const pricedSegments = segments.filter(({ prices }) => prices.length > 0);
+  const pricedSegments = segments.filter(
+    (segment) => segment.prices.length > 0 && !isVintage(segment)
+  );
   const firstPrices = pricedSegments.flatMap(({ prices }) => prices.slice(0, 1));
   const medianValue = calculateMedian(firstPrices.map((price) => price.value));
   const currencyShare = calculateMean(firstPrices, (price) => price.hasCurrency);

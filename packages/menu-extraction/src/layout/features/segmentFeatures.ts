@@ -55,6 +55,7 @@ function describeWording({ profile, line, ...segment }: Segment): FeatureList {
     profile.hasClockTime,
     profile.hasContact,
     profile.hasVenue,
+    profile.isHeadingTerm,
     profile.hasMenuWord,
     profile.hasWarning,
     profile.hasUniversal,

@@ -33,6 +33,8 @@ export interface SectionPlan {
   hasShortNames: boolean;
   pricePlacement: Theme['pricePlacement'];
   groupPrice: string | null;
+  /** Separates several items on one line; empty when each has its own. */
+  listSeparator: string;
   sizeCount: number;
 }
 
@@ -81,6 +83,19 @@ function writeDish(
       : '',
     price: plan.pricePlacement === 'none' ? null : (plan.groupPrice ?? writer.writePrice()),
   };
+}
+
+/** Writes further dishes for the same line, as many as fit into `width`. */
+function writeListedNames(composition: Composition, plan: SectionPlan, width: number): TextRun[] {
+  const style = composition.theme.styles.name;
+  const dish = writeDish(composition, plan);
+  const text = `${plan.listSeparator} ${dish.name}`;
+  const remainingWidth = width - measureText(`  ${text}`, style);
+  if (remainingWidth < 0) return [];
+  return [
+    { text, style, role: 'name', itemIndex: composition.dishes.push(dish) - 1 },
+    ...writeListedNames(composition, plan, remainingWidth),
+  ];
 }
 
 function writeAnnotations({ random, theme }: Composition): string {
@@ -164,13 +179,9 @@ function addOptions(composition: Composition, frame: Frame, hasPriceColumn: bool
 }
 
 /** Writes one item and sets it in `frame` as the theme and `plan` prescribe. */
-export function composeItem(composition: Composition, plan: SectionPlan, column: Frame): void {
+export function composeItem(composition: Composition, plan: SectionPlan, frame: Frame): void {
   const { theme, writer, typesetter, dishes } = composition;
   const { styles, alternatePlacement, descriptionPlacement } = theme;
-  const frame =
-    alternatePlacement === 'mirrored'
-      ? { ...column, right: 0.4 * column.left + 0.6 * column.right }
-      : column;
   const dish = writeDish(composition, plan);
   const itemIndex = dishes.push(dish) - 1;
   const createRuns = (
@@ -231,6 +242,9 @@ export function composeItem(composition: Composition, plan: SectionPlan, column:
         ...run,
         hasManualBreak: measureText(run.text, run.style) > theme.maxNameWidthEm * BASE_FONT_SIZE_PX,
       })),
+      ...(plan.listSeparator && !dish.alternateName
+        ? writeListedNames(composition, plan, right - left - measureText(dish.name, styles.name))
+        : []),
       ...createRuns(true, writeAnnotations(composition), styles.description, 'mark'),
       ...createRuns(
         alternatePlacement === 'inline',
@@ -261,20 +275,6 @@ export function composeItem(composition: Composition, plan: SectionPlan, column:
   typesetter.addSideParagraph(
     sideRuns,
     { ...frame, left: right - 0.52 * (right - left), right },
-    top
-  );
-  typesetter.addSideParagraph(
-    createRuns(
-      alternatePlacement === 'mirrored',
-      dish.alternateName,
-      styles.alternate,
-      'alternate'
-    ),
-    {
-      ...column,
-      left: frame.right + 1.5 * BASE_FONT_SIZE_PX,
-      alignment: theme.hasLeaders ? 'right' : 'left',
-    },
     top
   );
 

@@ -68,8 +68,13 @@ function planSection({ random, theme, writer }: Composition): SectionPlan {
       ? random.pickWeighted({ heading: 2, afterName: 2, none: 1 })
       : theme.pricePlacement;
   const hasShortNames = random.getBoolean(pricePlacement === 'heading' ? 0.6 : 0.12);
+  const listSeparator =
+    pricePlacement === 'heading' && random.getBoolean(0.25)
+      ? random.pickElement(['/', '•', '·', '|'])
+      : '';
   return {
-    hasDescriptions: random.getBoolean(hasShortNames ? 0.3 : 0.88),
+    listSeparator,
+    hasDescriptions: !listSeparator && random.getBoolean(hasShortNames ? 0.3 : 0.88),
     hasShortNames,
     pricePlacement,
     groupPrice: pricePlacement === 'heading' ? writer.writePhrase('groupPrices') : null,

@@ -50,6 +50,12 @@ const INGREDIENT_NAMES = readFoodNames('ingredients', 'components');
 export function createPhraseWriter(random: Random, language: LanguageCode, unknownShare: number) {
   const listPhrases = (kind: PhraseKind) => phrases[language][kind].split('|');
   const priceFormat = random.pickElement(listPhrases('prices'));
+  const listSeparator =
+    language === 'zh' || language === 'ja'
+      ? '、'
+      : random.getBoolean(0.85)
+        ? ', '
+        : random.pickElement([' / ', ' · ', ' | ', ' - ', ' + ']);
   const pickName = (names: typeof DISH_NAMES) => random.pickElement(names.get(language) ?? []);
   const writeUnknownWord = () => {
     const [first = '', second = ''] = [DISH_NAMES, INGREDIENT_NAMES].map(
@@ -72,10 +78,7 @@ export function createPhraseWriter(random: Random, language: LanguageCode, unkno
   const placeholderWriters: Record<string, () => string> = {
     d: () => writeFood(DISH_NAMES),
     i: writeIngredient,
-    l: () =>
-      Array.from({ length: random.getInteger(2, 4) }, writeIngredient).join(
-        language === 'zh' || language === 'ja' ? '、' : ', '
-      ),
+    l: () => Array.from({ length: random.getInteger(2, 4) }, writeIngredient).join(listSeparator),
     x: writeUnknownWord,
     n: () => String(random.getInteger(10, 28)),
     p: writePrice,

@@ -1,4 +1,4 @@
-import { findMinimum } from '../../../src/collections';
+import type { Boundary } from '../../../src/layout/analyzePage';
 import { findBoundaryOffsets } from '../../../src/layout/features/boundaryFeatures';
 import { createSegments, type Segment } from '../../../src/layout/segments';
 import { createRandom } from '../random';
@@ -36,14 +36,17 @@ function labelSegment(
   if (!word) return { roles: ['other', 'description'] };
   const label = { roles: [word.role], itemIndex: word.itemIndex };
   if (word.role !== 'name' && word.role !== 'continuation') return label;
-  const getRole = (offset: number) =>
-    findWords(textStart + offset, textStart + offset + 1)[0]?.role;
-  const boundaries = findBoundaryOffsets(text).flatMap((offset) => {
-    const kind = getRole(offset);
-    return kind === 'description' || kind === 'alternate' ? [{ offset, kind }] : [];
-  });
-  const boundary = findMinimum(boundaries, ({ offset }) => offset);
-  return { ...label, boundaries: boundary ? [boundary] : [] };
+  const boundaries: Boundary[] = [];
+  let { itemIndex } = word;
+  for (const offset of findBoundaryOffsets(text)) {
+    const [next] = findWords(textStart + offset, textStart + offset + 1);
+    if (next?.role === 'description' || next?.role === 'alternate')
+      return { ...label, boundaries: [{ offset, kind: next.role }] };
+    if (next?.role !== 'name' || next.itemIndex === itemIndex) continue;
+    boundaries.push({ offset, kind: 'item' });
+    ({ itemIndex } = next);
+  }
+  return { ...label, boundaries };
 }
 
 /** Returns a generated menu page whose labels are all known. */

@@ -90,7 +90,12 @@ function createTypeStyles(random: Random, isPlain: boolean) {
     0.03,
     0.3,
     0.07,
-    random.pickWeighted({ upper: 1, title: 2, sentence: 6, original: 6 })
+    random.pickWeighted({
+      upper: name.letterCase === 'upper' ? 5 : 1,
+      title: 2,
+      sentence: 6,
+      original: 6,
+    })
   );
   if (!isPlain && random.getBoolean(0.4)) description.color = createGray(50, 110);
   return {
@@ -123,7 +128,7 @@ export function createTheme(random: Random) {
     random.getBoolean(probability) ? random.getNumber(min, max) : 0;
   const descriptionPlacement = random.pickWeighted({
     below: 38,
-    inline: 10,
+    inline: 13,
     beside: columnCount === 1 && !isCentered ? 4 : 0,
   });
   const alternatePlacement = random.pickWeighted({
@@ -131,7 +136,6 @@ export function createTheme(random: Random) {
     below: 7,
     inline: 4,
     beside: isCentered ? 0 : 1,
-    mirrored: isCentered || columnCount > 1 ? 0 : 3,
   });
   return {
     language,
@@ -159,10 +163,10 @@ export function createTheme(random: Random) {
     pricePlacement: random.pickWeighted({
       rightOfName: isCentered ? 0 : 50,
       rightOfLastLine: isCentered ? 0 : 9,
-      leftOfName: isCentered ? 0 : 2,
+      leftOfName: isCentered ? 0 : 3,
       afterName: isExcerpt ? 40 : 18,
       afterDescription: 10,
-      belowName: 4,
+      belowName: isCentered ? 8 : 4,
       belowDescription: isCentered ? 9 : 3,
       heading: isExcerpt ? 9 : 3,
       none: 6,
@@ -177,7 +181,19 @@ export function createTheme(random: Random) {
     descriptionShare: drawShare(isCompactScript ? 0.3 : 0.7, 0.3, 1.7),
     descriptionPlacement,
     descriptionFormat: random.pickElement(['_', '_', '_', '_', '_', '_.', '_.', '(_)']),
-    inlineFormat: random.pickElement(['_', '_', '_', '(_)', '(_)', '- _', '– _', ': _', '| _']),
+    inlineFormat: random.pickElement([
+      '_',
+      '_',
+      '_',
+      '_',
+      '_',
+      '(_)',
+      '(_)',
+      '- _',
+      '– _',
+      ': _',
+      '| _',
+    ]),
     alternatePlacement,
     alternateFormat: random.pickElement(
       isCompactScript ? ['_', '_', '/ _', '(_)'] : ['/ _', '/ _', '- _', '(_)']
