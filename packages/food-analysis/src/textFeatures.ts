@@ -72,5 +72,5 @@ export function findAllergensInText(text: string): AllergenId[] {
 
 /** Returns whether `word`, or a word that it inflects, occurs in any language of the vocabulary. */
 export function isKnownWord(word: string): boolean {
-  return getWordFormFinder(getMenuTermIndex())(createKey(word)).length > 0 && word !== '';
+  return getWordFormFinder(getMenuTermIndex())(createKey(word)).length > 0;
 }

@@ -6,12 +6,12 @@ import type { AllergenRow, NutritionRow } from './datasets';
 /** Formatted figures by the name of the metric. */
 export type Metrics = Record<string, string>;
 
-export interface AllergenResult {
+interface AllergenResult {
   row: AllergenRow;
   dish: Pick<DishScore, 'allergens' | 'possibleAllergens' | 'isRecognized'>;
 }
 
-export interface NutritionResult {
+interface NutritionResult {
   row: NutritionRow;
   dish: Pick<DishScore, 'kcalMin' | 'kcalMax' | 'carbsG'>;
 }

@@ -147,6 +147,14 @@ describe('printed foods and recipes', () => {
     expect(findAllergen(analysis, 'crustaceans').explanation).toBe('One of the choices is prawns.');
   });
 
+  it('takes a list of allergens for no change to the recipe', () => {
+    const analysis = analyzeItem('Burrito', { description: 'Contains: fish, milk' });
+    expect(listMeatIds(analysis)).toEqual(
+      expect.arrayContaining(listMeatIds(analyzeItem('Burrito')))
+    );
+    expect(findAllergen(analysis, 'fish').level).toBe('stated');
+  });
+
   it('flags nothing on a plain, fully described dish', () => {
     const analysis = analyzeItem('Grilled chicken breast', {
       description: 'steamed rice, broccoli, lemon',

@@ -75,7 +75,7 @@ function clearAllergens(part: Part, exclusion: Exclusion, isKept: boolean): void
  * How far an exclusion is trusted. `override`: it modifies the food itself ("vegan cheese").
  * `remove`: it removes what is not printed. `doubt`: it makes that merely possible.
  */
-export type ExclusionMode = 'override' | 'remove' | 'doubt';
+type ExclusionMode = 'override' | 'remove' | 'doubt';
 
 /** Returns `parts` with the foods that `exclusion` rules out removed or replaced. */
 export function applyExclusion(parts: Part[], exclusion: Exclusion, mode: ExclusionMode): Part[] {

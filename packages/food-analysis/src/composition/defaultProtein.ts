@@ -49,7 +49,9 @@ function isFilling({ food, mention }: Part, recipe: Recipe): boolean {
     return (!recipe.cuisine || isKindOf(recipe, 'carpaccio')) && !isKindOf(recipe, 'curry', 'stew');
   return (
     hasRole(food, 'protein', 'vegetable', 'cheese') ||
-    (food.kind === 'dish' && mention?.isInTitle === true && !hasBase(food)) ||
+    (isKindOf(recipe, 'sandwich', 'wrap') &&
+      mention?.isInTitle === true &&
+      containsFood(food, 'cheese')) ||
     isKindOf(food, 'potato', 'sweet_potato', 'hummus', 'peanut_butter')
   );
 }
@@ -74,7 +76,12 @@ function getDefaultOutcome(recipe: Recipe, printedParts: Part[], attributes: Par
   const isContainer =
     isGeneric || hasBase(recipe) || isKindOf(recipe, 'curry', 'carpaccio', 'tartare');
   if (mainFillings.some((part) => attributes.includes(part))) {
-    return isContainer && !mayHaveUnnamedMeat(recipe) ? 'removed' : 'possible';
+    // A cheese enchilada has no meat, but a cheese kebab may.
+    const mayBeTopping =
+      !isGeneric &&
+      recipe.cuisine !== 'mexican' &&
+      mainFillings.every(({ food }) => hasRole(food, 'cheese') || isKindOf(food, 'egg', 'lettuce'));
+    return isContainer && !mayBeTopping && !mayHaveUnnamedMeat(recipe) ? 'removed' : 'possible';
   }
   return isGeneric && mainFillings.length > 1 ? 'possible' : 'kept';
 }

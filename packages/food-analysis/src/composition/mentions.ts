@@ -44,12 +44,25 @@ function getRole(food: Food, phrase: Phrase, wordIndex: number): Role | undefine
 /** Returns the foods of `phrases` that are or may be in the dish. */
 export function listMentions(phrases: readonly Phrase[]): Mention[] {
   let isInTitle = true;
+  let isDeclaration = false;
   return phrases.flatMap((phrase) => {
     isInTitle &&= phrase.field === 'name' && !hasConnector(phrase, 'with', 'in', 'on', 'plus');
+    // "Contains: milk, fish" names allergens, not portions, so they count as seasonings.
+    isDeclaration =
+      (hasConnector(phrase, 'contains') || (isDeclaration && !hasConnector(phrase, 'sentence'))) &&
+      phrase.words.every(({ food, allergenWord }) => !food || allergenWord);
     if (phrase.status === 'negated' || phrase.status === 'offered') return [];
     return phrase.words.flatMap((word, wordIndex) => {
       const { food } = word;
-      return food ? { food, word, phrase, role: getRole(food, phrase, wordIndex), isInTitle } : [];
+      return food
+        ? {
+            food,
+            word,
+            phrase,
+            role: isDeclaration ? 'seasoning' : getRole(food, phrase, wordIndex),
+            isInTitle,
+          }
+        : [];
     });
   });
 }

@@ -6,7 +6,7 @@ import { getFood, isRecipe, type Food } from '../knowledge/foods';
 import type { Mention } from './mentions';
 
 /** Why a part is in the dish; it selects the wording of the explanation. */
-export type PartSource =
+type PartSource =
   | 'printed'
   | 'recipe'
   | 'modifier'

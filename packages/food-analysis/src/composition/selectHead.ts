@@ -29,6 +29,7 @@ function getHeadRank({ food, role }: Mention): number {
   if (role === 'topping' && food.kind !== 'dish') return HEAD_RANKS.topping;
   if (food.kind === 'dish') {
     if (role === 'protein' || food.id === 'falafel') return HEAD_RANKS.filling;
+    if (food.course === 'drink') return HEAD_RANKS.filling;
     return food.course === 'side' || food.id === 'platter' ? HEAD_RANKS.centre : HEAD_RANKS.dish;
   }
   if (isKindOf(food, 'pasta', 'noodle', 'rice_noodle')) return HEAD_RANKS.pasta;

@@ -17,6 +17,8 @@ export interface Recipe {
   names: Names;
   /** Nearest first. */
   ancestorIds: string[];
+  /** `id` and `ancestorIds`. */
+  lineageIds: Set<string>;
   course: Course | undefined;
   cuisine: CuisineId | undefined;
   role: Role | undefined;
@@ -58,12 +60,14 @@ const getRecipe = memoizeByKey((id: string): Recipe | undefined => {
   const parent = record.parent ? getRecipe(record.parent) : undefined;
   const weights = new Map([...(parent?.typical ?? []), ...Object.entries(record.typical ?? {})]);
   const typical = new Map([...weights].filter(([, weightG]) => weightG > 0));
+  const ancestorIds = parent ? [parent.id, ...parent.ancestorIds] : findFamilyIds(id, record);
   return {
     kind: getComponentRecords().has(id) || record.course === 'sauce' ? 'component' : 'dish',
     id,
     name: record.names.en?.[0] ?? id,
     names: record.names,
-    ancestorIds: parent ? [parent.id, ...parent.ancestorIds] : findFamilyIds(id, record),
+    ancestorIds,
+    lineageIds: new Set([id, ...ancestorIds]),
     course: record.course ?? parent?.course,
     cuisine: record.cuisine ?? parent?.cuisine,
     role: record.role ?? parent?.role,
@@ -93,7 +97,8 @@ export function isRecipe(food: Food): food is Recipe {
 
 /** Returns whether `food` is one of `foodIds` or descends from one. */
 export function isKindOf(food: Food, ...foodIds: string[]): boolean {
-  return foodIds.some((foodId) => food.id === foodId || food.ancestorIds.includes(foodId));
+  for (const foodId of foodIds) if (food.lineageIds.has(foodId)) return true;
+  return false;
 }
 
 export function hasRole(food: Food, ...roles: Role[]): boolean {

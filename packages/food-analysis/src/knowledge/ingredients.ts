@@ -14,6 +14,8 @@ export interface Ingredient {
   names: Names;
   /** Nearest first. */
   ancestorIds: string[];
+  /** `id` and `ancestorIds`. */
+  lineageIds: Set<string>;
   usdaCode: number | undefined;
   dietClass: DietClass;
   role: Role | undefined;
@@ -42,17 +44,19 @@ export const getIngredient = memoizeByKey((id: string): Ingredient | undefined =
   if (!record) return undefined;
   const parents = (record.parents ?? []).flatMap((parentId) => getIngredient(parentId) ?? []);
   const portionG = findInherited(id, 'portionG') ?? DEFAULT_PORTION_G;
+  const ancestorIds = [
+    ...new Set([
+      ...parents.map((parent) => parent.id),
+      ...parents.flatMap((parent) => parent.ancestorIds),
+    ]),
+  ];
   return {
     kind: 'ingredient',
     id,
     name: record.names.en?.[0] ?? id,
     names: record.names,
-    ancestorIds: [
-      ...new Set([
-        ...parents.map((parent) => parent.id),
-        ...parents.flatMap((parent) => parent.ancestorIds),
-      ]),
-    ],
+    ancestorIds,
+    lineageIds: new Set([id, ...ancestorIds]),
     usdaCode: findInherited(id, 'usdaCode'),
     dietClass: findInherited(id, 'dietClass') ?? 'vegan',
     role: findInherited(id, 'role'),

@@ -39,7 +39,7 @@ export const roleSchema = z.enum([
 export type Role = z.infer<typeof roleSchema>;
 
 /** An omitted field is inherited from the first parent; allergens accumulate over all ancestors. */
-export const ingredientSchema = z.strictObject({
+const ingredientSchema = z.strictObject({
   /** Broader foods, or the food that this one is made from: chorizo has cured_pork. */
   parents: z.array(foodIdSchema).optional(),
   /** FNDDS food code of the food as served. */
@@ -57,7 +57,7 @@ export const ingredientSchema = z.strictObject({
 export type IngredientRecord = z.infer<typeof ingredientSchema>;
 
 /** A component (sauce, dough, stock), dish or drink. An omitted field is inherited from `parent`. */
-export const recipeSchema = z.strictObject({
+const recipeSchema = z.strictObject({
   /** The recipe that this one is a kind of. Its `typical` and `possible` foods are inherited. */
   parent: foodIdSchema.optional(),
   course: courseSchema.optional(),

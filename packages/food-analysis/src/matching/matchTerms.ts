@@ -23,7 +23,7 @@ export interface Match<Value> extends Token {
   isCompoundPart: boolean;
 }
 
-export interface MatchedText<Value> {
+interface MatchedText<Value> {
   language: LanguageCode;
   matches: Match<Value>[];
 }
@@ -130,7 +130,9 @@ function findLeadingTerms<Value>(
     // The first word is always extended, as "cheese cake" is indexed only as "cheesecake".
     if (!isUnspaced && !unit.isCompoundPart) {
       phrases = phrases.filter(
-        (phrase) => index.prefixes.has(phrase.key) || (unitCount === 1 && !phrase.isInflected)
+        (phrase) =>
+          index.prefixes.has(phrase.key) ||
+          (unitCount === 1 && !phrase.isInflected && units[1]?.kind === 'word')
       );
     }
     if (phrases.length === 0) break;

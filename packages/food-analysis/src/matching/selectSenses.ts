@@ -61,7 +61,7 @@ function getLanguageCost(sense: Sense<unknown>, candidate: Candidate, context: L
 
 /** Returns whether folding loses something of `text`: an accent, a stroke or katakana. */
 function hasDistinctiveMark(text: string): boolean {
-  return /[\u0300-\u036f]|[đ\u30a1-\u30f6\uff66-\uff9d]/i.test(text.normalize('NFD'));
+  return /[\u0300-\u036f]|[đĐ\u30a1-\u30f6\uff66-\uff9d]/.test(text.normalize('NFD'));
 }
 
 function getSpellingCost(sense: Sense<unknown>, candidate: Candidate): number {

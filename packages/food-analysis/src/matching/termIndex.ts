@@ -14,7 +14,7 @@ export interface Sense<Value> {
   isFallback: boolean;
 }
 
-export interface TermEntry<Value> {
+interface TermEntry<Value> {
   names: Names;
   value: Value;
   /** True for words that count in another language only where no other sense fits. */
@@ -33,6 +33,8 @@ export interface TermIndex<Value = unknown> {
   vocabulary: Map<string, { languageMask: LanguageMask; nameCount: number }>;
 }
 
+const SEPARATOR_PATTERN = /[ '’.,/()!・·&-]+/;
+
 export function getLanguageMask(language: LanguageCode): LanguageMask {
   return 1 << LANGUAGE_CODES.indexOf(language);
 }
@@ -43,10 +45,10 @@ function addName<Value>(
   language: LanguageCode,
   name: string
 ): void {
-  const words = createKey(name)
-    .replace('&', ' and ')
-    .split(/[ '’.,/()!・·-]+/)
-    .filter(Boolean);
+  const nameKey = createKey(name);
+  const words = SEPARATOR_PATTERN.test(nameKey)
+    ? nameKey.replace('&', ' and ').split(SEPARATOR_PATTERN).filter(Boolean)
+    : [nameKey];
   const isSpaced = !hasUnspacedScript(name);
   const languageMask = getLanguageMask(language);
   let key = '';

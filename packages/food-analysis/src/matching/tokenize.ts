@@ -23,7 +23,7 @@ const SPACED_WORD = '\\p{Lu}(?:(?: \\p{Lu}(?!\\p{L})){3,}|(?:\\.\\p{Lu}(?!\\p{L}
 /** OCR reads o, l and s as 0, 1 and 5, so these digits can be part of a word. */
 const WORD =
   `${SPACED_WORD}|(?:[015](?=${LETTER}{4}))?${LETTER}(?:${LETTER}|\\p{Cf}|[015]{1,2}(?=${LETTER})|[|!](?=\\p{Ll}))*` +
-  `(?:['’\`´][sS](?!${LETTER})|0(?![\\d.,]))?`;
+  `(?:['’\`´][sS](?!${LETTER})|[01](?![\\d.,]))?`;
 const NUMBER = '\\p{N}+(?:[.,/]\\p{N}+)?';
 /** A hyphen or apostrophe that touches a word is not a token. */
 const PUNCTUATION = '[,.;:!?()[\\]/|&+•·\\n、。，；：！？（）【】／＆＋・–—$€£¥]|\\s-(?=\\s)';
@@ -64,14 +64,22 @@ export function getSpelling(text: string): string {
     .replace(/[^\p{L}\p{M}]/gu, '');
 }
 
+const getWordKey = memoizeByKey((word: string) => createKey(word).replace(/[ .]/g, ''));
+
 export function tokenizeText(text: string): Token[] {
   // OCR reads the katakana length mark as the numeral one or as a dash.
   const correctedText = text.replace(/([\u30a1-\u30fa])[一-](?=[\u30a1-\u30fa]|$)/g, '$1ー');
-  return Array.from(correctedText.matchAll(TOKEN_PATTERN), (match) => {
+  const tokens: Token[] = [];
+  for (let match; (match = TOKEN_PATTERN.exec(correctedText));) {
     const [printedText, character, word, number] = match;
     const kind = character ? 'character' : word ? 'word' : number ? 'number' : 'punctuation';
     const key =
-      printedText === '\n' ? ',' : createKey(printedText).replace(word ? /[ .]/g : /\s/, '');
-    return { kind, key, start: match.index, end: match.index + printedText.length };
-  });
+      kind === 'word'
+        ? getWordKey(printedText)
+        : printedText === '\n'
+          ? ','
+          : createKey(printedText).trim();
+    tokens.push({ kind, key, start: match.index, end: match.index + printedText.length });
+  }
+  return tokens;
 }

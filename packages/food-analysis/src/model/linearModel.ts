@@ -6,19 +6,25 @@ export type Features = Map<string, number>;
 /** Per feature, one weight for each output. */
 export type LinearModel = Partial<Record<string, number[]>>;
 
-/** A map finds a freshly built feature name faster than an object does. */
-const getWeightMap = memoizeByKey((model: LinearModel) => new Map(Object.entries(model)));
+/** A map of typed arrays is faster to read than the parsed JSON. */
+const compileModel = memoizeByKey((model: LinearModel) => ({
+  weightsByFeature: new Map(
+    Object.entries(model).map(([name, weights = []]) => [name, new Float64Array(weights)])
+  ),
+  outputCount: Object.values(model)[0]?.length ?? 0,
+}));
 
 /** Returns the outputs of `model`. Features that it was not trained on have no effect. */
 export function predictOutputs(model: LinearModel, features: Features): number[] {
-  const outputs: number[] = [];
-  const weightMap = getWeightMap(model);
-  features.forEach((value, name) => {
-    const weights = weightMap.get(name) ?? [];
-    for (let outputIndex = 0; outputIndex < weights.length; outputIndex++) {
+  const { weightsByFeature, outputCount } = compileModel(model);
+  const outputs = new Array<number>(outputCount).fill(0);
+  for (const [name, value] of features) {
+    const weights = weightsByFeature.get(name);
+    if (!weights) continue;
+    for (let outputIndex = 0; outputIndex < outputCount; outputIndex++) {
       outputs[outputIndex] = (outputs[outputIndex] ?? 0) + (weights[outputIndex] ?? 0) * value;
     }
-  });
+  }
   return outputs;
 }
 

@@ -7,7 +7,7 @@ import { getNutritionFeatures } from '../model/features';
 import { predictOutputs, type LinearModel } from '../model/linearModel';
 import { sumNutrients, type Nutrients } from './nutrients';
 
-export interface NutritionModel {
+interface NutritionModel {
   /** One output per entry of `CORRECTED_NUTRIENTS`: log((actual + offset) / (recipe + offset)). */
   correction: LinearModel;
   /** One output: the likely relative error of the calorie estimate. */

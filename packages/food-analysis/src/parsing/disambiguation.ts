@@ -49,9 +49,9 @@ function resolveClaim(
   if (field === 'section' && word.key.length === 1 && previous?.key !== '(') word.claim = undefined;
   const isDelimiter = (other: Word | undefined) =>
     !other || other.kind === 'punctuation' || other.claim !== undefined;
-  const isLowerCaseMark = MARK_PATTERN.test(word.text) && word.claim?.diet !== undefined;
-  if (isLowerCaseMark && !isDelimiter(next) && !(isDelimiter(previous) && next?.operator))
-    word.claim = undefined;
+  const isDietMark = MARK_PATTERN.test(word.key) && word.claim?.diet !== undefined;
+  const isLeadingMark = isDelimiter(previous) && (word.text !== word.key || next?.operator);
+  if (isDietMark && !isDelimiter(next) && !isLeadingMark) word.claim = undefined;
   if (
     word.key === 'veggie' &&
     field === 'description' &&

@@ -23,7 +23,7 @@ export interface ParsedItem {
 }
 
 /** The menu's language outvotes one word of a field, but not two. */
-const MENU_LANGUAGE_VOTES = 1.2;
+const MENU_LANGUAGE_VOTES = 1.6;
 /** The most that the other fields of an item add to the votes of a field. */
 const ITEM_LANGUAGE_VOTES = 0.9;
 

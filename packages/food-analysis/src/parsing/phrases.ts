@@ -14,7 +14,7 @@ type Connector = OperatorId | 'sentence' | 'comma' | 'slash' | 'plus' | 'bracket
  * What a phrase says of its foods. `offered`: they come only on request. `uncertain`: the wording
  * leaves it open. `trace`: "may contain". `alternative`: a choice that the analysis did not take.
  */
-export type PhraseStatus = 'stated' | 'negated' | 'offered' | 'uncertain' | 'trace' | 'alternative';
+type PhraseStatus = 'stated' | 'negated' | 'offered' | 'uncertain' | 'trace' | 'alternative';
 
 /** A noun phrase: the words between two connectors or punctuation marks. */
 export interface Phrase {
