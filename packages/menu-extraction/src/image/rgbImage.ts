@@ -14,6 +14,10 @@ export interface RgbImage {
   height: number;
 }
 
+function createPipeline({ pixels, width, height }: RgbImage): Sharp {
+  return sharp(pixels, { raw: { width, height, channels: 3 } });
+}
+
 async function readPixels(pipeline: Sharp): Promise<RgbImage> {
   const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };
@@ -43,10 +47,13 @@ export function resizeImageArea(
   width: number,
   height: number
 ): Promise<RgbImage> {
-  const raw = { width: image.width, height: image.height, channels: 3 } as const;
   return readPixels(
-    sharp(image.pixels, { raw })
+    createPipeline(image)
       .extract({ left, top, width: right - left, height: bottom - top })
       .resize(width, height, { fit: 'fill' })
   );
+}
+
+export function rotateImage(image: RgbImage, clockwiseDegrees: number): Promise<RgbImage> {
+  return readPixels(createPipeline(image).rotate(clockwiseDegrees));
 }

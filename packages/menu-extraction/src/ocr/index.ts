@@ -4,7 +4,6 @@ import { decodeImage } from '../image/rgbImage';
 import type { TextPage } from '../textPage';
 import { createTextPage } from './createTextPage';
 import { detectRegions } from './detection/detectRegions';
-import { mergeRegions } from './detection/mergeRegions';
 import { getModels } from './inference/models';
 import { convertToGray } from './recognition/cropRegion';
 import { readPage } from './recognition/readPage';
@@ -44,11 +43,10 @@ export async function loadOcrModels(): Promise<void> {
 export async function recognizePage(file: Buffer): Promise<TextPage> {
   const image = await runStage('decoding', () => decodeImage(file));
   const { runDetector, runRecognizer } = await getModels();
-  const regions = await runStage('detection', async () =>
-    mergeRegions(await detectRegions(image, runDetector))
-  );
+  const detectTurnedRegions = (turnCount: number) => detectRegions(image, turnCount, runDetector);
+  const regions = await runStage('detection', () => detectTurnedRegions(0));
   const pageReading = await runStage('recognition', () =>
-    readPage(regions, createRegionReader(convertToGray(image), runRecognizer))
+    readPage(regions, createRegionReader(convertToGray(image), runRecognizer), detectTurnedRegions)
   );
   return runStage('styling and rectification', () => createTextPage(image, pageReading));
 }

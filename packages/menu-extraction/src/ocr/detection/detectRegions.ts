@@ -1,15 +1,28 @@
-import { resizeImageArea, type RgbImage } from '../../image/rgbImage';
+import { ScanError } from '@dishvane/core';
+
+import { calculateSum } from '../../collections';
+import { resizeImageArea, type RgbImage, rotateImage } from '../../image/rgbImage';
 import type { Box } from '../../textPage';
-import { getBounds, getCorners, type TextRegion } from '../geometry/textRegion';
+import {
+  getAspectRatio,
+  getBounds,
+  getCorners,
+  QUARTER_TURN,
+  rotatePoint,
+  type TextRegion,
+} from '../geometry/textRegion';
 import type { Detector } from '../inference/models';
 import { calculateWeightedQuantile } from '../statistics';
 import { extractRegions } from './extractRegions';
 import { hasLightText } from './hasLightText';
+import { mergeRegions } from './mergeRegions';
 
 const DETECTOR_STRIDE_PX = 32;
 const FIRST_PASS_PIXEL_COUNT = 880 ** 2;
 const SECOND_PASS_MAX_PIXEL_COUNT = 1400 ** 2;
 const MAX_ZOOM = 2;
+/** The most text on one page, as a sum of aspect ratios: about 15,000 Latin characters. */
+const MAX_TEXT_LENGTH = 6000;
 /** The detector merges or misses lines that are thinner than this in its input. */
 const MIN_THICKNESS_PX = 13;
 const TARGET_THICKNESS_PX = 18;
@@ -76,8 +89,8 @@ function getTextArea({ width, height }: RgbImage, regions: readonly TextRegion[]
   };
 }
 
-/** Finds the text lines of `image`. Small print is detected again at a higher resolution. */
-export async function detectRegions(image: RgbImage, runDetector: Detector): Promise<TextRegion[]> {
+/** Small print is detected again at a higher resolution. */
+async function detectFragments(image: RgbImage, runDetector: Detector): Promise<TextRegion[]> {
   const imageArea = { left: 0, top: 0, right: image.width, bottom: image.height };
   const zoom = calculateZoom(imageArea, FIRST_PASS_PIXEL_COUNT);
   const regions = await detectInArea(image, imageArea, zoom, runDetector);
@@ -96,4 +109,36 @@ export async function detectRegions(image: RgbImage, runDetector: Detector): Pro
     Math.min(maxZoom, TARGET_THICKNESS_PX / thickness),
     runDetector
   );
+}
+
+/**
+ * Finds the text lines of `image`, in which the page is rotated clockwise by `turnCount` × 90°.
+ *
+ * @throws ScanError with the code `invalid_image` if they exceed `MAX_TEXT_LENGTH`.
+ */
+export async function detectRegions(
+  image: RgbImage,
+  turnCount: number,
+  runDetector: Detector
+): Promise<TextRegion[]> {
+  const upright = turnCount === 0 ? image : await rotateImage(image, -90 * turnCount);
+  const fragments = await detectFragments(upright, runDetector);
+  if (calculateSum(fragments, getAspectRatio) > MAX_TEXT_LENGTH) {
+    throw new ScanError(
+      'invalid_image',
+      'This photo has too much text. Take one photo of each page.'
+    );
+  }
+  const rotation = turnCount * QUARTER_TURN;
+  return mergeRegions(fragments).map(({ center, angle, ...size }) => {
+    const { x, y } = rotatePoint(
+      { x: center.x - upright.width / 2, y: center.y - upright.height / 2 },
+      rotation
+    );
+    return {
+      center: { x: x + image.width / 2, y: y + image.height / 2 },
+      ...size,
+      angle: angle + rotation,
+    };
+  });
 }

@@ -2,7 +2,7 @@ import alphabet from '../../../models/recognizer-alphabet.json' with { type: 'js
 import { calculateMedian, calculateSum } from '../../collections';
 import type { RecognizerOutput } from '../inference/recognizerPool';
 import { type Candidate, listCandidates, STEPS_PER_FRAME } from './candidates';
-import { findBasePeaks, findGreedyPeaks } from './findPeaks';
+import { findBasePeaks, findPretrainedPeaks } from './findPeaks';
 
 export const FRAME_WIDTH_PX = 8;
 const MAX_CANDIDATE_COUNT = 8;
@@ -106,10 +106,7 @@ export function decodePretrainedGlyphs(
     ({ text, probability }) =>
       UNKNOWN_TO_PRETRAINED.test(text) && probability >= MIN_KEPT_PROBABILITY
   );
-  const frames = Array.from(output.pretrainedClasses, (_, frame) =>
-    listCandidates(output, 'pretrained', frame)
-  );
-  const pretrainedGlyphs = findGreedyPeaks(frames).flatMap(({ row: frame, ...base }) => {
+  const pretrainedGlyphs = findPretrainedPeaks(output).flatMap(({ row: frame, ...base }) => {
     const x = (frame + 0.5) * FRAME_WIDTH_PX;
     const nearGlyphs = glyphs.filter(
       (glyph) => glyph.text !== ' ' && Math.abs(glyph.x - x) < FRAME_WIDTH_PX

@@ -1,6 +1,12 @@
 import { calculateMedian, calculateSum } from '../../collections';
 import type { RecognizerOutput } from '../inference/recognizerPool';
-import { type Candidate, CJK_CHARACTER, countSteps, listCandidates } from './candidates';
+import {
+  type Candidate,
+  CJK_CHARACTER,
+  countSteps,
+  listCandidates,
+  STEPS_PER_FRAME,
+} from './candidates';
 
 /** Two glyphs are more than this share of the line's median pitch apart, unless they are narrow. */
 const MIN_PITCH_SHARE = 0.5;
@@ -9,13 +15,15 @@ const MIN_CJK_PITCH_STEPS = 5;
 /** The summed probability, over a step and two on each side, that reveals a missed glyph. */
 const MIN_MISSED_MASS = 0.2;
 const MIN_MISSED_PROBABILITY = 0.07;
+/** A CJK glyph is spread over more steps, and a real gap gives it almost no probability. */
+const MIN_MISSED_CJK_PROBABILITY = 0.02;
 
 interface Peak extends Candidate {
   row: number;
 }
 
 /** Decodes by greedy CTC: returns the most probable row of each run of one non-blank class. */
-export function findGreedyPeaks(rows: readonly Candidate[][]): Peak[] {
+function findGreedyPeaks(rows: readonly Candidate[][]): Peak[] {
   const peaks: Peak[] = [];
   rows.forEach(([best], row) => {
     if (!best?.text) return;
@@ -24,6 +32,23 @@ export function findGreedyPeaks(rows: readonly Candidate[][]): Peak[] {
     else if (best.probability > peaks.at(-1)!.probability) peaks[peaks.length - 1] = peak;
   });
   return peaks;
+}
+
+/** Returns the glyphs of PP-OCRv4's own prediction; each `row` is a frame. */
+export function findPretrainedPeaks(output: RecognizerOutput): Peak[] {
+  return findGreedyPeaks(
+    Array.from(output.pretrainedClasses, (_, frame) => listCandidates(output, 'pretrained', frame))
+  );
+}
+
+/** The head omits leader dots, but can take the few at the end of a crop for one period. */
+function endsInLeaderDot(peaks: readonly Peak[], output: RecognizerOutput): boolean {
+  if (peaks.at(-1)?.text !== '.') return false;
+  const lastGlyphFrame = (peaks.at(-2)?.row ?? 0) / STEPS_PER_FRAME;
+  return (
+    findPretrainedPeaks(output).filter(({ text, row }) => text === '.' && row > lastGlyphFrame)
+      .length > 1
+  );
 }
 
 function removeRepeatedPeaks(peaks: readonly Peak[], pitch: number): Peak[] {
@@ -44,7 +69,10 @@ function removeRepeatedPeaks(peaks: readonly Peak[], pitch: number): Peak[] {
 /** Returns the runner-up of each blank row where that class has enough mass nearby. */
 function listWeakPeaks(rows: readonly Candidate[][]): Peak[] {
   return rows.flatMap(([best, second], row) => {
-    if (best?.text || !second || second.probability < MIN_MISSED_PROBABILITY) return [];
+    if (best?.text || !second) return [];
+    if (CJK_CHARACTER.test(second.text) && second.probability >= MIN_MISSED_CJK_PROBABILITY)
+      return [{ ...second, row }];
+    if (second.probability < MIN_MISSED_PROBABILITY) return [];
     const nearCandidates = rows.slice(Math.max(0, row - 2), row + 3).flat();
     const mass = calculateSum(
       nearCandidates,
@@ -62,10 +90,12 @@ function addMissedPeaks(peaks: Peak[], rows: readonly Candidate[][], pitch: numb
     const neighbors = [peaks[index - 1], peaks[index]];
     const isDecimalPoint =
       /[.,]/.test(peak.text) && neighbors.every((other) => /\d/.test(other?.text ?? ''));
+    const isCjk = CJK_CHARACTER.test(peak.text);
+    const clearance = Math.max(isCjk ? MIN_CJK_PITCH_STEPS - 1 : 2, MIN_PITCH_SHARE * pitch);
     const hasRoom = neighbors.every((other) =>
       other
-        ? Math.abs(other.row - peak.row) > Math.max(2, MIN_PITCH_SHARE * pitch)
-        : CJK_CHARACTER.test(peak.text)
+        ? Math.abs(other.row - peak.row) > clearance
+        : isCjk && peak.probability >= MIN_MISSED_MASS
     );
     if (isDecimalPoint || (hasRoom && /[\p{L}\d]/u.test(peak.text))) peaks.splice(index, 0, peak);
   }
@@ -81,6 +111,7 @@ export function findBasePeaks(output: RecognizerOutput): number[] {
     listCandidates(output, 'base', step)
   );
   const peaks = findGreedyPeaks(rows);
+  if (endsInLeaderDot(peaks, output)) peaks.pop();
   const pitch = calculateMedian(peaks.slice(1).map(({ row }, index) => row - peaks[index]!.row));
   return addMissedPeaks(removeRepeatedPeaks(peaks, pitch), rows, pitch).map(({ row }) => row);
 }

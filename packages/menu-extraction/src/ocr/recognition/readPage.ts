@@ -1,5 +1,3 @@
-import { ScanError } from '@dishvane/core';
-
 import { calculateSum } from '../../collections';
 import {
   alignRegion,
@@ -15,8 +13,6 @@ import { isAlphanumeric, type Reading, type RegionReader } from './readRegion';
 import { splitStacks } from './splitStacks';
 import { listPageScripts } from './resolveScripts';
 
-/** The most text on one page, as a sum of aspect ratios: about 15,000 Latin characters. */
-const MAX_TEXT_LENGTH = 6000;
 const ORIENTATION_SAMPLE_COUNT = 16;
 const MIN_SAMPLE_ASPECT_RATIO = 2;
 /** An upright region that is narrower than this holds vertical text or one narrow glyph. */
@@ -95,17 +91,15 @@ function selectSamples(regions: readonly TextRegion[]): TextRegion[] {
   return candidates.filter((_, index) => index % stride === 0);
 }
 
-/** Determines which way up the page is, and reads all `regions`. */
+/**
+ * Determines which way up the page is, and reads its `regions`. The detector misses more on a turned
+ * page, so its regions are replaced by those of `detectTurnedRegions`.
+ */
 export async function readPage(
   regions: TextRegion[],
-  readRegion: RegionReader
+  readRegion: RegionReader,
+  detectTurnedRegions: (turnCount: number) => Promise<TextRegion[]>
 ): Promise<PageReading> {
-  if (calculateSum(regions, getAspectRatio) > MAX_TEXT_LENGTH) {
-    throw new ScanError(
-      'invalid_image',
-      'This photo has too much text. Take one photo of each page.'
-    );
-  }
   const readRegions = (subset: TextRegion[], angle: number): Promise<Reading[]> =>
     Promise.all(
       subset.map(async (region) => {
@@ -128,7 +122,10 @@ export async function readPage(
   const readings =
     pageAngle === skewAngle
       ? [...samples, ...(await readRegions(otherRegions, pageAngle))]
-      : await readRegions(regions, pageAngle);
+      : await readRegions(
+          await detectTurnedRegions(Math.round((pageAngle - skewAngle) / QUARTER_TURN)),
+          pageAngle
+        );
   const lineReadings = await splitStacks(readings, pageAngle, readRegion);
   return { pageAngle, readings: await retryDoubtfulReadings(lineReadings, readRegion) };
 }
