@@ -6,7 +6,8 @@ import { BEHAVIOR_KEY, STORE_PURCHASE_KEY, type FakeBillingBehavior } from '../d
 import type { ApiClient } from '../dev/server/apiClient';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
-import { analyzeSampleMenu, getSampleMenuPath, pickPhotos } from './support/scanning';
+import { getSampleMenuPath } from './support/sampleMenus';
+import { analyzeSampleMenu, pickPhotos } from './support/scanning';
 
 const MENU_PATH = getSampleMenuPath('thai-kitchen');
 const VERIFY_ROUTE = '**/billing/verify';
