@@ -78,7 +78,11 @@ export function listDishExclusions(
       namesFlavour ||
       owner.words.some(
         ({ food }) =>
-          food && head && (isKindOf(food, head.food.id) || isAlternativeTo(food, head.food))
+          food &&
+          head &&
+          (isKindOf(food, head.food.id) ||
+            isKindOf(head.food, food.id) ||
+            isAlternativeTo(food, head.food))
       );
     // A claim beside a noun such as "base" or "dressing" is about that part alone.
     const namesPart =

@@ -12,6 +12,8 @@ import { isHeadInitial, type Word, type WordList } from './words';
 
 /** Between romanized Japanese words, "no" means "of": "ebi no tempura". */
 const ROMAJI_PATTERN = /^(?:(?:[kgsztdnhbpmyrw]|sh|ch|ts|n[kgdz]|mp)?[aiueo])+n?$/;
+const MODAL_KEYS = ['may', 'might', 'can', 'could'];
+const MAX_MODAL_DISTANCE = 3;
 const HEAD_NOUNS: HeadNounRecord[] = headNounData;
 
 function findFoodsByKey(key: string): Food[] {
@@ -64,6 +66,15 @@ function resolveClaim(
   }
 }
 
+/** Reads "may sometimes contain" as "may contain". */
+function resolveTrace(word: Word, earlierWords: readonly Word[]): void {
+  if (
+    ['contain', 'include'].includes(word.key) &&
+    earlierWords.some(({ key }) => MODAL_KEYS.includes(key))
+  )
+    word.operator = 'trace';
+}
+
 /** In English, a soy burger is made of soy, but soy wings are seasoned with soy sauce. */
 function resolveSoy(word: Word, next: Word | undefined): void {
   const dish = next?.food;
@@ -110,6 +121,7 @@ export function disambiguateWords(wordList: WordList, field: Field, section: Wor
     const [previous, next] = [words[wordIndex - 1], words[wordIndex + 1]];
     resolveClaim(word, previous, next, field);
     resolveSoy(word, next);
+    resolveTrace(word, words.slice(Math.max(0, wordIndex - MAX_MODAL_DISTANCE), wordIndex));
     if (
       word.key === 'no' &&
       [previous, next].every((other) => ROMAJI_PATTERN.test(other?.key ?? ''))

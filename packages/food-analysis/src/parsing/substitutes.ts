@@ -57,7 +57,9 @@ function isMadeFrom(noun: Food, sense: Sense<unknown>, base: Food, isVeganDish: 
       base.id
     ) ||
     (isCut && isKindOf(base, ...PLANT_CUT_BASE_IDS));
+  // Outside English, a nut butter is often butter with nuts: "Forelle mit Mandelbutter".
   const mayBeSeasoned =
+    (noun.id === 'butter' && isKindOf(base, 'tree_nut') && sense.language !== 'en') ||
     (base.id === 'soy' && isCut && sense.language === 'en') ||
     ANIMAL_IDS.flatMap((id) => getFood(id) ?? []).some((animal) =>
       isNamedIn(animal, sense.name, sense.language)
