@@ -30,7 +30,11 @@ export function transformBox(matrix: Matrix, { left, top, right, bottom }: Box):
   const corners = [left, right].flatMap((x) =>
     [top, bottom].map((y) => transformPoint(matrix, x, y))
   );
-  const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
+  return getBoundingBox(corners);
+}
+
+export function getBoundingBox(points: readonly { x: number; y: number }[]): Box {
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
   return {
     left: Math.min(...xs),
     top: Math.min(...ys),

@@ -5,9 +5,9 @@ import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { calculateMean, calculateSum } from '../collections';
 import { getHeight, getWidth } from '../layout/geometry';
 import { recognizePage } from '../ocr';
-import type { Box, TextLine, TextPage } from '../textPage';
+import type { Box, TextPage } from '../textPage';
 import type { Glyph } from './glyphs';
-import { multiplyMatrices, transformBox } from './matrix';
+import { getBoundingBox, multiplyMatrices, transformBox } from './matrix';
 import type { PageContent } from './pageContent';
 import { createPageMatrix, createTextPage, UNMAPPED_CHARACTER_PATTERN } from './textLayer';
 
@@ -116,16 +116,6 @@ async function renderPage(
   return canvas.encode('jpeg', JPEG_QUALITY);
 }
 
-function getSourceBox({ sourceCorners = [] }: TextLine): Box {
-  const [xs, ys] = [sourceCorners.map(({ x }) => x), sourceCorners.map(({ y }) => y)];
-  return {
-    left: Math.min(...xs),
-    top: Math.min(...ys),
-    right: Math.max(...xs),
-    bottom: Math.max(...ys),
-  };
-}
-
 /** Returns the page's text layer, completed or replaced by what OCR reads on its rendering. */
 export async function recognizePdfPage(
   document: PDFDocumentProxy,
@@ -139,7 +129,7 @@ export async function recognizePdfPage(
   const textPage = createTextPage(content);
   const matrix = multiplyMatrices(createPageMatrix(content), [1 / scale, 0, 0, 1 / scale, 0, 0]);
   const addedLines = recognizedPage.lines.flatMap((line) => {
-    const box = transformBox(matrix, getSourceBox(line));
+    const box = transformBox(matrix, getBoundingBox(line.sourceCorners ?? []));
     const y = (box.top + box.bottom) / 2;
     const isInTextLayer = textPage.lines.some(
       ({ box: other }) =>
