@@ -73,6 +73,7 @@ describe('fields of the item', () => {
 
   it('keeps a side or a drink apart from the dish of its heading', () => {
     expect(analyzeItem('Fries', { section: 'Burgers' }).recipeIds).not.toContain('burger');
+    expect(listMeatIds(analyzeItem('Extra white rice', { section: 'Pork' }))).toEqual([]);
     expect(analyzeItem('Cola', { section: 'Pizza' }).course).toBe('drink');
   });
 

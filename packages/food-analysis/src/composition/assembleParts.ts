@@ -22,6 +22,10 @@ function selectFurtherMentions(mentions: readonly Mention[], head: Mention | und
   const hasOwnProtein = mentions.some(
     ({ role, phrase }) => role === 'protein' && phrase.field !== 'section'
   );
+  const isPlainSide =
+    head?.food.kind === 'ingredient' &&
+    isKindOf(head.food, 'rice', 'bread') &&
+    !head.phrase.words.some(({ modifier }) => modifier?.method);
   const seenKeys = new Set<string>();
   return mentions.filter((mention) => {
     const { food, phrase } = mention;
@@ -45,7 +49,9 @@ function selectFurtherMentions(mentions: readonly Mention[], head: Mention | und
       hasRole(food, 'protein') &&
       !isRecipe(food) &&
       !BROAD_SECTION_FOOD_IDS.includes(food.id) &&
-      !hasOwnProtein
+      !hasOwnProtein &&
+      !isPlainSide &&
+      head?.role !== 'drink'
     );
   });
 }

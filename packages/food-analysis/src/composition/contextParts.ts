@@ -17,7 +17,12 @@ const CUISINES_BY_LANGUAGE: Partial<Record<LanguageCode, CuisineId>> = {
   vi: 'vietnamese',
 };
 
-const COMPANION_IDS = { pasta: 'parmesan', noodle: 'soy_sauce', rice_noodle: 'soy_sauce' };
+const COMPANION_IDS = {
+  pasta: 'parmesan',
+  bread_roll: 'butter',
+  noodle: 'soy_sauce',
+  rice_noodle: 'soy_sauce',
+};
 
 /** Returns the cuisine that the language implies for a savoury dish without a known recipe. */
 export function getImpliedCuisine(
@@ -48,7 +53,9 @@ export function listCompanionParts(head: Mention | undefined): Part[] {
   if (!head) return [];
   return Object.entries(COMPANION_IDS)
     .flatMap(([foodId, companionId]) =>
-      isKindOf(head.food, foodId) ? (getFood(companionId) ?? []) : []
+      head.phrase.words.some(({ food }) => food && isKindOf(food, foodId))
+        ? (getFood(companionId) ?? [])
+        : []
     )
     .map((food) =>
       createPart(food, 0, { level: 'possible', source: 'cuisine', menuText: head.word.text })

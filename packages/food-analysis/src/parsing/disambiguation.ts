@@ -108,7 +108,12 @@ function resolveHeadNoun({ words, language }: WordList, section: WordList): void
     ({ termId, languages, contextIds }) =>
       termId === headNoun?.senses[0]?.value.id &&
       languages.includes(language) &&
-      (contextIds.length === 0 || contextFoods.some((food) => isKindOf(food, ...contextIds)))
+      (contextIds.length === 0 ||
+        contextFoods.some(
+          (food) =>
+            isKindOf(food, ...contextIds) ||
+            (contextIds.includes('meat') && containsFood(food, 'meat'))
+        ))
   );
   if (headNoun && record) assignFood(headNoun, getFood(record.foodId));
 }
