@@ -10,7 +10,7 @@ import { useStyles, type Theme } from '@/theme';
 import { Combinations } from './Combinations';
 import { DishList } from './DishList';
 import { EmptyResults } from './EmptyResults';
-import { FilterSheet } from './FilterSheet';
+import { FilterForm } from './FilterForm';
 import { RestaurantTitle } from './RestaurantTitle';
 import {
   countActiveFilters,
@@ -23,6 +23,7 @@ import {
   type ResultTab,
 } from './resultRows';
 import { ScanNotices } from './ScanNotices';
+import { Sheet } from './Sheet';
 
 const TAB_LABELS: [ResultTab, string][] = [
   ['topPicks', 'Top picks'],
@@ -54,6 +55,7 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
     ({ id, scanId }: Dish) => navigation.navigate('DishDetail', { dishId: id, scanId }),
     [navigation]
   );
+  const closeFilter = useCallback(() => setIsFilterOpen(false), []);
   const openFilter = () => {
     Keyboard.dismiss();
     setIsFilterOpen(true);
@@ -147,12 +149,9 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
         />
       </Screen>
       {isFilterOpen && (
-        <FilterSheet
-          filter={filter}
-          matchCount={dishesByTab.all.length}
-          onChange={changeFilter}
-          onClose={() => setIsFilterOpen(false)}
-        />
+        <Sheet label="Filter" onClose={closeFilter}>
+          <FilterForm filter={filter} matchCount={dishesByTab.all.length} onChange={changeFilter} />
+        </Sheet>
       )}
     </View>
   );
