@@ -47,8 +47,8 @@ function describeFit(
 
   const fit = summary || `within your ${profile.calorieTarget === null ? 'diet' : 'calories'}`;
   if (like) return `${fit}, with ${like.clause}`;
-  const subject = formatList(listMainIngredientNames(analysis).slice(0, 2));
-  return subject ? `${subject}: ${fit}` : fit;
+  const mainFoods = formatList(listMainIngredientNames(analysis).slice(0, 2));
+  return mainFoods ? `${fit}, with ${mainFoods}` : fit;
 }
 
 /** Returns the one line on a dish card: the fact that decided its verdict. */

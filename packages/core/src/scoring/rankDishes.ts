@@ -77,13 +77,20 @@ function createSimilarityMeasure(likedDishes: readonly LikedDish[]) {
   };
 }
 
-/** An unknown word in the name makes the estimate unreliable, even where it caps no score. */
-function getUncertaintyLevel({ name, isRecognized, uncertainties, analysis }: ScoredDish): number {
+/** An unknown word in the name or heading makes the estimate unreliable, even without a cap. */
+function getUncertaintyLevel({
+  name,
+  section,
+  isRecognized,
+  uncertainties,
+  analysis,
+}: ScoredDish): number {
   if (!isRecognized) return 3;
   if (uncertainties.length > 0) return 2;
-  return Number(
-    analysis.hasUnreadText || analysis.unknownWords.some((word) => name.includes(word))
+  const hasUnknownTitle = analysis.unknownWords.some(
+    (word) => name.includes(word) || section?.includes(word)
   );
+  return Number(analysis.hasUnreadText || hasUnknownTitle);
 }
 
 /** Returns `dishes` best first: by score, then certainty, then fit with goal, macros and habits. */

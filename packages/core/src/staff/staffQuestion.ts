@@ -37,10 +37,12 @@ export function buildStaffQuestion(
   getFoodName: FoodNameLookup
 ): string[] {
   const phrases = STAFF_PHRASES[language];
-  // A restriction such as "gluten" resolves to an allergen alone, which has no food name.
+  // A restriction that resolves to an allergen alone has no food name to list.
   const allergenNames = [
     ...profile.allergens,
-    ...profile.restrictionTerms.flatMap(({ allergens }) => allergens),
+    ...profile.restrictionTerms.flatMap(({ foodIds, allergens }) =>
+      foodIds.length > 0 ? [] : allergens
+    ),
   ].map((allergen) => phrases.allergens[allergen]);
   const restrictedNames = profile.restrictionTerms.flatMap((term) => [
     ...term.foodIds.map((foodId) => getFoodName(foodId, language)),
