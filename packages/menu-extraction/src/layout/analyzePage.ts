@@ -73,6 +73,7 @@ function isOnNameRow({ block, segment }: PriceCandidate): boolean {
 /** Assigns the most probable pairs first. Two items share a price only on strong evidence. */
 function assignPrices(classifier: Classifier, candidates: PriceCandidate[]): PageLayout['prices'] {
   const prices: PageLayout['prices'] = new Map();
+  const names = new Set(candidates.map(({ block }) => block.name));
   const usedSegments = new Set<Segment>();
   const scoredCandidates = candidates
     .map((candidate) => ({
@@ -93,6 +94,7 @@ function assignPrices(classifier: Classifier, candidates: PriceCandidate[]): Pag
       ) &&
         segment.prices.some(isExplicitPrice) &&
         !usedSegments.has(segment));
+    if (segment !== block.name && names.has(segment)) continue;
     if (
       segment.prices[0]?.isSurcharge ||
       (segment !== block.name && segment.profile.startsWithAddOn)

@@ -5,7 +5,7 @@ import type { PageLayout } from './analyzePage';
 import type { ItemBlock } from './itemBlocks';
 import { getRoleProbability, MEMBER_ROLES } from './roles';
 import type { Segment } from './segments';
-import { isLegendLine, isWarningLine } from './selectRoles';
+import { isLegendLine, isStatementLine, isWarningLine } from './noteLines';
 
 const MIN_DOUBT_PROBABILITY = 0.12;
 const MIN_ATTACHMENT_PROBABILITY = 0.3;
@@ -36,7 +36,12 @@ export function findDoubtfulLines({
     const probability = calculateSum(MEMBER_ROLES, (role) =>
       getRoleProbability(probabilities, segment, role)
     );
-    if (probability < MIN_DOUBT_PROBABILITY || isLegendLine(segment) || isWarningLine(segment))
+    if (
+      probability < MIN_DOUBT_PROBABILITY ||
+      isLegendLine(segment) ||
+      isStatementLine(segment) ||
+      isWarningLine(segment)
+    )
       continue;
     const link = findLink(segment);
     if (!link || link.probability < MIN_DOUBT_PROBABILITY) continue;

@@ -1,10 +1,11 @@
 import type { Box } from '../textPage';
 import { getGapEm } from './features/relations';
 import { getUnionBox, isSameRow } from './geometry';
+import { isLegendLine, isStatementLine, isWarningLine } from './noteLines';
 import { findRowPartners } from './pairedColumns';
 import { getRoleProbability, MEMBER_ROLES, type Role, type RoleProbabilities } from './roles';
 import { getOwnPrice, getWordNeighbor, type Segment } from './segments';
-import { completesHyphenatedWord, isLegendLine, isWarningLine, selectRoles } from './selectRoles';
+import { completesHyphenatedWord, selectRoles } from './selectRoles';
 
 /** The segments of one dish or drink. */
 export interface ItemBlock {
@@ -65,9 +66,17 @@ export function buildItemBlocks(
     if (segment.profile.letterCount < 2) {
       return segment.text === '' && segment.prices.length > 0 ? undefined : findMarkParent(segment);
     }
-    if (role === 'name' || isLegendLine(segment)) return undefined;
+    if (role === 'name' || isLegendLine(segment) || isStatementLine(segment)) return undefined;
     if (rowPartners.has(segment)) return rowPartners.get(segment);
     if (completesHyphenatedWord(segment)) return segment.above;
+    // A warning between two items concerns the first of them.
+    const precedesItem = roles[segment.below?.index ?? -1] === 'name';
+    if (
+      isWarningLine(segment) &&
+      precedesItem &&
+      getGapEm(segment, segment.above) < MAX_MARK_GAP_EM
+    )
+      return segment.above;
     const minProbability = isWarningLine(segment)
       ? MIN_NOTE_LINK_PROBABILITY
       : MIN_LINK_PROBABILITIES[role];

@@ -1,7 +1,7 @@
 import { calculateMean, calculateSum } from '../collections';
 import type { PageLayout } from './analyzePage';
 import { getHeight, getWidth } from './geometry';
-import { getRowPrice, type Segment } from './segments';
+import { getRowPrice, MAX_SEGMENT_COUNT, type Segment } from './segments';
 
 const MIN_READABLE_CONFIDENCE = 0.6;
 const MIN_RELIABLE_CONFIDENCE = 0.8;
@@ -35,7 +35,8 @@ export function isMisreadName({ line, profile }: Segment): boolean {
 
 /** Returns whether a retake would probably show items or text that `layout` lacks. */
 export function isHardToRead({ segments, blocks, prices }: PageLayout): boolean {
-  if (segments.every(({ line }) => line.text === '')) return true;
+  if (segments.length >= MAX_SEGMENT_COUNT || segments.every(({ line }) => line.text === ''))
+    return true;
   if (blocks.some((block) => prices.has(block) && isMisreadName(block.name))) return true;
   if (
     blocks.length > 0 &&

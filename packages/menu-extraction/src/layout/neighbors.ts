@@ -1,4 +1,4 @@
-import { getCenterX, getCenterY, getOverlapX, getRowOverlap, isSameRow } from './geometry';
+import { getCenterX, getOverlapX, getRowOverlap, isSameRow } from './geometry';
 import type { Segment } from './segments';
 
 /** Residual skew shifts a distant price by this fraction of a line without moving it to another row. */

@@ -24,7 +24,7 @@ const MAX_SECTION_NOTE_COUNT = 3;
 const MIN_TITLE_PROBABILITY = 0.5;
 const MIN_TITLE_CONFIDENCE = 0.75;
 
-export interface PageDraft {
+interface PageDraft {
   title: string | null;
   items: DraftItem[];
   notes: DraftNote[];

@@ -11,7 +11,7 @@ import { splitAtGutters } from './splitAtGutters';
 import { rotateVerticalText } from './verticalText';
 
 /** Neighbour search is quadratic in a page's segments. A dense menu page has about 400. */
-const MAX_SEGMENT_COUNT = 1500;
+export const MAX_SEGMENT_COUNT = 900;
 const MAX_LINE_LENGTH = 400;
 const MIN_FONT_SIZE_SHARE = 0.55;
 /** The first price of "7.998.99", where OCR lost the space between two size columns. */
@@ -193,7 +193,7 @@ function normalizeLine(line: TextLine): TextLine {
 /** Splits the lines of `page` into segments, ordered from top to bottom, and links neighbours. */
 export function createSegments(page: TextPage): Segment[] {
   const lines = page.lines
-    .slice(0, MAX_SEGMENT_COUNT)
+    .slice(0, 2 * MAX_SEGMENT_COUNT)
     .map(normalizeLine)
     .filter(({ text }) => !MISREAD_LEADER_PATTERN.test(text));
   const segments = joinFragments(splitAtGutters(rotateVerticalText({ ...page, lines })))

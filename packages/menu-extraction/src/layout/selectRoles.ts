@@ -1,9 +1,9 @@
 import { calculateSum, findMinimum } from '../collections';
 import { startsWithCue } from '../text/cues';
-import { isLegendText } from '../text/legend';
 import { isExplicitPrice } from '../text/prices';
 import { describePriceCadence } from './features/priceCadence';
 import { getGapEm, getStyleDistance } from './features/relations';
+import { isLegendLine, isStatementLine, isWarningLine } from './noteLines';
 import {
   getRoleProbability,
   MEMBER_ROLES,
@@ -33,15 +33,6 @@ export function completesHyphenatedWord(segment: Segment): boolean {
   );
 }
 
-export function isLegendLine({ profile, text }: Segment): boolean {
-  return profile.legendEntryCount > 0 && isLegendText(text);
-}
-
-/** Returns whether `segment` warns of allergens in general, unlike "Allergens: milk" under a dish. */
-export function isWarningLine({ profile }: Segment): boolean {
-  return profile.hasWarning && !/^\W?al+erg\w+ ?:/.test(profile.foldedText);
-}
-
 function selectProbableRole(
   segment: Segment,
   probabilities: RoleProbabilities,
@@ -49,7 +40,7 @@ function selectProbableRole(
 ): Role {
   const { profile } = segment;
   const isNote =
-    (isLegendLine(segment) || isWarningLine(segment)) &&
+    (isLegendLine(segment) || isStatementLine(segment) || isWarningLine(segment)) &&
     !getOwnPrice(segment)?.prices.some(isExplicitPrice);
   if (profile.letterCount < 2 || isNote) return 'other';
   if (completesHyphenatedWord(segment)) return 'continuation';

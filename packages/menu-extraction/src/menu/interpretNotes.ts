@@ -13,7 +13,7 @@ const MIN_NOTICE_LETTER_COUNT = 14;
 const STEM_LENGTH = 4;
 
 /** A statement of ingredients, such as "All curries are served with naan". */
-export interface SharedStatement {
+interface SharedStatement {
   text: string;
   appliesTo: (item: DraftItem) => boolean;
 }

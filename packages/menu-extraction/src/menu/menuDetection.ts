@@ -1,11 +1,13 @@
 import { foldText } from '@dishvane/core';
-import { getFoodTextFeatures } from '@dishvane/food-analysis';
+import { getFoodTextFeatures, isKnownWord } from '@dishvane/food-analysis';
 
 import { extractAnnotations } from '../text/annotations';
-import { type Cue, findCues, hasOnlyCues } from '../text/cues';
+import { type Cue, findCues, hasCue, hasOnlyCues, startsWithCue } from '../text/cues';
 import { parsePriceValue } from '../text/prices';
 import type { DraftItem } from './menuDraft';
 
+const MANY_CUES_COUNT = 4;
+const MAX_TOTAL_WORD_COUNT = 3;
 const MIN_FOOD_COVERAGE = 0.3;
 const MIN_PRICED_FOOD_SHARE = 0.25;
 const MIN_UNPRICED_FOOD_SHARE = 0.5;
@@ -45,27 +47,72 @@ function namesDish({ name, description = '', section }: DraftItem): boolean {
   );
 }
 
+function isTotalLabel(text: string): boolean {
+  return (
+    startsWithCue(foldText(text), 'receipt') &&
+    text.split(' ').length <= MAX_TOTAL_WORD_COUNT &&
+    getFoodTextFeatures(text).foodCoverage <= MIN_FOOD_COVERAGE
+  );
+}
+
+function countCues(rows: readonly TextRow[], cue: Cue): number {
+  return new Set(findCues(foldText(rows.map((row) => row.text).join(' | ')), cue)).size;
+}
+
+function isReceipt(rows: readonly TextRow[], pricedFoods: readonly DraftItem[]): boolean {
+  const getValue = ({ price }: Pick<TextRow, 'price'>) => parsePriceValue(price ?? '') || 0;
+  const totalRows = rows.filter(({ text, price }) => price && isTotalLabel(text));
+  if (totalRows.some((row) => pricedFoods.every((item) => getValue(item) <= getValue(row))))
+    return true;
+  // On a crumpled receipt, an amount often lies off its label's row.
+  const labelRows = rows.filter(
+    ({ text }) => hasOnlyCues(foldText(text), 'receipt') && !hasCue(foldText(text), 'orderForm')
+  );
+  const repeatedCount = pricedFoods.filter(
+    (item, index) =>
+      item.name === pricedFoods[index - 1]?.name && item.price === pricedFoods[index - 1]?.price
+  ).length;
+  const cueCount = countCues(rows, 'receipt');
+  const signalCount =
+    countCues([...totalRows, ...labelRows], 'receipt') +
+    Number(repeatedCount >= 2) +
+    Number(cueCount >= MANY_CUES_COUNT);
+  return signalCount >= 2 || cueCount >= 2 * MANY_CUES_COUNT;
+}
+
+function isRecipeOrLabel(
+  rows: readonly TextRow[],
+  items: readonly DraftItem[],
+  pricedFoods: readonly DraftItem[]
+): boolean {
+  const cueCount = Math.max(countCues(rows, 'recipe'), countCues(rows, 'packaging'));
+  const describedCount = items.filter(
+    (item) => item.description && getFoodTextFeatures(item.name).dishTermCount > 0
+  ).length;
+  if (cueCount <= Math.max(pricedFoods.length, describedCount - 1)) return false;
+  if (pricedFoods.length > 0) return cueCount >= MANY_CUES_COUNT;
+  const amountCount = rows.filter(({ text }) => /^[\d½¼¾]/.test(text)).length;
+  return Math.max(cueCount, amountCount) >= MANY_CUES_COUNT - 1;
+}
+
 /** Returns whether `rows` are a receipt, a recipe or a package label, which name foods too. */
 export function isOtherDocument(rows: readonly TextRow[], items: readonly DraftItem[]): boolean {
-  const foldedText = foldText(rows.map((row) => row.text).join(' | '));
-  const countCues = (cue: Cue) => new Set(findCues(foldedText, cue)).size;
-  const getValue = ({ price }: Pick<TextRow, 'price'>) => parsePriceValue(price ?? '') || 0;
-  const totalRows = rows.filter(
-    ({ text, price }) => price && /\p{L}{2}/u.test(text) && hasOnlyCues(foldText(text), 'receipt')
+  const pricedFoods = items.filter(
+    (item) => item.price && namesFood(item) && !startsWithCue(foldText(item.name), 'recipe')
   );
-  const pricedFoods = items.filter((item) => item.price && namesFood(item));
-  const hasGrandTotal = totalRows.some((row) =>
-    pricedFoods.every((item) => getValue(item) <= getValue(row))
+  return isReceipt(rows, pricedFoods) || isRecipeOrLabel(rows, items, pricedFoods);
+}
+
+/** Returns whether `item` alone proves a menu, unlike a shop's name beside its house number. */
+function isCertainItem(item: DraftItem): boolean {
+  const { name, description = '', price } = item;
+  if (hasCodeList(item) || /\D/.test(price ?? '')) return true;
+  const text = `${name} ${description}`.trim();
+  return (
+    Boolean(price) &&
+    getFoodTextFeatures(text).foodCoverage > 2 * MIN_FOOD_COVERAGE &&
+    (/[^a-z]/i.test(text) || isKnownWord(text))
   );
-  if (
-    hasGrandTotal ||
-    totalRows.length >= 2 ||
-    countCues('receipt') >= (totalRows.length > 0 ? 4 : 7)
-  )
-    return true;
-  const minCueCount = pricedFoods.length === 0 ? 3 : 4;
-  const cueCount = Math.max(countCues('recipe'), countCues('packaging'));
-  return cueCount >= minCueCount && cueCount > pricedFoods.length;
 }
 
 /** Returns whether `items` are dishes and drinks, and not the entries of some other list. */
@@ -77,7 +124,7 @@ export function isMenu(items: readonly DraftItem[]): boolean {
   if (!(foodShare >= MIN_UNPRICED_FOOD_SHARE)) return false;
   const dishCount = foods.filter(namesDish).length;
   return (
-    pricedCount >= foods.length / 2 ||
+    (pricedCount >= foods.length / 2 && foods.some(isCertainItem)) ||
     (dishCount >= 2 &&
       dishCount >= foods.length / 3 &&
       (foods.length >= MIN_RELIABLE_FOOD_COUNT || foodShare === 1))

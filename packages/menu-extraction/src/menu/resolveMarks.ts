@@ -45,7 +45,7 @@ export interface MarkContext {
   hasNumberCodes: boolean;
 }
 
-export interface ResolvedMarks {
+interface ResolvedMarks {
   printedAllergens: PrintedAllergen[];
   dietMarks: string[];
   /** Bracketed numbers that are piece counts. */

@@ -6,7 +6,7 @@ export interface MarkGroup {
   codes: string[];
 }
 
-export interface Annotations {
+interface Annotations {
   /** The text without `marks` and `quantities`. */
   text: string;
   marks: MarkGroup[];
@@ -35,6 +35,9 @@ const TRAILING_PATTERNS = [
   String.raw`(?<=^| |\p{Ll}(?=[A-Z\d]))(?:${SHORT_CODE})(?:(?:, ?|(?<=[A-Z])[/|](?=[A-Z]))(?:${SHORT_CODE})){1,15}`,
   String.raw`(?<=^|\p{Ll} ?)A(?:[,. ] ?[B-R]){1,8}`,
 ].map((source) => new RegExp(`${source}$`, 'u'));
+/** Ascending letters such as "ACG". DOP and AOP are designations of origin. */
+const UNSEPARATED_CODES_PATTERN =
+  /(?<=\p{Ll} ?)(?![AD]OP$)(?=[A-R]{2})A?B?C?D?E?F?G?H?L?M?N?O?P?R?$/u;
 const SINGLE_CODE_PATTERN = /(?<=^| )(?:[A-Z]{1,2}|[a-z]|\d{1,2})$|[*†‡]{1,3}/g;
 /** "2 x", "x 2" and litres without a unit. */
 const UNITLESS_QUANTITY_PATTERN = /^\d{1,2} ?[x×] |(?<= )(?:[x×] ?\d{1,2}|0[.,]\d{1,2})$/g;
@@ -93,6 +96,11 @@ export function extractMarks(
       )
       .trim();
   }
+  text = text.replace(UNSEPARATED_CODES_PATTERN, (letters) => {
+    if (!/^A[CG]/.test(letters) && ![...letters].every(isLegendCode)) return letters;
+    marks.push({ printedText: letters, codes: [...letters] });
+    return '';
+  });
   text = text.replace(SINGLE_CODE_PATTERN, (code) =>
     isLegendCode(code) ? removeMarks(code) : code
   );

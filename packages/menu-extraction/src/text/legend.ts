@@ -4,7 +4,7 @@ import { findAllergensInText } from '@dishvane/food-analysis';
 import { hasCue } from './cues';
 
 /** The meaning of one code. An entry with neither allergens nor a diet is an additive. */
-export interface LegendEntry {
+interface LegendEntry {
   code: string;
   meaning: string;
   allergens: AllergenId[];

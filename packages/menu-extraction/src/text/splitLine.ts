@@ -3,6 +3,7 @@ import { foldText } from '@dishvane/core';
 import { extractAnnotations } from './annotations';
 import { convertToHalfWidth, countLetters, getBracketDepth } from './characters';
 import { endsWithCue, hasOnlyCues, removeFinalCue } from './cues';
+import { isLegendText } from './legend';
 import { findPriceTokens, isExplicitPrice, type PriceToken } from './prices';
 import { QUANTITY_PATTERN } from './quantities';
 
@@ -147,7 +148,7 @@ export function splitLine(line: string): LinePart[] {
     const end = group.end + (PRICE_UNIT_PATTERN.exec(plainLine.slice(group.end))?.[0].length ?? 0);
     const after = plainLine.slice(end);
     const isLast = isPriceSuffix(after, isExplicit);
-    if (!(isLast || isExplicit || isInnerPrice(before, after))) continue;
+    if (!(isLast || isExplicit || (isInnerPrice(before, after) && !isLegendText(line)))) continue;
     parts.push(createPart(line, start, isLast ? line.length : end, group));
     start = isLast ? line.length : end;
   }

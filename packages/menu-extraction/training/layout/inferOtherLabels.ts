@@ -1,4 +1,4 @@
-import { getGapEm, getStyleDistance } from '../../src/layout/features/relations';
+import { getGapEm } from '../../src/layout/features/relations';
 import { getAlignmentOffset } from '../../src/layout/geometry';
 import { ROLES } from '../../src/layout/roles';
 import { getRowPrice, type Segment } from '../../src/layout/segments';

@@ -148,6 +148,31 @@ describe('layout', () => {
     ]);
   });
 
+  it('gives a statement below the last dish to every dish', () => {
+    const statement = 'All dishes are cooked in peanut oil';
+    const menu = parseRows(['Tomato soup 5.50', 'Green salad 6.00', statement]);
+    expect(listValues(menu, 'sharedStatements')).toEqual([[statement], [statement]]);
+  });
+
+  it('keeps a warning between two dishes with the first', () => {
+    const menu = parseRows([
+      '* Brownie 5.50',
+      '> Not suitable for nut allergy sufferers',
+      '* Sorbet 4.00',
+    ]);
+    expect(listValues(menu, 'description')).toEqual(['Not suitable for nut allergy sufferers', '']);
+  });
+
+  it.each([[['1 Gluten 3 Ei 7 Milch 9 Sellerie']], [['1 Gluten', '3 Ei', '7 Milch']]])(
+    'reads the legend %j',
+    (legendRows) => {
+      const menu = parseRows(['Spätzle 1,3,7 9,50', ...legendRows]);
+      expect(menu.items).toMatchObject([
+        { name: 'Spätzle', printedAllergens: Array(3).fill({ level: 'stated' }) },
+      ]);
+    }
+  );
+
   it('restores a decimal separator that OCR lost', () => {
     const menu = parseRows(
       [...STARTER_ROWS, ...CURRY_ROWS].map((row) => row.replace('6.50', '650'))
@@ -230,6 +255,12 @@ describe('doubt', () => {
         'Cash\t20.00',
       ],
     ],
+    ['a bill', ['2 x Pils\t7,80', '1 x Schnitzel\t15,90', '1 x Salat\t6,50', 'Summe EUR\t30,20']],
+    [
+      'a receipt with displaced totals',
+      ['Bacon\t4.99', 'Heavy cream\t3.39', 'Almond butter\t9.99', '\t18.37', 'TAX', 'BAL'],
+    ],
+    ['a slogan with a house number', ['! Never Duplicated 99', 'The best cafe on Walnut Street']],
     [
       'a recipe',
       [

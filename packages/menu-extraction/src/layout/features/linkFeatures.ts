@@ -10,7 +10,7 @@ import { summarizeSegment } from './segmentFeatures';
 const SEARCH_WINDOW = 24;
 const NO_PROBABILITIES = ROLES.map(() => -1);
 
-export interface LinkCandidate {
+interface LinkCandidate {
   parent: Segment;
   features: FeatureVector;
 }

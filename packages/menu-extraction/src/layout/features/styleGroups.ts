@@ -10,7 +10,7 @@ const COLUMN_REACH_EM = 15;
 const PRIOR_WEIGHT = 0.05;
 
 /** Other segments, weighted by their similarity to one segment. */
-export interface PeerGroup {
+interface PeerGroup {
   indexes: number[];
   weights: number[];
   totalWeight: number;

@@ -12,7 +12,7 @@ import phrases from './phrases.json' with { type: 'json' };
  * phrases.json lists alternatives, separated by "|", with placeholders: {d} a dish, {i} an
  * ingredient, {l} a list of them, {x} an unknown word, {n} a number and {p} a price.
  */
-export type PhraseKind = keyof (typeof phrases)['en'];
+type PhraseKind = keyof (typeof phrases)['en'];
 export type PhraseWriter = ReturnType<typeof createPhraseWriter>;
 
 const foodFileSchema = z.record(

@@ -17,7 +17,7 @@ export type PrintedRun = Pick<PlacedWord, 'text' | 'style' | 'left' | 'baseline'
   right?: number;
 };
 
-export interface PrintedPage {
+interface PrintedPage {
   width: number;
   height: number;
   backgroundColor: TextLine['backgroundColor'];
