@@ -17,6 +17,8 @@ const MIN_MISSED_MASS = 0.2;
 const MIN_MISSED_PROBABILITY = 0.07;
 /** A CJK glyph is spread over more steps, and a real gap gives it almost no probability. */
 const MIN_MISSED_CJK_PROBABILITY = 0.02;
+/** The margin at the end of a crop, which lies beyond the text that the detector found. */
+const MARGIN_STEP_COUNT = 3;
 
 interface Peak extends Candidate {
   row: number;
@@ -43,8 +45,11 @@ export function findPretrainedPeaks(output: RecognizerOutput): Peak[] {
 
 /** The head omits leader dots, but can take the few at the end of a crop for one period. */
 function endsInLeaderDot(peaks: readonly Peak[], output: RecognizerOutput): boolean {
-  if (peaks.at(-1)?.text !== '.') return false;
-  const lastGlyphFrame = (peaks.at(-2)?.row ?? 0) / STEPS_PER_FRAME;
+  const [lastGlyph, dot] = peaks.slice(-2);
+  if (!lastGlyph || dot?.text !== '.') return false;
+  if (/\p{L}/u.test(lastGlyph.text) && dot.row >= countSteps(output) - MARGIN_STEP_COUNT)
+    return true;
+  const lastGlyphFrame = lastGlyph.row / STEPS_PER_FRAME;
   return (
     findPretrainedPeaks(output).filter(({ text, row }) => text === '.' && row > lastGlyphFrame)
       .length > 1

@@ -19,11 +19,11 @@ const MIN_SAMPLE_ASPECT_RATIO = 2;
 const MAX_VERTICAL_ASPECT_RATIO = 0.7;
 const MIN_GLYPH_ASPECT_RATIO = 0.4;
 /** A line with a less probable glyph is read again. */
-const MIN_SETTLED_PROBABILITY = 0.7;
+const MIN_SETTLED_PROBABILITY = 0.8;
 /** A glyph of this probability makes a reading neither better nor worse. */
 const NEUTRAL_PROBABILITY = 0.5;
-/** Limits second readings per page, as a sum of aspect ratios. */
-const RETRY_BUDGET = 60;
+/** Limits second readings, as a sum of aspect ratios. Each unit of text on the page lowers it. */
+const RETRY_BUDGET = { max: 100, min: 15, decrease: 0.2 };
 
 export interface PageReading {
   /** The direction of the page's x axis in the image, in radians. */
@@ -68,7 +68,11 @@ function isDoubtful({ glyphs }: Reading): boolean {
 /** Reads doubtful lines again at a higher resolution, shortest first: names and prices are short. */
 function retryDoubtfulReadings(readings: Reading[], readRegion: RegionReader): Promise<Reading[]> {
   const isLatinPage = listPageScripts(readings).size === 1;
-  let remainingBudget = RETRY_BUDGET;
+  const textLength = calculateSum(readings, ({ region }) => getAspectRatio(region));
+  let remainingBudget = Math.max(
+    RETRY_BUDGET.min,
+    RETRY_BUDGET.max - RETRY_BUDGET.decrease * textLength
+  );
   return Promise.all(
     readings
       .toSorted((left, right) => left.crop.width - right.crop.width)

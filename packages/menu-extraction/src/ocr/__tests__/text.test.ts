@@ -1,0 +1,107 @@
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+
+import { recognizePage } from '..';
+import { parseTextPages } from '../../layout/parseTextPages';
+import { createRun, FONT_SIZE_PX, groupRows, renderRuns } from './renderLines';
+
+async function recognizeRuns(runs, fontFamily) {
+  return recognizePage(await renderRuns(runs, fontFamily));
+}
+
+describe('scripts', () => {
+  it.each([
+    ['English', ['Fish & chips £12.50', "Shepherd's pie $14"]],
+    ['Spanish', ['Champiñones al ajillo', 'Jamón ibérico 18,50 €']],
+    ['French', ['Crème brûlée', 'Salade niçoise', 'Bœuf bourguignon']],
+    ['German', ['Käsespätzle (A,C,G)', 'Gemüse mit Erdnusssoße']],
+    ['Italian', ['Tiramisù al caffè', 'Baccalà mantecato']],
+    ['Portuguese', ['Camarão com limão', 'Pão de queijo', 'Açaí com granola']],
+    ['Dutch', ['Kipsaté met pindasaus', 'Broodje kroket']],
+    ['Turkish', ['Mercimek çorbası', 'Kuzu şiş', 'Yoğurtlu köfte']],
+    ['Vietnamese', ['Phở bò tái 45.000đ', 'Gỏi cuốn tôm thịt', 'Cơm sườn nướng']],
+    ['Russian', ['Борщ со сметаной', 'Салат с орехами', 'ПЕЛЬМЕНИ']],
+    ['Greek', ['Χωριάτικη σαλάτα', 'Γαρίδες σαγανάκι', 'ΜΟΥΣΑΚΑΣ']],
+    ['Thai', ['ต้มยำกุ้ง', 'ข้าวผัดปู', 'แกงเขียวหวานไก่']],
+    ['simplified Chinese', ['宫保鸡丁 38元', '鱼香肉丝', '虾仁炒饭']],
+    ['traditional Chinese', ['紅燒牛肉麵', '滷肉飯', '蝦仁水餃']],
+    ['Japanese', ['味噌ラーメン 850円', '鶏の唐揚げ', 'えびの天ぷら']],
+    ['Korean', ['김치찌개 9,000원', '해물파전', '돌솥비빔밥']],
+    [
+      'two scripts on one page',
+      ['불고기 Grilled beef', '비빔밥 Mixed rice', '물냉면 Cold noodles'],
+    ],
+  ])('reads %s', async (_language, expectedLines) => {
+    const { lines } = await recognizeRuns(expectedLines.map((text, row) => createRun(text, row)));
+    expect(lines.map(({ text }) => text)).toEqual(expectedLines);
+  });
+
+  it.each([0, 90, 270])('reads vertical Japanese in a photo turned by %i°', async (angle) => {
+    const expectedColumns = ['だし巻き玉子', '刺身盛り合わせ', '焼きおにぎり', '豚の角煮'];
+    const runs = expectedColumns.flatMap((text, column) =>
+      Array.from(text, (character, index) => createRun(character, 0.54 * index, 600 - 90 * column))
+    );
+    const photo = sharp(await renderRuns(runs, 'Noto Sans CJK JP')).rotate(angle);
+    const { lines } = await recognizePage(await photo.toBuffer());
+    expect(lines.toSorted((first, second) => second.box.left - first.box.left)).toMatchObject(
+      expectedColumns.map((text) => ({ text, isVertical: true }))
+    );
+  });
+});
+
+describe('lines', () => {
+  it('splits a name from its price at leader dots', async () => {
+    const page = await recognizeRuns([
+      createRun('Lentil soup..........6.50', 0),
+      createRun(`Falafel${'.'.repeat(50)}12.00`, 1),
+    ]);
+    expect(groupRows(page)).toEqual([
+      ['Lentil soup', '6.50'],
+      ['Falafel', '12.00'],
+    ]);
+    expect(parseTextPages([page]).items).toMatchObject([
+      { name: 'Lentil soup', price: '6.50' },
+      { name: 'Falafel', price: '12.00' },
+    ]);
+  });
+
+  it('splits columns that are one em apart', async () => {
+    const expectedRows = [
+      ['Tomato and basil soup', 'Steak with pepper sauce'],
+      ['Bread with herb butter', 'Salmon and asparagus'],
+    ];
+    const page = await recognizeRuns(
+      expectedRows.flatMap(([leftText, rightText], row) => [
+        { ...createRun(leftText, row), right: 360 },
+        createRun(rightText, row, 360 + FONT_SIZE_PX),
+      ])
+    );
+    expect(groupRows(page)).toEqual(expectedRows);
+  });
+
+  it('writes raised cents as superscripts', async () => {
+    const page = await recognizeRuns([
+      createRun('Club sandwich', 1),
+      createRun('9', 1, 500),
+      createRun('95', 0.85, 517, { fontSize: 17 }),
+    ]);
+    expect(groupRows(page)).toEqual([['Club sandwich', '9⁹⁵']]);
+  });
+
+  it('measures size, weight, slant and color', async () => {
+    const { lines } = await recognizeRuns([
+      createRun('Roasted duck breast', 0),
+      createRun('ROASTED DUCK BREAST', 1, 60, { isBold: true, color: [180, 20, 20] }),
+      createRun('with plum and ginger', 2, 60, { isItalic: true, fontSize: 20 }),
+    ]);
+    const [regular, bold, italic] = lines;
+    [FONT_SIZE_PX, FONT_SIZE_PX, 20].forEach((expectedSize, index) =>
+      expect(Math.abs(lines[index].fontSize / expectedSize - 1)).toBeLessThan(0.15)
+    );
+    expect(bold.strokeRatio).toBeGreaterThan(1.3 * regular.strokeRatio);
+    expect(bold.inkColor[0] - bold.inkColor[1]).toBeGreaterThan(80);
+    expect(regular.backgroundColor[0]).toBeGreaterThan(220);
+    expect([regular.slant, italic.slant]).toEqual([0, 0.2]);
+    expect(regular.words.map(({ text }) => text)).toEqual(['Roasted', 'duck', 'breast']);
+  });
+});
