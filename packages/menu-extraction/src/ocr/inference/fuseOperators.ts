@@ -11,7 +11,11 @@ import {
   setInitializer,
 } from './onnxGraph';
 
-function readOperand(graph: GraphProto, node: NodeProto, inputIndex: number): Float32Array {
+function readOperand(
+  graph: GraphProto,
+  node: NodeProto,
+  inputIndex: number
+): Float32Array<ArrayBuffer> {
   const tensor = findInitializer(graph, node.input[inputIndex]);
   if (!tensor)
     throw new Error(`Input ${inputIndex} of ${node.opType} ${node.name} is not constant`);

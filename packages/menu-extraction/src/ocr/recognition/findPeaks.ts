@@ -19,6 +19,8 @@ const MIN_MISSED_PROBABILITY = 0.07;
 const MIN_MISSED_CJK_PROBABILITY = 0.02;
 /** The margin at the end of a crop, which lies beyond the text that the detector found. */
 const MARGIN_STEP_COUNT = 3;
+/** A longer line can be a sentence with a real period. */
+const MAX_NAME_GLYPH_COUNT = 28;
 
 interface Peak extends Candidate {
   row: number;
@@ -47,8 +49,11 @@ export function findPretrainedPeaks(output: RecognizerOutput): Peak[] {
 function endsInLeaderDot(peaks: readonly Peak[], output: RecognizerOutput): boolean {
   const [lastGlyph, dot] = peaks.slice(-2);
   if (!lastGlyph || dot?.text !== '.') return false;
-  if (/\p{L}/u.test(lastGlyph.text) && dot.row >= countSteps(output) - MARGIN_STEP_COUNT)
-    return true;
+  const isName =
+    peaks.length <= MAX_NAME_GLYPH_COUNT &&
+    /\p{Lu}/u.test(peaks[0]!.text) &&
+    /\p{L}/u.test(lastGlyph.text);
+  if (isName && dot.row >= countSteps(output) - MARGIN_STEP_COUNT) return true;
   const lastGlyphFrame = lastGlyph.row / STEPS_PER_FRAME;
   return (
     findPretrainedPeaks(output).filter(({ text, row }) => text === '.' && row > lastGlyphFrame)
