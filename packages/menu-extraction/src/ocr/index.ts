@@ -4,6 +4,7 @@ import { decodeImage } from '../image/rgbImage';
 import type { TextPage } from '../textPage';
 import { createTextPage } from './createTextPage';
 import { detectRegions } from './detection/detectRegions';
+import { splitAtLeaders } from './detection/splitAtLeaders';
 import { getModels } from './inference/models';
 import { convertToGray } from './recognition/cropRegion';
 import { readPage } from './recognition/readPage';
@@ -43,10 +44,14 @@ export async function loadOcrModels(): Promise<void> {
 export async function recognizePage(file: Buffer): Promise<TextPage> {
   const image = await runStage('decoding', () => decodeImage(file));
   const { runDetector, runRecognizer } = await getModels();
-  const detectTurnedRegions = (turnCount: number) => detectRegions(image, turnCount, runDetector);
+  const grayImage = convertToGray(image);
+  const detectTurnedRegions = async (turnCount: number) =>
+    (await detectRegions(image, turnCount, runDetector)).flatMap((region) =>
+      splitAtLeaders(grayImage, region)
+    );
   const regions = await runStage('detection', () => detectTurnedRegions(0));
   const pageReading = await runStage('recognition', () =>
-    readPage(regions, createRegionReader(convertToGray(image), runRecognizer), detectTurnedRegions)
+    readPage(regions, createRegionReader(grayImage, runRecognizer), detectTurnedRegions)
   );
   return runStage('styling and rectification', () => createTextPage(image, pageReading));
 }

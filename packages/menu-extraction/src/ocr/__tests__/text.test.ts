@@ -50,20 +50,23 @@ describe('scripts', () => {
 });
 
 describe('lines', () => {
-  it('splits a name from its price at leader dots', async () => {
-    const page = await recognizeRuns([
-      createRun('Lentil soup..........6.50', 0),
-      createRun(`Falafel${'.'.repeat(50)}12.00`, 1),
-    ]);
-    expect(groupRows(page)).toEqual([
-      ['Lentil soup', '6.50'],
-      ['Falafel', '12.00'],
-    ]);
-    expect(parseTextPages([page]).items).toMatchObject([
-      { name: 'Lentil soup', price: '6.50' },
-      { name: 'Falafel', price: '12.00' },
-    ]);
-  });
+  it.each(['Noto Sans', 'Noto Serif', 'Liberation Sans', 'Liberation Serif'])(
+    'splits a name from its price at leader dots in %s',
+    async (fontFamily) => {
+      const page = await recognizeRuns(
+        [createRun('Lentil soup..........6.50', 0), createRun(`Falafel${'.'.repeat(50)}12.00`, 1)],
+        fontFamily
+      );
+      expect(groupRows(page)).toEqual([
+        ['Lentil soup', '6.50'],
+        ['Falafel', '12.00'],
+      ]);
+      expect(parseTextPages([page]).items).toMatchObject([
+        { name: 'Lentil soup', price: '6.50' },
+        { name: 'Falafel', price: '12.00' },
+      ]);
+    }
+  );
 
   it('splits columns that are one em apart', async () => {
     const expectedRows = [
