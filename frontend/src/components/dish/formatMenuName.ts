@@ -1,4 +1,5 @@
-const WORD_PATTERN = /[\p{L}\p{M}\d]+(?:['’][\p{L}\p{M}]+)*/gu;
+/** A word, or a whole parenthesis, which can hold allergen codes and stays as printed. */
+const WORD_PATTERN = /\([^)]*\)|[\p{L}\p{M}\d]+(?:['’][\p{L}\p{M}]+)*/gu;
 /** Words with a digit, Latin words without a vowel ("BBQ") and common acronyms with one. */
 const ACRONYM_PATTERN =
   /\d|^(?!(?:ST|MRS?|DR|PCS)$)(?:[B-DF-HJ-NP-TV-XZ]+|AO[CP]|DO[CP]G?|I[GP][APT]|EVOO|NYC?|USD?A|UK|XO)$/;
@@ -13,7 +14,7 @@ const MINOR_WORDS = new Set(
 const REMARK_PATTERN = /\([^)]*\)|\d\S*|ß/g;
 
 function convertToTitleCase(word: string, isInnerWord: boolean): string {
-  if (ACRONYM_PATTERN.test(word)) return word;
+  if (word.startsWith('(') || ACRONYM_PATTERN.test(word)) return word;
   // İ would become i with a combining dot.
   const lowerCaseWord = word.replaceAll('İ', 'i').toLowerCase();
   if (isInnerWord && MINOR_WORDS.has(lowerCaseWord)) return lowerCaseWord;

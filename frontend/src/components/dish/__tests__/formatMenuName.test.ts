@@ -9,6 +9,7 @@ test.each([
   ['CRÈME BRÛLÉE', 'Crème Brûlée'],
   ['KLÖßE MIT SOßE', 'Klöße mit Soße'],
   ['İÇLİ KÖFTE', 'İçli Köfte'],
+  ['SCHNITZEL (A, C, G)', 'Schnitzel (A, C, G)'],
   ['SET MENU A', 'Set Menu A'],
   ['ΓΥΡΟΣ', 'Γυρος'],
   ['БОРЩ', 'Борщ'],
