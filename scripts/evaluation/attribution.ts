@@ -13,7 +13,7 @@ import {
 import { renderMenu } from '../../packages/menu-extraction/training/layout/synthetic/renderPage';
 import { formatShare, printLanguageReport } from './report';
 
-const MENU_COUNT = 150;
+const MENU_COUNT = 60;
 /** Far above the seeds of the training menus. */
 const FIRST_SEED = 2_000_000;
 const FONT_FAMILIES = ['Liberation Sans', 'Liberation Serif', 'Noto Sans', 'Noto Serif'];

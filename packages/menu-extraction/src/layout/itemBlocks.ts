@@ -31,7 +31,9 @@ const MIN_LINK_PROBABILITIES: Partial<Record<Role, number>> = {
 };
 const MIN_NOTE_LINK_PROBABILITY = 0.9;
 const MIN_ORPHAN_NAME_PROBABILITY = 0.2;
-const MAX_MARK_GAP_EM = 1.2;
+const MIN_HEADING_SIZE_FACTOR = 1.2;
+const MAX_FRAGMENT_GAP_EM = 3;
+const MAX_LINE_GAP_EM = 1.2;
 
 export function sortByReadingOrder(segments: readonly Segment[]): Segment[] {
   return segments.toSorted((first, second) =>
@@ -42,10 +44,27 @@ export function sortByReadingOrder(segments: readonly Segment[]): Segment[] {
 /** Returns the segment that a code list, quantity or unread line follows. */
 function findMarkParent(segment: Segment): Segment | undefined {
   const left = getWordNeighbor(segment, 'left');
-  const above = getGapEm(segment, segment.above) < MAX_MARK_GAP_EM ? segment.above : undefined;
+  const above = getGapEm(segment, segment.above) < MAX_LINE_GAP_EM ? segment.above : undefined;
   const startsLine =
     above && Math.abs(above.box.left - segment.box.left) < 2 * segment.line.fontSize;
   return startsLine ? above : (left ?? above);
+}
+
+/** Food words that touch an item stay with it whatever the classifiers say, so that none vanish. */
+function findTouchingSegments(segment: Segment): (Segment | undefined)[] {
+  const { profile, above, box, line } = segment;
+  const isNote =
+    profile.hasWarning ||
+    profile.hasUniversal ||
+    profile.hasBusiness ||
+    profile.hasContact ||
+    profile.hasHours;
+  if (isNote || profile.food.dishTermCount + profile.food.ingredientTermCount === 0) return [];
+  const left = getWordNeighbor(segment, 'left');
+  return [
+    left && box.left - left.box.right < MAX_FRAGMENT_GAP_EM * line.fontSize ? left : undefined,
+    getGapEm(segment, above) < MAX_LINE_GAP_EM ? above : undefined,
+  ];
 }
 
 /** Groups `segments` into items. `findLink` returns the most probable parent of a segment. */
@@ -62,7 +81,7 @@ export function buildItemBlocks(
     roles[right.index] = getOwnPrice(left) ? 'alternate' : 'description';
   const blocksBySegment = new Map<Segment, ItemBlock | undefined>();
 
-  const findParent = (segment: Segment, role: Role) => {
+  const findParent = (segment: Segment, role: Role): Segment | undefined => {
     if (segment.profile.letterCount < 2) {
       return segment.text === '' && segment.prices.length > 0 ? undefined : findMarkParent(segment);
     }
@@ -74,14 +93,23 @@ export function buildItemBlocks(
     if (
       isWarningLine(segment) &&
       precedesItem &&
-      getGapEm(segment, segment.above) < MAX_MARK_GAP_EM
+      getGapEm(segment, segment.above) < MAX_LINE_GAP_EM
     )
       return segment.above;
     const minProbability = isWarningLine(segment)
       ? MIN_NOTE_LINK_PROBABILITY
       : MIN_LINK_PROBABILITIES[role];
-    const link = minProbability && findLink(segment);
-    return link && link.probability >= minProbability ? link.parent : undefined;
+    if (!minProbability) {
+      const [left] = findTouchingSegments(segment);
+      return left && segment.line.fontSize < MIN_HEADING_SIZE_FACTOR * left.line.fontSize
+        ? left
+        : undefined;
+    }
+    const link = findLink(segment);
+    const linkedParent = link && link.probability >= minProbability ? link.parent : undefined;
+    return [linkedParent, ...findTouchingSegments(segment)].find(
+      (parent) => parent && resolveBlock(parent)
+    );
   };
 
   const resolveBlock = (segment: Segment): ItemBlock | undefined => {

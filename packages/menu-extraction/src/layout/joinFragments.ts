@@ -80,8 +80,8 @@ function getJoinedSuffix(
     Math.abs(getUpperCaseShare(left.text) - getUpperCaseShare(right.text)) < 0.3;
   const isWordGap =
     gapEm < (hasWideLetter || isSameType ? MAX_JUSTIFIED_GAP_EM : MAX_WORD_GAP_EM) &&
-    /[\p{L},&]$/u.test(left.text) &&
-    /^[\p{L}&]/u.test(right.text);
+    /[\p{L},&/]$/u.test(left.text) &&
+    /^(?:[&/] ?)?\p{L}|^&/u.test(right.text);
   return isWordGap && !isGutter(left, right, lines)
     ? `${hasWideLetter ? '' : ' '}${right.text}`
     : null;

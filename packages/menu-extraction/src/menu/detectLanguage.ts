@@ -14,7 +14,7 @@ const SCRIPT_LANGUAGES: [Script, LanguageCode][] = [
 ];
 /** Spellings that are typical of each language, for words outside the food vocabulary. */
 const LATIN_SPELLINGS: [LanguageCode, RegExp][] = [
-  ['en', /\bthe\b|\bwith\b|\band\b|ed\b/gi],
+  ['en', /ed\b/gi],
   ['es', /ñ|ón\b/gi],
   ['fr', /[œîû]|ée|eau/gi],
   ['de', /[äß]|sch[lmnw]/gi],
@@ -24,19 +24,39 @@ const LATIN_SPELLINGS: [LanguageCode, RegExp][] = [
   ['tr', /[ğşıİĞŞ]/g],
   ['vi', /[đơưă\u1ea0-\u1ef9]/gi],
 ];
+/** Unlike the names of foods, these words are seldom borrowed. */
+const FUNCTION_WORDS: Partial<Record<LanguageCode, RegExp>> = {
+  en: / (?:the|with|and)(?= )/gi,
+  es: / y(?= )/gi,
+  fr: / (?:avec|et)(?= )/gi,
+  de: / (?:mit|und)(?= )/gi,
+  pt: / com(?= )/gi,
+  nl: / (?:met|van|een|het|uit)(?= )/gi,
+  tr: / (?:ile|ve)(?= )/gi,
+};
+const FUNCTION_WORD_VOTES = 3;
 const MIN_SCRIPT_SHARE = 0.35;
 const MIN_KANA_SHARE = 0.08;
 /** Names are often borrowed from the cuisine's language, so they count less than other text. */
 const NAME_WEIGHT = 0.6;
+/** The English vocabulary also holds every wine, brand and romanized name, which add up on a long menu. */
+const ENGLISH_WEIGHT = 0.8;
+const LONG_MENU_ITEM_COUNT = 10;
 
 function countVotes(texts: readonly string[]): (language: LanguageCode) => number {
-  const features = texts.map((text) => getFoodTextFeatures(text));
   const fullText = texts.join(' ');
+  // Each word votes once, so that a repeated grape or region cannot outvote the menu's prose.
+  const features = [...new Set(fullText.toLowerCase().match(/\p{L}+/gu))].map((word) =>
+    getFoodTextFeatures(word)
+  );
   const votes = new Map(
     LATIN_SPELLINGS.map(([language, spelling]) => [
       language,
       calculateSum(features, ({ languageVotes }) => languageVotes[language] ?? 0) +
-        countMatches(fullText, spelling) / 2,
+        countMatches(fullText, spelling) / 2 +
+        (FUNCTION_WORDS[language]
+          ? FUNCTION_WORD_VOTES * countMatches(fullText, FUNCTION_WORDS[language])
+          : 0),
     ])
   );
   return (language) => votes.get(language) ?? 0;
@@ -68,7 +88,9 @@ export function detectLanguage({ items, notes }: Pick<MenuDraft, 'items' | 'note
     ...notes.map((note) => note.text),
   ]);
   const language = selectLanguage(
-    (candidate) => NAME_WEIGHT * getNameVotes(candidate) + getProseVotes(candidate)
+    (candidate) =>
+      (candidate === 'en' && items.length >= LONG_MENU_ITEM_COUNT ? ENGLISH_WEIGHT : 1) *
+      (NAME_WEIGHT * getNameVotes(candidate) + getProseVotes(candidate))
   );
   const nameLanguage = selectLanguage(getNameVotes);
   // English under foreign names is a translation for tourists where prices are in local notation.

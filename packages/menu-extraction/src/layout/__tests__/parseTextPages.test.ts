@@ -221,6 +221,19 @@ describe('doubt', () => {
     ]);
   });
 
+  it('keeps a detached piece of a description with its dish', () => {
+    const page = buildTextPage([...STARTER_ROWS, ...CURRY_ROWS]);
+    const line = page.lines[4];
+    const fragment = {
+      ...line,
+      text: 'MUSTARD',
+      box: { ...line.box, left: line.box.right + 60, right: line.box.right + 180 },
+    };
+    expect(
+      parseTextPages([{ ...page, lines: [...page.lines, fragment] }]).items[1].description
+    ).toContain('MUSTARD');
+  });
+
   it('ignores an unread icon', () => {
     const page = buildTextPage(STARTER_ROWS);
     const { box, ...nameLine } = page.lines[1];
