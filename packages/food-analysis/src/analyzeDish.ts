@@ -8,7 +8,8 @@ import {
 } from '@dishvane/core';
 
 import { removeDuplicates } from './collections';
-import { composeDish } from './composition/composeDish';
+import { composeDish, type ComposedDish } from './composition/composeDish';
+import { composeMenu } from './composition/composeMenu';
 import { flattenParts, type Part } from './composition/parts';
 import { findKnownAllergens } from './findings/allergenFindings';
 import { findIngredients, findMainIngredientIds } from './findings/ingredientFindings';
@@ -27,9 +28,7 @@ function listRecipeIds(parts: readonly Part[]): string[] {
   );
 }
 
-/** Analyzes one menu item. `language` is a hint, which the item's own words can outvote. */
-export function analyzeDish(item: MenuItem, language?: string): DishAnalysis {
-  const dish = composeDish(item, language);
+function createAnalysis(dish: ComposedDish): DishAnalysis {
   const parts = flattenParts(dish.parts);
   const recipeIds = listRecipeIds(parts.filter(isPresent));
   return {
@@ -42,7 +41,7 @@ export function analyzeDish(item: MenuItem, language?: string): DishAnalysis {
     mainIngredientIds: findMainIngredientIds(dish.leaves),
     allergens: addLikelyAllergens(allergenModel, dish, findKnownAllergens(dish)),
     unknownWords: dish.unknownWords,
-    hasUnreadText: (item.hasUnreadText ?? false) || dish.parsed.isTruncated,
+    hasUnreadText: (dish.item.hasUnreadText ?? false) || dish.parsed.isTruncated,
     cuisine: dish.cuisine,
     course: dish.course,
     methods: dish.methods,
@@ -51,7 +50,15 @@ export function analyzeDish(item: MenuItem, language?: string): DishAnalysis {
   };
 }
 
+/** Analyzes one menu item. `language` is a hint, which the item's own words can outvote. */
+export function analyzeDish(item: MenuItem, language?: string): DishAnalysis {
+  return createAnalysis(composeDish(item, language));
+}
+
+/** Analyzes every item in the context of the others; see `composeMenu`. */
 export function analyzeMenu({ items, ...menu }: ExtractedMenu): AnalyzedMenu {
-  const dishes = items.map((item) => createAnalyzedDish(item, analyzeDish(item, menu.language)));
+  const dishes = composeMenu(items, menu.language).map((dish) =>
+    createAnalyzedDish(dish.item, createAnalysis(dish))
+  );
   return { ...menu, dishes };
 }

@@ -47,7 +47,8 @@ function applyQuantity(parts: readonly Part[], head: Part, quantity: Quantity): 
   const scaleDish = (factor: number) => scaleParts(parts, clampValue(factor, MIN_SCALE, MAX_SCALE));
   const pieceWeightG = getPieceWeightG(head.food);
   const isSoldByProtein = hasRole(head.food, 'protein') || isKindOf(head.food, 'burger', 'steak');
-  const protein = isSoldByProtein && !isVolume ? findMainProtein([head]) : undefined;
+  const weighedParts = isSoldByProtein ? [head] : quantity.isProteinWeight ? parts : [];
+  const protein = isVolume ? undefined : findMainProtein(weighedParts);
   if (weightG && protein) setWeightG(protein, weightG * COOKED_WEIGHT_SHARE);
   else if (weightG) scaleDish(weightG / (sumBy(parts, getWeightG) || weightG));
   else if (diameterCm && isKindOf(head.food, 'pizza')) {

@@ -1,6 +1,6 @@
 import type { CookingMethod, Course, CuisineId, MenuItem } from '@dishvane/core';
 
-import { isRecipe } from '../knowledge/foods';
+import { isRecipe, type Food } from '../knowledge/foods';
 import type { Exclusion } from '../parsing/exclusions';
 import { parseItem, type ParsedItem } from '../parsing/parseItem';
 import { hasConnector, type Phrase } from '../parsing/phrases';
@@ -10,16 +10,17 @@ import { applyModifiers } from './applyModifiers';
 import { applySize } from './applySize';
 import { assembleParts } from './assembleParts';
 import {
+  createPossibleBase,
   getImpliedCuisine,
   listCompanionParts,
   listCuisineParts,
   listSectionParts,
 } from './contextParts';
 import { getServedCourse, getUsualCourse } from './course';
+import { listHabitParts } from './kitchenHabits';
 import { listLeaves, type Leaf } from './leaves';
 import { listMentions, selectSectionPhrases, type Mention } from './mentions';
 import type { Part } from './parts';
-
 import { findUnknownWords, isRecognizedDish } from './recognition';
 import { selectHead } from './selectHead';
 
@@ -43,6 +44,13 @@ export interface ComposedDish {
   isDescribed: boolean;
 }
 
+/** What the other items of a menu say of one item. */
+interface MenuContext {
+  cuisine?: CuisineId;
+  /** The dish that the item may be a filling or topping of. */
+  possibleBase?: Food;
+}
+
 /** Returns the modifiers that describe the whole dish, those of the name first. */
 function listDishModifiers(phrases: readonly Phrase[]) {
   return phrases
@@ -58,8 +66,19 @@ function findCuisine(parts: readonly Part[], phrases: readonly Phrase[]): Cuisin
   return cuisines[0] ?? printedCuisine ?? cuisines.find(Boolean);
 }
 
-export function composeDish(item: MenuItem, language: string | undefined): ComposedDish {
-  const parsed = parseItem(item, language);
+export function composeDish(
+  item: MenuItem,
+  language: string | undefined,
+  menu: MenuContext = {}
+): ComposedDish {
+  return composeParsedItem(item, parseItem(item, language), menu);
+}
+
+export function composeParsedItem(
+  item: MenuItem,
+  parsed: ParsedItem,
+  menu: MenuContext
+): ComposedDish {
   const offeredPhrases = new Set(parsed.offers.flatMap((offer) => offer.phrases));
   const phrases = [
     ...parsed.phrases.filter(({ field }) => field !== 'section'),
@@ -76,10 +95,14 @@ export function composeDish(item: MenuItem, language: string | undefined): Compo
   const { additions, methods } = applyModifiers(printedParts, phrases);
   const exclusions = listDishExclusions(claimPhrases, head);
   const impliedCuisine = getImpliedCuisine(parsed, head);
+  const cuisine = findCuisine(printedParts, statedPhrases) ?? impliedCuisine;
+  const cuisines = [cuisine, menu.cuisine].filter((id) => id !== undefined);
   const contextParts = [
     ...listCuisineParts(impliedCuisine, item.name),
     ...listCompanionParts(head),
     ...listSectionParts(parsed, phrases, head),
+    ...listHabitParts(head, printedParts, { methods, cuisines, language: parsed.language }),
+    ...(menu.possibleBase ? [createPossibleBase(menu.possibleBase, 'sibling', item.name)] : []),
   ];
   const parts = applyClaims(
     [...printedParts, ...additions, ...contextParts],
@@ -89,7 +112,7 @@ export function composeDish(item: MenuItem, language: string | undefined): Compo
 
   const usualCourse = getUsualCourse(head ? parts : []);
   const course = getServedCourse(usualCourse, head && parts[0], parsed.phrases);
-  const quantity = parseQuantity(item);
+  const quantity = parseQuantity(item, parsed.phrases);
   applySize(parts, listDishModifiers(statedPhrases), quantity, {
     usual: usualCourse,
     served: course,
@@ -104,7 +127,7 @@ export function composeDish(item: MenuItem, language: string | undefined): Compo
     exclusions,
     methods,
     course,
-    cuisine: findCuisine(parts, statedPhrases) ?? impliedCuisine ?? null,
+    cuisine: cuisine ?? null,
     quantity,
     unknownWords: findUnknownWords(parsed, head),
     isRecognized: isRecognizedDish(parsed, head),

@@ -1,6 +1,6 @@
 import type { CuisineId, LanguageCode } from '@dishvane/core';
 
-import { getFood, hasRole, isKindOf, isRecipe } from '../knowledge/foods';
+import { getFood, hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
 import { MODIFIERS } from '../lexicon/terms';
 import type { ParsedItem } from '../parsing/parseItem';
 import type { Phrase } from '../parsing/phrases';
@@ -62,6 +62,14 @@ export function listCompanionParts(head: Mention | undefined): Part[] {
     );
 }
 
+/** Returns the dish `food` without its default fillings, as a possible part. */
+export function createPossibleBase(food: Food, source: Part['source'], menuText: string): Part {
+  const part = createPart(food, 0, { level: 'possible', source, menuText });
+  const isFilling = (child: Part) =>
+    isRecipe(food) && food.replaceableIds.includes(child.food.id) && !hasRole(child.food, 'bread');
+  return { ...part, parts: part.parts.filter((child) => !isFilling(child)) };
+}
+
 /** Returns the dishes of a mixed heading as possible parts: "Tuna" under "Sandwiches & wraps". */
 export function listSectionParts(
   { phrases }: ParsedItem,
@@ -75,9 +83,6 @@ export function listSectionParts(
   if (words.some(({ food }) => head && food && isKindOf(head.food, food.id))) return [];
   return words.flatMap(({ food, text: menuText }) => {
     if (food?.kind !== 'dish' || (head?.food.kind === 'dish' && !hasBase(food))) return [];
-    const part = createPart(food, 0, { level: 'possible', source: 'section', menuText });
-    const isFilling = (child: Part) =>
-      food.replaceableIds.includes(child.food.id) && !hasRole(child.food, 'bread');
-    return { ...part, parts: part.parts.filter((child) => !isFilling(child)) };
+    return createPossibleBase(food, 'section', menuText);
   });
 }

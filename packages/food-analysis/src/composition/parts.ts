@@ -12,6 +12,7 @@ type PartSource =
   | 'modifier'
   | 'cuisine'
   | 'section'
+  | 'sibling'
   | 'substitute'
   | 'alternative'
   | 'uncertain'

@@ -1,12 +1,17 @@
 import { removeDuplicates } from '../collections';
-import { hasRole, isRecipe } from '../knowledge/foods';
+import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import type { ParsedItem } from '../parsing/parseItem';
 import { hasConnector, type Field } from '../parsing/phrases';
 import { isProseWord } from '../parsing/prose';
-import { isUnknownWord, type Word } from '../parsing/words';
+import { isHeadInitial, isUnknownWord, type Word } from '../parsing/words';
 import type { Mention } from './mentions';
+import { hasBase } from './selectHead';
 
 const MIN_LISTED_FOOD_COUNT = 3;
+/** Forms that imply a dough, wrapper or coating without saying which. */
+const AMBIGUOUS_FORM_IDS = ['roll', 'parcel', 'balls', 'bites', 'shapes', 'base'];
+/** Dishes that can consist of anything. */
+const ASSORTMENT_IDS = ['platter', 'chinese_cold_dish'];
 
 function listWords({ phrases }: ParsedItem, ...fields: Field[]): Word[] {
   return phrases
@@ -51,7 +56,35 @@ function isUnspecifiedDish(parsed: ParsedItem, head: Mention | undefined): boole
   const isChanging = words.some(({ senses }) =>
     ['daily', 'special', 'chefs'].includes(senses[0]?.value.id ?? '')
   );
-  return countFoods(words) === 0 || (isChanging && head.food.replaceableIds.length > 0);
+  return (
+    countFoods(words) === 0 ||
+    ASSORTMENT_IDS.includes(head.food.id) ||
+    (isChanging && head.food.replaceableIds.length > 0)
+  );
+}
+
+/** Returns whether `head` may be only the filling or topping of a dish that the item omits. */
+export function lacksOwnDish(head: Mention | undefined): head is Mention {
+  if (!head || hasRole(head.food, 'drink')) return false;
+  if (head.food.kind !== 'dish') return !hasRole(head.food, 'bread');
+  return (
+    head.phrase.field === 'description' &&
+    !hasBase(head.food) &&
+    !isKindOf(head.food, 'salad', 'soup')
+  );
+}
+
+/** Returns the words that may name the dish that `head` is a part of: "roll", or the heading. */
+function listUnresolvedBaseWords(parsed: ParsedItem, head: Mention | undefined): Word[] {
+  if (!lacksOwnDish(head)) return [];
+  const formWords = parsed.phrases
+    .filter(({ field, status }) => field === 'name' && status === 'stated')
+    .flatMap(({ words, language }) => {
+      const nouns = words.filter(({ food, modifier }) => food ?? modifier?.isNoun);
+      return nouns.at(isHeadInitial(language) ? 0 : -1) ?? [];
+    })
+    .filter(({ food, senses }) => !food && AMBIGUOUS_FORM_IDS.includes(senses[0]?.value.id ?? ''));
+  return [...formWords, ...listWords(parsed, 'section').filter(isUnknownWord)];
 }
 
 /** Returns the printed words that may name a food and were not understood. */
@@ -73,13 +106,12 @@ export function findUnknownWords(parsed: ParsedItem, head: Mention | undefined):
     )
   );
   const words = [
-    ...(isNameUnderstood || isTitle ? [] : names.flat()),
-    ...otherWords.filter((word) => !proseWords.has(word)),
+    ...(isNameUnderstood || isTitle ? [] : names.flat().filter(isDoubtfulWord)),
+    ...[...otherWords.filter(isDoubtfulWord), ...listUnresolvedBaseWords(parsed, head)].filter(
+      (word) => !proseWords.has(word)
+    ),
   ];
-  const unknownWords = [
-    ...words.filter(isDoubtfulWord).map(({ text }) => text),
-    ...listUnspecifiedSauces(parsed),
-  ];
+  const unknownWords = [...words.map(({ text }) => text), ...listUnspecifiedSauces(parsed)];
   return unknownWords.length === 0 && isUnspecifiedDish(parsed, head)
     ? [parsed.nameWords.text]
     : removeDuplicates(unknownWords);

@@ -94,6 +94,21 @@ function isFillingOf({ food: filling, word }: Mention, container: Food): boolean
   );
 }
 
+/** Returns the protein of a name that runs on into its sides: "Ribeye mashed potatoes & salad". */
+function findProteinBeforeSides(
+  [protein, side]: readonly Mention[],
+  describedMentions: readonly Mention[]
+): Mention | undefined {
+  const isServedWithSide =
+    protein?.role === 'protein' &&
+    side?.food.kind === 'dish' &&
+    side.food.course === 'side' &&
+    describedMentions.some(
+      ({ food, phrase }) => food === side.food && hasConnector(phrase, 'with')
+    );
+  return isServedWithSide ? protein : undefined;
+}
+
 /** Returns the mention of the food that the item is, from its name, heading or description. */
 export function selectHead(mentions: readonly Mention[]): Mention | undefined {
   const statedMentions = mentions.filter(({ phrase }) => phrase.status === 'stated');
@@ -102,7 +117,10 @@ export function selectHead(mentions: readonly Mention[]): Mention | undefined {
   const selectFirstPhrase = (field: string) =>
     selectField(field).filter(({ phrase }, _, [first]) => phrase === first?.phrase);
 
-  const titleHead = selectTitleHead(statedMentions.filter(({ isInTitle }) => isInTitle));
+  const titleMentions = statedMentions.filter(({ isInTitle }) => isInTitle);
+  const titleHead =
+    findProteinBeforeSides(titleMentions, selectField('description')) ??
+    selectTitleHead(titleMentions);
   const alternateHead = selectTitleHead(selectFirstPhrase('alternateName'));
   const nameHead = findMaxBy([titleHead ?? [], alternateHead ?? []].flat(), getHeadRank);
 
@@ -125,6 +143,11 @@ export function selectHead(mentions: readonly Mention[]): Mention | undefined {
   const hasOwnBread = selectField('name').some(
     ({ role, isInTitle }) => role === 'bread' && !isInTitle
   );
+  // "Americano", under "Panini" and described with bacon, is a title and not a coffee.
+  const isDrinkTitle =
+    nameHead?.role === 'drink' &&
+    selectField('description').some(({ food }) => isKindOf(food, 'meat'));
+  if (isContainer && isDrinkTitle && hasBase(sectionHead.food)) return sectionHead;
   if (isContainer && (!nameHead || (!hasOwnBread && isFillingOf(nameHead, sectionHead.food))))
     return sectionHead;
 

@@ -94,6 +94,8 @@ export function explainAllergen(leaf: Leaf, allergen: AllergenId, level: Finding
       return `Dishes of this kind often have ${fullDescription}.`;
     case 'section':
       return `It is listed under “${origin.menuText}”, so it may have ${description}.`;
+    case 'sibling':
+      return `It is listed among ${origin.food.name} dishes, so it may have ${description}.`;
     case 'modifier':
       return `“${capitalize(origin.menuText)}” ${leaf.level === 'possible' ? 'can mean' : 'usually means'} ${fullDescription}.`;
     default:

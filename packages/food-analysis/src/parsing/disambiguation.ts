@@ -5,6 +5,7 @@ import { getFood, isKindOf, type Food } from '../knowledge/foods';
 import type { HeadNounRecord } from '../lexicon/schema';
 import { isAlternativeFood } from '../lexicon/substitutes';
 import { getMenuTermIndex } from '../lexicon/terms';
+import { getWordFormFinder } from '../matching/resolveWord';
 import { createKey } from '../matching/tokenize';
 import { MARK_PATTERN } from './exclusions';
 import type { Field } from './phrases';
@@ -90,7 +91,31 @@ function resolveSoy(word: Word, next: Word | undefined): void {
 function resolveOverlap(term: Word | undefined, connector: Word | undefined, word: Word): void {
   if (!term?.food || connector?.operator !== 'of' || !word.food || !term.text.includes(' ')) return;
   const lastKey = createKey(term.text).replace(/.* /, '');
-  assignFood(word, findFoodsByKey(lastKey + connector.key + word.key).find(isAlternativeFood));
+  // The printed word may be an inflection of the one in the term: "leche de almendra(s)".
+  const foods = getWordFormFinder(getMenuTermIndex())(word.key).flatMap(({ key }) =>
+    findFoodsByKey(lastKey + connector.key + key)
+  );
+  assignFood(word, foods.find(isAlternativeFood));
+}
+
+/** Returns whether the approximate match `guess` would be a second dish or protein of its phrase. */
+function isImplausibleGuess(guess: Word, neighbour: Word | undefined): boolean {
+  if (!guess.food || !neighbour?.food || neighbour.isApproximate) return false;
+  if (isKindOf(guess.food, neighbour.food.id)) return false;
+  if (guess.food.kind === 'dish' && neighbour.food.kind === 'dish')
+    return (guess.food.course === 'dessert') !== (neighbour.food.course === 'dessert');
+  return [guess.food, neighbour.food].every(({ role }) => role === 'protein');
+}
+
+/** Makes implausible approximate matches unknown words: "Calamar de platja" has no plaice. */
+function removeImplausibleGuesses(words: readonly Word[]): void {
+  const nouns = words.filter(({ operator }) => operator !== 'of');
+  nouns.forEach((word, wordIndex) => {
+    if (!word.isApproximate) return;
+    const neighbours = [nouns[wordIndex - 1], nouns[wordIndex + 1]];
+    if (neighbours.some((neighbour) => isImplausibleGuess(word, neighbour)))
+      Object.assign(word, { senses: [], foods: [], food: undefined, allergenWord: undefined });
+  });
 }
 
 /** Applies the first record of `HEAD_NOUNS` that fits the head noun of the name. */
@@ -122,6 +147,7 @@ function resolveHeadNoun({ words, language }: WordList, section: WordList): void
 export function disambiguateWords(wordList: WordList, field: Field, section: WordList): void {
   const { words } = wordList;
   const isName = field === 'name';
+  removeImplausibleGuesses(words);
   words.forEach((word, wordIndex) => {
     const [previous, next] = [words[wordIndex - 1], words[wordIndex + 1]];
     resolveClaim(word, previous, next, field);

@@ -3,6 +3,7 @@ import { isLanguageCode, LANGUAGE_CODES, type LanguageCode, type MenuItem } from
 import { getMenuTermIndex } from '../lexicon/terms';
 import { countLanguageVotes, getTopLanguage, type LanguageVotes } from '../matching/languageVotes';
 import { tokenizeText } from '../matching/tokenize';
+import { removeAdvisory } from './advisories';
 import { applyChoices } from './choices';
 import { disambiguateWords } from './disambiguation';
 import { applyNegations } from './negations';
@@ -72,7 +73,7 @@ export function parseItem(item: MenuItem, language: string | undefined): ParsedI
   );
   const offers: Offer[] = [];
   const phrases = wordLists.flatMap(({ field, wordList }) => {
-    const fieldPhrases = splitPhrases(wordList, field);
+    const fieldPhrases = removeAdvisory(splitPhrases(wordList, field));
     applyTraces(fieldPhrases);
     applyNegations(fieldPhrases);
     offers.push(...applyOffers(fieldPhrases));

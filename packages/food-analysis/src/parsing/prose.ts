@@ -31,7 +31,7 @@ function startsWithFood({ key }: Word, stemLength: number): boolean {
 
 /** Returns whether the form of an unknown word in a sentence shows that it names no food. */
 export function isProseWord(word: Word, language: LanguageCode, isPhraseStart: boolean): boolean {
-  if (word.senses.length > 0 || word.isCompoundPart) return false;
+  if (word.senses.length > 0 || word.isCompoundPart || word.isApproximate) return false;
   if (word.kind === 'character' && (language === 'zh' || language === 'ja')) {
     const mayBeKanaName = isPhraseStart && /^[\u3041-\u3096]+$/.test(word.text);
     return !mayBeKanaName && !FOOD_CHARACTER_PATTERN.test(word.text);

@@ -1,5 +1,6 @@
 import type { MenuItem } from '@dishvane/core';
 
+import type { Phrase } from './phrases';
 import { MAX_FIELD_LENGTH } from './words';
 
 export interface Quantity {
@@ -7,6 +8,8 @@ export interface Quantity {
   /** A volume counts as 1 g per ml. */
   weightG?: number;
   isVolume: boolean;
+  /** True when the description gives `weightG` for a protein, not for the whole dish. */
+  isProteinWeight?: boolean;
   pieceCount?: number;
   diameterCm?: number;
 }
@@ -73,25 +76,56 @@ function findAmount(
     .find((amount) => amount >= limits.min && amount <= limits.max);
 }
 
+function normalizeText(text: string): string {
+  return text.slice(0, MAX_FIELD_LENGTH).normalize('NFKC').replaceAll('⁄', '/');
+}
+
+/** Returns `description` with its offered phrases blanked: their amounts are not the dish's. */
+function removeOffers(description: string, phrases: readonly Phrase[]): string {
+  return phrases
+    .filter(({ field, status }) => field === 'description' && status === 'offered')
+    .reduce(
+      (text, { start, end }) => text.slice(0, start).padEnd(end) + text.slice(end),
+      description
+    );
+}
+
+/** Returns whether `phrase` describes a protein of `weightG` grams: "grilled 12 oz ribeye". */
+function isWeighedProtein(phrase: Phrase, weightG: number): boolean {
+  const { field, fieldText, start, end, words } = phrase;
+  const numberIndex = words.findIndex(({ kind }) => kind === 'number');
+  // A weight after the last food of a list is that of the whole dish.
+  return (
+    field === 'description' &&
+    words.slice(numberIndex + 1).some(({ food }) => food?.role === 'protein') &&
+    findAmount(normalizeText(fieldText.slice(start, end)), WEIGHT_UNITS, WEIGHT_LIMITS_G) ===
+      weightG
+  );
+}
+
 /** Reads the printed calories, weight, volume, count and diameter of `item`. */
-export function parseQuantity({ name, quantityText, description }: MenuItem): Quantity {
-  const normalizeText = (text: string) =>
-    text.slice(0, MAX_FIELD_LENGTH).normalize('NFKC').replaceAll('⁄', '/');
+export function parseQuantity(
+  { name, quantityText, description }: MenuItem,
+  phrases: readonly Phrase[]
+): Quantity {
   const title = normalizeText(`${quantityText ?? ''} ${name}`).trim();
   const text = `${title} ; ${normalizeText(description ?? '')}`;
   if (!/\d/.test(text)) return { isVolume: false };
 
   const kcalText = PER_WEIGHT_PATTERN.test(text) ? '' : text;
-  const weightG = findAmount(text, WEIGHT_UNITS, WEIGHT_LIMITS_G);
+  const servedText = `${title} ; ${normalizeText(removeOffers(description ?? '', phrases))}`;
+  const weightG = findAmount(servedText, WEIGHT_UNITS, WEIGHT_LIMITS_G);
   const volumeMl = findAmount(title, VOLUME_UNITS, WEIGHT_LIMITS_G);
   const countUnits = COUNT_PATTERNS.map((pattern) => ({ pattern }));
   return {
     kcal: findAmount(kcalText, [{ pattern: KCAL_PATTERN }], KCAL_LIMITS),
     weightG: kcalText ? (weightG ?? volumeMl) : undefined,
     isVolume: weightG === undefined && volumeMl !== undefined,
+    isProteinWeight:
+      weightG !== undefined && phrases.some((phrase) => isWeighedProtein(phrase, weightG)),
     pieceCount:
       findAmount(title, countUnits, COUNT_LIMITS) ??
-      findAmount(text, countUnits.slice(0, 1), COUNT_LIMITS),
+      findAmount(servedText, countUnits.slice(0, 1), COUNT_LIMITS),
     diameterCm: findAmount(title, DIAMETER_UNITS, DIAMETER_LIMITS_CM),
   };
 }

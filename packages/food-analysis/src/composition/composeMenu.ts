@@ -1,0 +1,99 @@
+import type { CuisineId, MenuItem } from '@dishvane/core';
+
+import { findMaxBy, removeDuplicates } from '../collections';
+import { getFood, isKindOf, type Food } from '../knowledge/foods';
+import { composeDish, composeParsedItem, type ComposedDish } from './composeDish';
+import { SOUTHEAST_ASIAN_CUISINES } from './kitchenHabits';
+import { lacksOwnDish } from './recognition';
+import { hasBase } from './selectHead';
+
+/** Dishes that menus list by a title and toppings alone. */
+const BASE_DISH_IDS = ['pizza', 'burger', 'sandwich', 'wrap', 'taco', 'pancake', 'sushi'];
+const MIN_EVIDENCE_COUNT = 2;
+/** The least share of a heading's items, and of those with a base, that must be the base dish. */
+const MIN_BASE_SHARES = { ofItems: 0.125, ofBasedDishes: 0.5 };
+const MIN_CUISINE_SHARE = 0.3;
+const MIN_TOPPING_COUNT = 2;
+
+/** Returns the commonest cuisine of `dishes`, where the Southeast Asian ones count as one. */
+function findMenuCuisine(dishes: readonly ComposedDish[]): CuisineId | undefined {
+  const foodDishes = dishes.filter(({ head, course }) => head && course !== 'drink');
+  const counts = new Map<CuisineId, number>();
+  for (const { cuisine } of foodDishes) {
+    if (!cuisine) continue;
+    const group = SOUTHEAST_ASIAN_CUISINES.includes(cuisine) ? 'southeast_asian' : cuisine;
+    counts.set(group, (counts.get(group) ?? 0) + 1);
+  }
+  const [cuisine, count = 0] = findMaxBy([...counts], (entry) => entry[1]) ?? [];
+  const minCount = Math.max(MIN_EVIDENCE_COUNT, MIN_CUISINE_SHARE * foodDishes.length);
+  return count >= minCount ? cuisine : undefined;
+}
+
+function hasInformativeHeading({ parsed }: ComposedDish): boolean {
+  return parsed.phrases.some(
+    ({ field, words }) =>
+      field === 'section' && words.some(({ food, modifier }) => food ?? modifier?.course)
+  );
+}
+
+function findCommonBase(dishes: readonly ComposedDish[]): Food | undefined {
+  const basedFoods = dishes.flatMap(({ head }) =>
+    head?.food.kind === 'dish' && hasBase(head.food) ? head.food : []
+  );
+  const minCount = Math.max(
+    MIN_EVIDENCE_COUNT,
+    MIN_BASE_SHARES.ofItems * dishes.length,
+    MIN_BASE_SHARES.ofBasedDishes * basedFoods.length
+  );
+  const baseId = BASE_DISH_IDS.find(
+    (foodId) => basedFoods.filter((food) => isKindOf(food, foodId)).length >= minCount
+  );
+  return baseId ? getFood(baseId) : undefined;
+}
+
+/** Returns, per missing or unintelligible heading, the dish that its items have in common. */
+function findBasesBySection(dishes: readonly ComposedDish[]): Map<string, Food | undefined> {
+  const unheadedDishes = dishes.filter((dish) => !hasInformativeHeading(dish));
+  return new Map(
+    removeDuplicates(unheadedDishes.map(({ item }) => item.section ?? '')).map((section) => [
+      section,
+      findCommonBase(unheadedDishes.filter(({ item }) => (item.section ?? '') === section)),
+    ])
+  );
+}
+
+/** Returns whether `dish` is a title with a list of foods, none of which is a base. */
+function isToppingList({ head, parsed }: ComposedDish): boolean {
+  const foods = parsed.phrases
+    .filter(({ field, status }) => field === 'description' && status === 'stated')
+    .flatMap(({ words }) => words.flatMap(({ food }) => food ?? []));
+  return (
+    head?.phrase.field === 'description' &&
+    foods.length >= MIN_TOPPING_COUNT &&
+    !foods.some(hasBase)
+  );
+}
+
+/** Composes each of `items` with what the other items say of the cuisine and of its base. */
+export function composeMenu(
+  items: readonly MenuItem[],
+  language: string | undefined
+): ComposedDish[] {
+  const dishes = items.map((item) => composeDish(item, language));
+  const cuisine = findMenuCuisine(dishes);
+  const basesBySection = findBasesBySection(dishes);
+  return dishes.map((dish) => {
+    const { item, head, course, unknownWords } = dish;
+    if (course === 'drink' || course === 'dessert') return dish;
+    const possibleBase = lacksOwnDish(head) ? basesBySection.get(item.section ?? '') : undefined;
+    if (possibleBase && isToppingList(dish)) {
+      const section = `${possibleBase.name} - ${item.section ?? ''}`;
+      const basedDish = composeDish({ ...item, section }, language, { cuisine });
+      // The base is inferred, so the words that were not understood stay reported.
+      return { ...basedDish, item, unknownWords };
+    }
+    return (cuisine ?? possibleBase)
+      ? composeParsedItem(item, dish.parsed, { cuisine, possibleBase })
+      : dish;
+  });
+}

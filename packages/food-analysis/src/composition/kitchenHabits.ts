@@ -1,0 +1,128 @@
+import { isPresent, type CookingMethod, type CuisineId, type LanguageCode } from '@dishvane/core';
+
+import { getFood, hasRole, isKindOf, type Food } from '../knowledge/foods';
+import type { Mention } from './mentions';
+import { createPart, flattenParts, type Part } from './parts';
+
+interface Preparation {
+  head: Food;
+  /** Every stated or typical food of the dish, recipes included. */
+  foods: Food[];
+  /** True when a claim makes a printed protein a substitute: "plant-based sausage". */
+  hasVeganProtein: boolean;
+  methods: CookingMethod[];
+  /** The cuisine of the dish and that of its menu. */
+  cuisines: CuisineId[];
+  language: LanguageCode;
+}
+
+/** Foods that kitchens add to a kind of dish without printing them. */
+interface KitchenHabit {
+  foodIds: string[];
+  appliesTo: (preparation: Preparation) => boolean;
+}
+
+export const SOUTHEAST_ASIAN_CUISINES: CuisineId[] = ['thai', 'vietnamese', 'southeast_asian'];
+/** These kitchens grill and fry with oil, not butter. */
+const OIL_CUISINES: CuisineId[] = [
+  ...SOUTHEAST_ASIAN_CUISINES,
+  'chinese',
+  'japanese',
+  'korean',
+  'spanish',
+  'greek',
+];
+const OIL_LANGUAGES: LanguageCode[] = ['es', 'it', 'el', 'zh', 'ja', 'ko', 'th', 'vi'];
+const BASTING_METHODS: CookingMethod[] = ['grilled', 'pan_fried', 'roasted', 'baked'];
+const WOK_METHODS: CookingMethod[] = ['stir_fried', 'deep_fried'];
+const PEANUT_DISH_IDS = [
+  'curry',
+  'thai_curry_paste',
+  'fried_rice',
+  'noodle',
+  'rice_noodle',
+  'glass_noodle',
+];
+
+function isSoutheastAsianWokDishOrSalad({ head, foods, methods, cuisines }: Preparation): boolean {
+  return (
+    cuisines.some((cuisine) => SOUTHEAST_ASIAN_CUISINES.includes(cuisine)) &&
+    (methods.includes('stir_fried') ||
+      isKindOf(head, 'salad', 'spring_roll') ||
+      foods.some((food) => isKindOf(food, ...PEANUT_DISH_IDS)))
+  );
+}
+
+function isChineseWokDish({ language, methods }: Preparation): boolean {
+  return language === 'zh' && methods.some((method) => WOK_METHODS.includes(method));
+}
+
+function isWesternGrillOrPanDish({
+  head,
+  foods,
+  methods,
+  cuisines,
+  language,
+}: Preparation): boolean {
+  const isFreshCut =
+    isKindOf(head, 'steak', 'meat', 'seafood') &&
+    hasRole(head, 'protein') &&
+    !isKindOf(head, 'cured_pork', 'cold_cut', 'sausage', 'oyster', 'anchovy', 'fish_roe');
+  const isColdSeafood =
+    isKindOf(head, 'shellfish') && foods.some((food) => isKindOf(food, 'mayonnaise'));
+  const isGrilledPoultry = isKindOf(head, 'poultry') && methods.includes('grilled');
+  const mayBeBasted =
+    methods.length > 0
+      ? methods.some((method) => BASTING_METHODS.includes(method))
+      : !isColdSeafood;
+  return (
+    isFreshCut &&
+    mayBeBasted &&
+    !isGrilledPoultry &&
+    !OIL_LANGUAGES.includes(language) &&
+    !cuisines.some((cuisine) => OIL_CUISINES.includes(cuisine))
+  );
+}
+
+function isFilledBread({ head, foods }: Preparation): boolean {
+  return isKindOf(head, 'bread') && foods.some((food) => hasRole(food, 'protein'));
+}
+
+function isMexicanBeansOrRice({ head, cuisines }: Preparation): boolean {
+  return cuisines.includes('mexican') && isKindOf(head, 'bean', 'rice');
+}
+
+function isMeatSausage({ head, hasVeganProtein }: Preparation): boolean {
+  return isKindOf(head, 'sausage') && !hasVeganProtein;
+}
+
+const KITCHEN_HABITS: KitchenHabit[] = [
+  { foodIds: ['peanut', 'fish_sauce'], appliesTo: isSoutheastAsianWokDishOrSalad },
+  { foodIds: ['peanut_oil'], appliesTo: isChineseWokDish },
+  { foodIds: ['butter'], appliesTo: isWesternGrillOrPanDish },
+  { foodIds: ['butter', 'mayonnaise'], appliesTo: isFilledBread },
+  { foodIds: ['lard', 'chicken_stock'], appliesTo: isMexicanBeansOrRice },
+  { foodIds: ['milk_powder'], appliesTo: isMeatSausage },
+];
+
+/** Returns the foods of each matching `KitchenHabit` that `parts` lack, as possible parts. */
+export function listHabitParts(
+  head: Mention | undefined,
+  parts: readonly Part[],
+  context: Pick<Preparation, 'methods' | 'cuisines' | 'language'>
+): Part[] {
+  if (!head) return [];
+  const allParts = flattenParts(parts);
+  const foods = allParts.filter(isPresent).map(({ food }) => food);
+  const hasVeganProtein = allParts.some(
+    ({ mention }) =>
+      mention?.role === 'protein' && mention.phrase.exclusions.some(({ diet }) => diet === 'vegan')
+  );
+  const preparation = { ...context, head: head.food, foods, hasVeganProtein };
+  return KITCHEN_HABITS.filter(({ appliesTo }) => appliesTo(preparation))
+    .flatMap(({ foodIds }) => foodIds.flatMap((foodId) => getFood(foodId) ?? []))
+    .filter((food) => !allParts.some((part) => part.food === food))
+    .map((food) =>
+      createPart(food, 0, { level: 'possible', source: 'cuisine', menuText: head.word.text })
+    );
+}
