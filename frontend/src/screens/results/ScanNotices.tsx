@@ -103,7 +103,9 @@ export const ScanNotices = memo(function ScanNotices({ scan, canUpdateScores }: 
           tone="warning"
           text={`Part of ${pageNames} was hard to read, so dishes may be missing.`}
           action={
-            isOffline ? undefined : { label: 'Retake', onPress: () => openScanScreen('ScanMenu') }
+            isOffline || scan.source === 'link'
+              ? undefined
+              : { label: 'Retake', onPress: () => openScanScreen('ScanMenu') }
           }
         />
       )}
