@@ -1,6 +1,8 @@
+import { findAllergensInText } from '@dishvane/food-analysis';
+
 import type { Box } from '../textPage';
 import { getGapEm } from './features/relations';
-import { getUnionBox, isSameRow } from './geometry';
+import { getAlignmentOffset, getUnionBox, isSameRow } from './geometry';
 import { isLegendLine, isStatementLine, isWarningLine } from './noteLines';
 import { findRowPartners } from './pairedColumns';
 import { getRoleProbability, MEMBER_ROLES, type Role, type RoleProbabilities } from './roles';
@@ -59,12 +61,31 @@ function findTouchingSegments(segment: Segment): (Segment | undefined)[] {
     profile.hasBusiness ||
     profile.hasContact ||
     profile.hasHours;
-  if (isNote || profile.food.dishTermCount + profile.food.ingredientTermCount === 0) return [];
+  const namesFood =
+    profile.food.dishTermCount + profile.food.ingredientTermCount > 0 ||
+    findAllergensInText(segment.text).length > 0;
+  if (isNote || !namesFood) return [];
   const left = getWordNeighbor(segment, 'left');
   return [
     left && box.left - left.box.right < MAX_FRAGMENT_GAP_EM * line.fontSize ? left : undefined,
     getGapEm(segment, above) < MAX_LINE_GAP_EM ? above : undefined,
   ];
+}
+
+/** Returns whether `segment` ends a description's row without a price or a column of its own. */
+function isDescriptionFragment(segment: Segment, roles: readonly Role[]): boolean {
+  const { above, below, box, line } = segment;
+  const [left] = findTouchingSegments(segment);
+  if (
+    !left ||
+    roles[left.index] !== 'description' ||
+    getOwnPrice(segment) ||
+    line.fontSize >= MIN_HEADING_SIZE_FACTOR * left.line.fontSize
+  )
+    return false;
+  return ![above, below].some(
+    (other) => other && getAlignmentOffset(box, other.box) < line.fontSize
+  );
 }
 
 /** Groups `segments` into items. `findLink` returns the most probable parent of a segment. */
@@ -74,6 +95,10 @@ export function buildItemBlocks(
   findLink: (segment: Segment) => Link | undefined
 ): { blocks: ItemBlock[]; roles: Role[] } {
   const roles = selectRoles(segments, probabilities);
+  for (const segment of segments) {
+    if (roles[segment.index] === 'name' && isDescriptionFragment(segment, roles))
+      roles[segment.index] = 'description';
+  }
   const rowPartners = findRowPartners(
     segments.filter(({ index }) => roles[index] === 'name' || roles[index] === 'alternate')
   );

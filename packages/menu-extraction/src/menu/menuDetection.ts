@@ -48,10 +48,11 @@ function namesDish({ name, description = '', section }: DraftItem): boolean {
 }
 
 function isTotalLabel(text: string): boolean {
+  const { dishTermCount, ingredientTermCount, foodCoverage } = getFoodTextFeatures(text);
   return (
     startsWithCue(foldText(text), 'receipt') &&
     text.split(' ').length <= MAX_TOTAL_WORD_COUNT &&
-    getFoodTextFeatures(text).foodCoverage <= MIN_FOOD_COVERAGE
+    (dishTermCount + ingredientTermCount === 0 || foodCoverage <= MIN_FOOD_COVERAGE)
   );
 }
 
@@ -111,7 +112,7 @@ function isCertainItem(item: DraftItem): boolean {
   return (
     Boolean(price) &&
     getFoodTextFeatures(text).foodCoverage > 2 * MIN_FOOD_COVERAGE &&
-    (/[^a-z]/i.test(text) || isKnownWord(text))
+    (/[^a-z]/i.test(name) || isKnownWord(name))
   );
 }
 

@@ -223,7 +223,7 @@ describe('doubt', () => {
 
   it('keeps a detached piece of a description with its dish', () => {
     const page = buildTextPage([...STARTER_ROWS, ...CURRY_ROWS]);
-    const line = page.lines[4];
+    const line = page.lines[6];
     const fragment = {
       ...line,
       text: 'MUSTARD',
