@@ -7,16 +7,18 @@ export function createLazyGetter<Value>(createValue: () => Value): () => Value {
   return () => (value ??= createValue());
 }
 
-/** Caches `computeValue` by its argument. The cache is cleared at `MAX_CACHE_SIZE` entries. */
+/**
+ * Caches `computeValue` by its argument; an undefined result is recomputed. The cache is cleared
+ * at `MAX_CACHE_SIZE` entries.
+ */
 export function memoizeByKey<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
-  const cache = new Map<Key, { value: Value }>();
+  const cache = new Map<Key, Value>();
   return (key) => {
-    let entry = cache.get(key);
-    if (!entry) {
-      if (cache.size >= MAX_CACHE_SIZE) cache.clear();
-      entry = { value: computeValue(key) };
-      cache.set(key, entry);
-    }
-    return entry.value;
+    const cachedValue = cache.get(key);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = computeValue(key);
+    if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+    cache.set(key, value);
+    return value;
   };
 }

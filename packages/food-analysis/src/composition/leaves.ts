@@ -30,11 +30,15 @@ function createLeaf(part: Part, ingredient: Ingredient, path: Part[]): Leaf {
   return { ingredient, part, level, path, allergens };
 }
 
-export function listLeaves(parts: readonly Part[], parentPath: Part[] = []): Leaf[] {
-  return parts.flatMap((part) => {
+export function listLeaves(
+  parts: readonly Part[],
+  parentPath: Part[] = [],
+  leaves: Leaf[] = []
+): Leaf[] {
+  for (const part of parts) {
     const path = part.source === 'recipe' ? parentPath : [];
-    return isRecipe(part.food)
-      ? listLeaves(part.parts, [...path, part])
-      : createLeaf(part, part.food, path);
-  });
+    if (isRecipe(part.food)) listLeaves(part.parts, [...path, part], leaves);
+    else leaves.push(createLeaf(part, part.food, path));
+  }
+  return leaves;
 }

@@ -87,9 +87,9 @@ const getRecipe = memoizeByKey((id: string): Recipe | undefined => {
   };
 });
 
-export function getFood(id: string): Food | undefined {
-  return getIngredient(id) ?? getRecipe(id);
-}
+export const getFood = memoizeByKey(
+  (id: string): Food | undefined => getIngredient(id) ?? getRecipe(id)
+);
 
 export function isRecipe(food: Food): food is Recipe {
   return food.kind !== 'ingredient';

@@ -42,6 +42,11 @@ export const getWordLanguageFinder = memoizeByKey((index: TermIndex) =>
   })
 );
 
+/** A start value with every key, so that counting never changes the shape of the object. */
+export const ZERO_VOTES: LanguageVotes = Object.fromEntries(
+  LANGUAGE_CODES.map((language) => [language, 0])
+);
+
 /** Returns `priorVotes` plus, per language, the number of `tokens` that are words of it. */
 export function countLanguageVotes(
   index: TermIndex,
@@ -52,11 +57,12 @@ export function countLanguageVotes(
   const addVotes = (mask: LanguageMask, weight: number) => {
     for (const language of listLanguages(mask)) votes[language] = (votes[language] ?? 0) + weight;
   };
+  const findWordLanguages = getWordLanguageFinder(index);
   for (const { kind, key } of tokens) {
     if (kind === 'character') addVotes(getScriptMask(key), CHARACTER_VOTE);
     if (kind !== 'word') continue;
     const weight = key.length > 2 ? 1 : SHORT_WORD_VOTE;
-    const { termMask, partMask } = getWordLanguageFinder(index)(key);
+    const { termMask, partMask } = findWordLanguages(key);
     addVotes(termMask, weight);
     addVotes(partMask, weight * PART_VOTE_FACTOR);
   }

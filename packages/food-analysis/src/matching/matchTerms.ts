@@ -5,6 +5,7 @@ import {
   countLanguageVotes,
   getTopLanguage,
   getWordLanguageFinder,
+  ZERO_VOTES,
   type LanguageVotes,
 } from './languageVotes';
 import { mergeUnknownCharacters } from './mergeUnknownCharacters';
@@ -64,23 +65,30 @@ function isInsideTerm(
   );
 }
 
+function createLiteralPart({ kind, key }: Token): WordPart {
+  const keys = SYMBOL_KEYS.get(key) ?? (kind === 'punctuation' ? [] : [key]);
+  const forms = keys.map((key) => ({ key, languageMask: ALL_LANGUAGES, isInflected: false }));
+  return { key, forms, isApproximate: false };
+}
+
 function createUnits(index: TermIndex, tokens: readonly Token[], language: LanguageCode): Unit[] {
+  const getParts = getWordResolver(index)(language);
   const resolveWord = (key: string, tokenIndex: number): WordPart[] => {
-    const parts = getWordResolver(index)(language)(key);
+    const parts = getParts(key);
     const forms = parts[0]?.key === key ? [] : getWordFormFinder(index)(key);
     return isInsideTerm(index, tokens, tokenIndex, forms)
       ? [{ key, forms, isApproximate: false }]
       : parts;
   };
-  return tokens.flatMap(({ kind, key, start, end }, tokenIndex): Unit[] => {
-    const keys = SYMBOL_KEYS.get(key) ?? (kind === 'punctuation' ? [] : [key]);
-    const forms = keys.map((key) => ({ key, languageMask: ALL_LANGUAGES, isInflected: false }));
-    const isWord = kind === 'word' && !SYMBOL_KEYS.has(key);
-    const parts = isWord ? resolveWord(key, tokenIndex) : [{ key, forms, isApproximate: false }];
-    return parts.map(({ key, forms, isApproximate }) => {
-      return { kind, key, start, end, forms, isApproximate, isCompoundPart: parts.length > 1 };
-    });
+  const units: Unit[] = [];
+  tokens.forEach((token, tokenIndex) => {
+    const { kind, start, end } = token;
+    const isWord = kind === 'word' && !SYMBOL_KEYS.has(token.key);
+    const parts = isWord ? resolveWord(token.key, tokenIndex) : [createLiteralPart(token)];
+    for (const { key, forms, isApproximate } of parts)
+      units.push({ kind, key, start, end, forms, isApproximate, isCompoundPart: parts.length > 1 });
   });
+  return units;
 }
 
 function extendPhrases(phrases: readonly WordForm[], forms: readonly WordForm[]): WordForm[] {
@@ -205,7 +213,11 @@ export function matchTerms<Value>(
     ({ kind, key }) =>
       kind === 'word' && !(getWordLanguageFinder(index)(key).termMask & languageMask)
   );
-  const context = { language, votes, foreignVotes: countLanguageVotes(index, foreignTokens) };
+  const context = {
+    language,
+    votes,
+    foreignVotes: countLanguageVotes(index, foreignTokens, ZERO_VOTES),
+  };
   const matches = segmentUnits(index, text, createUnits(index, tokens, language), context);
   return { language, matches: mergeUnknownCharacters(matches) };
 }

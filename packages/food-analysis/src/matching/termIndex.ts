@@ -34,9 +34,19 @@ export interface TermIndex<Value = unknown> {
 }
 
 const SEPARATOR_PATTERN = /[ '’.,/()!・·&-]+/;
+/** Most names are their own key, and need no folding. */
+const PLAIN_NAME_PATTERN = /^[a-zа-ик-я]+(?: [a-zа-ик-я]+)*$/;
 
 export function getLanguageMask(language: LanguageCode): LanguageMask {
   return 1 << LANGUAGE_CODES.indexOf(language);
+}
+
+function splitName(name: string): string[] {
+  if (PLAIN_NAME_PATTERN.test(name)) return name.includes(' ') ? name.split(' ') : [name];
+  const nameKey = createKey(name);
+  return SEPARATOR_PATTERN.test(nameKey)
+    ? nameKey.replace('&', ' and ').split(SEPARATOR_PATTERN).filter(Boolean)
+    : [nameKey];
 }
 
 function addName<Value>(
@@ -45,10 +55,7 @@ function addName<Value>(
   language: LanguageCode,
   name: string
 ): void {
-  const nameKey = createKey(name);
-  const words = SEPARATOR_PATTERN.test(nameKey)
-    ? nameKey.replace('&', ' and ').split(SEPARATOR_PATTERN).filter(Boolean)
-    : [nameKey];
+  const words = splitName(name);
   const isSpaced = !hasUnspacedScript(name);
   const languageMask = getLanguageMask(language);
   let key = '';
@@ -68,11 +75,15 @@ function addName<Value>(
 }
 
 /** Indexes `entries` by name. Where two entries share a name, the earlier one has priority. */
-export function createTermIndex<Value>(entries: readonly TermEntry<Value>[]): TermIndex<Value> {
+export function createTermIndex<Value>(
+  entries: readonly TermEntry<Value>[],
+  isIndexed: (name: string) => boolean = () => true
+): TermIndex<Value> {
   const index: TermIndex<Value> = { senses: new Map(), prefixes: new Set(), vocabulary: new Map() };
   for (const entry of entries) {
     for (const language of LANGUAGE_CODES) {
-      for (const name of entry.names[language] ?? []) addName(index, entry, language, name);
+      for (const name of entry.names[language] ?? [])
+        if (isIndexed(name)) addName(index, entry, language, name);
     }
   }
   return index;

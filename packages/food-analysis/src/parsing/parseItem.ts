@@ -1,7 +1,12 @@
 import { isLanguageCode, LANGUAGE_CODES, type LanguageCode, type MenuItem } from '@dishvane/core';
 
 import { getMenuTermIndex } from '../lexicon/terms';
-import { countLanguageVotes, getTopLanguage, type LanguageVotes } from '../matching/languageVotes';
+import {
+  countLanguageVotes,
+  getTopLanguage,
+  ZERO_VOTES,
+  type LanguageVotes,
+} from '../matching/languageVotes';
 import { tokenizeText } from '../matching/tokenize';
 import { removeAdvisory } from './advisories';
 import { applyChoices } from './choices';
@@ -29,9 +34,9 @@ const MENU_LANGUAGE_VOTES = 1.6;
 const ITEM_LANGUAGE_VOTES = 0.9;
 
 function getPriorVotes(text: string, language: string | undefined): LanguageVotes {
-  const itemVotes = countLanguageVotes(getMenuTermIndex(), tokenizeText(text));
+  const itemVotes = countLanguageVotes(getMenuTermIndex(), tokenizeText(text), ZERO_VOTES);
   const scale = ITEM_LANGUAGE_VOTES / Math.max(6, ...Object.values(itemVotes));
-  const votes: LanguageVotes = {};
+  const votes = { ...itemVotes };
   for (const code of LANGUAGE_CODES) votes[code] = (itemVotes[code] ?? 0) * scale;
   const menuLanguage = language?.slice(0, 2).toLowerCase() ?? '';
   if (isLanguageCode(menuLanguage)) {

@@ -13,6 +13,7 @@ import { ALLERGEN_WORDS, CLAIMS, getMenuTermIndex, MODIFIERS, type Term } from '
 import type { LanguageVotes } from '../matching/languageVotes';
 import { matchTerms, type Match } from '../matching/matchTerms';
 import { createKey } from '../matching/tokenize';
+import { memoizeByKey } from '../memoize';
 
 /** A match with the record of its first sense. At most one of the first four records is set. */
 export interface Word extends Match<Term> {
@@ -57,6 +58,9 @@ function findEmbeddedClaim(foodId: string, key: string): ClaimRecord | undefined
   );
 }
 
+/** A group such as `nut` carries no allergens itself; printed on a menu, it means a mixture. */
+const getPrintedFood = memoizeByKey((id: string) => getFood(`mixed_${id}`) ?? getFood(id));
+
 function createWord(match: Match<Term>): Word {
   // A guess must not remove an allergen: "Megan" is not "vegan".
   const firstTerm = match.senses[0]?.value;
@@ -67,11 +71,10 @@ function createWord(match: Match<Term>): Word {
     match.senses = [];
   const terms = match.senses.map((sense) => sense.value);
   const listIds = (kind: Term['kind']) =>
-    terms.flatMap((term) => (term.kind === kind ? term.id : []));
+    terms.filter((term) => term.kind === kind).map((term) => term.id);
   const { kind, id = '' } = terms[0] ?? {};
   const foodIds = removeDuplicates(listIds('food'));
-  // A group such as `nut` carries no allergens itself; printed on a menu, it means a mixture.
-  const foods = foodIds.flatMap((foodId) => getFood(`mixed_${foodId}`) ?? getFood(foodId) ?? []);
+  const foods = foodIds.map(getPrintedFood).filter((food) => food !== undefined);
   return Object.assign(match, {
     operator:
       kind === 'operator' ? operatorIdSchema.options.find((option) => option === id) : undefined,

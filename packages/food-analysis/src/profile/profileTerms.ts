@@ -8,7 +8,7 @@ import { getIngredientRecords } from '../knowledge/ingredients';
 import { mergeFiles } from '../knowledge/mergeFiles';
 import type { RecipeRecord } from '../knowledge/schema';
 import type { AllergenWordRecord, PreferenceRecord } from '../lexicon/schema';
-import { createTermIndex, type Names } from '../matching/termIndex';
+import { createTermIndex, type Names, type TermIndex } from '../matching/termIndex';
 import { createLazyGetter } from '../memoize';
 
 /** What a word of a restriction, like or dislike means. */
@@ -17,6 +17,10 @@ export interface ProfileTerm extends Omit<PreferenceRecord, 'names'> {
   kind: 'food' | keyof typeof profileWordData;
   name: string;
 }
+
+const LATIN_TEXT_PATTERN = /^[ -\u024f\u1e00-\u1eff\u2010-\u2026]*$/;
+/** A name in Greek, Cyrillic, Thai, kana, Han or Hangul alone. */
+const NON_LATIN_NAME_PATTERN = /^[^!-\u024f\u1e00-\u1eff]+$/;
 
 /** The dishes stay out of the phone's bundle: preferences.json names their families. */
 const getFoodRecords = createLazyGetter(
@@ -41,14 +45,14 @@ function createEntry(
   return { names, value: { kind, name: names.en?.[0] ?? '', foodIds, allergens, methods } };
 }
 
-export const getProfileTermIndex = createLazyGetter(() => {
+function listEntries() {
   const allergenWords = [...mergeFiles<AllergenWordRecord>([allergenWordData]).values()];
   const foodEntries = Array.from(getFoodRecords(), ([id, { names }]) => {
     // "Eggs" also covers a dish whose only evidence of egg is an allergen code.
     const word = allergenWords.find(({ foodIds }) => foodIds?.includes(id));
     return createEntry({ names, foodIds: [id], allergens: word?.allergens });
   });
-  return createTermIndex<ProfileTerm>([
+  return [
     ...Array.from(mergeFiles<PreferenceRecord>([preferenceData]).values(), (record) =>
       createEntry(record)
     ),
@@ -58,5 +62,15 @@ export const getProfileTermIndex = createLazyGetter(() => {
     ...foodEntries,
     ...allergenWords.map((record) => createEntry(record)),
     createEntry(profileWordData.filler, 'filler'),
-  ]);
-});
+  ];
+}
+
+const getFullIndex = createLazyGetter(() => createTermIndex<ProfileTerm>(listEntries()));
+const getLatinIndex = createLazyGetter(() =>
+  createTermIndex<ProfileTerm>(listEntries(), (name) => !NON_LATIN_NAME_PATTERN.test(name))
+);
+
+/** Returns an index with every name that `text` can match. The Latin one is faster to build. */
+export function getProfileTermIndex(text: string): TermIndex<ProfileTerm> {
+  return LATIN_TEXT_PATTERN.test(text) ? getLatinIndex() : getFullIndex();
+}

@@ -58,7 +58,7 @@ function listLiterals(text: string, clause: readonly Match<ProfileTerm>[]): stri
 
 /** Reads a restriction, like or dislike as the diner typed it. */
 export const readTerm = memoizeByKey((text: string): TermReading => {
-  const clauses = splitClauses(matchTerms(getProfileTermIndex(), text, PRIOR_VOTES).matches);
+  const clauses = splitClauses(matchTerms(getProfileTermIndex(text), text, PRIOR_VOTES).matches);
   const readClauses = (selectedClauses: Match<ProfileTerm>[][]): TermReading => ({
     terms: selectedClauses.flatMap(listFoodTerms),
     literals: selectedClauses.flatMap((clause) => listLiterals(text, clause)),
