@@ -11,7 +11,6 @@ export const SCAN_TIMEOUT_MS = 60_000;
 export const POLL_INTERVAL_MS = 2000;
 
 export const scanStatusSchema = z.enum(['pending', 'analyzing', 'done', 'failed', 'cancelled']);
-export type ScanStatus = z.infer<typeof scanStatusSchema>;
 
 /** Progress of a scan whose status is `analyzing`. */
 export const scanStageSchema = z.enum(['queued', 'reading', 'matching']);
