@@ -8,6 +8,7 @@ import type { Segment } from './segments';
 import { isLegendLine, isStatementLine, isWarningLine } from './noteLines';
 
 const MIN_DOUBT_PROBABILITY = 0.12;
+const MIN_UNPRICED_DOUBT_PROBABILITY = 0.02;
 const MIN_ATTACHMENT_PROBABILITY = 0.3;
 
 /** A line that was given to another item or to none, although it may belong to `block`. */
@@ -21,6 +22,7 @@ export interface DoubtfulLine {
 export function findDoubtfulLines({
   segments,
   blocks,
+  prices,
   probabilities,
   findLink,
 }: PageLayout): DoubtfulLine[] {
@@ -37,7 +39,7 @@ export function findDoubtfulLines({
       getRoleProbability(probabilities, segment, role)
     );
     if (
-      probability < MIN_DOUBT_PROBABILITY ||
+      probability < MIN_UNPRICED_DOUBT_PROBABILITY ||
       isLegendLine(segment) ||
       isStatementLine(segment) ||
       isWarningLine(segment)
@@ -47,7 +49,10 @@ export function findDoubtfulLines({
     if (!link || link.probability < MIN_DOUBT_PROBABILITY) continue;
     const parentDoubt = doubts.get(link.parent);
     const block = owners.get(link.parent);
-    if (block && block !== owners.get(segment))
+    const owner = owners.get(segment);
+    // Two items with one price between them may well be one item.
+    const lacksPrice = block && owner && prices.has(block) !== prices.has(owner);
+    if (block && block !== owner && (lacksPrice || probability >= MIN_DOUBT_PROBABILITY))
       doubts.set(segment, {
         block,
         segment,

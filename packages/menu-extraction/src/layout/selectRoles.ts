@@ -90,6 +90,14 @@ function isCodedEntry(segment: Segment, roles: readonly Role[]): boolean {
   );
 }
 
+/** Returns whether `segment` is a phrase such as "with rice and peas" beside a name without a price. */
+function describesLeftName(segment: Segment, roles: readonly Role[]): boolean {
+  const { left, profile } = segment;
+  if (!left || roles[left.index] !== 'name' || left.prices.length > 0 || left.priceBelow)
+    return false;
+  return profile.startsLowerCase && (profile.startsWithConnector || !left.profile.startsLowerCase);
+}
+
 /** Returns the foods that are listed without prices below a line such as "Tacos, 4.00 each". */
 function findGroupEntries(heading: Segment): Segment[] {
   const entries: Segment[] = [];
@@ -156,6 +164,10 @@ export function selectRoles(
       (mustStartItem(segment, roles) || isCodedEntry(segment, roles))
     )
       roles[segment.index] = 'name';
+  }
+  for (const segment of segments) {
+    if (roles[segment.index] === 'name' && describesLeftName(segment, roles))
+      roles[segment.index] = 'description';
   }
   if (roles.includes('name')) return roles;
   // A close-up of a line or two gives the classifier no context.

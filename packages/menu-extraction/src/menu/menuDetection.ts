@@ -9,8 +9,8 @@ import type { DraftItem } from './menuDraft';
 const MANY_CUES_COUNT = 4;
 const MAX_TOTAL_WORD_COUNT = 3;
 const MIN_FOOD_COVERAGE = 0.3;
-const MIN_PRICED_FOOD_SHARE = 0.25;
-const MIN_UNPRICED_FOOD_SHARE = 0.5;
+const MIN_FOOD_SHARE = 0.25;
+const MIN_SHORT_LIST_FOOD_SHARE = 0.5;
 /** With fewer foods than this, a few accidental matches could make up the share. */
 const MIN_RELIABLE_FOOD_COUNT = 3;
 
@@ -63,7 +63,10 @@ function countCues(rows: readonly TextRow[], cue: Cue): number {
 function isReceipt(rows: readonly TextRow[], pricedFoods: readonly DraftItem[]): boolean {
   const getValue = ({ price }: Pick<TextRow, 'price'>) => parsePriceValue(price ?? '') || 0;
   const totalRows = rows.filter(({ text, price }) => price && isTotalLabel(text));
-  if (totalRows.some((row) => pricedFoods.every((item) => getValue(item) <= getValue(row))))
+  if (
+    pricedFoods.length > 0 &&
+    totalRows.some((row) => pricedFoods.every((item) => getValue(item) <= getValue(row)))
+  )
     return true;
   // On a crumpled receipt, an amount often lies off its label's row.
   const labelRows = rows.filter(
@@ -121,9 +124,10 @@ export function isMenu(items: readonly DraftItem[]): boolean {
   const foods = items.filter(namesFood);
   const foodShare = foods.length / items.length;
   const pricedCount = foods.filter((item) => item.price ?? hasCodeList(item)).length;
-  if (pricedCount >= MIN_RELIABLE_FOOD_COUNT) return foodShare >= MIN_PRICED_FOOD_SHARE;
-  if (!(foodShare >= MIN_UNPRICED_FOOD_SHARE)) return false;
   const dishCount = foods.filter(namesDish).length;
+  if (pricedCount >= MIN_RELIABLE_FOOD_COUNT || dishCount >= 2 * MIN_RELIABLE_FOOD_COUNT)
+    return foodShare >= MIN_FOOD_SHARE;
+  if (!(foodShare >= MIN_SHORT_LIST_FOOD_SHARE)) return false;
   return (
     (pricedCount >= foods.length / 2 && foods.some(isCertainItem)) ||
     (dishCount >= 2 &&
