@@ -104,7 +104,9 @@ export function isOtherDocument(rows: readonly TextRow[], items: readonly DraftI
   const pricedFoods = items.filter(
     (item) => item.price && namesFood(item) && !startsWithCue(foldText(item.name), 'recipe')
   );
-  return isReceipt(rows, pricedFoods) || isRecipeOrLabel(rows, items, pricedFoods);
+  // The empty cart of an ordering page has totals too.
+  const nonZeroRows = rows.filter(({ price }) => parsePriceValue(price ?? '') !== 0);
+  return isReceipt(nonZeroRows, pricedFoods) || isRecipeOrLabel(rows, items, pricedFoods);
 }
 
 /** Returns whether `item` alone proves a menu, unlike a shop's name beside its house number. */
