@@ -25,6 +25,18 @@ describe('an unknown base', () => {
     expect(analyzeDish({ name, section: 'Zxqorbs' }, 'en').unknownWords).toEqual(expectedWords);
   });
 
+  it.each([
+    ['', true],
+    ['Kräuterquark', false],
+  ])(
+    'reports a name that ends in a connector before the description "%s"',
+    (description, expected) => {
+      expect(analyzeDish({ name: 'Kartoffeln mit', description }, 'de').hasUnreadText).toBe(
+        expected
+      );
+    }
+  );
+
   const analyzeAmongPizzas = (item, section) =>
     analyzeLastItem(
       [{ name: 'Margherita' }, { name: 'Hawaiian pizza' }, item].map((other) => ({
@@ -63,6 +75,10 @@ describe('kitchen habits', () => {
     ['Mì xào bò', 'vi', 'peanut'],
     ['酸辣土豆丝', 'zh', 'peanut'],
     ['Herbed lamb chops', 'en', 'butter'],
+    ['Roasted asparagus', 'en', 'butter'],
+    ['Three eggs', 'en', 'butter'],
+    ['紅油水餃', 'zh', 'peanut'],
+    ['Fried seafood noodles', 'en', 'peanut'],
     ['Italian sausage', 'en', 'milk_powder'],
     ['Tuna baguette', 'en', 'butter'],
   ])('%s (%s) may have %s', (name, language, foodId) => {
@@ -73,6 +89,7 @@ describe('kitchen habits', () => {
     ['Peanut-free green curry', 'en', 'peanut'],
     ['Vegan green curry', 'en', 'fish_sauce'],
     ['Lamb chops (dairy-free)', 'en', 'butter'],
+    ['Grilled asparagus', 'en', 'butter'],
     ['Steamed cod', 'en', 'butter'],
     ['Chuletas de cordero a la brasa', 'es', 'butter'],
   ])('%s (%s) has no %s', (name, language, foodId) => {
@@ -96,6 +113,11 @@ describe('text that is not the dish', () => {
     });
     expect(findIngredient(analysis, 'beef').weightG).toBeGreaterThan(250);
     expect(analysis.course).toBe('main');
+  });
+
+  it('takes no course from a negated part of the heading', () => {
+    const item = { name: 'Cheeseburger', section: 'Burgers without side fries' };
+    expect(analyzeDish(item, 'en').course).toBe('main');
   });
 
   it('ignores the weight of a paid addition', () => {

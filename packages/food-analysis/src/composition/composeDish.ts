@@ -58,6 +58,13 @@ function listDishModifiers(phrases: readonly Phrase[]) {
     .flatMap(({ words }) => words.flatMap((word) => word.modifier ?? []));
 }
 
+function listPrintedMethods(phrases: readonly Phrase[]): CookingMethod[] {
+  return phrases
+    .filter(({ status }) => status === 'stated' || status === 'alternative')
+    .flatMap(({ words }) => words.map(({ modifier }) => modifier?.method))
+    .filter((method) => method !== undefined);
+}
+
 function findCuisine(parts: readonly Part[], phrases: readonly Phrase[]): CuisineId | undefined {
   const cuisines = parts.map(({ food, mention }, partIndex) =>
     isRecipe(food) && (partIndex === 0 || mention?.isInTitle) ? food.cuisine : undefined
@@ -101,7 +108,12 @@ export function composeParsedItem(
     ...listCuisineParts(impliedCuisine, item.name),
     ...listCompanionParts(head),
     ...listSectionParts(parsed, phrases, head),
-    ...listHabitParts(head, printedParts, { methods, cuisines, language: parsed.language }),
+    ...listHabitParts(head, printedParts, {
+      methods,
+      printedMethods: listPrintedMethods(phrases),
+      cuisines,
+      language: parsed.language,
+    }),
     ...(menu.possibleBase ? [createPossibleBase(menu.possibleBase, 'sibling', item.name)] : []),
   ];
   const parts = applyClaims(

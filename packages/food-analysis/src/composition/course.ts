@@ -5,7 +5,7 @@ import { hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
 import type { Role } from '../knowledge/schema';
 import { MODIFIERS } from '../lexicon/terms';
 import { sumNutrients } from '../nutrition/nutrients';
-import type { Phrase } from '../parsing/phrases';
+import { hasConnector, type Phrase } from '../parsing/phrases';
 import { flattenParts, getWeightG, type Part } from './parts';
 
 const COURSES_BY_ROLE: Record<Role, Course> = {
@@ -131,8 +131,9 @@ export function getServedCourse(
   phrases: readonly Phrase[]
 ): Course {
   const printedCourse =
-    getPrintedCourse(phrases.filter(({ field }) => field === 'section')) ??
-    getPrintedCourse(phrases.slice(0, 1));
+    getPrintedCourse(
+      phrases.filter((phrase) => phrase.field === 'section' && !hasConnector(phrase, 'without'))
+    ) ?? getPrintedCourse(phrases.slice(0, 1));
   if (!printedCourse) return usualCourse;
   if (!head) return printedCourse;
   if (usualCourse === 'drink') return usualCourse;

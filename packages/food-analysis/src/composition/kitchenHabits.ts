@@ -10,7 +10,11 @@ interface Preparation {
   foods: Food[];
   /** True when a claim makes a printed protein a substitute: "plant-based sausage". */
   hasVeganProtein: boolean;
+  /** True when only the heading names `head`, so that the item is its filling. */
+  isFilling: boolean;
   methods: CookingMethod[];
+  /** Includes the methods of small parts and of choices. */
+  printedMethods: CookingMethod[];
   /** The cuisine of the dish and that of its menu. */
   cuisines: CuisineId[];
   language: LanguageCode;
@@ -44,26 +48,57 @@ const PEANUT_DISH_IDS = [
   'glass_noodle',
 ];
 
-function isSoutheastAsianWokDishOrSalad({ head, foods, methods, cuisines }: Preparation): boolean {
+function isSoutheastAsianWokDishOrSalad({
+  head,
+  foods,
+  methods,
+  printedMethods,
+  cuisines,
+}: Preparation): boolean {
   return (
     cuisines.some((cuisine) => SOUTHEAST_ASIAN_CUISINES.includes(cuisine)) &&
-    (methods.includes('stir_fried') ||
-      isKindOf(head, 'salad', 'spring_roll') ||
+    ([...methods, ...printedMethods].includes('stir_fried') ||
+      isKindOf(head, 'salad', 'spring_roll', 'dumpling') ||
       foods.some((food) => isKindOf(food, ...PEANUT_DISH_IDS)))
   );
 }
 
-function isChineseWokDish({ language, methods }: Preparation): boolean {
-  return language === 'zh' && methods.some((method) => WOK_METHODS.includes(method));
+function isChineseWokDish({ language, methods, foods }: Preparation): boolean {
+  return (
+    language === 'zh' &&
+    (methods.some((method) => WOK_METHODS.includes(method)) ||
+      foods.some((food) => isKindOf(food, 'chili_oil')))
+  );
 }
 
-function isWesternGrillOrPanDish({
-  head,
-  foods,
-  methods,
-  cuisines,
-  language,
-}: Preparation): boolean {
+/** Fried noodles without a known recipe may be of any Asian cuisine. */
+function isUnspecifiedFriedNoodles({ head, methods }: Preparation): boolean {
+  return (
+    isKindOf(head, 'noodle', 'rice_noodle') &&
+    (methods.includes('stir_fried') || methods.includes('pan_fried'))
+  );
+}
+
+function cooksWithButter({ cuisines, language }: Preparation): boolean {
+  return (
+    !OIL_LANGUAGES.includes(language) && !cuisines.some((cuisine) => OIL_CUISINES.includes(cuisine))
+  );
+}
+
+function isWesternEggsOrVegetables(preparation: Preparation): boolean {
+  const { head, methods } = preparation;
+  const isBasted = methods.some((method) => BASTING_METHODS.includes(method));
+  const isEggDish = head.id === 'egg' && (isBasted || methods.length === 0);
+  const isVegetableSide =
+    head.kind === 'ingredient' &&
+    hasRole(head, 'vegetable') &&
+    isBasted &&
+    !methods.includes('grilled');
+  return cooksWithButter(preparation) && (isEggDish || isVegetableSide);
+}
+
+function isWesternGrillOrPanDish(preparation: Preparation): boolean {
+  const { head, foods, methods } = preparation;
   const isFreshCut =
     isKindOf(head, 'steak', 'meat', 'seafood') &&
     hasRole(head, 'protein') &&
@@ -75,17 +110,11 @@ function isWesternGrillOrPanDish({
     methods.length > 0
       ? methods.some((method) => BASTING_METHODS.includes(method))
       : !isColdSeafood;
-  return (
-    isFreshCut &&
-    mayBeBasted &&
-    !isGrilledPoultry &&
-    !OIL_LANGUAGES.includes(language) &&
-    !cuisines.some((cuisine) => OIL_CUISINES.includes(cuisine))
-  );
+  return isFreshCut && mayBeBasted && !isGrilledPoultry && cooksWithButter(preparation);
 }
 
-function isFilledBread({ head, foods }: Preparation): boolean {
-  return isKindOf(head, 'bread') && foods.some((food) => hasRole(food, 'protein'));
+function isFilledBread({ head, foods, isFilling }: Preparation): boolean {
+  return isKindOf(head, 'bread') && (isFilling || foods.some((food) => hasRole(food, 'protein')));
 }
 
 function isMexicanBeansOrRice({ head, cuisines }: Preparation): boolean {
@@ -98,8 +127,10 @@ function isMeatSausage({ head, hasVeganProtein }: Preparation): boolean {
 
 const KITCHEN_HABITS: KitchenHabit[] = [
   { foodIds: ['peanut', 'fish_sauce'], appliesTo: isSoutheastAsianWokDishOrSalad },
+  { foodIds: ['peanut'], appliesTo: isUnspecifiedFriedNoodles },
   { foodIds: ['peanut_oil'], appliesTo: isChineseWokDish },
   { foodIds: ['butter'], appliesTo: isWesternGrillOrPanDish },
+  { foodIds: ['butter'], appliesTo: isWesternEggsOrVegetables },
   { foodIds: ['butter', 'mayonnaise'], appliesTo: isFilledBread },
   { foodIds: ['lard', 'chicken_stock'], appliesTo: isMexicanBeansOrRice },
   { foodIds: ['milk_powder'], appliesTo: isMeatSausage },
@@ -109,7 +140,7 @@ const KITCHEN_HABITS: KitchenHabit[] = [
 export function listHabitParts(
   head: Mention | undefined,
   parts: readonly Part[],
-  context: Pick<Preparation, 'methods' | 'cuisines' | 'language'>
+  context: Pick<Preparation, 'methods' | 'printedMethods' | 'cuisines' | 'language'>
 ): Part[] {
   if (!head) return [];
   const allParts = flattenParts(parts);
@@ -118,7 +149,13 @@ export function listHabitParts(
     ({ mention }) =>
       mention?.role === 'protein' && mention.phrase.exclusions.some(({ diet }) => diet === 'vegan')
   );
-  const preparation = { ...context, head: head.food, foods, hasVeganProtein };
+  const preparation = {
+    ...context,
+    head: head.food,
+    foods,
+    hasVeganProtein,
+    isFilling: head.phrase.field === 'section',
+  };
   return KITCHEN_HABITS.filter(({ appliesTo }) => appliesTo(preparation))
     .flatMap(({ foodIds }) => foodIds.flatMap((foodId) => getFood(foodId) ?? []))
     .filter((food) => !allParts.some((part) => part.food === food))

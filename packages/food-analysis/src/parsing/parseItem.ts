@@ -24,7 +24,7 @@ export interface ParsedItem {
   nameWords: WordList;
   phrases: Phrase[];
   offers: Offer[];
-  /** True when a field exceeded `MAX_FIELD_LENGTH`, so that its end was not read. */
+  /** True when a field exceeded `MAX_FIELD_LENGTH`, or the item's text ends in mid-sentence. */
   isTruncated: boolean;
 }
 
@@ -52,6 +52,13 @@ function listFields(item: MenuItem): { field: Field; text: string }[] {
     { field: 'description' as const, text: item.description ?? '' },
     ...statements.map((text) => ({ field: 'statement' as const, text })),
   ].filter(({ text }) => text);
+}
+
+/** Returns whether the rest of the text is missing: "Potatoes with". */
+function endsWithConnector({ words }: WordList): boolean {
+  const word = words.at(-1);
+  // A single letter is more often an allergen code or a size than "e" or "y".
+  return word !== undefined && word.key.length > 1 && ['with', 'and'].includes(word.operator ?? '');
 }
 
 /** Reads every text of `item` into phrases, and resolves the scope of its operators. */
@@ -86,6 +93,9 @@ export function parseItem(item: MenuItem, language: string | undefined): ParsedI
     if (field !== 'section') applyChoices(fieldPhrases);
     return fieldPhrases;
   });
-  const isTruncated = texts.some((text) => text.length > MAX_FIELD_LENGTH);
+  const lastField = wordLists.findLast(({ field }) => !['section', 'statement'].includes(field));
+  const isTruncated =
+    texts.some((text) => text.length > MAX_FIELD_LENGTH) ||
+    endsWithConnector(lastField?.wordList ?? name);
   return { language: getTopLanguage(priorVotes), nameWords, phrases, offers, isTruncated };
 }
