@@ -1,6 +1,7 @@
 import { foldText } from '@dishvane/core';
 import { getFoodTextFeatures, isKnownWord } from '@dishvane/food-analysis';
 
+import { calculateMedian } from '../collections';
 import { extractAnnotations } from '../text/annotations';
 import { type Cue, findCues, hasCue, hasOnlyCues, startsWithCue } from '../text/cues';
 import { parsePriceValue } from '../text/prices';
@@ -81,7 +82,10 @@ function isReceipt(rows: readonly TextRow[], pricedFoods: readonly DraftItem[]):
     countCues([...totalRows, ...labelRows], 'receipt') +
     Number(repeatedCount >= 2) +
     Number(cueCount >= MANY_CUES_COUNT);
-  return signalCount >= 2 || cueCount >= 2 * MANY_CUES_COUNT;
+  // The empty cart of an ordering page has the labels too, but no amount above the prices.
+  const typicalValue = calculateMedian(pricedFoods.map(getValue));
+  const hasSum = rows.some((row) => getValue(row) > 2 * typicalValue);
+  return (signalCount >= 2 && hasSum) || cueCount >= 2 * MANY_CUES_COUNT;
 }
 
 function isRecipeOrLabel(
@@ -104,9 +108,7 @@ export function isOtherDocument(rows: readonly TextRow[], items: readonly DraftI
   const pricedFoods = items.filter(
     (item) => item.price && namesFood(item) && !startsWithCue(foldText(item.name), 'recipe')
   );
-  // The empty cart of an ordering page has totals too.
-  const nonZeroRows = rows.filter(({ price }) => parsePriceValue(price ?? '') !== 0);
-  return isReceipt(nonZeroRows, pricedFoods) || isRecipeOrLabel(rows, items, pricedFoods);
+  return isReceipt(rows, pricedFoods) || isRecipeOrLabel(rows, items, pricedFoods);
 }
 
 /** Returns whether `item` alone proves a menu, unlike a shop's name beside its house number. */
