@@ -26,15 +26,13 @@ export function interleavePriceColumns(runs: readonly TextRun[]): TextRun[] {
     if (rowCount < MIN_ROW_COUNT || rowCount > startIndex) continue;
     if (!isColumn(runs, startIndex, endIndex) || !isColumn(runs, startIndex - rowCount, startIndex))
       continue;
-    const rows = runs
-      .slice(startIndex - rowCount, startIndex)
-      .flatMap((name, rowIndex) => [
-        name,
-        {
-          ...(runs[startIndex + rowIndex] ?? name),
-          cohesion: name.context.depth * COHESION_PER_LEVEL + Spacing.sameLine,
-        },
-      ]);
+    const rows = runs.slice(startIndex - rowCount, startIndex).flatMap((name, rowIndex) => [
+      name,
+      {
+        ...(runs[startIndex + rowIndex] ?? name),
+        cohesion: name.context.depth * COHESION_PER_LEVEL + Spacing.sameLine,
+      },
+    ]);
     orderedRuns.splice(startIndex - rowCount, rows.length, ...rows);
   }
   return orderedRuns;
