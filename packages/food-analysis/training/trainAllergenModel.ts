@@ -10,17 +10,20 @@ import { composeDish } from '../src/composition/composeDish';
 import { findKnownAllergens } from '../src/findings/allergenFindings';
 import { addLikelyAllergens } from '../src/model/allergenModel';
 import { getAllergenFeatures } from '../src/model/features';
-import { computeSigmoid } from '../src/model/linearModel';
 import { trainHeldOutModels } from './crossValidation';
-import { trainLinearModel, type TrainingOptions } from './trainLinearModel';
+import { computeLogisticGradient, trainNetwork, type TrainingOptions } from './trainNetwork';
 
 /** A row with more allergens is a blanket warning, not a recipe. */
 const MAX_DECLARED_ALLERGEN_COUNT = 9;
 
 const OPTIONS: TrainingOptions = {
+  hiddenCount: 48,
+  epochCount: 20,
   learningRate: 0.03,
-  weightDecay: 0.15,
-  getGradient: (logit, target) => computeSigmoid(logit) - target,
+  weightDecay: 0.05,
+  dropout: { input: 0.5, hidden: 0.45 },
+  hasRestaurantInput: true,
+  getGradient: computeLogisticGradient,
 };
 
 function createExample(row: AllergenRow) {
@@ -48,7 +51,7 @@ export function trainAllergenModel(dataDirectory: string) {
     ...measuredRows,
     ...readRows(dataDirectory, 'allergens_extra', allergenRowSchema),
   ].map(createExample);
-  const results = trainHeldOutModels(examples, (selected) => trainLinearModel(selected, OPTIONS))
+  const results = trainHeldOutModels(examples, (selected) => trainNetwork(selected, OPTIONS))
     .filter(({ example }) => measuredRows.has(example.row))
     .map(({ example: { row, dish, findings }, model }) => {
       const allFindings = addLikelyAllergens(model, dish, findings);
@@ -66,5 +69,5 @@ export function trainAllergenModel(dataDirectory: string) {
         },
       };
     });
-  return { model: trainLinearModel(examples, OPTIONS), metrics: measureAllergens(results) };
+  return { model: trainNetwork(examples, OPTIONS), metrics: measureAllergens(results) };
 }

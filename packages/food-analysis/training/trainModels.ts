@@ -10,11 +10,11 @@ import { trainAllergenModel } from './trainAllergenModel';
 import { trainNutritionModel } from './trainNutritionModel';
 
 const TRAINERS = { allergens: trainAllergenModel, nutrition: trainNutritionModel };
-const WEIGHT_DECIMAL_COUNT = 3;
+const SIGNIFICANT_DIGIT_COUNT = 4;
 
 function serializeModel(model: object): string {
   return JSON.stringify(model, (_, value: unknown) =>
-    typeof value === 'number' ? Number(value.toFixed(WEIGHT_DECIMAL_COUNT)) : value
+    typeof value === 'number' ? Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)) : value
   );
 }
 

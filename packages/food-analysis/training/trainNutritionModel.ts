@@ -7,32 +7,40 @@ import {
   type NutritionRow,
 } from '../../../scripts/evaluation/food/datasets';
 import { measureNutrition } from '../../../scripts/evaluation/food/metrics';
-import { predictOutputs } from '../src/model/linearModel';
 import { clampValue } from '../src/collections';
 import { composeDish } from '../src/composition/composeDish';
 import { getNutritionFeatures } from '../src/model/features';
+import { computeSigmoid, predictOutputs } from '../src/model/network';
 import {
   CORRECTED_NUTRIENTS,
+  correctNutrients,
   estimateNutrition,
   getRecipeNutrients,
+  MARGINS,
 } from '../src/nutrition/estimateNutrition';
 import { trainHeldOutModels } from './crossValidation';
-import { trainLinearModel, type TrainingOptions } from './trainLinearModel';
+import { computeLogisticGradient, trainNetwork, type TrainingOptions } from './trainNetwork';
 
 /** Log errors beyond this size count linearly (Huber loss), so the fit tends to the median. */
 const HUBER_DELTA = 0.15;
-/** The error model predicts this quantile of the relative error. */
-const ERROR_QUANTILE = 0.65;
+/** The share of training rows whose range is no wider than usual; it must exceed a half. */
+const USUAL_RANGE_SHARE = 0.57;
 
 const CORRECTION_OPTIONS: TrainingOptions = {
-  learningRate: 0.005,
-  weightDecay: 4,
+  hiddenCount: 48,
+  epochCount: 20,
+  learningRate: 0.01,
+  weightDecay: 0.5,
+  dropout: { input: 0.35, hidden: 0.2 },
   getGradient: (output, target) => clampValue((output - target) / HUBER_DELTA, -1, 1),
 };
 const ERROR_OPTIONS: TrainingOptions = {
-  learningRate: 0.002,
-  weightDecay: 20,
-  getGradient: (output, target) => (output > target ? 1 : 0) - ERROR_QUANTILE,
+  hiddenCount: 8,
+  epochCount: 10,
+  learningRate: 0.01,
+  weightDecay: 1,
+  dropout: { input: 0.2, hidden: 0 },
+  getGradient: computeLogisticGradient,
 };
 
 function createExample(row: NutritionRow) {
@@ -50,6 +58,7 @@ function createExample(row: NutritionRow) {
     targets,
     row,
     dish,
+    recipe,
   };
 }
 
@@ -57,16 +66,17 @@ type NutritionExample = ReturnType<typeof createExample>;
 
 /** The correction applies only to English menus, so only they train it. */
 function trainCorrection(examples: NutritionExample[]) {
-  return trainLinearModel(
+  return trainNetwork(
     examples.filter(({ row }) => row.language === 'en'),
     CORRECTION_OPTIONS
   );
 }
 
 function trainErrorModel(examples: NutritionExample[]) {
-  const error = trainLinearModel(examples, ERROR_OPTIONS);
-  const predictedErrors = examples.flatMap(({ features }) => predictOutputs(error, features));
-  return { error, medianError: calculatePercentile(predictedErrors, 0.5) };
+  const error = trainNetwork(examples, ERROR_OPTIONS);
+  const logits = examples.flatMap(({ features }) => predictOutputs(error, features));
+  const wideningThreshold = computeSigmoid(calculatePercentile(logits, USUAL_RANGE_SHARE));
+  return { error, wideningThreshold };
 }
 
 /** Returns the model trained on every row, and its metrics on held-out restaurants. */
@@ -75,9 +85,10 @@ export function trainNutritionModel(dataDirectory: string) {
   // The error model is fitted to held-out errors, as errors on training rows are too small.
   const errorExamples = trainHeldOutModels(examples, trainCorrection).map(
     ({ example, model: correction }) => {
-      const nutrition = estimateNutrition({ correction, error: {}, medianError: 1 }, example.dish);
-      const kcal = Math.max(1, getMidpoint(nutrition.kcal));
-      return { ...example, correction, targets: [Math.abs(example.row.kcal - kcal) / kcal] };
+      const { row, dish, recipe, features } = example;
+      const { kcal } = correctNutrients(correction, dish, recipe, features);
+      const isMiss = Math.abs(row.kcal - kcal) > kcal * MARGINS.usual;
+      return { ...example, correction, targets: [Number(isMiss)] };
     }
   );
   const results = trainHeldOutModels(errorExamples, trainErrorModel).map(

@@ -11,27 +11,29 @@ import type { ComposedDish } from '../composition/composeDish';
 import { isExcludedAllergen, selectStrongestFindings } from '../findings/allergenFindings';
 import { isAlternativeFood } from '../lexicon/substitutes';
 import { getAllergenFeatures } from './features';
-import { predictOutputs, computeSigmoid, type LinearModel } from './linearModel';
+import { computeSigmoid, predictOutputs, type Network } from './network';
 
 /**
- * The probability from which an allergen is `possible`. It is low for the allergens that are rare
- * and often severe, and high for those that would otherwise be flagged on every dish.
+ * The probability from which an allergen is `possible`. One threshold for all would find the most
+ * allergens per false flag. It is lower for those that are rare and often severe, and higher for
+ * milk and eggs, which also decide whether a dish suits a vegan.
  */
+const THRESHOLDS = { rare: 0.045, common: 0.165, milkAndEggs: 0.19 };
 const POSSIBLE_THRESHOLDS: Record<AllergenId, number> = {
-  peanuts: 0.055,
-  tree_nuts: 0.06,
-  milk: 0.22,
-  eggs: 0.17,
-  gluten: 0.17,
-  soy: 0.16,
-  fish: 0.06,
-  crustaceans: 0.055,
-  molluscs: 0.055,
-  sesame: 0.06,
-  mustard: 0.16,
-  celery: 0.16,
-  lupin: 0.1,
-  sulphites: 0.17,
+  peanuts: THRESHOLDS.rare,
+  tree_nuts: THRESHOLDS.rare,
+  milk: THRESHOLDS.milkAndEggs,
+  eggs: THRESHOLDS.milkAndEggs,
+  gluten: THRESHOLDS.common,
+  soy: THRESHOLDS.common,
+  fish: THRESHOLDS.rare,
+  crustaceans: THRESHOLDS.rare,
+  molluscs: THRESHOLDS.rare,
+  sesame: THRESHOLDS.rare,
+  mustard: THRESHOLDS.common,
+  celery: THRESHOLDS.common,
+  lupin: THRESHOLDS.common,
+  sulphites: THRESHOLDS.common,
 };
 /** A flag for these makes a plant dish "Ask staff" for a vegetarian or vegan. */
 const ANIMAL_ALLERGENS: AllergenId[] = ['milk', 'eggs', 'fish', 'crustaceans', 'molluscs'];
@@ -44,7 +46,7 @@ const TRAINED_LANGUAGES: LanguageCode[] = ['en', 'de'];
 const UNTRAINED_THRESHOLD_FACTOR = 2.2;
 
 /** The probability from which an allergen is `typical`: most restaurants declare it. */
-const TYPICAL_THRESHOLD = 0.72;
+const TYPICAL_THRESHOLD = 0.67;
 
 function getThresholdFactor(
   dish: ComposedDish,
@@ -69,7 +71,7 @@ function isFreeFromDish({ parsed }: ComposedDish): boolean {
 
 /** Returns `findings` plus the allergens that restaurants often declare for dishes like `dish`. */
 export function addLikelyAllergens(
-  model: LinearModel,
+  model: Network,
   dish: ComposedDish,
   findings: AllergenFinding[]
 ): AllergenFinding[] {

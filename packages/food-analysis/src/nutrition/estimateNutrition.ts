@@ -4,16 +4,16 @@ import { clampValue } from '../collections';
 import type { ComposedDish } from '../composition/composeDish';
 
 import { getNutritionFeatures } from '../model/features';
-import { predictOutputs, type LinearModel } from '../model/linearModel';
+import { computeSigmoid, predictOutputs, type Features, type Network } from '../model/network';
 import { sumNutrients, type Nutrients } from './nutrients';
 
 interface NutritionModel {
   /** One output per entry of `CORRECTED_NUTRIENTS`: log((actual + offset) / (recipe + offset)). */
-  correction: LinearModel;
-  /** One output: the likely relative error of the calorie estimate. */
-  error: LinearModel;
-  /** The median output of `error` over the training rows. */
-  medianError: number;
+  correction: Network;
+  /** One output: the logit of the probability that the calories are outside the usual range. */
+  error: Network;
+  /** The probability of `error` above which the range is wider than usual. */
+  wideningThreshold: number;
 }
 
 /** The offset keeps the logarithm of a small amount from dominating the correction. */
@@ -38,11 +38,15 @@ const PRIOR_NUTRIENTS: Nutrients = {
   portionG: 280,
 };
 /** Half-widths of the calorie range, relative to its midpoint. `usual` gives a ratio under 2. */
-const MARGINS = { min: 0.25, usual: 0.315, max: 0.55 };
-/** How fast the range widens where the likely error exceeds its median. */
-const MARGIN_SLOPE = 5;
+export const MARGINS = { min: 0.25, usual: 0.32, max: 0.55 };
+/** The probability of a miss below which the narrowest range is enough. */
+const NARROWING_THRESHOLD = 0.2;
+/** The excess over `wideningThreshold` at which the range is widest. */
+const WIDENING_INTERVALS = { likeTrainingRow: 0.03, other: 0.45 };
 const PRINTED_KCAL_MACRO_MARGIN = 0.2;
-const CORRECTION_SHARES = { bareName: 0.9, described: 0.45 };
+const CORRECTION_SHARES = { likeTrainingRow: 0.9, other: 0.45 };
+/** Bounds the correction of an item that is unlike every training row. */
+const MAX_LOG_RATIO = 2;
 const LOW_CARB_LIMIT_G = 10;
 const MIN_CORRECTED_SHARE = 0.2;
 const MAX_PORTION_SCALE = 1.5;
@@ -59,25 +63,38 @@ function createRange(midpoint: number, margin: number, step = 1): Range {
 }
 
 /**
- * Returns the share of the model's correction that applies. The model knows the bare names of
- * English chain menus, which omit the sides; on other rows the recipe alone is more accurate.
+ * Returns the share of the model's correction that applies. The model knows bare names under the
+ * headings of English chain menus, which omit the sides; elsewhere the recipe counts for more.
  */
-function getCorrectionShare({ course, parsed, isDescribed }: ComposedDish): number {
+function getCorrectionShare({ course, parsed, isDescribed, item }: ComposedDish): number {
   if (course === 'drink' || parsed.language !== 'en') return 0;
-  return isDescribed ? CORRECTION_SHARES.described : CORRECTION_SHARES.bareName;
+  return item.section && !isDescribed ? CORRECTION_SHARES.likeTrainingRow : CORRECTION_SHARES.other;
 }
 
-function correctNutrients(model: NutritionModel, dish: ComposedDish, recipe: Nutrients) {
-  const features = getNutritionFeatures(dish, recipe);
-  const logRatios = predictOutputs(model.correction, features);
-  const [error = MARGINS.usual] = predictOutputs(model.error, features);
+function getMargin(model: NutritionModel, dish: ComposedDish, features: Features): number {
+  if (!dish.isRecognized) return MARGINS.max;
+  const [logit = 0] = predictOutputs(model.error, features);
+  const missProbability = computeSigmoid(logit);
+  if (missProbability < NARROWING_THRESHOLD) return MARGINS.min;
+  const isLikeTrainingRow = getCorrectionShare(dish) === CORRECTION_SHARES.likeTrainingRow;
+  const interval = WIDENING_INTERVALS[isLikeTrainingRow ? 'likeTrainingRow' : 'other'];
+  const widening = clampValue((missProbability - model.wideningThreshold) / interval, 0, 1);
+  return MARGINS.usual + (MARGINS.max - MARGINS.usual) * widening;
+}
+
+export function correctNutrients(
+  correction: Network,
+  dish: ComposedDish,
+  recipe: Nutrients,
+  features: Features
+): Nutrients {
   const share = getCorrectionShare(dish);
-  // Where the sides are known or not included, less of the error remains.
-  const slope = Math.max(1, MARGIN_SLOPE * share ** 2);
-  const margin = Math.min(error, MARGINS.usual) + slope * Math.max(0, error - model.medianError);
-  const corrected = { ...recipe, margin: clampValue(margin, MARGINS.min, MARGINS.max) };
+  if (share === 0) return recipe;
+  const logRatios = predictOutputs(correction, features);
+  const corrected = { ...recipe };
   CORRECTED_NUTRIENTS.forEach(({ id, offset }, outputIndex) => {
-    const amount = (recipe[id] + offset) * Math.exp(share * (logRatios[outputIndex] ?? 0)) - offset;
+    const logRatio = clampValue(logRatios[outputIndex] ?? 0, -MAX_LOG_RATIO, MAX_LOG_RATIO);
+    const amount = (recipe[id] + offset) * Math.exp(share * logRatio) - offset;
     corrected[id] = Math.max(recipe[id] * MIN_CORRECTED_SHARE, amount);
   });
   // A steak must not fail keto because chains serve it with fries that this menu does not print.
@@ -89,7 +106,10 @@ function correctNutrients(model: NutritionModel, dish: ComposedDish, recipe: Nut
 /** Returns the nutrition of one portion: the recipe's, corrected by `model` or by printed calories. */
 export function estimateNutrition(model: NutritionModel, dish: ComposedDish): Nutrition {
   const recipe = getRecipeNutrients(dish);
-  const { kcal, proteinG, carbsG, fatG, margin } = correctNutrients(model, dish, recipe);
+  const features = getNutritionFeatures(dish, recipe);
+  const corrected = correctNutrients(model.correction, dish, recipe, features);
+  const { kcal, proteinG, carbsG, fatG } = corrected;
+  const margin = getMargin(model, dish, features);
   const printedKcal = dish.quantity.kcal;
   const printedScale = printedKcal ? printedKcal / Math.max(1, kcal) : 1;
   const macroMargin = printedKcal ? PRINTED_KCAL_MACRO_MARGIN : margin;

@@ -1,45 +1,58 @@
 import nutrientData from '../../data/nutrients.json' with { type: 'json' };
 import { flattenParts, type Part } from '../composition/parts';
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
+import type { Ingredient } from '../knowledge/ingredients';
+import { memoizeByKey } from '../memoize';
 
-/** The order of the values per 100 g in data/nutrients.json. */
-const NUTRIENT_IDS = [
-  'kcal',
-  'proteinG',
-  'carbsG',
-  'fatG',
-  'sugarG',
-  'fibreG',
-  'sodiumMg',
-  'saturatedFatG',
-] as const;
+/** Per 100 g, in the order of the fields of `Nutrients`. */
 const NUTRIENTS_BY_USDA_CODE: Partial<Record<string, number[]>> = nutrientData;
+const USDA_VALUE_COUNT = 8;
 
-export type Nutrients = Record<(typeof NUTRIENT_IDS)[number] | 'produceG' | 'portionG', number>;
+export interface Nutrients {
+  kcal: number;
+  proteinG: number;
+  carbsG: number;
+  fatG: number;
+  sugarG: number;
+  fibreG: number;
+  sodiumMg: number;
+  saturatedFatG: number;
+  produceG: number;
+  portionG: number;
+}
+
+const getIngredientFacts = memoizeByKey((food: Ingredient) => ({
+  valuesPerG: Float64Array.from(
+    NUTRIENTS_BY_USDA_CODE[food.usdaCode ?? ''] ?? [],
+    (value) => value / 100
+  ),
+  isProduce: hasRole(food, 'vegetable', 'fruit') && !isKindOf(food, 'potato'),
+}));
 
 /** Returns the nutrients of `parts` as the recipes give them, without any correction. */
 export function sumNutrients(parts: readonly Part[]): Nutrients {
-  const totals: Nutrients = {
-    kcal: 0,
-    proteinG: 0,
-    carbsG: 0,
-    fatG: 0,
-    sugarG: 0,
-    fibreG: 0,
-    sodiumMg: 0,
-    saturatedFatG: 0,
-    produceG: 0,
-    portionG: 0,
-  };
+  const sums = new Float64Array(USDA_VALUE_COUNT);
+  let produceG = 0;
+  let portionG = 0;
   for (const { food, weightG } of flattenParts(parts)) {
     if (isRecipe(food) || weightG === 0) continue;
-    const values = NUTRIENTS_BY_USDA_CODE[food.usdaCode ?? ''] ?? [];
-    NUTRIENT_IDS.forEach((nutrientId, valueIndex) => {
-      totals[nutrientId] += ((values[valueIndex] ?? 0) * weightG) / 100;
-    });
-    totals.portionG += weightG;
-    if (hasRole(food, 'vegetable', 'fruit') && !isKindOf(food, 'potato'))
-      totals.produceG += weightG;
+    const { valuesPerG, isProduce } = getIngredientFacts(food);
+    for (let index = 0; index < valuesPerG.length; index++) {
+      sums[index] = (sums[index] ?? 0) + (valuesPerG[index] ?? 0) * weightG;
+    }
+    portionG += weightG;
+    if (isProduce) produceG += weightG;
   }
-  return totals;
+  return {
+    kcal: sums[0] ?? 0,
+    proteinG: sums[1] ?? 0,
+    carbsG: sums[2] ?? 0,
+    fatG: sums[3] ?? 0,
+    sugarG: sums[4] ?? 0,
+    fibreG: sums[5] ?? 0,
+    sodiumMg: sums[6] ?? 0,
+    saturatedFatG: sums[7] ?? 0,
+    produceG,
+    portionG,
+  };
 }
