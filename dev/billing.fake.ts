@@ -1,7 +1,7 @@
 import { PREMIUM_PRODUCT_IDS } from '@dishvane/core';
 
 import type { Billing, Entitlement, Plan } from '@/services/billing/billing';
-import type { AppDependencies } from '@/services/dependencies';
+import type { DataDependencies } from '@/services/dependencies';
 
 /** Holds a `FakeBillingBehavior`. Any other value, or none, means `succeed`. */
 export const BEHAVIOR_KEY = 'fakeBilling.behavior';
@@ -34,7 +34,7 @@ export function createFakeBilling({
   keyValueStorage,
   generateId,
   clock,
-}: Pick<AppDependencies, 'keyValueStorage' | 'generateId' | 'clock'>): Billing {
+}: Pick<DataDependencies, 'keyValueStorage' | 'generateId' | 'clock'>): Billing {
   async function readValue(key: string): Promise<string | null> {
     const [entry] = await keyValueStorage.multiGet([key]);
     return entry?.[1] ?? null;
