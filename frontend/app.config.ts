@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { AppConfig } from './src/config/readAppConfig';
 
-const APP_ID = process.env.APP_ID ?? 'app.dishvane';
+const APP_ID = process.env.APP_ID ?? 'com.dishvane.app';
 const CAMERA_PERMISSION = 'Dishvane uses the camera to photograph the menus that you scan.';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'Expected an http(s) URL.' });
