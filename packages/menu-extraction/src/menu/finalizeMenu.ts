@@ -9,6 +9,7 @@ import { extractAnnotations, extractMarks } from '../text/annotations';
 import { getBracketDepth } from '../text/characters';
 import { removeFinalCue, startsWithCue } from '../text/cues';
 import { parseLegend } from '../text/legend';
+import { removeStraySymbols } from '../text/straySymbols';
 import { detectLanguage } from './detectLanguage';
 import { interpretNotes } from './interpretNotes';
 import type { DraftItem, MenuDraft } from './menuDraft';
@@ -57,7 +58,7 @@ function findNumberedItems(items: readonly DraftItem[]): Set<DraftItem> {
 
 function finalizeItem(item: DraftItem, context: MarkContext): MenuItem {
   const isLegendCode = (code: string) => context.legend.has(code.toUpperCase());
-  const name = extractAnnotations(item.name, isLegendCode);
+  const name = extractAnnotations(removeStraySymbols(item.name), isLegendCode);
   const alternateName = extractAnnotations(item.alternateName ?? '', isLegendCode);
   const description = extractMarks(item.description ?? '', isLegendCode);
   const section = extractMarks(item.section ?? '', () => false);
@@ -71,7 +72,9 @@ function finalizeItem(item: DraftItem, context: MarkContext): MenuItem {
     context
   );
   return {
-    name: cleanText(removeFinalCue(name.text.slice(0, MAX_NAME_LENGTH), 'priceLabel')),
+    name: cleanText(
+      removeFinalCue(removeStraySymbols(name.text.slice(0, MAX_NAME_LENGTH)), 'priceLabel')
+    ),
     alternateName: cleanText(alternateName.text.slice(0, MAX_NAME_LENGTH)) || null,
     description: cleanText(description.text),
     section: cleanText(section.text.slice(0, MAX_NAME_LENGTH)) || null,

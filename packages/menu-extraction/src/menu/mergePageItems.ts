@@ -2,6 +2,7 @@ import { foldText } from '@dishvane/core';
 import { findAllergensInText } from '@dishvane/food-analysis';
 
 import { createNameKey } from '../text/characters';
+import { addsAllergen } from '../text/impliedAllergens';
 import { hasCue } from '../text/cues';
 import { parsePriceValue } from '../text/prices';
 import { getEditSimilarity } from '../text/similarity';
@@ -36,13 +37,9 @@ function mergeReadings(first: DraftItem, second: DraftItem): DraftItem {
   const getLength = ({ name, alternateName = '', description = '' }: DraftItem) =>
     name.length + alternateName.length + description.length;
   const [fuller, other] = getLength(second) > getLength(first) ? [second, first] : [first, second];
-  const knownAllergens = findAllergensInText(fuller.description ?? '');
-  const addsAllergen = findAllergensInText(other.description ?? '').some(
-    (allergen) => !knownAllergens.includes(allergen)
-  );
   return {
     ...fuller,
-    description: addsAllergen
+    description: addsAllergen(other.description ?? '', fuller.description ?? '')
       ? [fuller.description, other.description].filter(Boolean).join('; ')
       : fuller.description,
     annotations: [...new Set([...(first.annotations ?? []), ...(second.annotations ?? [])])],

@@ -129,3 +129,38 @@ describe('mergePageItems', () => {
     expect(getNextSection('Vegan pizza')).toBeNull();
   });
 });
+
+describe('stray symbols in names', () => {
+  it.each([
+    ['Beef salad «', 'Beef salad'],
+    ['Green curry € /$', 'Green curry'],
+    ['Fried squid〆', 'Fried squid'],
+    ['¾ 12. Chicken wings', 'Chicken wings'],
+    ['Waffles.', 'Waffles'],
+    ['Lentil soup [(VG]', 'Lentil soup'],
+  ])('cleans %s', (name, expected) => {
+    expect(finalizeNames([name]).items[0].name).toBe(expected);
+  });
+
+  it.each(['B.L.T.', '〆さば', '½ chicken', 'Salade «Maison»'])('keeps %s', (name) => {
+    expect(finalizeNames([name]).items[0].name).toBe(name);
+  });
+
+  it('reads the allergen codes before a misread icon', () => {
+    const [item] = finalizeNames(['Soup 1,2 @'], ['1 = peanuts, 2 = fish']).items;
+    expect(item.printedAllergens.map(({ allergen }) => allergen)).toEqual(['peanuts', 'fish']);
+  });
+});
+
+describe('two readings of one description', () => {
+  it('keeps a sauce with an allergen that only the shorter reading spells correctly', () => {
+    const items = mergePageItems(
+      [
+        'grilled chicken with rice and peanut sauce',
+        'grilled chicken with rice and qxzrvvt sauce',
+      ].map((description) => [{ name: 'Skewers', price: '8.50', description }])
+    );
+    expect(items).toHaveLength(1);
+    expect(items[0].description).toContain('peanut sauce');
+  });
+});

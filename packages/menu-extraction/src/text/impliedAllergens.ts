@@ -1,0 +1,18 @@
+import { type AllergenId, isPresent } from '@dishvane/core';
+import { analyzeDish, findAllergensInText } from '@dishvane/food-analysis';
+
+/** Returns the allergens of the foods in `text`, including the typical ones of sauces and dishes. */
+export function findImpliedAllergens(text: string): AllergenId[] {
+  return analyzeDish({ name: '', description: text })
+    .allergens.filter(isPresent)
+    .map(({ allergen }) => allergen);
+}
+
+/** Returns whether `text` names or implies an allergen that `knownText` does not. */
+export function addsAllergen(text: string, knownText: string): boolean {
+  return [findAllergensInText, findImpliedAllergens].some((findAllergens) => {
+    const allergens = findAllergens(text);
+    const knownAllergens = allergens.length > 0 ? findAllergens(knownText) : [];
+    return allergens.some((allergen) => !knownAllergens.includes(allergen));
+  });
+}
