@@ -1,9 +1,10 @@
-import type { ExtractedMenu, MenuItem } from '@dishvane/core';
+import type { AllergenId, ExtractedMenu, MenuItem } from '@dishvane/core';
 import { findAllergensInText } from '@dishvane/food-analysis';
 
 import { calculateSum } from '../../packages/menu-extraction/src/collections';
 import { parseTextPages } from '../../packages/menu-extraction/src/layout/parseTextPages';
 import { recognizePage } from '../../packages/menu-extraction/src/ocr';
+import { findImpliedAllergens } from '../../packages/menu-extraction/src/text/impliedAllergens';
 import { createRandom } from '../../packages/menu-extraction/training/layout/random';
 import { matchDishes, scoreMenu } from '../../packages/menu-extraction/training/layout/scoreMenu';
 import {
@@ -18,19 +19,27 @@ const MENU_COUNT = 60;
 const FIRST_SEED = 2_000_000;
 const FONT_FAMILIES = ['Liberation Sans', 'Liberation Serif', 'Noto Sans', 'Noto Serif'];
 
-function listPrintedAllergens({ name, alternateName, description }: MenuItem) {
+type AllergenFinder = (text: string) => AllergenId[];
+
+function listAllergens(
+  { name, alternateName, description }: MenuItem,
+  findAllergens: AllergenFinder
+) {
   return [
-    ...new Set(
-      [name, alternateName, description].flatMap((text) => findAllergensInText(text ?? ''))
-    ),
+    ...new Set([name, alternateName, description].flatMap((text) => findAllergens(text ?? ''))),
   ];
 }
 
 /** Counts the allergens that are printed for the matched dishes, and what became of them. */
-function countAllergens(menu: ExtractedMenu | null, { dishes }: SyntheticMenu) {
+function countAllergens(
+  menu: ExtractedMenu | null,
+  { dishes }: SyntheticMenu,
+  findAllergens: AllergenFinder
+) {
   const counts = { printed: 0, kept: 0, markedUnread: 0, foreign: 0 };
   for (const [dish, item] of matchDishes(menu?.items ?? [], dishes)) {
-    const [expectedAllergens, allergens] = [listPrintedAllergens(dish), listPrintedAllergens(item)];
+    const expectedAllergens = listAllergens(dish, findAllergens);
+    const allergens = listAllergens(item, findAllergens);
     const keptCount = allergens.filter((allergen) => expectedAllergens.includes(allergen)).length;
     counts.printed += expectedAllergens.length;
     counts.kept += keptCount;
@@ -49,9 +58,15 @@ export async function evaluateAttribution(): Promise<void> {
     const menu = parseTextPages([
       await recognizePage(await renderMenu(expectedMenu, random.pickElement(FONT_FAMILIES))),
     ]);
+    const implied = countAllergens(menu, expectedMenu, findImpliedAllergens);
     results.push({
       language: expectedMenu.language,
-      counts: { ...scoreMenu(menu, expectedMenu), ...countAllergens(menu, expectedMenu) },
+      counts: {
+        ...scoreMenu(menu, expectedMenu),
+        ...countAllergens(menu, expectedMenu, findAllergensInText),
+        implied: implied.printed,
+        keptImplied: implied.kept,
+      },
     });
   }
   printLanguageReport(
@@ -69,8 +84,12 @@ export async function evaluateAttribution(): Promise<void> {
         'on own dish': formatShare(getTotal('kept'), getTotal('printed')),
         'marked unread': formatShare(getTotal('markedUnread'), getTotal('printed')),
         'from other text': getTotal('foreign'),
+        'implied, on own dish': formatShare(getTotal('keptImplied'), getTotal('implied')),
       };
     },
-    ['Allergens are counted on matched dishes. Other text includes add-ons.']
+    [
+      'Allergens are counted on matched dishes. Other text includes add-ons.',
+      'Implied allergens include the typical ones of sauces and dishes.',
+    ]
   );
 }

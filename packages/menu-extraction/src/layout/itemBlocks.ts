@@ -8,6 +8,7 @@ import { findRowPartners } from './pairedColumns';
 import { getRoleProbability, MEMBER_ROLES, type Role, type RoleProbabilities } from './roles';
 import { getOwnPrice, getWordNeighbor, type Segment } from './segments';
 import { completesHyphenatedWord, selectRoles } from './selectRoles';
+import { findSideName } from './sideDescriptions';
 
 /** The segments of one dish or drink. */
 export interface ItemBlock {
@@ -132,9 +133,11 @@ export function buildItemBlocks(
     }
     const link = findLink(segment);
     const linkedParent = link && link.probability >= minProbability ? link.parent : undefined;
-    return [linkedParent, ...findTouchingSegments(segment)].find(
-      (parent) => parent && resolveBlock(parent)
+    const parent = [linkedParent, ...findTouchingSegments(segment)].find(
+      (candidate) => candidate && resolveBlock(candidate)
     );
+    if (role !== 'description') return parent;
+    return findSideName(segment, parent && resolveBlock(parent)?.name, roles) ?? parent;
   };
 
   const resolveBlock = (segment: Segment): ItemBlock | undefined => {
@@ -149,6 +152,8 @@ export function buildItemBlocks(
       block.members.push(segment);
       if (role === 'continuation' && block.nameLines.includes(parent))
         block.nameLines.push(segment);
+      else if (role === 'continuation' && roles[parent.index] === 'alternate')
+        roles[segment.index] = 'alternate';
       else if (role !== 'alternate') roles[segment.index] = 'description';
     } else if (
       role === 'name' ||

@@ -21,8 +21,10 @@ const CUT_TOLERANCE_EM = 0.4;
 const MAX_LINE_GAP_EM = 0.7;
 const MAX_STYLE_DISTANCE = 9;
 const MAX_SECTION_NOTE_COUNT = 3;
-const MIN_TITLE_PROBABILITY = 0.5;
-const MIN_TITLE_CONFIDENCE = 0.75;
+const MIN_TITLE_LINE_PROBABILITY = 0.5;
+const MIN_TITLE_PROBABILITY = 0.7;
+/** OCR misreads the lettering of logos at confidences that are reliable for plain type. */
+const MIN_TITLE_CONFIDENCE = 0.96;
 
 interface PageDraft {
   title: string | null;
@@ -30,12 +32,12 @@ interface PageDraft {
   notes: DraftNote[];
 }
 
+/** Returns the restaurant's name, or null when its role or its spelling is uncertain. */
 function findTitle({ segments, roles, probabilities }: PageLayout): string | null {
   const candidates = segments.filter(
     (segment) =>
       roles[segment.index] === 'title' &&
-      getRoleProbability(probabilities, segment, 'title') >= MIN_TITLE_PROBABILITY &&
-      segment.line.confidence >= MIN_TITLE_CONFIDENCE &&
+      getRoleProbability(probabilities, segment, 'title') >= MIN_TITLE_LINE_PROBABILITY &&
       !segment.profile.hasMenuWord
   );
   const best = findMinimum(
@@ -48,6 +50,12 @@ function findTitle({ segments, roles, probabilities }: PageLayout): string | nul
       getGapEm(best, segment) < MAX_LINE_GAP_EM &&
       getStyleDistance(best, segment) < MAX_STYLE_DISTANCE
   );
+  const isCertain =
+    titleLines.every(({ line }) => line.confidence >= MIN_TITLE_CONFIDENCE) &&
+    titleLines.some(
+      (segment) => getRoleProbability(probabilities, segment, 'title') >= MIN_TITLE_PROBABILITY
+    );
+  if (!isCertain) return null;
   return joinLines(
     sortByReadingOrder(titleLines).map(({ line, start, end }) => line.text.slice(start, end))
   );

@@ -5,10 +5,12 @@ const MIN_REFERENCE_COUNT = 3;
 const MIN_NOTATION_SHARE = 0.35;
 const MAX_PLAUSIBLE_FACTOR = 4;
 const DECIMALS_PATTERN = /\d([.,])(\d{1,2})(?!\d)/;
+const REPEATED_DECIMAL_PATTERN = /(?<=\d[.,]\d)([1-9])\1(?!\d)/;
 
 /**
  * Returns a function that corrects a misread price by the notation of the page's `prices`: a lost
- * decimal separator, a dollar sign read as a digit, or a leader dot read as a decimal point.
+ * decimal separator, a repeated last digit, a dollar sign read as a digit, or a leader dot read as
+ * a decimal point.
  */
 export function createPriceRepairer(
   prices: readonly PriceToken[]
@@ -27,6 +29,8 @@ export function createPriceRepairer(
     if (text.startsWith('.'))
       return usesDecimals && decimalCount === 2 && value >= 0.25 ? text : text.slice(1);
     if (!usesDecimals || value <= maxValue || /[^\d.,$€£ ]/.test(text)) return text;
+    if (decimalCount === 2 && REPEATED_DECIMAL_PATTERN.test(text))
+      return text.replace(REPEATED_DECIMAL_PATTERN, '$1');
     if (hasSeparator) return usesDollars ? text.replace(/^[58](?=[1-9])/, '$') : text;
     return text.replace(
       decimalCount === 2 ? /(?<=\d)\d\d(?!\d)/ : /(?<=\d\d)5(?!\d)/,

@@ -16,6 +16,11 @@ const MAX_LINE_LENGTH = 400;
 const MIN_FONT_SIZE_SHARE = 0.55;
 /** The first price of "7.998.99", where OCR lost the space between two size columns. */
 const ADJOINING_PRICE_PATTERN = /\d([.,])\d\d(?=\d{1,2}\1\d\d(?!\d))/g;
+/** A separator that OCR read twice, as in "7.,50". */
+const DOUBLE_SEPARATOR_PATTERN = /(?<=\d)(?:\.,|,\.)(?=[2-9]\d(?!\d)|00(?!\d))/g;
+/** A price on its own with one digit misread as a superscript: "23.⁵", "1⁴" or "2¹0". */
+const RAISED_DIGIT_PATTERN = /^[$€£]?(?:(?:1|\d{1,3}[.,])[⁰¹²³⁴-⁹]|\d{1,3}[⁰¹²³⁴-⁹]\d{1,3})$/;
+const ALLERGEN_CODES_PATTERN = /^(?:1[0-4]|[1-9])(?:,(?:1[0-4]|[1-9]))?$/;
 const MISREAD_LEADER_PATTERN = /^(?:[0oce.·]{5,}|000+)$/;
 const MAX_STROKE_RATIO = 0.35;
 
@@ -172,8 +177,10 @@ function normalizeLine(line: TextLine): TextLine {
     .slice(0, MAX_LINE_LENGTH)
     .normalize('NFC')
     .replace(/\s+/g, ' ')
+    .replace(DOUBLE_SEPARATOR_PATTERN, (separators) => separators.charAt(0))
     .replace(ADJOINING_PRICE_PATTERN, '$& ')
-    .trim();
+    .trim()
+    .replace(RAISED_DIGIT_PATTERN, (price) => price.normalize('NFKC'));
   // The ink of a few letters, or of stacked Hangul, can measure far smaller than their type.
   const minFontSize = Math.max(
     1,
@@ -188,6 +195,18 @@ function normalizeLine(line: TextLine): TextLine {
     };
   };
   return { ...limitStyle(line), text, words: line.words?.map(limitStyle) };
+}
+
+/** Returns whether the price of `segment` is codes, as in "Soup 2,9" beside a separate "4,50 €". */
+function hasCodesAsPrice({ prices, profile, right, hasLeader }: Segment): boolean {
+  const rowPrice = right && isPriceOnly(right) ? right.prices[0] : undefined;
+  return (
+    rowPrice !== undefined &&
+    (rowPrice.hasCurrency || /[.,]\d\d/.test(rowPrice.text)) &&
+    profile.letterCount >= 2 &&
+    !hasLeader &&
+    ALLERGEN_CODES_PATTERN.test(prices.map(({ text }) => text).join(' '))
+  );
 }
 
 /** Splits the lines of `page` into segments, ordered from top to bottom, and links neighbours. */
@@ -208,5 +227,10 @@ export function createSegments(page: TextPage): Segment[] {
   if (!isTextLayer)
     for (const segment of segments) segment.prices = segment.prices.map(repairPrice);
   linkNeighbors(segments);
+  for (const segment of segments.filter(hasCodesAsPrice)) {
+    segment.text = segment.line.text.slice(segment.textStart, segment.prices[0]?.end);
+    segment.profile = createTextProfile(segment.text);
+    segment.prices = [];
+  }
   return segments;
 }

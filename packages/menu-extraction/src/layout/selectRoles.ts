@@ -12,12 +12,14 @@ import {
   ROLES,
 } from './roles';
 import { getOwnPrice, getRowPrice, type Segment } from './segments';
+import { findTranslatedNames } from './translatedNames';
 
 const MIN_NAME_PROBABILITY = 0.4;
 const MIN_UNPRICED_NAME_PROBABILITY = 0.5;
 const MIN_BILINGUAL_SHARE = 0.3;
 const ITEM_ROLES = new Set<Role | undefined>(['name', ...MEMBER_ROLES]);
 const MAX_LINE_GAP_EM = 2;
+const MAX_WRAPPED_LINE_GAP_EM = 0.8;
 const MAX_LIST_ENTRY_WORD_COUNT = 4;
 const MAX_SAME_STYLE_DISTANCE = 9;
 
@@ -98,6 +100,28 @@ function describesLeftName(segment: Segment, roles: readonly Role[]): boolean {
   return profile.startsLowerCase && (profile.startsWithConnector || !left.profile.startsLowerCase);
 }
 
+/** Returns whether `segment` completes an unpriced name above it, such as "Grilled salmon with". */
+function completesOpenName(segment: Segment, roles: readonly Role[]): boolean {
+  const { above } = segment;
+  if (!above || roles[above.index] !== 'name' || segment.priceAbove || segment.hasItemNumber)
+    return false;
+  // A final single letter may be an allergen code instead of a connector.
+  return (
+    above.profile.endsWithConnector &&
+    /(?:\p{L}{2}|&)$/u.test(above.text) &&
+    !(getOwnPrice(above) && getOwnPrice(segment)) &&
+    getGapEm(segment, above) < MAX_WRAPPED_LINE_GAP_EM
+  );
+}
+
+/** Returns whether `segment` is a word such as "Desserts", without a price, above a priced name. */
+function isBareHeading(segment: Segment, roles: readonly Role[]): boolean {
+  const { below, profile } = segment;
+  if (!profile.isHeadingTerm || profile.hasMarks || getOwnPrice(segment) || segment.priceBelow)
+    return false;
+  return below !== undefined && roles[below.index] === 'name' && getOwnPrice(below) !== undefined;
+}
+
 /** Returns the foods that are listed without prices below a line such as "Tacos, 4.00 each". */
 function findGroupEntries(heading: Segment): Segment[] {
   const entries: Segment[] = [];
@@ -166,8 +190,14 @@ export function selectRoles(
       roles[segment.index] = 'name';
   }
   for (const segment of segments) {
-    if (roles[segment.index] === 'name' && describesLeftName(segment, roles))
-      roles[segment.index] = 'description';
+    if (roles[segment.index] !== 'name') continue;
+    if (describesLeftName(segment, roles)) roles[segment.index] = 'description';
+    else if (completesOpenName(segment, roles)) roles[segment.index] = 'continuation';
+    else if (isBareHeading(segment, roles)) roles[segment.index] = 'heading';
+  }
+  for (const { name, translation } of findTranslatedNames(segments, roles)) {
+    roles[name.index] = 'name';
+    roles[translation.index] = 'alternate';
   }
   if (roles.includes('name')) return roles;
   // A close-up of a line or two gives the classifier no context.

@@ -55,10 +55,12 @@ const NON_PRICE_PATTERNS = [
   /\(\d{2,4}\) ?\d{3}[\d -]{4,12}|(?<!\d)\d{2,5}[-.]\d{3,4}[-. ]\d{4}|\+\d{2}[\d ()-]{7,16}|(?<![\d.,] ?)0\d[\d ./-]{6,14}/g,
   // Percentages, ordinals, item references and fractions.
   /(?<!\d)\d{1,3}(?:[.,]\d{1,2})? ?[%°]|(?<!\d)\d{1,3}(?:st|nd|rd|th)\b|(?:#|\bN[or]\. ?|№ ?)\d{1,3}(?![\d.,])|(?<![\d.,/])[13]\/[2348](?![\d.,])/g,
-  // Litres without a unit, as in "Pils 0,33".
-  /(?<=\p{L} ?)0[.,](?:[1-5]|33)(?![\d€]| €)|(?<![\d.,])0[.,]\d\d?(?= +\D?[1-9]\d*[.,]\d\d)/gu,
+  // Litres without a unit, as in "Pils 0,33", or with the unit read as 1.
+  /(?<=\p{L} ?)0[.,](?:[1-5]|33)1?(?![\d€]| €)|(?<![\d.,])0[.,]\d\d?(?= +\D?[1-9]\d*[.,]\d\d)/gu,
   // Lists of allergen codes. Two codes look like a price, unless a price with cents follows.
   /(?<![\d.,])(?:1?\d[a-f]?, ?){2,14}1?\d(?!\d|[.,]\d\d)|(?<![\d.,])\d, ?(?:\d|1[1-4])(?= +\D?\d+[.,]\d\d)/g,
+  // Two codes in brackets, as in "Soup (1,7) 4,50".
+  /[([] ?(?:1[0-4]|[1-9]), ?(?:1[0-4]|[1-9]) ?[)\]]/g,
 ];
 
 /** Replaces the digits of numbers that are not prices with "_". Offsets are preserved. */

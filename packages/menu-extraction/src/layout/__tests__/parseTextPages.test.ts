@@ -360,3 +360,20 @@ describe('properties', () => {
     );
   });
 });
+
+describe('numbers that look like prices', () => {
+  const ROWS = ['Tomatensuppe\t5,50 €', 'Wiener Schnitzel\t18,90 €', 'Apfelstrudel\t6,20 €'];
+
+  it.each(['Gulasch (1,7) 14,50 €', 'Gulasch (1,7)\t14,50 €', 'Gulasch 1,7\t14,50 €'])(
+    'reads two allergen codes in %j',
+    (row) => {
+      const item = parseRows([...ROWS, row]).items[3];
+      expect(item).toMatchObject({ name: 'Gulasch', price: '14,50 €' });
+      expect(item.printedAllergens.map(({ allergen }) => allergen)).toEqual(['gluten', 'milk']);
+    }
+  );
+
+  it('does not take litres with a misread unit for the price', () => {
+    expect(parseRows([...ROWS, 'Apfelsaft 0,51\t3,80 €']).items[3].price).toBe('3,80 €');
+  });
+});
