@@ -274,7 +274,11 @@ describe('nutrition', () => {
     ['Kids cheeseburger', 'Double cheeseburger'],
     ['Steamed cod', 'Battered cod'],
   ])('estimates less for %s than for %s', (lighter, heavier) => {
-    expect(getKcal(analyzeItem(lighter))).toBeLessThan(getKcal(analyzeItem(heavier)));
+    for (const section of [null, 'Mains']) {
+      expect(getKcal(analyzeItem(lighter, { section }))).toBeLessThan(
+        getKcal(analyzeItem(heavier, { section }))
+      );
+    }
   });
 
   it('keeps a plain steak within the carb limit of keto', () => {

@@ -92,8 +92,11 @@ export function correctNutrients(
   if (share === 0) return recipe;
   const logRatios = predictOutputs(correction, features);
   const corrected = { ...recipe };
+  // Chains list fried food by the piece, which must not make a fried main look light.
+  const isFriedMain = dish.course === 'main' && dish.methods.includes('deep_fried');
+  const minLogRatio = isFriedMain ? 0 : -MAX_LOG_RATIO;
   CORRECTED_NUTRIENTS.forEach(({ id, offset }, outputIndex) => {
-    const logRatio = clampValue(logRatios[outputIndex] ?? 0, -MAX_LOG_RATIO, MAX_LOG_RATIO);
+    const logRatio = clampValue(logRatios[outputIndex] ?? 0, minLogRatio, MAX_LOG_RATIO);
     const amount = (recipe[id] + offset) * Math.exp(share * logRatio) - offset;
     corrected[id] = Math.max(recipe[id] * MIN_CORRECTED_SHARE, amount);
   });
