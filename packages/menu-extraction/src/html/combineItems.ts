@@ -1,5 +1,5 @@
 import { foldText } from '@dishvane/core';
-import { findAllergensInText, getFoodTextFeatures } from '@dishvane/food-analysis';
+import { getFoodTextFeatures } from '@dishvane/food-analysis';
 
 import { calculateMean } from '../collections';
 import { isMenu } from '../menu/menuDetection';
@@ -7,6 +7,7 @@ import type { DraftItem } from '../menu/menuDraft';
 import { extractAnnotations } from '../text/annotations';
 import { createNameKey } from '../text/characters';
 import { hasOnlyCues } from '../text/cues';
+import { addsAllergen } from '../text/impliedAllergens';
 import { parsePriceValue } from '../text/prices';
 import { groupBy } from './groupBy';
 
@@ -38,11 +39,9 @@ function isCopy(first: DraftItem, second: DraftItem): boolean {
 function combineDescriptions(description = '', otherDescription = ''): string {
   if (otherDescription.includes(description)) return otherDescription;
   if (description.includes(otherDescription)) return description;
-  const knownAllergens = findAllergensInText(description);
-  const addsAllergen = findAllergensInText(otherDescription).some(
-    (allergen) => !knownAllergens.includes(allergen)
-  );
-  return addsAllergen ? `${description}; ${otherDescription}` : description;
+  return addsAllergen(otherDescription, description)
+    ? `${description}; ${otherDescription}`
+    : description;
 }
 
 /** Adds to `item` what only `other` says about it. */
