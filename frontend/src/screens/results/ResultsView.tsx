@@ -110,7 +110,7 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
         <Notice
           tone="primary"
           title={
-            activeFilterCount > 0 ? 'No top pick matches your filter' : 'No top pick on this menu'
+            activeFilterCount > 0 ? 'No top meal matches your filter' : 'No full meal is a top pick'
           }
           message="These dishes come closest."
         />
