@@ -1,3 +1,4 @@
+export * from './math/clampValue';
 export * from './model/allergen';
 export * from './model/analysis';
 export * from './model/cuisine';

@@ -14,7 +14,3 @@ export function findMaxBy<Item>(
 export function removeDuplicates<Item>(items: readonly Item[]): Item[] {
   return [...new Set(items)];
 }
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}

@@ -1,4 +1,4 @@
-import { getMidpoint } from '@dishvane/core';
+import { clampValue, getMidpoint } from '@dishvane/core';
 
 import { calculatePercentile } from '../../../scripts/benchmarks/benchmark';
 import {
@@ -7,7 +7,6 @@ import {
   type NutritionRow,
 } from '../../../scripts/evaluation/food/datasets';
 import { measureNutrition } from '../../../scripts/evaluation/food/metrics';
-import { clampValue } from '../src/collections';
 import { composeDish } from '../src/composition/composeDish';
 import { getNutritionFeatures } from '../src/model/features';
 import { computeSigmoid, predictOutputs } from '../src/model/network';

@@ -1,6 +1,6 @@
-import { isPresent, type CookingMethod } from '@dishvane/core';
+import { clampValue, isPresent, type CookingMethod } from '@dishvane/core';
 
-import { clampValue, removeDuplicates, sumBy } from '../collections';
+import { removeDuplicates, sumBy } from '../collections';
 import { getFood, isKindOf, isRecipe } from '../knowledge/foods';
 import type { Phrase } from '../parsing/phrases';
 import type { Word } from '../parsing/words';

@@ -1,6 +1,6 @@
-import { isPresent, type Course } from '@dishvane/core';
+import { clampValue, isPresent, type Course } from '@dishvane/core';
 
-import { clampValue, findMaxBy, sumBy } from '../collections';
+import { findMaxBy, sumBy } from '../collections';
 import { hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
 import type { ModifierRecord } from '../lexicon/schema';
 import type { Quantity } from '../parsing/quantity';

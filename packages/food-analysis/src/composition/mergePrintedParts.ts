@@ -1,6 +1,5 @@
-import { isPresent } from '@dishvane/core';
+import { clampValue, isPresent } from '@dishvane/core';
 
-import { clampValue } from '../collections';
 import { hasRole, isKindOf } from '../knowledge/foods';
 import type { Role } from '../knowledge/schema';
 import { isAlternativeTo } from '../lexicon/substitutes';

@@ -1,6 +1,5 @@
-import type { Nutrition, Range } from '@dishvane/core';
+import { clampValue, type Nutrition, type Range } from '@dishvane/core';
 
-import { clampValue } from '../collections';
 import type { ComposedDish } from '../composition/composeDish';
 
 import { getNutritionFeatures } from '../model/features';
