@@ -13,7 +13,11 @@ export const accountRoutes: RoutePlugin = (app, { database, clock }, done) => {
 
   app.delete(
     '/me',
-    { schema: { summary: 'Delete the account and all its data', response: NO_CONTENT_RESPONSE } },
+    {
+      // It works once per account, and no other write may delay it.
+      config: { rateLimits: {} },
+      schema: { summary: 'Delete the account and all its data', response: NO_CONTENT_RESPONSE },
+    },
     async (request, reply) => {
       await deleteUser(database, request.userId);
       return reply.code(204).send();

@@ -4,26 +4,42 @@ import type { AuthTables } from './auth.tables';
 type SignInCodeRow = AuthTables['signInCodes'];
 type SessionRow = AuthTables['sessions'];
 
-/** An address has one code at a time: a new one replaces the last. */
+/** An address has one code per network: a new one replaces the last from that network. */
 export async function upsertSignInCode(database: Database, row: SignInCodeRow): Promise<void> {
   await database
     .insertInto('signInCodes')
     .values(row)
-    .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(row))
+    .onConflict((conflict) => conflict.columns(['emailHash', 'networkHash']).doUpdateSet(row))
     .execute();
 }
 
-/** Increments `attemptCount` in the statement that reads it, so parallel guesses all count. */
-export function recordCodeAttempt(
-  database: Database,
-  emailHash: string
-): Promise<SignInCodeRow | undefined> {
+/** Returns the codes of an address, newest first. */
+export function listSignInCodes(database: Database, emailHash: string): Promise<SignInCodeRow[]> {
   return database
-    .updateTable('signInCodes')
-    .set((builder) => ({ attemptCount: builder('attemptCount', '+', 1) }))
+    .selectFrom('signInCodes')
+    .selectAll()
     .where('emailHash', '=', emailHash)
-    .returningAll()
-    .executeTakeFirst();
+    .orderBy('expiresAt', 'desc')
+    .execute();
+}
+
+/**
+ * Increments `counterName` unless it has reached `maxCount`, in one statement so that parallel
+ * guesses all count. Returns whether it did.
+ */
+export async function recordCodeAttempt(
+  database: Database,
+  { emailHash, networkHash, codeHash }: SignInCodeRow,
+  counterName: 'attemptCount' | 'foreignAttemptCount',
+  maxCount: number
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('signInCodes')
+    .set(counterName, (builder) => builder(counterName, '+', 1))
+    .where((builder) => builder.and({ emailHash, networkHash, codeHash }))
+    .where(counterName, '<', maxCount)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0n;
 }
 
 /** Returns false if no such code is stored. */

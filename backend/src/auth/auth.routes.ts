@@ -1,7 +1,7 @@
 import { codeRequestSchema, codeVerificationSchema, sessionSchema } from '@dishvane/core';
 
 import { NO_CONTENT_RESPONSE, type RoutePlugin } from '../http/routePlugin';
-import { getClientKey } from '../rateLimits/rateLimiter';
+import { getNetworkKey } from '../rateLimits/clientKeys';
 import { getBearerToken } from './authentication';
 import { revokeToken } from './session.service';
 import { sendSignInCode, verifySignInCode } from './signIn.service';
@@ -10,7 +10,7 @@ export const authRoutes: RoutePlugin = (app, context, done) => {
   app.post(
     '/auth/code/request',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, rateLimits: { client: 'codeRequestsPerClient' } },
       schema: {
         summary: 'Email a sign-in code',
         body: codeRequestSchema,
@@ -18,8 +18,7 @@ export const authRoutes: RoutePlugin = (app, context, done) => {
       },
     },
     async ({ ip, body }, reply) => {
-      await context.rateLimiter.consume('codeRequestsPerClient', getClientKey(ip));
-      await sendSignInCode(context, body.email);
+      await sendSignInCode(context, { email: body.email, networkKey: getNetworkKey(ip) });
       return reply.code(204).send();
     }
   );
@@ -27,22 +26,24 @@ export const authRoutes: RoutePlugin = (app, context, done) => {
   app.post(
     '/auth/code/verify',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, rateLimits: { client: 'codeChecksPerClient' } },
       schema: {
         summary: 'Exchange a sign-in code for a session token',
         body: codeVerificationSchema,
         response: { 200: sessionSchema },
       },
     },
-    async ({ ip, body }) => {
-      await context.rateLimiter.consume('codeChecksPerClient', getClientKey(ip));
-      return verifySignInCode(context, body.email, body.code);
-    }
+    ({ ip, body: { email, code } }) =>
+      verifySignInCode(context, { email, networkKey: getNetworkKey(ip) }, code)
   );
 
   app.delete(
     '/auth/session',
-    { schema: { summary: "Revoke the request's token", response: NO_CONTENT_RESPONSE } },
+    {
+      // It works once per token, and no other write may delay it.
+      config: { rateLimits: {} },
+      schema: { summary: "Revoke the request's token", response: NO_CONTENT_RESPONSE },
+    },
     async (request, reply) => {
       await revokeToken(context, getBearerToken(request));
       return reply.code(204).send();

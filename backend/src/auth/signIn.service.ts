@@ -12,6 +12,7 @@ import { ensureProfile } from '../profile/profile.repository';
 import {
   deleteCodesExpiredBefore,
   deleteSignInCode,
+  listSignInCodes,
   recordCodeAttempt,
   upsertSignInCode,
 } from './auth.repository';
@@ -26,50 +27,96 @@ type SignInContext = Pick<
   'database' | 'clock' | 'hashSecret' | 'mailer' | 'rateLimiter'
 >;
 
-function hashCredentials({ hashSecret }: SignInContext, email: string, code: string) {
-  return { emailHash: hashSecret(email), codeHash: hashSecret(`${email} ${code}`) };
+interface SignInSource {
+  email: string;
+  /** The result of `getNetworkKey` for the request's IP address. */
+  networkKey: string;
 }
 
-export async function sendSignInCode(context: SignInContext, email: string): Promise<void> {
-  const { database, clock, mailer, rateLimiter } = context;
-  await rateLimiter.consume('codeRequestsPerEmail', email);
+function hashCredentials(
+  { hashSecret }: SignInContext,
+  { email, networkKey }: SignInSource,
+  code: string
+) {
+  return {
+    emailHash: hashSecret(email),
+    networkHash: hashSecret(`${email} from ${networkKey}`),
+    codeHash: hashSecret(`${email} ${code}`),
+  };
+}
 
+export async function sendSignInCode(context: SignInContext, source: SignInSource): Promise<void> {
+  const { database, clock, mailer, rateLimiter } = context;
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const hashes = hashCredentials(context, source, code);
+  // In this order, a network that is past its own limit uses up no more of the shared one.
+  await rateLimiter.consume('codeRequestsPerEmailAndNetwork', hashes.networkHash);
+  await rateLimiter.consume('codeRequestsPerEmail', hashes.emailHash);
+
   await upsertSignInCode(database, {
-    ...hashCredentials(context, email, code),
+    ...hashes,
     attemptCount: 0,
+    foreignAttemptCount: 0,
     expiresAt: addMinutes(clock.now(), SIGN_IN_CODE_LIFETIME_MINUTES),
   });
   try {
-    await mailer.sendCode(email, code);
+    await mailer.sendCode(source.email, code);
   } catch (error) {
     // Retries during a mail outage must not lock the diner out afterwards.
-    await rateLimiter.refund('codeRequestsPerEmail', email);
+    await rateLimiter.refund('codeRequestsPerEmailAndNetwork', hashes.networkHash);
+    await rateLimiter.refund('codeRequestsPerEmail', hashes.emailHash);
     throw error;
   }
 }
 
-/** Exchanges `code` for a session, and creates the account if `email` is new. */
+/**
+ * Compares `codeHash` with the code that the same network requested, then with the address's newest
+ * code, since a phone can change networks. Attempts from other networks have their own counter, so
+ * that they cannot invalidate a code for the network that requested it.
+ *
+ * @throws ApiError `code_invalid`, `code_expired` or `rate_limited`.
+ */
+async function checkSignInCode(
+  { database, clock, rateLimiter }: SignInContext,
+  { emailHash, networkHash, codeHash }: ReturnType<typeof hashCredentials>
+): Promise<void> {
+  const storedCodes = await listSignInCodes(database, emailHash);
+  const ownCode = storedCodes.find((storedCode) => storedCode.networkHash === networkHash);
+  let errorCode: 'code_invalid' | 'code_expired' | undefined;
+
+  for (const storedCode of new Set([ownCode, storedCodes[0]])) {
+    if (!storedCode) continue;
+    const counterName = storedCode === ownCode ? 'attemptCount' : 'foreignAttemptCount';
+    const isUsable =
+      storedCode.expiresAt > clock.now() &&
+      (await recordCodeAttempt(database, storedCode, counterName, MAX_CODE_ATTEMPT_COUNT));
+    errorCode ??= isUsable ? 'code_invalid' : 'code_expired';
+    if (!isUsable) continue;
+    await rateLimiter.consume('codeChecksPerEmailAndNetwork', networkHash);
+    await rateLimiter.consume('codeChecksPerEmail', emailHash);
+    if (storedCode.codeHash === codeHash) return;
+  }
+  throw new ApiError(errorCode ?? 'code_invalid');
+}
+
+/** Exchanges `code` for a session, and creates the account if `source.email` is new. */
 export async function verifySignInCode(
   context: SignInContext,
-  email: string,
+  source: SignInSource,
   code: string
 ): Promise<Session> {
   const { database, clock, rateLimiter } = context;
   const now = clock.now();
-  const { emailHash, codeHash } = hashCredentials(context, email, code);
-
-  const storedCode = await recordCodeAttempt(database, emailHash);
-  if (!storedCode) throw new ApiError('code_invalid');
-  if (storedCode.expiresAt <= now || storedCode.attemptCount > MAX_CODE_ATTEMPT_COUNT) {
-    throw new ApiError('code_expired');
-  }
-  await rateLimiter.consume('codeChecksPerEmail', email);
+  const hashes = hashCredentials(context, source, code);
+  await checkSignInCode(context, hashes);
+  // Only wrong guesses count.
+  await rateLimiter.refund('codeChecksPerEmailAndNetwork', hashes.networkHash);
+  await rateLimiter.refund('codeChecksPerEmail', hashes.emailHash);
 
   return database.transaction().execute(async (transaction) => {
-    const isCodeCorrect = await deleteSignInCode(transaction, emailHash, codeHash);
-    if (!isCodeCorrect) throw new ApiError('code_invalid');
-    const userId = await upsertUser(transaction, email, now);
+    const isFirstUse = await deleteSignInCode(transaction, hashes.emailHash, hashes.codeHash);
+    if (!isFirstUse) throw new ApiError('code_invalid');
+    const userId = await upsertUser(transaction, source.email, now);
     await ensureProfile(transaction, userId, now);
     return {
       token: await createSession({ ...context, database: transaction }, userId),

@@ -8,22 +8,20 @@ export const billingRoutes: RoutePlugin = (app, context, done) => {
   app.post(
     '/billing/verify',
     {
+      config: { rateLimits: { user: 'receiptsPerUser' } },
       schema: {
         summary: "Verify a store's receipt and grant premium",
         body: purchaseReceiptSchema,
         response: { 200: userSchema },
       },
     },
-    async ({ userId, body }) => {
-      await context.rateLimiter.consume('receiptsPerUser', userId);
-      return verifyPurchase(context, userId, body);
-    }
+    ({ userId, body }) => verifyPurchase(context, userId, body)
   );
 
   app.post(
     '/billing/notifications/:platform',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, rateLimits: { client: 'storeNotificationsPerClient' } },
       schema: {
         summary: "Receive a store's notification of a renewal, expiry or refund",
         params: z.object({ platform: storePlatformSchema }),

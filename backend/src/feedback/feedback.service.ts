@@ -11,6 +11,9 @@ import { listOrders } from '../orders/order.repository';
 import { changeProfile } from '../profile/profile.service';
 import { deleteFeedback, listFeedback, saveFeedback } from './feedback.repository';
 
+/** Every vote reads all the others, so their size is bounded as well as their number. */
+const MAX_DISH_NAME_LENGTH = 500;
+
 /** Replaces the vote on a dish with `nextVote`, or clears it, and updates the soft dislikes. */
 export async function changeVote(
   transaction: DatabaseTransaction,
@@ -24,8 +27,12 @@ export async function changeVote(
     nextVote,
     otherVotes: votes.filter((vote) => vote !== previousVote),
   };
-  if (nextVote) await saveFeedback(transaction, nextVote);
-  else await deleteFeedback(transaction, userId, dishId);
+  if (nextVote) {
+    const dishName = nextVote.dishName.slice(0, MAX_DISH_NAME_LENGTH);
+    await saveFeedback(transaction, { ...nextVote, dishName });
+  } else {
+    await deleteFeedback(transaction, userId, dishId);
+  }
   await changeProfile(
     transaction,
     userId,

@@ -5,6 +5,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { registerAuthentication } from '../auth/authentication';
+import { registerRateLimits } from '../rateLimits/routeRateLimits';
 import { UPLOAD_TIMEOUT_MS } from '../scans/photoUpload';
 import { ApiError } from './apiError';
 import { registerBodyParsers } from './bodyParsers';
@@ -58,6 +59,7 @@ export async function createApi(
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await extendApi?.(app);
   registerAuthentication(app, context);
+  registerRateLimits(app, context.rateLimiter);
   await registerOpenApi(app);
   for (const routePlugin of ROUTE_PLUGINS) await app.register(routePlugin, context);
   return app;

@@ -1,40 +1,36 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { ApiError } from '../http/apiError';
 import type { KeyedHash } from '../runtime/keyedHash';
 
-/** The limits per client leave room for a restaurant's Wi-Fi or a carrier's shared address. */
+/**
+ * The limits per client leave room for a restaurant's Wi-Fi or a carrier's shared address. One
+ * network gets a fraction of each limit per email address, so it cannot lock the owner out.
+ */
 const RATE_LIMITS = {
-  codeRequestsPerEmail: { requestCount: 10, windowSeconds: 3600 },
+  codeRequestsPerEmailAndNetwork: { requestCount: 10, windowSeconds: 3600 },
+  codeRequestsPerEmail: { requestCount: 60, windowSeconds: 3600 },
   codeRequestsPerClient: { requestCount: 100, windowSeconds: 600 },
-  codeChecksPerEmail: { requestCount: 60, windowSeconds: 86_400 },
+  codeChecksPerEmailAndNetwork: { requestCount: 20, windowSeconds: 86_400 },
+  codeChecksPerEmail: { requestCount: 120, windowSeconds: 86_400 },
   codeChecksPerClient: { requestCount: 200, windowSeconds: 600 },
   scansPerUser: { requestCount: 60, windowSeconds: 60 },
   scansPerClient: { requestCount: 240, windowSeconds: 60 },
   cancellationsPerUser: { requestCount: 120, windowSeconds: 60 },
   receiptsPerUser: { requestCount: 30, windowSeconds: 60 },
+  storeNotificationsPerClient: { requestCount: 1200, windowSeconds: 60 },
+  /** The long window lets a phone send a whole offline queue at once. */
+  writesPerUser: { requestCount: 3000, windowSeconds: 600 },
 };
-type RateLimitName = keyof typeof RATE_LIMITS;
-
-const IPV6_PREFIX_GROUP_COUNT = 4;
+export type RateLimitName = keyof typeof RATE_LIMITS;
 
 export interface RateLimiter {
   /** @throws ApiError `rate_limited` once `key` has exceeded the limit. */
   consume(name: RateLimitName, key: string): Promise<void>;
   /** Reverses one `consume`. */
   refund(name: RateLimitName, key: string): Promise<void>;
-}
-
-/** Returns the IPv4 address, or the /64 prefix that one IPv6 subscriber controls. */
-export function getClientKey(ipAddress: string): string {
-  if (!ipaddr.isValid(ipAddress)) return 'unknown';
-  const address = ipaddr.process(ipAddress);
-  return address instanceof ipaddr.IPv6
-    ? address.parts.slice(0, IPV6_PREFIX_GROUP_COUNT).join(':')
-    : address.toString();
 }
 
 function createRateLimitError(retryAfterMs: number): ApiError {

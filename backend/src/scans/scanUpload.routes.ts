@@ -5,7 +5,6 @@ import { z } from 'zod';
 import type { AnalysisInput } from '../analysis/analyzer';
 import { ApiError } from '../http/apiError';
 import type { RoutePlugin } from '../http/routePlugin';
-import { getClientKey } from '../rateLimits/rateLimiter';
 import {
   photoFormSchema,
   readPhotoUpload,
@@ -27,7 +26,7 @@ function parseLinkInput(body: unknown): AnalysisInput {
 }
 
 export const scanUploadRoutes: RoutePlugin = (app, context, done) => {
-  const { config, database, clock, rateLimiter } = context;
+  const { config, database, clock } = context;
   const memoryBudget = new UploadMemoryBudget(config.UPLOAD_MEMORY_MB * 2 ** 20);
   app.register(multipart);
 
@@ -36,6 +35,7 @@ export const scanUploadRoutes: RoutePlugin = (app, context, done) => {
     {
       handlerTimeout: UPLOAD_TIMEOUT_MS,
       config: {
+        rateLimits: { user: 'scansPerUser', client: 'scansPerClient' },
         bodySchemas: {
           'multipart/form-data': photoFormSchema,
           'application/json': linkScanRequestSchema,
@@ -48,10 +48,7 @@ export const scanUploadRoutes: RoutePlugin = (app, context, done) => {
       },
     },
     async (request, reply) => {
-      const { userId, ip, headers } = request;
-      await rateLimiter.consume('scansPerUser', userId);
-      await rateLimiter.consume('scansPerClient', getClientKey(ip));
-
+      const { userId, headers } = request;
       const id = await memoryBudget.withReservation(async (reserveBytes) => {
         const input: AnalysisInput = request.isMultipart()
           ? { source: 'photo', images: await readPhotoUpload(request, reserveBytes) }
@@ -68,6 +65,7 @@ export const scanUploadRoutes: RoutePlugin = (app, context, done) => {
   app.post(
     '/scans/cancel',
     {
+      config: { rateLimits: { user: 'cancellationsPerUser' } },
       schema: {
         summary: 'Cancel the scan with an Idempotency-Key, even before its upload has ended',
         headers: headersSchema,
@@ -75,7 +73,6 @@ export const scanUploadRoutes: RoutePlugin = (app, context, done) => {
       },
     },
     async ({ userId, headers }) => {
-      await rateLimiter.consume('cancellationsPerUser', userId);
       const key = headers['idempotency-key'];
       const scanId = await database
         .transaction()

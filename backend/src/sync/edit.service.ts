@@ -7,7 +7,7 @@ import {
   type QueuedEdit,
 } from '@dishvane/core';
 
-import { lockUser } from '../account/account.repository';
+import { withUserLock } from '../account/account.service';
 import type { DatabaseTransaction } from '../database/schema';
 import { deleteFavorite, insertFavorite } from '../favorites/favorite.repository';
 import { changeVote } from '../feedback/feedback.service';
@@ -18,7 +18,9 @@ import { deleteScan } from '../scans/scan.repository';
 import { applyProfileEdit } from './profileEdit.service';
 import { enforceRecordLimit } from './recordLimit';
 import { renameRestaurant, rescoreScan } from './scanEdit.service';
-import { insertAppliedEdit } from './sync.repository';
+import { insertAppliedEdit, pruneSyncHistory } from './syncHistory.repository';
+
+const EDITS_PER_PRUNING = 100;
 
 export type EditDependencies = Pick<RouteContext, 'database' | 'clock'>;
 
@@ -70,9 +72,11 @@ export function commitEdit(
   userId: string,
   { id, createdAt, edit }: QueuedEdit
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, userId);
-    if (!(await insertAppliedEdit(transaction, userId, id))) return;
+  return withUserLock(database, userId, async (transaction) => {
+    const editNumber = await insertAppliedEdit(transaction, userId, id);
+    if (editNumber === undefined) return;
     await applyEdit(transaction, edit, { userId, editId: id, createdAt }, clock.now());
+    if (editNumber % EDITS_PER_PRUNING === 0)
+      await pruneSyncHistory(transaction, userId, editNumber);
   });
 }

@@ -23,20 +23,6 @@ export function listRevisionsAfter(
     .execute();
 }
 
-/** Returns false if `editId` was already recorded. */
-export async function insertAppliedEdit(
-  database: Database,
-  userId: string,
-  editId: string
-): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto('appliedEdits')
-    .values({ userId, id: editId })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
-}
-
 export async function insertExclusionAddition(
   database: Database,
   addition: SyncTables['exclusionAdditions']

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { ApiClient } from '../../../../dev/server/apiClient';
@@ -7,11 +9,13 @@ import {
   repeatInParallel,
   useTestServer,
 } from '../../__tests__/support/testServer';
-import { getClientKey } from '../rateLimiter';
+import { getClientKey } from '../clientKeys';
 
-const CODE_REQUESTS_PER_EMAIL = 10;
+const CODE_REQUESTS_PER_EMAIL_AND_NETWORK = 10;
 const CODE_REQUESTS_PER_CLIENT = 100;
 const SCANS_PER_USER = 60;
+const WRITES_PER_USER = 3000;
+const STORE_NOTIFICATIONS_PER_CLIENT = 1200;
 
 const directServer = useTestServer(() => ({ settings: { RATE_LIMIT_MULTIPLIER: 1 } }));
 const proxiedServer = useTestServer(() => ({
@@ -24,6 +28,11 @@ function requestCode(server, email, forwardedFor = '198.51.100.1') {
   return new ApiClient(server.url).request('POST', '/auth/code/request', { email }, headers);
 }
 
+function setRequestCount(limitName, requestCount) {
+  const statement = 'update rate_limits set points = $2 where starts_with(key, $1)';
+  return directServer.query(statement, [limitName, requestCount]);
+}
+
 beforeEach(() => directServer.query('delete from rate_limits'));
 
 describe('rate limits', () => {
@@ -33,11 +42,11 @@ describe('rate limits', () => {
     expect(scans.map(({ status }) => status)).toEqual(Array(15).fill('done'));
   });
 
-  it('limits the codes for one address across servers and spellings', async () => {
-    await repeatInParallel(CODE_REQUESTS_PER_EMAIL, () =>
+  it('limits the codes for one address and network across servers and spellings', async () => {
+    await repeatInParallel(CODE_REQUESTS_PER_EMAIL_AND_NETWORK, () =>
       requestCode(directServer, 'a@example.com')
     );
-    const response = await requestCode(proxiedServer, ' A@example.com');
+    const response = await requestCode(proxiedServer, ' A@example.com', '127.0.0.1');
     expect(response).toMatchObject(
       createErrorResponse(429, 'rate_limited', expect.stringMatching(/Try again in \d+ /))
     );
@@ -64,6 +73,53 @@ describe('rate limits', () => {
     const client = await directServer.signIn();
     await repeatInParallel(SCANS_PER_USER, () => client.postScan([]));
     expect(await client.postScan([PHOTO])).toMatchObject(createErrorResponse(429, 'rate_limited'));
+  });
+
+  it('limits the other writes of one user together, and applies a refused edit later', async () => {
+    const [client, otherClient] = await repeatInParallel(2, () => directServer.signIn());
+    const id = randomUUID();
+    const fields = { dishName: 'Satay', restaurantName: '', note: '' };
+    const edit = { kind: 'add_order', orderId: id, fields, snapshot: null };
+    const postEdit = () =>
+      client.request('POST', '/sync/edits', { id, createdAt: new Date(), edit });
+    await client.fetchBody('PATCH', '/profile', {});
+    await setRequestCount('writesPerUser', WRITES_PER_USER - 1);
+    await client.fetchBody('PATCH', '/profile', {});
+
+    for (const response of await Promise.all([
+      postEdit(),
+      client.request('PATCH', '/profile', {}),
+      client.request('PUT', `/favorites/${id}`),
+      client.request('PUT', `/dishes/${id}/feedback`, { value: 'up' }),
+      client.request('POST', `/scans/${id}/cancel`),
+      client.request('DELETE', `/scans/${id}`),
+    ])) {
+      expect(response).toMatchObject(createErrorResponse(429, 'rate_limited'));
+    }
+    expect((await otherClient.request('PATCH', '/profile', {})).status).toBe(200);
+
+    await directServer.query('update rate_limits set expire = 0');
+    expect((await postEdit()).status).toBe(204);
+    expect((await client.fetchBody('GET', '/sync/changes')).orders[id]).toMatchObject(fields);
+  });
+
+  it('lets a user at the write limit read, scan, sign out and delete the account', async () => {
+    const phone = await directServer.signIn();
+    const tablet = await directServer.signIn(phone.user.email);
+    await phone.fetchBody('PATCH', '/profile', {});
+    await setRequestCount('writesPerUser', WRITES_PER_USER);
+
+    expect((await phone.runScan([PHOTO])).status).toBe('done');
+    expect((await phone.request('DELETE', '/auth/session')).status).toBe(204);
+    expect((await tablet.request('DELETE', '/me')).status).toBe(204);
+  });
+
+  it('limits the store notifications of one client', async () => {
+    const postNotification = () =>
+      new ApiClient(directServer.url).request('POST', '/billing/notifications/ios', {});
+    await postNotification();
+    await setRequestCount('storeNotificationsPerClient', STORE_NOTIFICATIONS_PER_CLIENT);
+    expect((await postNotification()).status).toBe(429);
   });
 });
 
