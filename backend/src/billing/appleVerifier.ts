@@ -26,6 +26,12 @@ const transactionSchema = z.object({
   signedDate: z.number(),
 });
 
+/** The fields of JWSRenewalInfoDecodedPayload that describe a billing grace period. */
+const renewalInfoSchema = z.object({
+  gracePeriodExpiresDate: z.number().optional(),
+  signedDate: z.number(),
+});
+
 const notificationBodySchema = z.object({ signedPayload: z.string() });
 
 interface AppleVerifierOptions {
@@ -51,25 +57,41 @@ async function decodeTransaction(
   const payload = transactionSchema.parse(
     await verifier.verifyAndDecodeTransaction(signedTransaction)
   );
+  const period = {
+    expiresAt: new Date(Math.min(payload.expiresDate, payload.revocationDate ?? Infinity)),
+    reportedAt: new Date(payload.signedDate),
+  };
   return {
     purchaseId: payload.originalTransactionId,
     transactionId: payload.transactionId,
     productId: payload.productId,
     accountId: payload.appAccountToken,
-    expiresAt: new Date(Math.min(payload.expiresDate, payload.revocationDate ?? Infinity)),
-    reportedAt: new Date(payload.signedDate),
+    ...period,
+    // A refund also ends the grace period that followed the transaction.
+    gracePeriod: payload.revocationDate === undefined ? undefined : period,
   };
 }
 
+/** Only a notification's renewal information reports a billing grace period. */
 async function decodeNotification(
   verifier: SignedDataVerifier,
   body: unknown
 ): Promise<StoreTransaction | null> {
   const { signedPayload } = notificationBodySchema.parse(body);
   const { data } = await verifier.verifyAndDecodeNotification(signedPayload);
-  return data?.signedTransactionInfo
-    ? decodeTransaction(verifier, data.signedTransactionInfo)
-    : null;
+  if (!data?.signedTransactionInfo) return null;
+  const transaction = await decodeTransaction(verifier, data.signedTransactionInfo);
+  if (!data.signedRenewalInfo || transaction.gracePeriod) return transaction;
+
+  const { gracePeriodExpiresDate, signedDate } = renewalInfoSchema.parse(
+    await verifier.verifyAndDecodeRenewalInfo(data.signedRenewalInfo)
+  );
+  if (!gracePeriodExpiresDate) return transaction;
+  const gracePeriod = {
+    expiresAt: new Date(gracePeriodExpiresDate),
+    reportedAt: new Date(signedDate),
+  };
+  return { ...transaction, gracePeriod };
 }
 
 /** Verifies StoreKit 2 transactions and App Store Server Notifications V2. */

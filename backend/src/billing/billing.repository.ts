@@ -49,15 +49,18 @@ export async function upsertStoreTransaction(
     .execute();
 }
 
-/** Returns the stored end of the transaction, which reflects the latest report. */
-export async function getTransactionExpiry(
+/** Returns the latest stored end among `transactionIds`, of which at least one must be stored. */
+export async function getLatestExpiry(
   database: Database,
-  key: PurchaseKey & { transactionId: string }
+  key: PurchaseKey,
+  transactionIds: string[]
 ): Promise<Date> {
   const { expiresAt } = await database
     .selectFrom('storeTransactions')
     .select('expiresAt')
     .where((builder) => builder.and(key))
+    .where('transactionId', 'in', transactionIds)
+    .orderBy('expiresAt', 'desc')
     .executeTakeFirstOrThrow();
   return expiresAt;
 }

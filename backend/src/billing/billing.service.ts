@@ -13,7 +13,7 @@ import type { RouteContext } from '../http/routePlugin';
 import {
   deleteTransactionsExpiredBefore,
   findPurchaseOwnerId,
-  getTransactionExpiry,
+  getLatestExpiry,
   insertPurchase,
   lockPurchase,
   updatePremiumUntil,
@@ -42,12 +42,24 @@ function recordExpiry(database: Database, row: BillingTables['storeTransactions'
   });
 }
 
-function recordStoreTransaction(
+/** A grace period has its own row, so that a later receipt, which never reports it, cannot end it. */
+function getGracePeriodId(transactionId: string): string {
+  return `${transactionId}:grace`;
+}
+
+async function recordStoreTransaction(
   database: Database,
   platform: StorePlatform,
-  { purchaseId, transactionId, expiresAt, reportedAt }: StoreTransaction
+  { purchaseId, transactionId, expiresAt, reportedAt, gracePeriod }: StoreTransaction
 ): Promise<void> {
-  return recordExpiry(database, { platform, purchaseId, transactionId, expiresAt, reportedAt });
+  const key = { platform, purchaseId };
+  await recordExpiry(database, { ...key, transactionId, expiresAt, reportedAt });
+  if (!gracePeriod) return;
+  await recordExpiry(database, {
+    ...key,
+    transactionId: getGracePeriodId(transactionId),
+    ...gracePeriod,
+  });
 }
 
 /** Makes `userId` the owner of a recorded purchase, unless another account owns or bought it. */
@@ -82,7 +94,8 @@ export async function verifyPurchase(
   const { purchaseId, transactionId, accountId, replacedPurchaseId } = storeTransaction;
 
   await recordStoreTransaction(database, platform, storeTransaction);
-  const expiresAt = await getTransactionExpiry(database, { platform, purchaseId, transactionId });
+  const transactionIds = [transactionId, getGracePeriodId(transactionId)];
+  const expiresAt = await getLatestExpiry(database, { platform, purchaseId }, transactionIds);
   if (expiresAt <= now) throw new ApiError('receipt_expired');
 
   const purchase = { platform, purchaseId, userId };

@@ -1,17 +1,22 @@
 import type { StorePlatform } from '@dishvane/core';
 
+interface EntitlementPeriod {
+  /** The end of the entitlement; for a refund, the time of the refund. */
+  expiresAt: Date;
+  /** When the store signed or returned this state. */
+  reportedAt: Date;
+}
+
 /** One paid period of a subscription, as the store vouches for it. */
-export interface StoreTransaction {
+export interface StoreTransaction extends EntitlementPeriod {
   /** Identifies the subscription across renewals. */
   purchaseId: string;
   transactionId: string;
   productId: string;
   /** The id of the user that the app passed to the store at the time of the purchase. */
   accountId?: string;
-  /** The end of the entitlement; for a refund, the time of the refund. */
-  expiresAt: Date;
-  /** When the store signed or returned this state. */
-  reportedAt: Date;
+  /** Extends the entitlement while the store retries a failed renewal. Absent if not reported. */
+  gracePeriod?: EntitlementPeriod;
   /** The purchase that this one replaces after a change of plan. */
   replacedPurchaseId?: string;
   /** Present while the store waits for the confirmation that the entitlement was granted. */

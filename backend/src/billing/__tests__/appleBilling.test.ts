@@ -68,8 +68,12 @@ async function postReceipt(receipt, sender = client) {
   return sender.request('POST', '/billing/verify', { platform: 'ios', receipt: await receipt });
 }
 
-async function postNotification(notificationType, transaction, { sign } = signer) {
-  const data = { ...APP, signedTransactionInfo: await transaction };
+async function postNotification(
+  notificationType,
+  transaction,
+  { sign = signer.sign, signedRenewalInfo } = {}
+) {
+  const data = { ...APP, signedTransactionInfo: await transaction, signedRenewalInfo };
   const signedPayload = await sign({ notificationType, signedDate: getTimeAfterDays(0), data });
   return new ApiClient(server.url).request('POST', '/billing/notifications/ios', { signedPayload });
 }
@@ -192,5 +196,52 @@ describe('an App Store notification', () => {
 
   it('is acknowledged when it has no transaction', async () => {
     expect((await postNotification('TEST', undefined)).status).toBe(204);
+  });
+});
+
+describe('a billing grace period', () => {
+  async function postGracePeriod(overrides = {}, { sign } = signer) {
+    const signedDate = getTimeAfterDays(30);
+    const signedRenewalInfo = await sign({
+      environment: APP.environment,
+      originalTransactionId: purchaseId,
+      isInBillingRetryPeriod: true,
+      gracePeriodExpiresDate: getTimeAfterDays(46),
+      signedDate,
+      ...overrides,
+    });
+    return postNotification('DID_FAIL_TO_RENEW', signTransaction({ signedDate }), {
+      signedRenewalInfo,
+    });
+  }
+
+  beforeEach(async () => {
+    await postReceipt(signTransaction());
+    server.setTime(getTimeAfterDays(31));
+  });
+
+  it('keeps premium until its end, even after the app posts the expired transaction', async () => {
+    await postGracePeriod();
+    const { body } = await postReceipt(signTransaction({ signedDate: getTimeAfterDays(31) }));
+    expect(body).toMatchObject({ tier: 'premium', premiumUntil: '2030-04-25T12:00:00.000Z' });
+    server.setTime(getTimeAfterDays(46));
+    expect(await getTier(client)).toBe('free');
+  });
+
+  it('ends with a refund, even if its notification is delivered again', async () => {
+    await postGracePeriod();
+    await postRefund(32);
+    await postGracePeriod();
+    expect(await getTier(client)).toBe('free');
+  });
+
+  it('does not follow from a billing retry alone', async () => {
+    expect((await postGracePeriod({ gracePeriodExpiresDate: undefined })).status).toBe(204);
+    expect(await getTier(client)).toBe('free');
+  });
+
+  it('is refused with a foreign signature on the renewal information', async () => {
+    expect((await postGracePeriod({}, await createAppleSigner())).status).toBe(400);
+    expect(await getTier(client)).toBe('free');
   });
 });
