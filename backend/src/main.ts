@@ -5,21 +5,26 @@ import { loadReceiptVerifiers } from './billing/loadReceiptVerifiers';
 import { parseConfig } from './config';
 import { systemClock } from './runtime/clock';
 import { createLogger } from './runtime/logger';
+import { captureProcessOutput } from './runtime/processLogging';
 import { closeOnSignal, exitWithStartupError } from './runtime/shutdown';
-import { createServer } from './server';
 
 /** The build writes both entry points to one directory. */
 const ANALYSIS_PROGRAM = { moduleUrl: new URL('analysisProcess.js', import.meta.url) };
 
 try {
   const config = parseConfig(process.env);
-  const receiptVerifiers = await loadReceiptVerifiers(config);
-  const analyzerPool =
-    config.PROCESS_ROLE === 'api' ? undefined : await startAnalyzerPool(ANALYSIS_PROGRAM, config);
+  const logger = createLogger(config.LOG_LEVEL);
+  captureProcessOutput(logger);
+  // The analysis processes load their models while this process loads the server's libraries.
+  const [analyzerPool, receiptVerifiers, { createServer }] = await Promise.all([
+    config.PROCESS_ROLE === 'api' ? undefined : startAnalyzerPool(ANALYSIS_PROGRAM, config, logger),
+    loadReceiptVerifiers(config),
+    import('./server'),
+  ]);
   const server = await createServer({
     config,
     clock: systemClock,
-    logger: createLogger(config.LOG_LEVEL),
+    logger,
     analyzer: analyzerPool?.analyzer,
     receiptVerifiers,
   });

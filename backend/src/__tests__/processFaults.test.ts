@@ -115,6 +115,18 @@ describe('an analysis process', () => {
     await expectCountedOnce(client, otherScan);
   });
 
+  it('that prints text gets a log entry, with addresses masked', async () => {
+    const server = await startProcess('all');
+    const client = await server.signIn();
+    const scan = await startScan(client, { fault: 'print' });
+    await waitFor(() =>
+      expect(server.outputLines.map((line) => JSON.parse(line).text)).toContain(
+        'Warning:\n  [address]\n'
+      )
+    );
+    await expectCountedOnce(client, scan);
+  });
+
   it('that hangs is killed when its scan is cancelled', async () => {
     const client = await (await startProcess('all', { PHOTO_CONCURRENCY: '1' })).signIn();
     const hangingScan = await startScan(client, { fault: 'hang' });

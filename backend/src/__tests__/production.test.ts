@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 
 import { MAX_IMAGE_BYTES } from '@dishvane/core';
@@ -58,6 +60,18 @@ describe('the built server, with production dependencies only', () => {
     expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([400, 413]));
     expect(await getScansUsed(client)).toBe(0);
   });
+
+  it.runIf(existsSync('/proc/self/autogroup'))(
+    'lowers the priority of its analysis sessions',
+    async () => {
+      const pids = execFileSync('pgrep', ['--parent', String(servers[0].child.pid)], {
+        encoding: 'utf8',
+      });
+      for (const pid of pids.trim().split('\n')) {
+        expect(await readFile(`/proc/${pid}/autogroup`, 'utf8')).toMatch(/ nice [1-9]/);
+      }
+    }
+  );
 
   it('grants nothing for a development receipt', async () => {
     const client = await servers[0].signIn();

@@ -1,16 +1,12 @@
 // Entry point of the child processes of `AnalyzerPool`. The argument is the source that they serve.
-import { constants, getPriority, setPriority } from 'node:os';
-
 import { analyzeMenu } from '@dishvane/food-analysis';
 import { loadMenuExtraction } from '@dishvane/menu-extraction';
 
 import { analyzeSource } from './analyzeSource';
+import { lowerProcessPriority } from './processPriority';
 import { serveAnalyzer } from './serveAnalyzer';
 
-const NICE_INCREMENT = 5;
-
-// Lets requests go first on a saturated machine. Only threads that start later inherit it.
-setPriority(Math.min(getPriority() + NICE_INCREMENT, constants.priority.PRIORITY_LOW));
+lowerProcessPriority();
 // Most links need no OCR, so their processes load its models on first use.
 if (process.argv[2] === 'photo') await loadMenuExtraction();
 // Builds the knowledge base's indexes before the first scan.

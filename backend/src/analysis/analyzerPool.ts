@@ -2,9 +2,11 @@ import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 import { ScanError, type ScanStage } from '@dishvane/core';
+import type { Logger } from 'pino';
 import workerpool, { type Pool } from 'workerpool';
 
 import type { Config } from '../config';
+import { createLogger, maskAddresses } from '../runtime/logger';
 import type { Closeable } from '../runtime/shutdown';
 import type { AnalysisInput, AnalysisOptions, Analyzer } from './analyzer';
 import type { AnalysisResult } from './serveAnalyzer';
@@ -21,7 +23,13 @@ interface AnalysisProgram {
   nodeArguments?: string[];
 }
 
-export interface AnalyzerPool extends Closeable {
+/** Text that a process prints during a task, such as a library's warning or a crash report. */
+interface ProcessOutput {
+  stdout?: string;
+  stderr?: string;
+}
+
+interface AnalyzerPool extends Closeable {
   analyzer: Analyzer;
 }
 
@@ -35,6 +43,7 @@ function createProcessPool(
     ...size,
     workerType: 'process',
     workerTerminateTimeout: TERMINATION_TIMEOUT_MS,
+    emitStdStreams: true,
     forkArgs: [source],
     forkOpts: {
       execArgv: nodeArguments,
@@ -55,6 +64,10 @@ function createProcessPool(
   });
 }
 
+function logProcessOutput(logger: Logger, event: ProcessOutput): void {
+  logger.warn({ text: maskAddresses(event.stdout ?? event.stderr ?? '') }, 'analysis output');
+}
+
 /**
  * The pool detects a process that died while idle only when it hands it a task. A task that never
  * started is therefore retried, once per process.
@@ -62,14 +75,16 @@ function createProcessPool(
 async function runAnalysis(
   pool: Pool,
   input: AnalysisInput,
-  { signal, onStage }: AnalysisOptions,
+  options: AnalysisOptions & { logger: Logger },
   retryCount = pool.stats().totalWorkers
 ): Promise<AnalysisResult> {
+  const { signal, onStage, logger } = options;
   signal?.throwIfAborted();
   let hasStarted = false;
   const task = pool.exec<(input: AnalysisInput) => AnalysisResult>('analyze', [input], {
-    on(stage: ScanStage) {
-      if (hasStarted) onStage?.(stage);
+    on(event: ScanStage | ProcessOutput) {
+      if (typeof event === 'object') return logProcessOutput(logger, event);
+      if (hasStarted) onStage?.(event);
       hasStarted = true;
     },
   });
@@ -82,7 +97,7 @@ async function runAnalysis(
   } finally {
     signal?.removeEventListener('abort', cancelTask);
   }
-  return runAnalysis(pool, input, { signal, onStage }, retryCount - 1);
+  return runAnalysis(pool, input, options, retryCount - 1);
 }
 
 /**
@@ -91,22 +106,25 @@ async function runAnalysis(
  */
 export async function startAnalyzerPool(
   program: AnalysisProgram,
-  config: Pick<Config, 'PHOTO_CONCURRENCY' | 'LINK_CONCURRENCY'>
+  config: Pick<Config, 'PHOTO_CONCURRENCY' | 'LINK_CONCURRENCY'>,
+  logger = createLogger('warn')
 ): Promise<AnalyzerPool> {
   const { PHOTO_CONCURRENCY: photoCount, LINK_CONCURRENCY: linkCount } = config;
   const pools = {
     photo: createProcessPool(program, 'photo', { minWorkers: photoCount, maxWorkers: photoCount }),
     link: createProcessPool(program, 'link', { minWorkers: 1, maxWorkers: linkCount }),
   };
-  // `proxy` occupies a process until it is ready, so each call waits for a different process.
+  // A task occupies a process until it is ready, so each call waits for a different process.
+  const waitForProcess = (pool: Pool) =>
+    pool.exec('methods', [], { on: (event: ProcessOutput) => logProcessOutput(logger, event) });
   await Promise.all([
-    pools.link.proxy(),
-    ...Array.from({ length: photoCount }, () => pools.photo.proxy()),
+    waitForProcess(pools.link),
+    ...Array.from({ length: photoCount }, () => waitForProcess(pools.photo)),
   ]);
 
   return {
     analyzer: async (input, options = {}) => {
-      const result = await runAnalysis(pools[input.source], input, options);
+      const result = await runAnalysis(pools[input.source], input, { ...options, logger });
       if ('error' in result) throw new ScanError(result.error.code, result.error.message);
       return result.menu;
     },

@@ -2,6 +2,10 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 
 const EMAIL_PATTERN = /[\w.+'-]+@[\w-]+(\.[\w-]+)+/g;
 
+export function maskAddresses(text: string): string {
+  return text.replace(EMAIL_PATTERN, '[address]');
+}
+
 /**
  * Keeps only the type, code and stack of `error`. Database, SMTP and HTTP client errors carry row
  * values, recipients and credentials in their other properties.
@@ -11,7 +15,7 @@ function serializeError(error: unknown): Record<string, unknown> {
   return {
     type: error.name,
     code: 'code' in error ? error.code : undefined,
-    stack: error.stack?.replace(EMAIL_PATTERN, '[address]'),
+    stack: error.stack && maskAddresses(error.stack),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }

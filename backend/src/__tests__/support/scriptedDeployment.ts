@@ -29,7 +29,11 @@ export function useScriptedDeployment() {
 
   async function startProcess(role, settings = {}) {
     const server = await deployment.startProcess({ ...SETTINGS, PROCESS_ROLE: role, ...settings });
-    onTestFinished(server.close);
+    onTestFinished(async () => {
+      await server.close();
+      // Whatever the fault, the output stays JSON lines.
+      expect(server.outputLines.filter((line) => !line.startsWith('{"level":'))).toEqual([]);
+    });
     return server;
   }
 
