@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
 
 import { registerAuthentication } from '../auth/authentication';
 import { registerRateLimits } from '../rateLimits/routeRateLimits';
@@ -16,8 +17,19 @@ import type { RouteContext } from './routePlugin';
 import { ROUTE_PLUGINS } from './routes';
 
 const HANDLER_TIMEOUT_MS = 25_000;
+const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  globalDecompression: false,
+  // On a large scan, the default level takes longer than its smaller output saves in transfer.
+  zlibOptions: { level: 2 },
+};
 
 export type ApiExtension = (app: FastifyInstance) => unknown;
+
+/** The type provider's serializer calls `z.encode`, which is several times slower than `parse`. */
+function createSerializer({ schema }: { schema: z.ZodType }): (body: unknown) => string {
+  return (body) => JSON.stringify(schema.parse(body));
+}
 
 function registerResponseHooks(app: FastifyInstance): void {
   app.addHook('onSend', (_request, reply, _payload, done) => {
@@ -48,7 +60,7 @@ export async function createApi(
     frameworkErrors: (error, request, reply) => void handleError(error, request, reply),
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(createSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found');
@@ -56,7 +68,7 @@ export async function createApi(
   registerConnectionDraining(app);
   registerBodyParsers(app);
   registerResponseHooks(app);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, COMPRESSION_OPTIONS);
   await extendApi?.(app);
   registerAuthentication(app, context);
   registerRateLimits(app, context.rateLimiter);
