@@ -56,7 +56,17 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     const mailer = createSignInMailer(config.SMTP_URL, config.MAIL_FROM);
     const rateLimiter = createRateLimiter(pool, hashSecret, config.RATE_LIMIT_MULTIPLIER);
     const api = await createApi(
-      { config, database, clock, hashSecret, mailer, rateLimiter, receiptVerifiers, scanProgress },
+      {
+        config,
+        database,
+        clock,
+        startedAt: clock.now(),
+        hashSecret,
+        mailer,
+        rateLimiter,
+        receiptVerifiers,
+        scanProgress,
+      },
       logger,
       extendApi
     );
@@ -72,8 +82,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   }
 
   try {
-    const port = config.PROCESS_ROLE === 'worker' ? undefined : await startApi();
     if (analyzer) services.push(startWorker(config, { analyzer, clock, logger, scanProgress }));
+    const port = config.PROCESS_ROLE === 'worker' ? undefined : await startApi();
     logger.info({ role: config.PROCESS_ROLE, port }, 'server started');
     return { port, close };
   } catch (error) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { RoutePlugin } from '../http/routePlugin';
-import { pingDatabase } from './health.repository';
+import { countWorkers } from '../scans/workerCapacity.repository';
 
 const HEALTH_TIMEOUT_MS = 5000;
 
@@ -12,14 +12,11 @@ export const healthRoutes: RoutePlugin = (app, { database }, done) => {
       config: { isPublic: true },
       handlerTimeout: HEALTH_TIMEOUT_MS,
       schema: {
-        summary: 'Check that the server can reach its database',
-        response: { 200: z.object({ status: z.literal('ok') }) },
+        summary: 'Check that the server can reach its database, and count the running workers',
+        response: { 200: z.object({ status: z.literal('ok'), workerCount: z.int() }) },
       },
     },
-    async () => {
-      await pingDatabase(database);
-      return { status: 'ok' as const };
-    }
+    async () => ({ status: 'ok' as const, workerCount: await countWorkers(database) })
   );
 
   done();

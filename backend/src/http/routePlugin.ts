@@ -14,6 +14,8 @@ export interface RouteContext {
   config: Config;
   database: Database;
   clock: Clock;
+  /** The time on `clock` at which the API started. */
+  startedAt: Date;
   hashSecret: KeyedHash;
   mailer: SignInMailer;
   rateLimiter: RateLimiter;

@@ -8,7 +8,6 @@ import {
 import { subDays } from 'date-fns/subDays';
 
 import { lockUser } from '../account/account.repository';
-import { getAccount, hasReachedScanLimit } from '../account/account.service';
 import type { AnalysisInput } from '../analysis/analyzer';
 import { serializeJsonb } from '../database/jsonb';
 import type { Database, DatabaseTransaction } from '../database/schema';
@@ -21,32 +20,42 @@ import {
   finishScan,
   insertScan,
 } from './scan.repository';
-import { admitScan } from './scanAdmission';
+import { admitScan, type AdmissionRequest } from './scanAdmission';
 import { enqueueScan } from './scanQueue.repository';
 
 const UNSUCCESSFUL_SCAN_RETENTION_DAYS = 7;
 
-interface ScanRequest {
-  userId: string;
-  input: AnalysisInput;
+interface ScanRequest extends AdmissionRequest {
   idempotencyKey?: string;
+}
+
+async function findRepeatedScanId(
+  database: Database,
+  { userId, idempotencyKey }: Pick<ScanRequest, 'userId' | 'idempotencyKey'>
+): Promise<string | undefined> {
+  if (!idempotencyKey) return undefined;
+  return (await findScanState(database, userId, { idempotencyKey }))?.id;
+}
+
+/** Throws what `createScan` would throw now, so that a refused upload need not be read. */
+export async function precheckScan(database: Database, request: ScanRequest): Promise<void> {
+  await admitScan(database, request).catch(async (error: unknown) => {
+    if (!(await findRepeatedScanId(database, request))) throw error;
+  });
 }
 
 /** Stores and enqueues a scan, and returns its id. A known `idempotencyKey` returns the first id. */
 export async function createScan(
   transaction: DatabaseTransaction,
-  { userId, input, idempotencyKey }: ScanRequest,
-  now: Date
+  request: ScanRequest,
+  input: AnalysisInput
 ): Promise<string> {
+  const { userId, idempotencyKey, now } = request;
   await lockUser(transaction, userId);
-  if (idempotencyKey) {
-    const existingScan = await findScanState(transaction, userId, { idempotencyKey });
-    if (existingScan) return existingScan.id;
-  }
+  const repeatedScanId = await findRepeatedScanId(transaction, request);
+  if (repeatedScanId) return repeatedScanId;
 
-  const account = await getAccount(transaction, userId, now);
-  if (hasReachedScanLimit(account, now)) throw new ApiError('limit_reached');
-
+  const { account, queuedAt } = await admitScan(transaction, request);
   const values = {
     userId,
     idempotencyKey,
@@ -54,7 +63,7 @@ export async function createScan(
     url: input.source === 'link' ? input.url : null,
     scoredProfile: serializeJsonb(getEffectiveProfile(account.profile, account.user.tier)),
     createdAt: now,
-    queuedAt: await admitScan(transaction, input.source, account.user.tier),
+    queuedAt,
   };
   const images = input.source === 'photo' ? input.images : [];
   const scanId = await insertScan(transaction, values, images);
@@ -105,8 +114,8 @@ export async function reserveIdempotencyKey(
   now: Date
 ): Promise<string> {
   await lockUser(transaction, userId);
-  const existingScan = await findScanState(transaction, userId, { idempotencyKey });
-  if (existingScan) return existingScan.id;
+  const repeatedScanId = await findRepeatedScanId(transaction, { userId, idempotencyKey });
+  if (repeatedScanId) return repeatedScanId;
   return insertScan(transaction, {
     userId,
     idempotencyKey,

@@ -85,16 +85,18 @@ export async function getQueueLoad(
   database: Database,
   source: ScanSource,
   queuedAt: RawBuilder<Date>
-): Promise<{ pageCount: number | null; pagesPerSecond: number | null }> {
+): Promise<{ pageCount: number; pagesPerSecond: number | null }> {
   return database
     .selectNoFrom((builder) => [
       builder
         .selectFrom('scans')
-        .select(sql<number>`sum(greatest(image_count, 1))::integer`.as('total'))
+        .select(sql<number>`coalesce(sum(greatest(image_count, 1)), 0)::integer`.as('total'))
         .where('status', '=', 'analyzing')
         .where('stage', '=', 'queued')
         .where('source', '=', source)
         .where('queuedAt', '<=', queuedAt)
+        .$asScalar()
+        .$notNull()
         .as('pageCount'),
       builder
         .selectFrom('workerCapacities')
@@ -104,23 +106,4 @@ export async function getQueueLoad(
         .as('pagesPerSecond'),
     ])
     .executeTakeFirstOrThrow();
-}
-
-export async function upsertWorkerCapacity(
-  database: Database,
-  capacity: { id: string; source: ScanSource; pagesPerSecond: number }
-): Promise<void> {
-  const row = { ...capacity, expiresAt: getDatabaseTime(LEASE_DURATION_MS) };
-  await database
-    .insertInto('workerCapacities')
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-    .execute();
-}
-
-export async function deleteExpiredWorkerCapacities(database: Database): Promise<void> {
-  await database
-    .deleteFrom('workerCapacities')
-    .where('expiresAt', '<', getDatabaseTime())
-    .execute();
 }

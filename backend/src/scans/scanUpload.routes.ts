@@ -11,7 +11,7 @@ import {
   UPLOAD_TIMEOUT_MS,
   UploadMemoryBudget,
 } from './photoUpload';
-import { cancelScan, createScan, reserveIdempotencyKey } from './scan.service';
+import { cancelScan, createScan, precheckScan, reserveIdempotencyKey } from './scan.service';
 
 const LINK_BODY_MESSAGE = 'Send photos as multipart/form-data, or {"source": "link", "url": "…"}.';
 
@@ -26,7 +26,7 @@ function parseLinkInput(body: unknown): AnalysisInput {
 }
 
 export const scanUploadRoutes: RoutePlugin = (app, context, done) => {
-  const { config, database, clock } = context;
+  const { config, database, clock, startedAt } = context;
   const memoryBudget = new UploadMemoryBudget(config.UPLOAD_MEMORY_MB * 2 ** 20);
   app.register(multipart);
 
@@ -49,14 +49,19 @@ export const scanUploadRoutes: RoutePlugin = (app, context, done) => {
     },
     async (request, reply) => {
       const { userId, headers } = request;
+      const scanRequest = { userId, startedAt, idempotencyKey: headers['idempotency-key'] };
+      if (request.isMultipart()) {
+        await precheckScan(database, { ...scanRequest, source: 'photo', now: clock.now() });
+      }
+
       const id = await memoryBudget.withReservation(async (reserveBytes) => {
         const input: AnalysisInput = request.isMultipart()
           ? { source: 'photo', images: await readPhotoUpload(request, reserveBytes) }
           : parseLinkInput(request.body);
-        const scanRequest = { userId, input, idempotencyKey: headers['idempotency-key'] };
+        const admissionRequest = { ...scanRequest, source: input.source, now: clock.now() };
         return database
           .transaction()
-          .execute((transaction) => createScan(transaction, scanRequest, clock.now()));
+          .execute((transaction) => createScan(transaction, admissionRequest, input));
       });
       return reply.code(202).send({ id });
     }

@@ -7,11 +7,8 @@ import { z } from 'zod';
 import { startPeriodicTask } from '../runtime/periodicTask';
 import { combineCloseables, type Closeable } from '../runtime/shutdown';
 import type { ScanSource } from '../scans/scan.tables';
-import {
-  ANALYSIS_TASK_PREFIX,
-  claimScan,
-  upsertWorkerCapacity,
-} from '../scans/scanQueue.repository';
+import { ANALYSIS_TASK_PREFIX, claimScan } from '../scans/scanQueue.repository';
+import { upsertWorkerCapacity } from '../scans/workerCapacity.repository';
 import { processScan } from './processScan';
 import { createQueueLogger } from './queueLogger';
 import { ThroughputEstimator } from './throughputEstimator';

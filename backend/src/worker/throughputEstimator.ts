@@ -3,28 +3,36 @@ const INITIAL_PAGE_DURATION_MS = 2000;
 const MAX_SAMPLE_COUNT = 8;
 /** Limits the effect of one hung scan on the average. */
 const MAX_SAMPLE_RATIO = 4;
+/** By default, a photo scan has twice as many threads as it has cores once every slot is busy. */
+const MAX_SATURATION_SLOWDOWN = 2;
 
 interface RunningScan {
   startedAtMs: number;
   pageCount: number;
 }
 
-/** Estimates the pages per second of a consumer with `slotCount` concurrent scans. */
+/** Estimates the pages per second of a consumer whose `slotCount` slots are all busy. */
 export class ThroughputEstimator {
-  private readonly runningScans = new Set<RunningScan>();
+  /** Maps each running scan to the highest number of busy slots during its run. */
+  private readonly runningScans = new Map<RunningScan, number>();
   private pageDurationMs = INITIAL_PAGE_DURATION_MS;
   private sampleCount = 1;
 
   constructor(private readonly slotCount: number) {}
 
   recordStart(scan: RunningScan): void {
-    this.runningScans.add(scan);
+    this.runningScans.set(scan, 1);
+    for (const [runningScan, busySlotCount] of this.runningScans) {
+      this.runningScans.set(runningScan, Math.max(busySlotCount, this.runningScans.size));
+    }
   }
 
   /** An incomplete scan gives only a lower bound, so it can raise the average but not lower it. */
   recordEnd(scan: RunningScan, nowMs: number, isComplete: boolean): void {
+    const busySlotCount = this.runningScans.get(scan) ?? this.slotCount;
     this.runningScans.delete(scan);
-    const durationMs = (nowMs - scan.startedAtMs) / scan.pageCount;
+    const slowdown = Math.min(this.slotCount / busySlotCount, MAX_SATURATION_SLOWDOWN);
+    const durationMs = (slowdown * (nowMs - scan.startedAtMs)) / scan.pageCount;
     if (!isComplete && durationMs < this.pageDurationMs) return;
     const sampleMs = Math.min(durationMs, MAX_SAMPLE_RATIO * this.pageDurationMs);
     this.sampleCount = Math.min(this.sampleCount + 1, MAX_SAMPLE_COUNT);
@@ -34,7 +42,7 @@ export class ThroughputEstimator {
   /** A slot whose scan has already taken longer than the average counts at that lower speed. */
   getPagesPerSecond(nowMs: number): number {
     let pagesPerMs = (this.slotCount - this.runningScans.size) / this.pageDurationMs;
-    for (const { startedAtMs, pageCount } of this.runningScans) {
+    for (const { startedAtMs, pageCount } of this.runningScans.keys()) {
       pagesPerMs += 1 / Math.max(this.pageDurationMs, (nowMs - startedAtMs) / pageCount);
     }
     return 1000 * pagesPerMs;

@@ -8,7 +8,7 @@ import { createDatabase, createPool, getConnectionOptions } from '../database/da
 import { startPeriodicTask } from '../runtime/periodicTask';
 import { combineCloseables, type Closeable } from '../runtime/shutdown';
 import { deleteOldUnsuccessfulScans } from '../scans/scan.service';
-import { deleteExpiredWorkerCapacities } from '../scans/scanQueue.repository';
+import { deleteExpiredWorkerCapacities } from '../scans/workerCapacity.repository';
 import { createQueueLogger } from './queueLogger';
 import { startScanConsumer } from './scanConsumer';
 import type { WorkerContext } from './workerContext';

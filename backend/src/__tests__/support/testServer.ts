@@ -84,6 +84,7 @@ export function useTestServer(getOptions = () => ({})) {
   const logLines = [];
   let now = START_TIME;
   const server = {
+    clock: { now: () => now },
     logLines,
     holdAnalyses,
     releaseAnalyses,
@@ -94,7 +95,7 @@ export function useTestServer(getOptions = () => ({})) {
 
   beforeAll(async () => {
     const logger = createLogger('debug', { write: (line) => logLines.push(line) });
-    const options = { analyzer: analyze, clock: { now: () => now }, logger };
+    const options = { analyzer: analyze, clock: server.clock, logger };
     Object.assign(server, await startDevServer({ ...options, ...(await getOptions()) }));
   });
   afterEach(async () => {

@@ -29,6 +29,22 @@ describe('ThroughputEstimator', () => {
     expect(estimator.getPagesPerSecond(60_000)).toBeGreaterThan(1.4);
   });
 
+  it.each([
+    [1, 1],
+    [2, 2],
+  ])(
+    'expects scans that ran %i at a time to give %i pages a second',
+    (scanCount, expectedPagesPerSecond) => {
+      const estimator = new ThroughputEstimator(2);
+      for (let roundCount = 0; roundCount < 60; roundCount += 1) {
+        const scans = Array.from({ length: scanCount }, () => ({ startedAtMs: 0, pageCount: 1 }));
+        scans.forEach((scan) => estimator.recordStart(scan));
+        scans.forEach((scan) => estimator.recordEnd(scan, 1000, true));
+      }
+      expect(estimator.getPagesPerSecond(0)).toBeCloseTo(expectedPagesPerSecond);
+    }
+  );
+
   it('is not raised by a scan that was cancelled early', () => {
     const estimator = createEstimator(1000);
     estimator.recordEnd({ startedAtMs: 0, pageCount: 1 }, 10, false);
