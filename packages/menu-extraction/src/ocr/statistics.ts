@@ -15,10 +15,6 @@ export function calculateWeightedQuantile<Item>(
   return 0;
 }
 
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
 /** Returns the first item with the highest finite value. */
 export function findMaximum<Item>(
   items: readonly Item[],

@@ -1,7 +1,8 @@
+import { clampValue } from '@dishvane/core';
+
 import type { RgbImage } from '../../image/rgbImage';
 import { getRegionPoint, type Point, rotatePoint, type TextRegion } from '../geometry/textRegion';
 import type { GrayCrop } from '../inference/recognizerPool';
-import { clampValue } from '../statistics';
 
 const MAX_OVERSAMPLING = 4;
 

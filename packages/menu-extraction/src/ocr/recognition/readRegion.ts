@@ -1,7 +1,8 @@
+import { clampValue } from '@dishvane/core';
+
 import { calculateSum } from '../../collections';
 import { getAspectRatio, type TextRegion } from '../geometry/textRegion';
 import type { GrayCrop, Recognizer, RecognizerOutput } from '../inference/recognizerPool';
-import { clampValue } from '../statistics';
 import { cropRegion, type GrayImage } from './cropRegion';
 import { decodeGlyphs, FRAME_WIDTH_PX, type Glyph } from './decodeGlyphs';
 

@@ -1,3 +1,5 @@
+import { clampValue } from '@dishvane/core';
+
 import type { RgbImage } from '../../image/rgbImage';
 import type { TextStyle } from '../../textPage';
 import { getRegionPoint, rotatePoint, type TextRegion } from '../geometry/textRegion';
@@ -5,11 +7,11 @@ import { CJK_CHARACTER } from '../recognition/candidates';
 import type { Glyph } from '../recognition/decodeGlyphs';
 import { formatWord } from '../recognition/formatWord';
 import { getColumnOffset, type Reading } from '../recognition/readRegion';
-import { calculateWeightedQuantile, clampValue } from '../statistics';
+import { calculateWeightedQuantile } from '../statistics';
 import { countInk, createInkMask, findLongestRun, type InkMask, type Span } from './inkMask';
 import { type ColorSampler, measureStyle } from './measureStyle';
 
-const MIN_GUTTER_EM = 0.9;
+const MIN_WIDE_GAP_EM = 0.9;
 /** How far a glyph's ink can extend from its CTC position, as a share of the region's thickness. */
 const MAX_GLYPH_REACH = 0.6;
 /** Leader dots and underlines lie below this share of the crop's height. */
@@ -73,14 +75,14 @@ export function calculateMedianStyle(
   );
 }
 
-function splitAtGutters(words: readonly MeasuredWord[]): MeasuredWord[][] {
-  const minGutter = MIN_GUTTER_EM * calculateMedianStyle(words, ({ fontSize }) => fontSize);
+function splitAtWideGaps(words: readonly MeasuredWord[]): MeasuredWord[][] {
+  const minWideGap = MIN_WIDE_GAP_EM * calculateMedianStyle(words, ({ fontSize }) => fontSize);
   const segments: MeasuredWord[][] = [];
   words.forEach((word, index) => {
     const previous = words[index - 1];
     const isContinuation =
       previous &&
-      (word.extent.start - previous.extent.end < minGutter ||
+      (word.extent.start - previous.extent.end < minWideGap ||
         // Short CJK names are letter-spaced to the width of the longest one.
         [previous, word].every(({ text }) => text.length === 1 && CJK_CHARACTER.test(text)));
     if (isContinuation) segments.at(-1)!.push(word);
@@ -89,7 +91,7 @@ function splitAtGutters(words: readonly MeasuredWord[]): MeasuredWord[][] {
   return segments;
 }
 
-/** Measures the `words` of `reading` and groups them into runs without a gutter or leader dots. */
+/** Measures the `words` of `reading` and groups them into runs without a wide gap or leader dots. */
 export function segmentReading(
   image: RgbImage,
   reading: Reading,
@@ -98,7 +100,7 @@ export function segmentReading(
   const { region, crop } = reading;
   const mask = createInkMask(crop);
   const sampleColor = createColorSampler(image, reading);
-  return splitAtGutters(
+  return splitAtWideGaps(
     locateWords(words, mask, region).map((columns, index) => {
       const glyphs = words[index]!;
       const text = formatWord(glyphs);
