@@ -7,20 +7,10 @@ import {
   findInitializer,
   findSoleConsumer,
   readFloats,
+  readOperand,
   replaceNode,
   setInitializer,
 } from './onnxGraph';
-
-function readOperand(
-  graph: GraphProto,
-  node: NodeProto,
-  inputIndex: number
-): Float32Array<ArrayBuffer> {
-  const tensor = findInitializer(graph, node.input[inputIndex]);
-  if (!tensor)
-    throw new Error(`Input ${inputIndex} of ${node.opType} ${node.name} is not constant`);
-  return readFloats(tensor);
-}
 
 function findScalarOperand(graph: GraphProto, node: NodeProto | undefined): number | undefined {
   const tensor = node?.input.map((name) => findInitializer(graph, name)).find(Boolean);

@@ -7,8 +7,7 @@ import { fromBinary, toBinary } from '@bufbuild/protobuf';
 import { type GraphProto, type ModelProto, ModelProtoSchema } from 'onnx-buf';
 import type { InferenceSession } from 'onnxruntime-node';
 
-import { fuseOperators } from './fuseOperators';
-import { pruneGraph } from './onnxGraph';
+import { optimizeDetectorGraph } from './detectorGraph';
 import { connectRecognizerGraphs } from './recognizerGraph';
 import { createRecognizerPool, type Recognizer } from './recognizerPool';
 
@@ -63,8 +62,7 @@ async function readModel(filePath: string): Promise<ModelProto & { graph: GraphP
 async function loadDetector(threadCount: number): Promise<Detector> {
   const { InferenceSession, Tensor } = await import('onnxruntime-node');
   const model = await readModel(getPretrainedModelPath('ch_PP-OCRv4_det_infer.onnx'));
-  fuseOperators(model.graph);
-  pruneGraph(model.graph);
+  optimizeDetectorGraph(model.graph);
   const session = await InferenceSession.create(
     toBinary(ModelProtoSchema, model),
     createSessionOptions(threadCount)

@@ -11,19 +11,47 @@ import {
   ValueInfoProtoSchema,
 } from 'onnx-buf';
 
-/** Creates a node. A number becomes a float attribute, and an array an integer list. */
+type AttributeValue = number | bigint | number[];
+
+function encodeAttribute(value: AttributeValue) {
+  if (typeof value === 'number') return { type: AttributeProto_AttributeType.FLOAT, f: value };
+  if (typeof value === 'bigint') return { type: AttributeProto_AttributeType.INT, i: value };
+  return { type: AttributeProto_AttributeType.INTS, ints: value.map(BigInt) };
+}
+
+/** Creates a node. Of `attributes`, a number is a float, and an array is a list of integers. */
 export function createNode(
   opType: string,
   input: string[],
   outputName: string,
-  attributes: Record<string, number | number[]> = {}
+  attributes: Record<string, AttributeValue> = {}
 ): NodeProto {
-  const attribute = Object.entries(attributes).map(([name, value]) =>
-    Array.isArray(value)
-      ? { name, type: AttributeProto_AttributeType.INTS, ints: value.map(BigInt) }
-      : { name, type: AttributeProto_AttributeType.FLOAT, f: value }
-  );
+  const attribute = Object.entries(attributes).map(([name, value]) => ({
+    name,
+    ...encodeAttribute(value),
+  }));
   return create(NodeProtoSchema, { opType, input, output: [outputName], attribute });
+}
+
+export function requireNode(node: NodeProto | undefined, description: string): NodeProto {
+  if (!node) throw new Error(`The OCR model is not PP-OCRv4: it has no ${description}`);
+  return node;
+}
+
+/** Returns the convolution whose weights are the tensor `weightsName`. */
+export function getConv(graph: GraphProto, weightsName: string): NodeProto {
+  return requireNode(
+    graph.node.find(({ input }) => input[1] === weightsName),
+    weightsName
+  );
+}
+
+/** Returns the node that computes the input `inputIndex` of `node`. */
+export function getProducer(graph: GraphProto, node: NodeProto, inputIndex: number): NodeProto {
+  return requireNode(
+    graph.node.find(({ output }) => output[0] === node.input[inputIndex]),
+    `input ${inputIndex} of ${node.name}`
+  );
 }
 
 export function replaceNode(graph: GraphProto, node: NodeProto, replacements: NodeProto[]): void {
@@ -54,13 +82,25 @@ export function readFloats({ rawData, floatData }: TensorProto): Float32Array<Ar
     : Float32Array.from(floatData);
 }
 
+export function readOperand(
+  graph: GraphProto,
+  node: NodeProto,
+  inputIndex: number
+): Float32Array<ArrayBuffer> {
+  const tensor = findInitializer(graph, node.input[inputIndex]);
+  if (!tensor)
+    throw new Error(`Input ${inputIndex} of ${node.opType} ${node.name} is not constant`);
+  return readFloats(tensor);
+}
+
 /** Adds the float tensor `name` to `graph`, replacing any of that name, and returns `name`. */
 export function setInitializer(
   graph: GraphProto,
   name: string,
   values: Float32Array<ArrayBuffer>,
-  dims: bigint[] = [BigInt(values.length)]
+  shape: (number | bigint)[] = [values.length]
 ): string {
+  const dims = shape.map(BigInt);
   const rawData = new Uint8Array(values.buffer);
   graph.initializer = graph.initializer.filter((tensor) => tensor.name !== name);
   graph.initializer.push(

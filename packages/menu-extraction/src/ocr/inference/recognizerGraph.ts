@@ -6,22 +6,18 @@ import {
   createNode,
   findInitializer,
   findSoleConsumer,
+  getConv,
   pruneGraph,
   readFloats,
   replaceNode,
+  requireNode,
   setInitializer,
 } from './onnxGraph';
 
 const COLOR_CHANNEL_COUNT = 3;
 
-function requireNode(node: NodeProto | undefined, description: string): NodeProto {
-  if (!node) throw new Error(`The recognition model is not PP-OCRv4: it has no ${description}`);
-  return node;
-}
-
 function getConvInput(graph: GraphProto, weightsName: string): string[] {
-  const conv = graph.node.find(({ input }) => input[1] === weightsName);
-  return requireNode(conv, weightsName).input.slice(0, 1);
+  return getConv(graph, weightsName).input.slice(0, 1);
 }
 
 /** Makes the input `x` a single gray channel of any height. */
