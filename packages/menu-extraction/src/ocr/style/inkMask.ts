@@ -25,16 +25,17 @@ export function createInkMask({ levels, width, height }: GrayCrop): InkMask {
     let backgroundSum = 0;
     for (let index = 0; index < levels.length; index++) {
       const level = levels[index]!;
-      if (level < threshold) {
-        inkSum += level;
-        inkCount++;
-      } else backgroundSum += level;
+      // A branch here is mispredicted at every edge of a glyph.
+      const inkWeight = Number(level < threshold);
+      inkCount += inkWeight;
+      inkSum += inkWeight * level;
+      backgroundSum += (1 - inkWeight) * level;
     }
     threshold = (inkSum / (inkCount || 1) + backgroundSum / (levels.length - inkCount || 1)) / 2;
   }
   const isInk = new Uint8Array(levels.length);
   for (let index = 0; index < levels.length; index++)
-    isInk[index] = levels[index]! < threshold ? 1 : 0;
+    isInk[index] = Number(levels[index]! < threshold);
   return { isInk, width, height };
 }
 

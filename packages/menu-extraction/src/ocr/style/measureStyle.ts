@@ -29,6 +29,10 @@ interface WordArea {
   rows: Span;
 }
 
+interface InkRun extends Span {
+  row: number;
+}
+
 function estimateInkHeightEm(text: string): number {
   const ascent = ASCENTS.find(([pattern]) => pattern.test(text))?.[1] ?? X_HEIGHT_EM;
   return ascent + (DESCENDERS.test(text) ? DESCENT_EM : 0);
@@ -57,31 +61,49 @@ function measureColor(
   return [getMean(red), getMean(green), getMean(blue)];
 }
 
-/** Returns twice the ink area divided by its perimeter. */
-function measureStrokeWidth({ mask, columns, rows }: WordArea): number {
-  const { isInk, width } = mask;
-  let halfPerimeter = 0;
-  for (let row = Math.max(1, rows.start); row < rows.end; row++) {
-    for (let index = row * width + columns.start; index < row * width + columns.end; index++) {
-      if (isInk[index]) halfPerimeter += 2 - isInk[index - 1]! - isInk[index - width]!;
+/** Returns the horizontal runs of ink. */
+function listInkRuns({ mask: { isInk, width }, columns, rows }: WordArea): InkRun[] {
+  const runs: InkRun[] = [];
+  for (let row = rows.start; row < rows.end; row++) {
+    for (let end = columns.start; end < columns.end; end++) {
+      const start = end;
+      while (end < columns.end && isInk[row * width + end]) end++;
+      if (end > start) runs.push({ row, start, end });
     }
   }
-  return countInk(mask, columns, rows) / Math.max(1, halfPerimeter);
+  return runs;
+}
+
+/** Returns twice the ink area divided by its perimeter. */
+function measureStrokeWidth({ isInk, width }: InkMask, runs: readonly InkRun[]): number {
+  let inkCount = 0;
+  let halfPerimeter = 0;
+  for (const { row, start, end } of runs) {
+    inkCount += end - start;
+    if (row === 0) continue;
+    for (let index = row * width + start; index < row * width + end; index++)
+      halfPerimeter += 2 - isInk[index - 1]! - isInk[index - width]!;
+  }
+  return inkCount / Math.max(1, halfPerimeter);
 }
 
 /** Returns the shear that concentrates the ink in the fewest columns. */
-function measureSlant({ mask: { isInk, width, height }, columns, rows }: WordArea): number {
-  const columnCounts = new Uint8Array(columns.end - columns.start + 2 * height);
+function measureSlant({ mask: { height }, columns }: WordArea, runs: readonly InkRun[]): number {
+  const countChanges = new Array<number>(columns.end - columns.start + 2 * height);
   return findMaximum(SLANT_CANDIDATES, (slant) => {
-    let pairCount = 0;
-    columnCounts.fill(0);
-    for (let row = rows.start; row < rows.end; row++) {
-      const offset = height + Math.round(slant * row) - columns.start;
-      for (let column = columns.start; column < columns.end; column++) {
-        if (isInk[row * width + column]) pairCount += columnCounts[column + offset]!++;
-      }
+    countChanges.fill(0);
+    for (const { row, start, end } of runs) {
+      const offset = ((height + slant * row + 0.5) | 0) - columns.start;
+      countChanges[start + offset]!++;
+      countChanges[end + offset]!--;
     }
-    return pairCount;
+    let inkCount = 0;
+    let squareSum = 0;
+    for (let index = 0; index < countChanges.length; index++) {
+      inkCount += countChanges[index]!;
+      squareSum += inkCount * inkCount;
+    }
+    return squareSum;
   })!;
 }
 
@@ -97,15 +119,16 @@ export function measureStyle(
     (row) => countInk(mask, columns, { start: row, end: row + 1 }) > 0
   );
   const area = { mask, columns, rows };
+  const runs = listInkRuns(area);
   const fontSize = Math.max(
     MIN_EM_SHARE * mask.height,
     (rows.end - rows.start) / estimateInkHeightEm(text)
   );
   return {
     fontSize,
-    strokeRatio: measureStrokeWidth(area) / fontSize,
+    strokeRatio: measureStrokeWidth(mask, runs) / fontSize,
     inkColor: measureColor(area, 1, sampleColor),
     backgroundColor: measureColor(area, 0, sampleColor),
-    slant: measureSlant(area),
+    slant: measureSlant(area, runs),
   };
 }
