@@ -98,6 +98,8 @@ export interface ResolvedTerm {
   text: string;
   /** Ingredient and recipe ids. Each covers its descendants. */
   foodIds: string[];
+  /** Descendants of `foodIds` that the text exempts: the chicken of "no meat except chicken". */
+  exemptFoodIds?: string[];
   allergens: AllergenId[];
   methods: CookingMethod[];
   /** Parts of `text` that name no known food; they are matched against the dish's text. */

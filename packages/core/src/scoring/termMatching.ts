@@ -21,9 +21,14 @@ export function isKindOf(ingredient: IngredientFinding, foodId: string): boolean
 }
 
 export function findTermIngredients(dish: AnalyzedDish, term: ResolvedTerm): IngredientFinding[] {
-  return dish.analysis.ingredients.filter((ingredient) =>
-    term.foodIds.some((foodId) => isKindOf(ingredient, foodId))
-  );
+  const { foodIds, exemptFoodIds = [] } = term;
+  return dish.analysis.ingredients.filter(({ id, ancestorIds }) => {
+    // The narrowest food that the term names decides.
+    const namedId = [id, ...ancestorIds].find(
+      (foodId) => foodIds.includes(foodId) || exemptFoodIds.includes(foodId)
+    );
+    return namedId !== undefined && foodIds.includes(namedId);
+  });
 }
 
 export function createAllergenMatch({ allergen, ...evidence }: AllergenFinding): TermMatch {

@@ -34,6 +34,11 @@ describe('restrictions', () => {
     ['mushroms', 'Porcini risotto', 'Rice'],
     ['brocolli', 'Broccoli', 'Rice'],
     ['no meat, but fish is fine', 'Steak', 'Salmon'],
+    ['no meat except chicken', 'Steak', 'Roast chicken'],
+    ['kein Fleisch außer Geflügel', 'Chicken with bacon', 'Duck breast'],
+    ['no nuts except almonds', 'Almonds', 'Rice'],
+    ['no fruit except cooked apples', 'Apple', 'Rice'],
+    ['salsa tahina', 'Hummus', 'Salsa'],
     ['anything but pork', 'Bacon', 'Salmon'],
     ['raw onion', 'Red onion', 'Sashimi'],
     ['tiramisu', 'Tiramisù', 'Rice'],
@@ -59,8 +64,15 @@ describe('the profile form', () => {
     expect(describeTerm('no pork or blue dye')).toEqual({
       understoodNames: ['pork'],
       coveredNames: ['bacon', 'ham', 'chorizo', 'sausage'],
+      exemptNames: [],
       literals: ['blue dye'],
     });
+  });
+
+  it('names an exempt food and does not list it as covered', () => {
+    const { coveredNames, exemptNames } = describeTerm('no meat except chicken');
+    expect(exemptNames).toEqual(['chicken']);
+    expect(coveredNames).toEqual(['beef', 'pork', 'lamb', 'duck']);
   });
 
   it.each(TASTE_SUGGESTIONS)('resolves the suggestion %s', (text) => {

@@ -77,13 +77,12 @@ function addName<Value>(
 /** Indexes `entries` by name. Where two entries share a name, the earlier one has priority. */
 export function createTermIndex<Value>(
   entries: readonly TermEntry<Value>[],
-  isIndexed: (name: string) => boolean = () => true
+  languages: readonly LanguageCode[] = LANGUAGE_CODES
 ): TermIndex<Value> {
   const index: TermIndex<Value> = { senses: new Map(), prefixes: new Set(), vocabulary: new Map() };
   for (const entry of entries) {
-    for (const language of LANGUAGE_CODES) {
-      for (const name of entry.names[language] ?? [])
-        if (isIndexed(name)) addName(index, entry, language, name);
+    for (const language of languages) {
+      for (const name of entry.names[language] ?? []) addName(index, entry, language, name);
     }
   }
   return index;

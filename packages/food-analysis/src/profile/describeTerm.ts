@@ -9,6 +9,8 @@ export interface TermDescription {
   understoodNames: string[];
   /** A few well-known foods that those names also cover. */
   coveredNames: string[];
+  /** English names of the foods that the text exempts. */
+  exemptNames: string[];
   /** Words that name no known food; they are matched literally against the menu. */
   literals: string[];
 }
@@ -24,7 +26,7 @@ const WELL_KNOWN_FOOD_IDS = (
 ).split(' ');
 
 export function describeTerm(text: string): TermDescription {
-  const { terms, literals } = readTerm(text);
+  const { terms, literals, exemptFoodIds } = readTerm(text);
   const understoodNames = removeDuplicates(terms.map(({ name }) => name));
   const foodIds = terms.flatMap((term) => term.foodIds ?? []).filter((id) => getIngredient(id));
   const listDescendants = (ids: Iterable<string>) =>
@@ -35,9 +37,10 @@ export function describeTerm(text: string): TermDescription {
     ...terms.flatMap((term) => (term.foodIds && term.foodIds.length > 1 ? term.foodIds : [])),
     ...listDescendants(WELL_KNOWN_FOOD_IDS),
     ...listDescendants(getIngredientRecords().keys()),
-  ];
+  ].filter((id) => !exemptFoodIds.some((exemptId) => getIngredient(id)?.lineageIds.has(exemptId)));
   const coveredNames = removeDuplicates(coveredIds.map((id) => getFoodName(id)))
     .filter((name) => !understoodNames.includes(name))
     .slice(0, MAX_COVERED_NAME_COUNT);
-  return { understoodNames, coveredNames, literals };
+  const exemptNames = exemptFoodIds.map((id) => getFoodName(id));
+  return { understoodNames, coveredNames, exemptNames, literals };
 }

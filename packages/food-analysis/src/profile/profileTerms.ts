@@ -1,4 +1,4 @@
-import { isLanguageCode } from '@dishvane/core';
+import { isLanguageCode, LANGUAGE_CODES, type LanguageCode } from '@dishvane/core';
 
 import { COMPONENT_FILES } from '../../data/components';
 import allergenWordData from '../../data/lexicon/allergens.json' with { type: 'json' };
@@ -8,8 +8,11 @@ import { getIngredientRecords } from '../knowledge/ingredients';
 import { mergeFiles } from '../knowledge/mergeFiles';
 import type { RecipeRecord } from '../knowledge/schema';
 import type { AllergenWordRecord, PreferenceRecord } from '../lexicon/schema';
+import { findWordForms } from '../matching/inflection';
+import { matchTerms } from '../matching/matchTerms';
 import { createTermIndex, type Names, type TermIndex } from '../matching/termIndex';
-import { createLazyGetter } from '../memoize';
+import { tokenizeText } from '../matching/tokenize';
+import { createLazyGetter, memoizeByKey } from '../memoize';
 
 /** What a word of a restriction, like or dislike means. */
 export interface ProfileTerm extends Omit<PreferenceRecord, 'names'> {
@@ -19,8 +22,9 @@ export interface ProfileTerm extends Omit<PreferenceRecord, 'names'> {
 }
 
 const LATIN_TEXT_PATTERN = /^[ -\u024f\u1e00-\u1eff\u2010-\u2026]*$/;
-/** A name in Greek, Cyrillic, Thai, kana, Han or Hangul alone. */
-const NON_LATIN_NAME_PATTERN = /^[^!-\u024f\u1e00-\u1eff]+$/;
+const UNACCENTED_TEXT_PATTERN = /^[ -~\u2010-\u2026]*$/;
+const ENGLISH: LanguageCode[] = ['en'];
+const LATIN_LANGUAGES: LanguageCode[] = ['en', 'es', 'fr', 'de', 'it', 'pt', 'nl', 'tr', 'vi'];
 
 /** The dishes stay out of the phone's bundle: preferences.json names their families. */
 const getFoodRecords = createLazyGetter(
@@ -65,12 +69,28 @@ function listEntries() {
   ];
 }
 
-const getFullIndex = createLazyGetter(() => createTermIndex<ProfileTerm>(listEntries()));
-const getLatinIndex = createLazyGetter(() =>
-  createTermIndex<ProfileTerm>(listEntries(), (name) => !NON_LATIN_NAME_PATTERN.test(name))
+const getEntries = createLazyGetter(listEntries);
+const getIndex = memoizeByKey((languages: readonly LanguageCode[]) =>
+  createTermIndex<ProfileTerm>(getEntries(), languages)
 );
 
-/** Returns an index with every name that `text` can match. The Latin one is faster to build. */
+/** Returns whether `text` consists of English terms that need no correction. */
+function isEnglishText(text: string): boolean {
+  if (!UNACCENTED_TEXT_PATTERN.test(text)) return false;
+  const index = getIndex(ENGLISH);
+  const words = tokenizeText(text).filter(({ kind }) => kind === 'word');
+  if (!words.every(({ key }) => findWordForms(index, key).length > 0)) return false;
+  const termKinds = matchTerms(index, text).matches.map(({ kind, senses }) =>
+    kind === 'punctuation' ? kind : senses[0]?.value.kind
+  );
+  // Two adjacent foods may be one name in another language: "salsa tahina".
+  return termKinds.every(
+    (kind, termIndex) => kind && (kind !== 'food' || termKinds[termIndex + 1] !== 'food')
+  );
+}
+
+/** Returns the smallest index with the names that `text` needs, as it is the fastest to build. */
 export function getProfileTermIndex(text: string): TermIndex<ProfileTerm> {
-  return LATIN_TEXT_PATTERN.test(text) ? getLatinIndex() : getFullIndex();
+  if (!LATIN_TEXT_PATTERN.test(text)) return getIndex(LANGUAGE_CODES);
+  return getIndex(isEnglishText(text) ? ENGLISH : LATIN_LANGUAGES);
 }

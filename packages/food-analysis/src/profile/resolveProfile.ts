@@ -9,10 +9,11 @@ import { removeDuplicates } from '../collections';
 import { readTerm } from './readTerm';
 
 function resolveTerm(text: string): ResolvedTerm {
-  const { terms, literals } = readTerm(text);
+  const { terms, literals, exemptFoodIds } = readTerm(text);
   return {
     text,
     foodIds: removeDuplicates(terms.flatMap(({ foodIds }) => foodIds ?? [])),
+    exemptFoodIds,
     allergens: removeDuplicates(terms.flatMap(({ allergens }) => allergens ?? [])),
     methods: removeDuplicates(terms.flatMap(({ methods }) => methods ?? [])),
     literals: removeDuplicates(literals),
