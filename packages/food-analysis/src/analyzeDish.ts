@@ -12,6 +12,7 @@ import { composeDish, type ComposedDish } from './composition/composeDish';
 import { composeMenu } from './composition/composeMenu';
 import { flattenParts, type Part } from './composition/parts';
 import { findKnownAllergens } from './findings/allergenFindings';
+import { isIncompleteDish } from './findings/completeness';
 import { findIngredients, findMainIngredientIds } from './findings/ingredientFindings';
 import { findModifications } from './findings/modifications';
 import { isRecipe } from './knowledge/foods';
@@ -42,6 +43,7 @@ function createAnalysis(dish: ComposedDish): DishAnalysis {
     allergens: addLikelyAllergens(allergenModel, dish, findKnownAllergens(dish)),
     unknownWords: dish.unknownWords,
     hasUnreadText: (dish.item.hasUnreadText ?? false) || dish.parsed.isTruncated,
+    isIncomplete: isIncompleteDish(dish),
     cuisine: dish.cuisine,
     course: dish.course,
     methods: dish.methods,

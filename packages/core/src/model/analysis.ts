@@ -108,6 +108,8 @@ export const dishAnalysisSchema = z.object({
   /** Printed words that may name food and were not understood. */
   unknownWords: z.array(z.string()),
   hasUnreadText: z.boolean(),
+  /** True when the estimate may omit a large part of the dish. Absent in analyses of version 1.0.0. */
+  isIncomplete: z.boolean().optional(),
   cuisine: cuisineIdSchema.nullable(),
   course: courseSchema,
   methods: z.array(cookingMethodSchema),

@@ -8,6 +8,7 @@ import {
   getMealKcalTarget,
   type Intake,
 } from './nutritionFigures';
+import { isReliableDish } from './reliability';
 import { hasConflictOrUncertainty } from './scoreDish';
 import { sortByRank } from './topPicks';
 
@@ -40,7 +41,7 @@ function createCombination(dishes: Dish[]): Combination {
 /** Returns every set of two or three suitable dishes that has at most one main. */
 function listCombinations(dishes: readonly Dish[]): Combination[] {
   const suitableDishes = sortByRank(dishes).filter(
-    (dish) => dish.verdict === 'top_pick' && !hasConflictOrUncertainty(dish)
+    (dish) => dish.verdict === 'top_pick' && isReliableDish(dish) && !hasConflictOrUncertainty(dish)
   );
   const selectCandidates = (courses: Course[]) =>
     suitableDishes

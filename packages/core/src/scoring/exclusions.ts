@@ -46,7 +46,7 @@ export function findPossibleFoodNames(
 
 /** Returns the sentences that say why the diner has to ask the staff about `dish`. */
 export function findUncertainties(
-  { analysis }: AnalyzedDish,
+  { name, analysis }: AnalyzedDish,
   profile: ProfileFields,
   possibleFoodNames: string[]
 ): string[] {
@@ -60,7 +60,9 @@ export function findUncertainties(
     isPlantBasedDiet(profile.dietStyle);
   if (!excludesFoods || !analysis.isRecognized) return sentences;
 
-  if (analysis.unknownWords.length > 0) {
+  if (analysis.unknownWords.includes(name)) {
+    sentences.push("The menu doesn't say all that's in it.");
+  } else if (analysis.unknownWords.length > 0) {
     const words = analysis.unknownWords.slice(0, MAX_QUOTED_WORD_COUNT).map((word) => `“${word}”`);
     sentences.push(`We didn't understand ${formatList(words, 'or')}.`);
   }

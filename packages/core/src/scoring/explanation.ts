@@ -14,14 +14,17 @@ import {
   listMainIngredientNames,
 } from './nutritionNotes';
 
-export interface Assessment {
+interface Assessment {
   analysis: DishAnalysis;
   profile: ProfileFields;
   verdict: Verdict;
   exclusions: Exclusion[];
   uncertainties: string[];
   factors: Factor[];
+  isReliable: boolean;
 }
+
+const INCOMPLETE_SENTENCE = 'We may be missing part of this dish, so ask what comes with it.';
 
 function describeExclusions(exclusions: Exclusion[]): string {
   const allergies = exclusions.filter(({ allergen }) => allergen !== null);
@@ -65,10 +68,14 @@ export function buildReason(assessment: Assessment): string {
   if (isOutsideDiet || verdict === 'avoid') {
     return `${capitalize(drawbacks.slice(0, isOutsideDiet ? 1 : 2).join(', and '))}.`;
   }
-  return uncertainties[0] ?? `${capitalize(describeFit(assessment, drawbacks[0]))}.`;
+  if (uncertainties[0]) return uncertainties[0];
+  if (assessment.isReliable) return `${capitalize(describeFit(assessment, drawbacks[0]))}.`;
+  // A missing part cannot undo a drawback, but it can undo a strength such as "low in carbs".
+  return drawbacks[0] ? `${capitalize(drawbacks[0])}.` : INCOMPLETE_SENTENCE;
 }
 
-function describeNutrition({ analysis, profile, factors }: Assessment): string[] {
+function describeNutrition({ analysis, profile, factors, isReliable }: Assessment): string[] {
+  if (!isReliable) return [INCOMPLETE_SENTENCE];
   const strengths = describeStrengths(analysis, profile);
   const highNutrients = listHighNutrients(analysis);
   const targetKcal = getMealKcalTarget(profile);

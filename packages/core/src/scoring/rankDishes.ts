@@ -3,6 +3,7 @@ import type { ScoredDish } from '../model/dish';
 import type { EatOutFrequency, Goal, ProfileFields } from '../model/profile';
 import { foldText } from '../text/foldText';
 import { calculateMacroDistance, getIntake, KCAL_PER_GRAM } from './nutritionFigures';
+import { isReliableDish } from './reliability';
 
 /** A dish with a thumbs-up, in Favorites or in My Orders. */
 export interface LikedDish {
@@ -77,20 +78,9 @@ function createSimilarityMeasure(likedDishes: readonly LikedDish[]) {
   };
 }
 
-/** An unknown word in the name or heading makes the estimate unreliable, even without a cap. */
-function getUncertaintyLevel({
-  name,
-  section,
-  isRecognized,
-  uncertainties,
-  analysis,
-}: ScoredDish): number {
-  if (!isRecognized) return 3;
-  if (uncertainties.length > 0) return 2;
-  const hasUnknownTitle = analysis.unknownWords.some(
-    (word) => name.includes(word) || section?.includes(word)
-  );
-  return Number(analysis.hasUnreadText || hasUnknownTitle);
+function getUncertaintyLevel(dish: ScoredDish): number {
+  if (!dish.isRecognized) return 3;
+  return dish.uncertainties.length > 0 ? 2 : Number(!isReliableDish(dish));
 }
 
 /** Returns `dishes` best first: by score, then certainty, then fit with goal, macros and habits. */

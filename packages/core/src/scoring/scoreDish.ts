@@ -1,5 +1,5 @@
 import { isPresent } from '../model/allergen';
-import type { AnalyzedDish, DishScore, ScoreTerm, Verdict } from '../model/dish';
+import type { AnalyzedDish, DishScore, ScoredDish, ScoreTerm, Verdict } from '../model/dish';
 import type { ResolvedProfile } from '../model/profile';
 import { formatList } from '../text/sentences';
 import { findDietConflicts } from './dietConflicts';
@@ -12,6 +12,7 @@ import {
 import { buildExplanation, buildReason } from './explanation';
 import { getIntake } from './nutritionFigures';
 import { findCalorieFactors, findSoftDislikeFactors, findTasteFactors } from './preferences';
+import { isReliableDish } from './reliability';
 import { buildTips } from './tips';
 
 const MAX_SCORE = 100;
@@ -71,7 +72,15 @@ export function scoreDish(dish: AnalyzedDish, profile: ResolvedProfile): DishSco
       : buildTerms(factors, uncertainties.length > 0);
   const score = sumPoints(terms);
   const verdict = getVerdict(score);
-  const assessment = { analysis, profile, verdict, exclusions, uncertainties, factors };
+  const assessment = {
+    analysis,
+    profile,
+    verdict,
+    exclusions,
+    uncertainties,
+    factors,
+    isReliable: isReliableDish(dish),
+  };
   const { proteinG, carbsG, fatG } = getIntake(analysis.nutrition);
 
   return {
@@ -102,10 +111,14 @@ export function scoreDish(dish: AnalyzedDish, profile: ResolvedProfile): DishSco
   };
 }
 
-/** Returns the text beside the score. "Ask staff" replaces "OK" for an uncertain dish. */
-export function getVerdictLabel(dish: Pick<DishScore, 'verdict' | 'uncertainties'>): string {
+/**
+ * Returns the text beside the score. "Ask staff" replaces "OK" for an uncertain dish, and "May fit"
+ * replaces "Top pick" for one whose analysis is not reliable.
+ */
+export function getVerdictLabel(dish: ScoredDish): string {
   if (dish.verdict === 'ok') return dish.uncertainties.length > 0 ? 'Ask staff' : 'OK';
-  return dish.verdict === 'top_pick' ? 'Top pick' : 'Avoid';
+  if (dish.verdict === 'avoid') return 'Avoid';
+  return isReliableDish(dish) ? 'Top pick' : 'May fit';
 }
 
 /** True for the dishes that the "hide conflicts" filter hides. */

@@ -11,6 +11,8 @@ const MAX_OPTIONAL_TIP_COUNT = 3;
 const MAX_DIET_CHANGE_COUNT = 2;
 const MIN_SAVED_KCAL = 50;
 const MIN_SAVED_CARBS_G = 8;
+/** A dish to avoid on keto is worth changing only if one change removes this share of its carbs. */
+const MIN_HELPFUL_CARBS_SHARE = 0.5;
 
 function findRemovals(changes: Modification[], ingredients: IngredientFinding[]) {
   return ingredients
@@ -92,7 +94,9 @@ export function buildTips(
 
 /** True if a tip of `dish` addresses the reason for its verdict. */
 export function hasHelpfulChange(dish: ScoredDish, dietStyle: DietStyle): boolean {
-  return isPlantBasedDiet(dietStyle)
-    ? buildDietTips(dish.analysis, dietStyle).length > 0
-    : dish.tips.length > 0;
+  if (isPlantBasedDiet(dietStyle)) return buildDietTips(dish.analysis, dietStyle).length > 0;
+  if (dietStyle !== 'keto') return dish.tips.length > 0;
+  return dish.analysis.modifications.some(
+    ({ savedCarbsG }) => savedCarbsG >= dish.carbsG * MIN_HELPFUL_CARBS_SHARE
+  );
 }

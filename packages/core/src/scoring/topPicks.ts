@@ -1,13 +1,14 @@
 import type { Course } from '../model/analysis';
 import type { Dish } from '../model/dish';
 import type { DietStyle } from '../model/profile';
+import { isReliableDish } from './reliability';
 import { hasHelpfulChange } from './tips';
 
 const MAX_TOP_PICK_COUNT = 5;
 const MAX_NEAREST_DISH_COUNT = 4;
 
 /** From most to least substantial. Sauces never make a meal. */
-const COURSE_GROUPS: Course[][] = [['main'], ['starter', 'side'], ['dessert'], ['drink']];
+const COURSE_GROUPS: Course[][] = [['main'], ['starter'], ['side'], ['dessert'], ['drink']];
 
 export function sortByRank(dishes: readonly Dish[]): Dish[] {
   return [...dishes].sort((left, right) => left.rank - right.rank);
@@ -22,8 +23,8 @@ function findMealCourses(dishes: readonly Dish[]): Course[] {
 }
 
 /**
- * Returns up to five `top_pick` dishes that make a meal, best first. `dishes` is the whole menu;
- * `isEligible` applies the diner's filter before the cut to five.
+ * Returns up to five reliable `top_pick` dishes that make a meal, best first. `dishes` is the whole
+ * menu; `isEligible` applies the diner's filter before the cut to five.
  */
 export function selectTopPicks(
   dishes: readonly Dish[],
@@ -31,7 +32,8 @@ export function selectTopPicks(
 ): Dish[] {
   const courses = findMealCourses(dishes);
   const candidates = dishes.filter(
-    (dish) => dish.verdict === 'top_pick' && courses.includes(dish.analysis.course)
+    (dish) =>
+      dish.verdict === 'top_pick' && isReliableDish(dish) && courses.includes(dish.analysis.course)
   );
   return sortByRank(candidates.filter(isEligible)).slice(0, MAX_TOP_PICK_COUNT);
 }
@@ -48,7 +50,7 @@ export function selectNearestDishes(
   const courses: Course[] = [...findMealCourses(dishes), 'starter', 'side'];
   const candidates = dishes.filter(
     (dish) =>
-      dish.isRecognized &&
+      isReliableDish(dish) &&
       dish.exclusions.length === 0 &&
       courses.includes(dish.analysis.course) &&
       (dish.verdict !== 'avoid' || hasHelpfulChange(dish, dietStyle))

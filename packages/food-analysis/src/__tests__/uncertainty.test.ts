@@ -54,7 +54,7 @@ describe('an unknown base', () => {
   });
 
   it('makes that base possible for a bare ingredient', () => {
-    expect(analyzeAmongPizzas({ name: 'Spinach' }).allergens).toContainEqual(
+    expect(analyzeAmongPizzas({ name: 'Artichoke' }).allergens).toContainEqual(
       expect.objectContaining({
         allergen: 'milk',
         level: 'possible',

@@ -1,13 +1,13 @@
 import { isPresent } from '@dishvane/core';
 
 import { sumBy } from '../collections';
+import { hasBase } from '../knowledge/contents';
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import { isMeatAlternative, resolveDefaultProteins } from './defaultProtein';
 import { isAttributeOf, isQualified, type Mention } from './mentions';
 import { mergePrintedParts } from './mergePrintedParts';
 import { getWeightG, scaleParts, type Part } from './parts';
 import { createHeadPart, createPrintedPart } from './printedParts';
-import { hasBase } from './selectHead';
 
 /** Headings too broad to add a protein to the items under them. */
 const BROAD_SECTION_FOOD_IDS = ['egg', 'cold_cut'];
@@ -16,6 +16,8 @@ const PLAIN_SALAD_IDS = ['salad', 'garden_salad', 'green_salad'];
 const MIN_FULL_LIST_LENGTH = 4;
 /** The most that toppings add to a recipe, relative to its weight. */
 const MAX_TOPPING_SHARE = 0.3;
+const MAX_SPREAD_SHARE = 0.2;
+const HANDHELD_DISH_IDS = ['sandwich', 'burger', 'wrap', 'hot_dog', 'toastie'];
 
 /** Drops repeated foods, the tasting notes of a wine, and headings that the name overrides. */
 function selectFurtherMentions(mentions: readonly Mention[], head: Mention | undefined): Mention[] {
@@ -44,7 +46,7 @@ function selectFurtherMentions(mentions: readonly Mention[], head: Mention | und
     if (mention === head || isTableware || isTastingNote || repeatsHead || seenKeys.has(key))
       return false;
     seenKeys.add(key);
-    if (phrase.field !== 'section') return true;
+    if (phrase.field !== 'section' || mention.isSectionSide) return true;
     return (
       hasRole(food, 'protein') &&
       !isRecipe(food) &&
@@ -64,6 +66,10 @@ function removeUnlistedToppings(head: Part, printedParts: readonly Part[]): void
   );
 }
 
+function limitWeight(parts: readonly Part[], maxWeightG: number): void {
+  scaleParts(parts, Math.min(1, maxWeightG / (sumBy(parts, getWeightG) || 1)));
+}
+
 /** Limits the weight of flavours and toppings: a long list of them does not make a larger dish. */
 function limitToppings(head: Part, otherParts: readonly Part[]): void {
   const needsProtein =
@@ -78,7 +84,18 @@ function limitToppings(head: Part, otherParts: readonly Part[]): void {
   const maxWeightG = isRecipe(head.food)
     ? Math.max(0, head.food.portionG - headWeightG) + MAX_TOPPING_SHARE * head.food.portionG
     : headWeightG;
-  scaleParts(toppings, Math.min(1, maxWeightG / (sumBy(toppings, getWeightG) || 1)));
+  limitWeight(toppings, maxWeightG);
+}
+
+/** A sandwich holds a spread of sauce and one portion of filling, however many are listed. */
+function limitFillings(head: Part, otherParts: readonly Part[]): void {
+  if (!isKindOf(head.food, ...HANDHELD_DISH_IDS)) return;
+  const fillings = otherParts.filter(
+    ({ food }) => food.kind === 'dish' && food.course === 'main' && !hasBase(food)
+  );
+  const sauces = [...head.parts, ...otherParts].filter(({ mention }) => mention?.role === 'sauce');
+  limitWeight(fillings, MAX_TOPPING_SHARE * head.food.portionG);
+  limitWeight(sauces, MAX_SPREAD_SHARE * head.food.portionG);
 }
 
 /** Returns the printed parts with the head first, each recipe adapted to the foods beside it. */
@@ -120,6 +137,7 @@ export function assembleParts(head: Mention | undefined, mentions: readonly Ment
     mergeInto(headPart, printedParts, attributes);
     removeUnlistedToppings(headPart, printedParts);
     limitToppings(headPart, [...otherParts]);
+    limitFillings(headPart, [...otherParts]);
   }
   return [...headParts, ...otherParts];
 }

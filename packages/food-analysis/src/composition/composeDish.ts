@@ -11,6 +11,7 @@ import { applySize } from './applySize';
 import { assembleParts } from './assembleParts';
 import {
   createPossibleBase,
+  CUISINES_BY_LANGUAGE,
   getImpliedCuisine,
   listCompanionParts,
   listCuisineParts,
@@ -19,9 +20,10 @@ import {
 import { getServedCourse, getUsualCourse } from './course';
 import { listHabitParts } from './kitchenHabits';
 import { listLeaves, type Leaf } from './leaves';
-import { listMentions, selectSectionPhrases, type Mention } from './mentions';
+import { listMentions, type Mention } from './mentions';
 import type { Part } from './parts';
 import { findUnknownWords, isRecognizedDish } from './recognition';
+import { selectSectionPhrases } from './sectionPhrases';
 import { selectHead } from './selectHead';
 
 /** What the knowledge base says of a menu item, before the statistical models. */
@@ -42,6 +44,7 @@ export interface ComposedDish {
   isRecognized: boolean;
   /** True when the description names foods, so that little of the dish is hidden. */
   isDescribed: boolean;
+  menu: MenuContext;
 }
 
 /** What the other items of a menu say of one item. */
@@ -49,6 +52,8 @@ interface MenuContext {
   cuisine?: CuisineId;
   /** The dish that the item may be a filling or topping of. */
   possibleBase?: Food;
+  /** True when the heading covers dishes of several kinds, so that it names no base. */
+  hasMixedSection?: boolean;
 }
 
 /** Returns the modifiers that describe the whole dish, those of the name first. */
@@ -103,18 +108,20 @@ export function composeParsedItem(
   const exclusions = listDishExclusions(claimPhrases, head);
   const impliedCuisine = getImpliedCuisine(parsed, head);
   const cuisine = findCuisine(printedParts, statedPhrases) ?? impliedCuisine;
-  const cuisines = [cuisine, menu.cuisine].filter((id) => id !== undefined);
+  const cuisines = [cuisine, menu.cuisine, CUISINES_BY_LANGUAGE[parsed.language]].filter(
+    (id) => id !== undefined
+  );
   const contextParts = [
     ...listCuisineParts(impliedCuisine, item.name),
     ...listCompanionParts(head),
     ...listSectionParts(parsed, phrases, head),
-    ...listHabitParts(head, printedParts, {
+    ...(menu.possibleBase ? [createPossibleBase(menu.possibleBase, 'sibling', item.name)] : []),
+    ...listHabitParts(head, [...printedParts, ...additions], {
       methods,
       printedMethods: listPrintedMethods(phrases),
       cuisines,
       language: parsed.language,
     }),
-    ...(menu.possibleBase ? [createPossibleBase(menu.possibleBase, 'sibling', item.name)] : []),
   ];
   const parts = applyClaims(
     [...printedParts, ...additions, ...contextParts],
@@ -125,10 +132,16 @@ export function composeParsedItem(
   const usualCourse = getUsualCourse(head ? parts : []);
   const course = getServedCourse(usualCourse, head && parts[0], parsed.phrases);
   const quantity = parseQuantity(item, parsed.phrases);
-  applySize(parts, listDishModifiers(statedPhrases), quantity, {
-    usual: usualCourse,
-    served: course,
-  });
+  applySize(
+    parts,
+    listDishModifiers(statedPhrases),
+    quantity,
+    {
+      usual: usualCourse,
+      served: course,
+    },
+    parsed.language
+  );
 
   return {
     item,
@@ -144,5 +157,6 @@ export function composeParsedItem(
     unknownWords: findUnknownWords(parsed, head),
     isRecognized: isRecognizedDish(parsed, head),
     isDescribed: mentions.some(({ phrase }) => phrase.field === 'description'),
+    menu,
   };
 }

@@ -1,11 +1,12 @@
 import type { CuisineId, MenuItem } from '@dishvane/core';
 
-import { findMaxBy, removeDuplicates } from '../collections';
-import { getFood, isKindOf, type Food } from '../knowledge/foods';
+import { findMaxBy } from '../collections';
+import { hasBase } from '../knowledge/contents';
+import { getFood, hasRole, isKindOf, type Food } from '../knowledge/foods';
+import { memoizeByKey } from '../memoize';
 import { composeDish, composeParsedItem, type ComposedDish } from './composeDish';
 import { SOUTHEAST_ASIAN_CUISINES } from './kitchenHabits';
-import { lacksOwnDish } from './recognition';
-import { hasBase } from './selectHead';
+import { lacksOwnDish, listWords } from './recognition';
 
 /** Dishes that menus list by a title and toppings alone. */
 const BASE_DISH_IDS = ['pizza', 'burger', 'sandwich', 'wrap', 'taco', 'pancake', 'sushi'];
@@ -14,6 +15,9 @@ const MIN_EVIDENCE_COUNT = 2;
 const MIN_BASE_SHARES = { ofItems: 0.125, ofBasedDishes: 0.5 };
 const MIN_CUISINE_SHARE = 0.3;
 const MIN_TOPPING_COUNT = 2;
+const MIN_PIZZA_COUNT = 3;
+const MIN_PIZZA_SHARE = 0.4;
+const MIN_MIXED_FAMILY_COUNT = 4;
 
 /** Returns the commonest cuisine of `dishes`, where the Southeast Asian ones count as one. */
 function findMenuCuisine(dishes: readonly ComposedDish[]): CuisineId | undefined {
@@ -51,15 +55,32 @@ function findCommonBase(dishes: readonly ComposedDish[]): Food | undefined {
   return baseId ? getFood(baseId) : undefined;
 }
 
-/** Returns, per missing or unintelligible heading, the dish that its items have in common. */
-function findBasesBySection(dishes: readonly ComposedDish[]): Map<string, Food | undefined> {
-  const unheadedDishes = dishes.filter((dish) => !hasInformativeHeading(dish));
-  return new Map(
-    removeDuplicates(unheadedDishes.map(({ item }) => item.section ?? '')).map((section) => [
-      section,
-      findCommonBase(unheadedDishes.filter(({ item }) => (item.section ?? '') === section)),
-    ])
+/** Returns whether most of `dishes` list mozzarella on a base that is unnamed or called a pie. */
+function isPizzaList(dishes: readonly ComposedDish[]): boolean {
+  const pizzaCount = dishes.filter(
+    ({ head, parsed }) =>
+      head &&
+      (['pie', 'pizza'].includes(head.food.id) || lacksOwnDish(head)) &&
+      !hasRole(head.food, 'starch') &&
+      listWords(parsed, 'description').some(({ food }) => food && isKindOf(food, 'mozzarella'))
+  ).length;
+  return (
+    pizzaCount >= Math.max(MIN_PIZZA_COUNT, MIN_PIZZA_SHARE * dishes.length) &&
+    dishes.some(({ course }) => course === 'main')
   );
+}
+
+/** Returns what the `dishes` of one heading say of each other. */
+function readSection(dishes: readonly ComposedDish[]) {
+  const isInformative = dishes.some(hasInformativeHeading);
+  const commonBase = isInformative ? undefined : findCommonBase(dishes);
+  const base = isPizzaList(dishes) ? getFood('pizza') : commonBase;
+  const familyIds = dishes.flatMap(({ head }) =>
+    head?.food.kind === 'dish' && head.isInTitle
+      ? (head.food.ancestorIds.at(-1) ?? head.food.id)
+      : []
+  );
+  return { base, isMixed: !base && new Set(familyIds).size >= MIN_MIXED_FAMILY_COUNT };
 }
 
 /** Returns whether `dish` is a title with a list of foods, none of which is a base. */
@@ -81,19 +102,28 @@ export function composeMenu(
 ): ComposedDish[] {
   const dishes = items.map((item) => composeDish(item, language));
   const cuisine = findMenuCuisine(dishes);
-  const basesBySection = findBasesBySection(dishes);
+  const hasHotDogs = dishes.some(({ head }) => head && isKindOf(head.food, 'hot_dog'));
+  const getSection = memoizeByKey((heading: string) =>
+    readSection(dishes.filter(({ item }) => (item.section ?? '') === heading))
+  );
   return dishes.map((dish) => {
     const { item, head, course, unknownWords } = dish;
     if (course === 'drink' || course === 'dessert') return dish;
-    const possibleBase = lacksOwnDish(head) ? basesBySection.get(item.section ?? '') : undefined;
-    if (possibleBase && isToppingList(dish)) {
+    const { base, isMixed: hasMixedSection } = getSection(item.section ?? '');
+    const isPizzaPie = base?.id === 'pizza' && head?.food.id === 'pie';
+    const possibleBase = isPizzaPie || lacksOwnDish(head) ? base : undefined;
+    if (possibleBase && (isPizzaPie || isToppingList(dish))) {
       const section = `${possibleBase.name} - ${item.section ?? ''}`;
       const basedDish = composeDish({ ...item, section }, language, { cuisine });
       // The base is inferred, so the words that were not understood stay reported.
       return { ...basedDish, item, unknownWords };
     }
-    return (cuisine ?? possibleBase)
-      ? composeParsedItem(item, dish.parsed, { cuisine, possibleBase })
-      : dish;
+    // Where hot dogs are sold, a sausage may come in a bun too.
+    const bun =
+      hasHotDogs && head && isKindOf(head.food, 'sausage') ? getFood('hot_dog') : undefined;
+    const menu = { cuisine, possibleBase: possibleBase ?? bun, hasMixedSection };
+    return (cuisine ?? menu.possibleBase)
+      ? composeParsedItem(item, dish.parsed, menu)
+      : { ...dish, menu };
   });
 }

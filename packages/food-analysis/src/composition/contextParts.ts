@@ -1,15 +1,15 @@
 import type { CuisineId, LanguageCode } from '@dishvane/core';
 
+import { hasBase } from '../knowledge/contents';
 import { getFood, hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
 import { MODIFIERS } from '../lexicon/terms';
 import type { ParsedItem } from '../parsing/parseItem';
 import type { Phrase } from '../parsing/phrases';
 import type { Mention } from './mentions';
 import { createPart, type Part } from './parts';
-import { hasBase } from './selectHead';
 
 /** Cuisines whose staple sauces are in most dishes without being printed, by the menu's language. */
-const CUISINES_BY_LANGUAGE: Partial<Record<LanguageCode, CuisineId>> = {
+export const CUISINES_BY_LANGUAGE: Partial<Record<LanguageCode, CuisineId>> = {
   zh: 'chinese',
   ja: 'japanese',
   ko: 'korean',
@@ -82,7 +82,7 @@ export function listSectionParts(
     .flatMap((phrase) => phrase.words);
   if (words.some(({ food }) => head && food && isKindOf(head.food, food.id))) return [];
   return words.flatMap(({ food, text: menuText }) => {
-    if (food?.kind !== 'dish' || (head?.food.kind === 'dish' && !hasBase(food))) return [];
-    return createPossibleBase(food, 'section', menuText);
+    const isBase = food && (hasBase(food) || (food.kind === 'dish' && head?.food.kind !== 'dish'));
+    return isBase ? createPossibleBase(food, 'section', menuText) : [];
   });
 }

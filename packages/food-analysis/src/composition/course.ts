@@ -6,6 +6,7 @@ import type { Role } from '../knowledge/schema';
 import { MODIFIERS } from '../lexicon/terms';
 import { sumNutrients } from '../nutrition/nutrients';
 import { hasConnector, type Phrase } from '../parsing/phrases';
+import { hasTerm } from '../parsing/words';
 import { flattenParts, getWeightG, type Part } from './parts';
 
 const COURSES_BY_ROLE: Record<Role, Course> = {
@@ -31,7 +32,7 @@ const MIN_MEAL_WEIGHT_G = 330;
 /** Proteins that are a small plate when they come alone. */
 const APPETIZER_IDS = ['cured_pork', 'oyster', 'anchovy', 'fish_roe', 'foie_gras', 'snail', 'egg'];
 
-function getFoodCourse(food: Food): Course {
+export function getFoodCourse(food: Food): Course {
   if (isRecipe(food) && food.course && !(food.course === 'sauce' && hasRole(food, 'bread')))
     return food.course;
   if (isKindOf(food, 'milk', 'plant_milk', 'kefir', 'buttermilk') && hasRole(food, 'dairy'))
@@ -79,6 +80,8 @@ function isMeal(parts: readonly Part[], head: Part): boolean {
   return (
     (hasRole(head.food, 'bread', 'starch', 'protein') && proteinG > 0) ||
     proteinG >= MIN_MEAL_PROTEIN_G * 1.5 ||
+    (isKindOf(head.food, 'egg') &&
+      additions.some(({ food }) => hasRole(food, 'bread', 'starch'))) ||
     (additions.length > 0 && sumBy(parts, getWeightG) >= MIN_MEAL_WEIGHT_G)
   );
 }
@@ -93,7 +96,9 @@ export function getUsualCourse(parts: readonly Part[]): Course {
       ? COURSES_BY_ROLE[role]
       : getFoodCourse(head.food);
   if (course === 'side' || course === 'starter') return isMeal(parts, head) ? 'main' : course;
-  if (course !== 'main') return course;
+  const isSauceOnStarch =
+    course === 'sauce' && parts.some((part) => part.mention?.role === 'starch' && isPresent(part));
+  if (course !== 'main') return isSauceOnStarch ? 'main' : course;
   const presentParts = flattenParts(parts).filter(isPresent);
   const isSweet =
     presentParts.some(({ food, mention }) => mention && hasRole(food, 'sweet', 'fruit')) &&
@@ -124,6 +129,13 @@ function getPrintedCourse(phrases: readonly Phrase[]): Course | undefined {
       : undefined;
 }
 
+function isSetMenu(head: Part | undefined, phrases: readonly Phrase[]): boolean {
+  return (
+    head?.mention?.phrase.field === 'description' &&
+    hasTerm(phrases[0]?.words ?? [], 'set_meal', 'menus')
+  );
+}
+
 /** Returns the course of the dish on this menu. A heading cannot make a drink a main course. */
 export function getServedCourse(
   usualCourse: Course,
@@ -134,7 +146,8 @@ export function getServedCourse(
     getPrintedCourse(
       phrases.filter((phrase) => phrase.field === 'section' && !hasConnector(phrase, 'without'))
     ) ?? getPrintedCourse(phrases.slice(0, 1));
-  if (!printedCourse) return usualCourse;
+  // The drink or dessert that a set menu lists is not all of it.
+  if (!printedCourse) return isSetMenu(head, phrases) ? 'main' : usualCourse;
   if (!head) return printedCourse;
   if (usualCourse === 'drink') return usualCourse;
   const isDish = head.food.kind === 'dish' || hasRole(head.food, 'protein');

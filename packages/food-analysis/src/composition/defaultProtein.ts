@@ -1,9 +1,8 @@
 import { isPresent, type CuisineId } from '@dishvane/core';
 
-import { containsFood, listTypicalAllergens } from '../knowledge/contents';
+import { containsFood, hasBase, listTypicalAllergens } from '../knowledge/contents';
 import { hasRole, isKindOf, isRecipe, type Food, type Recipe } from '../knowledge/foods';
 import { flattenParts, getWeightG, markPossible, setWeightG, type Part } from './parts';
-import { hasBase } from './selectHead';
 
 /** Proteins that accompany a dish's own protein instead of replacing it. */
 const GARNISH_PROTEIN_IDS = 'egg cured_pork anchovy fish_roe black_pudding foie_gras'.split(' ');
@@ -59,9 +58,10 @@ function isFilling({ food, mention }: Part, recipe: Recipe): boolean {
 /** Returns the outcome for a replaceable protein, where no printed protein has replaced it. */
 function getDefaultOutcome(recipe: Recipe, printedParts: Part[], attributes: Part[]): Outcome {
   if (isMeatDish(recipe)) {
-    return attributes.some(({ food }) => isKindOf(food, ...MEAT_LIKE_VEGETABLE_IDS))
-      ? 'removed'
-      : 'kept';
+    const hasAttribute = (foodIds: string[]) =>
+      attributes.some(({ food }) => isKindOf(food, ...foodIds));
+    if (hasAttribute(MEAT_LIKE_VEGETABLE_IDS)) return 'removed';
+    return hasAttribute(['sweet_potato', 'squash']) ? 'possible' : 'kept';
   }
   const fillings = printedParts.filter((part) => isFilling(part, recipe));
   const mainFillings = fillings.filter(({ food }) => !isKindOf(food, ...AROMATIC_IDS));

@@ -1,6 +1,8 @@
 import { isPresent, type CookingMethod, type CuisineId, type LanguageCode } from '@dishvane/core';
 
+import { removeDuplicates } from '../collections';
 import { getFood, hasRole, isKindOf, type Food } from '../knowledge/foods';
+import { getFoodCourse } from './course';
 import type { Mention } from './mentions';
 import { createPart, flattenParts, type Part } from './parts';
 
@@ -15,7 +17,7 @@ interface Preparation {
   methods: CookingMethod[];
   /** Includes the methods of small parts and of choices. */
   printedMethods: CookingMethod[];
-  /** The cuisine of the dish and that of its menu. */
+  /** The cuisines of the dish, of its menu and of its language, in that order. */
   cuisines: CuisineId[];
   language: LanguageCode;
 }
@@ -38,6 +40,11 @@ const OIL_CUISINES: CuisineId[] = [
 ];
 const OIL_LANGUAGES: LanguageCode[] = ['es', 'it', 'el', 'zh', 'ja', 'ko', 'th', 'vi'];
 const BASTING_METHODS: CookingMethod[] = ['grilled', 'pan_fried', 'roasted', 'baked'];
+/** Vegetables that a menu lists by name alone and serves cooked. */
+const COOKED_VEGETABLE_IDS =
+  'spinach broccoli asparagus green_bean pea carrot mushroom cauliflower brussels_sprout'.split(
+    ' '
+  );
 const WOK_METHODS: CookingMethod[] = ['stir_fried', 'deep_fried'];
 const PEANUT_DISH_IDS = [
   'curry',
@@ -46,6 +53,17 @@ const PEANUT_DISH_IDS = [
   'noodle',
   'rice_noodle',
   'glass_noodle',
+];
+const UNSEASONED_DISH_IDS = ['sushi', 'maki', 'sashimi', 'edamame', 'fries'];
+/** Plant foods besides vegetables that are not served without a sauce or broth. */
+const SEASONED_FOOD_IDS = [
+  'tofu',
+  'seitan',
+  'noodle',
+  'rice_noodle',
+  'glass_noodle',
+  'potato',
+  'fried_rice',
 ];
 
 function isSoutheastAsianWokDishOrSalad({
@@ -60,6 +78,35 @@ function isSoutheastAsianWokDishOrSalad({
     ([...methods, ...printedMethods].includes('stir_fried') ||
       isKindOf(head, 'salad', 'spring_roll', 'dumpling') ||
       foods.some((food) => isKindOf(food, ...PEANUT_DISH_IDS)))
+  );
+}
+
+/** Returns a test for the dishes that the kitchens of `cuisineIds` season with a stock or sauce. */
+function createSeasonedDishTest(...cuisineIds: CuisineId[]): KitchenHabit['appliesTo'] {
+  return ({ head, foods, cuisines: [cuisine] }) =>
+    cuisine !== undefined &&
+    cuisineIds.includes(cuisine) &&
+    !isKindOf(head, ...UNSEASONED_DISH_IDS) &&
+    !['dessert', 'drink'].includes(getFoodCourse(head)) &&
+    foods.some(
+      (food) => hasRole(food, 'vegetable', 'stock') || isKindOf(food, ...SEASONED_FOOD_IDS)
+    );
+}
+
+/** Cold dressed dishes and those with Sichuan pepper are often topped with peanuts. */
+function isChineseDressedDish({ cuisines, foods, methods }: Preparation): boolean {
+  const hasFood = (foodId: string) => foods.some((food) => isKindOf(food, foodId));
+  return (
+    cuisines.includes('chinese') &&
+    (hasFood('sichuan_pepper') || (methods.length === 0 && hasFood('sesame_oil')))
+  );
+}
+
+/** Salted egg yolk is fried in butter to coat seafood and vegetables. */
+function isSaltedEggDish({ head, foods }: Preparation): boolean {
+  return (
+    head.kind === 'ingredient' &&
+    foods.some((food) => food !== head && isKindOf(food, 'salted_egg'))
   );
 }
 
@@ -92,7 +139,7 @@ function isWesternEggsOrVegetables(preparation: Preparation): boolean {
   const isVegetableSide =
     head.kind === 'ingredient' &&
     hasRole(head, 'vegetable') &&
-    isBasted &&
+    (isBasted || (methods.length === 0 && isKindOf(head, ...COOKED_VEGETABLE_IDS))) &&
     !methods.includes('grilled');
   return cooksWithButter(preparation) && (isEggDish || isVegetableSide);
 }
@@ -129,6 +176,15 @@ const KITCHEN_HABITS: KitchenHabit[] = [
   { foodIds: ['peanut', 'fish_sauce'], appliesTo: isSoutheastAsianWokDishOrSalad },
   { foodIds: ['peanut'], appliesTo: isUnspecifiedFriedNoodles },
   { foodIds: ['peanut_oil'], appliesTo: isChineseWokDish },
+  { foodIds: ['peanut'], appliesTo: isChineseDressedDish },
+  { foodIds: ['butter'], appliesTo: isSaltedEggDish },
+  { foodIds: ['dashi', 'soy_sauce'], appliesTo: createSeasonedDishTest('japanese') },
+  { foodIds: ['anchovy_stock', 'soy_sauce'], appliesTo: createSeasonedDishTest('korean') },
+  { foodIds: ['oyster_sauce', 'lard', 'soy_sauce'], appliesTo: createSeasonedDishTest('chinese') },
+  {
+    foodIds: ['fish_sauce', 'soy_sauce'],
+    appliesTo: createSeasonedDishTest(...SOUTHEAST_ASIAN_CUISINES),
+  },
   { foodIds: ['butter'], appliesTo: isWesternGrillOrPanDish },
   { foodIds: ['butter'], appliesTo: isWesternEggsOrVegetables },
   { foodIds: ['butter', 'mayonnaise'], appliesTo: isFilledBread },
@@ -156,8 +212,9 @@ export function listHabitParts(
     hasVeganProtein,
     isFilling: head.phrase.field === 'section',
   };
-  return KITCHEN_HABITS.filter(({ appliesTo }) => appliesTo(preparation))
-    .flatMap(({ foodIds }) => foodIds.flatMap((foodId) => getFood(foodId) ?? []))
+  const habits = KITCHEN_HABITS.filter(({ appliesTo }) => appliesTo(preparation));
+  return removeDuplicates(habits.flatMap(({ foodIds }) => foodIds))
+    .flatMap((foodId) => getFood(foodId) ?? [])
     .filter((food) => !allParts.some((part) => part.food === food))
     .map((food) =>
       createPart(food, 0, { level: 'possible', source: 'cuisine', menuText: head.word.text })

@@ -1,7 +1,8 @@
-import { getFood, hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
+import type { Food } from '../knowledge/foods';
 import type { Role } from '../knowledge/schema';
 import { hasConnector, type Phrase } from '../parsing/phrases';
 import { isHeadInitial, type Word } from '../parsing/words';
+import { listSectionSidePhrases } from './sectionPhrases';
 
 /** One printed occurrence of a food. */
 export interface Mention {
@@ -12,6 +13,15 @@ export interface Mention {
   role: Role | undefined;
   /** True in the part of the name before its first "with", "in" or "on". */
   isInTitle: boolean;
+  /** True for a side that the heading gives to every item: "Steaks with fries". */
+  isSectionSide: boolean;
+}
+
+/** A shorter word that merely resembles a food makes that food only possible. */
+const MIN_GUESSED_WORD_LENGTH = 5;
+
+export function isWeakMatch({ word }: Mention): boolean {
+  return word.isApproximate && word.key.length < MIN_GUESSED_WORD_LENGTH;
 }
 
 /** Returns whether a claim or a plant beside the food may make it a substitute. */
@@ -25,7 +35,7 @@ export function isQualified({ phrase, word }: Mention): boolean {
  */
 export function isAttributeOf({ phrase, isInTitle }: Mention, head: Mention): boolean {
   if (phrase === head.phrase) return true;
-  if (!isInTitle || head.phrase.field !== 'name') return isInTitle;
+  if (!isInTitle || !head.isInTitle) return isInTitle;
   const isAfterHead = phrase.start > head.phrase.start;
   if (isAfterHead && /^\s*[-–—:(（]/.test(phrase.fieldText.slice(head.phrase.end))) return true;
   const hasOwnAttribute =
@@ -45,6 +55,7 @@ function getRole(food: Food, phrase: Phrase, wordIndex: number): Role | undefine
 export function listMentions(phrases: readonly Phrase[]): Mention[] {
   let isInTitle = true;
   let isDeclaration = false;
+  const sidePhrases = listSectionSidePhrases(phrases);
   return phrases.flatMap((phrase) => {
     isInTitle &&= phrase.field === 'name' && !hasConnector(phrase, 'with', 'in', 'on', 'plus');
     // "Contains: milk, fish" names allergens, not portions, so they count as seasonings.
@@ -61,52 +72,9 @@ export function listMentions(phrases: readonly Phrase[]): Mention[] {
             phrase,
             role: isDeclaration ? 'seasoning' : getRole(food, phrase, wordIndex),
             isInTitle,
+            isSectionSide: sidePhrases.includes(phrase),
           }
         : [];
     });
-  });
-}
-
-function isBreadWord({ food }: Word): boolean {
-  const parts = food && isRecipe(food) ? [...food.typical.keys()].map(getFood) : [];
-  return [food, ...parts].some((part) => part && hasRole(part, 'bread'));
-}
-
-/** Returns one dish of a list whose legible dishes are all served in bread: "Panini / Wraps". */
-function findCommonBreadPhrase(listedPhrases: readonly Phrase[]): Phrase | undefined {
-  const legiblePhrases = listedPhrases.filter(({ words }) =>
-    words.some(
-      ({ senses, isApproximate }) =>
-        senses.length > 0 && !isApproximate && senses[0]?.value.id !== 'roll'
-    )
-  );
-  if (!legiblePhrases.every(({ words }) => words.some(isBreadWord))) return undefined;
-  // A burger would add its beef, and a pizza its cheese.
-  const isPlain = ({ words }: Phrase) =>
-    !words.some(({ food }) => food && isKindOf(food, 'burger', 'hot_dog', 'pizza'));
-  return legiblePhrases.find(isPlain) ?? legiblePhrases[0];
-}
-
-/**
- * Returns the phrases of the heading that apply to every item under it. Of a nested heading
- * ("Lunch - Tacos") each level counts; a level that lists several things states only the bread
- * that they share.
- */
-export function selectSectionPhrases(phrases: readonly Phrase[]): Phrase[] {
-  const sectionPhrases = phrases.filter((phrase) => phrase.field === 'section');
-  const continuesList = (phraseIndex: number) => {
-    const [previous, phrase] = [sectionPhrases[phraseIndex - 1], sectionPhrases[phraseIndex]];
-    if (!previous || !phrase) return false;
-    const separator = phrase.fieldText.slice(previous.end, phrase.start);
-    return hasConnector(phrase, 'and', 'or', 'slash', 'plus') || /[,、，・·•|]/.test(separator);
-  };
-  const listedPhrases = sectionPhrases.filter(
-    (_, phraseIndex) => continuesList(phraseIndex) || continuesList(phraseIndex + 1)
-  );
-  const breadPhrase = findCommonBreadPhrase(listedPhrases);
-  return sectionPhrases.flatMap((phrase) => {
-    if (phrase === breadPhrase)
-      return { ...phrase, exclusions: [], words: phrase.words.filter(isBreadWord) };
-    return phrase.status === 'stated' && !listedPhrases.includes(phrase) ? phrase : [];
   });
 }

@@ -1,5 +1,6 @@
 import { clampValue, isPresent } from '@dishvane/core';
 
+import { hasBase } from '../knowledge/contents';
 import { hasRole, isKindOf } from '../knowledge/foods';
 import type { Role } from '../knowledge/schema';
 import { isAlternativeTo } from '../lexicon/substitutes';
@@ -11,8 +12,7 @@ import {
   resolveDefaultProteins,
 } from './defaultProtein';
 import { isQualified } from './mentions';
-import { flattenParts, getWeightG, setWeightG, type Part } from './parts';
-import { hasBase } from './selectHead';
+import { flattenParts, getWeightG, markPossible, setWeightG, type Part } from './parts';
 
 /** A printed food takes the weight of the default that it replaces, within these portions. */
 const REPLACEMENT_PORTION_LIMITS = { min: 0.5, max: 2.5 };
@@ -97,10 +97,22 @@ function replaceDefault(dish: Part, counterpart: Part, replacements: Part[]): vo
     const { min, max } = REPLACEMENT_PORTION_LIMITS;
     const portionG = getWeightG(part);
     const isSameFood = isNarrowerFood(part, counterpart);
-    const minWeightG = portionG * (part.food.kind === 'dish' ? 1 : min);
+    const minWeightG =
+      portionG * (part.food.kind === 'dish' && !isKindOf(dish.food, 'slider', 'sub') ? 1 : min);
     setWeightG(part, isSameFood ? shareG : clampValue(shareG, minWeightG, portionG * max));
   }
   dish.parts.splice(dish.parts.indexOf(counterpart), 1, ...replacements);
+  // A kitchen that makes its pancakes with oat milk may not fry them in butter.
+  const isPlantMilkVersion =
+    isKindOf(counterpart.food, 'milk') &&
+    replacements.some(({ food }) => isAlternativeTo(food, counterpart.food));
+  if (isPlantMilkVersion) {
+    dish.parts
+      .filter(
+        ({ food, source, isNamed }) => food.id === 'butter' && source === 'recipe' && !isNamed
+      )
+      .forEach(markPossible);
+  }
 }
 
 /**

@@ -2,15 +2,13 @@ import { isPresent } from '@dishvane/core';
 
 import { hasRole, isRecipe } from '../knowledge/foods';
 import { isNamedIn } from '../knowledge/naming';
-import type { Mention } from './mentions';
+import { isWeakMatch, type Mention } from './mentions';
 import { createPart, flattenParts, type Part } from './parts';
 
 const SIDE_DISH_SHARE = 0.7;
 const MAX_SIDE_DISH_G = 180;
 const MAX_SAUCE_G = 120;
 const MAX_FLAVOURING_G = 20;
-/** A shorter word that merely resembles a food makes that food only possible. */
-const MIN_GUESSED_WORD_LENGTH = 5;
 
 function getAddedWeightG({ food, role }: Mention): number {
   if (role !== food.role) return Math.min(food.portionG, MAX_FLAVOURING_G);
@@ -30,9 +28,8 @@ export function createPrintedPart(mention: Mention, weightG = getAddedWeightG(me
   const { food, word, phrase } = mention;
   const { status } = phrase;
   const isDoubtful = status === 'alternative' || status === 'uncertain' || status === 'trace';
-  const isWeakMatch = word.isApproximate && word.key.length < MIN_GUESSED_WORD_LENGTH;
   const part = createPart(food, weightG, {
-    level: isDoubtful || isWeakMatch ? 'possible' : 'stated',
+    level: isDoubtful || isWeakMatch(mention) ? 'possible' : 'stated',
     source: isDoubtful ? status : 'printed',
     menuText: word.text,
   });

@@ -1,19 +1,19 @@
 import { removeDuplicates } from '../collections';
+import { hasBase } from '../knowledge/contents';
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import type { ParsedItem } from '../parsing/parseItem';
 import { hasConnector, type Field } from '../parsing/phrases';
 import { isProseWord } from '../parsing/prose';
-import { isHeadInitial, isUnknownWord, type Word } from '../parsing/words';
+import { hasTerm, isHeadInitial, isUnknownWord, type Word } from '../parsing/words';
 import type { Mention } from './mentions';
-import { hasBase } from './selectHead';
 
 const MIN_LISTED_FOOD_COUNT = 3;
 /** Forms that imply a dough, wrapper or coating without saying which. */
 const AMBIGUOUS_FORM_IDS = ['roll', 'parcel', 'balls', 'bites', 'shapes', 'base'];
 /** Dishes that can consist of anything. */
-const ASSORTMENT_IDS = ['platter', 'chinese_cold_dish'];
+const ASSORTMENT_IDS = ['platter', 'chinese_cold_dish', 'bento'];
 
-function listWords({ phrases }: ParsedItem, ...fields: Field[]): Word[] {
+export function listWords({ phrases }: ParsedItem, ...fields: Field[]): Word[] {
   return phrases
     .filter(({ field, status }) => fields.includes(field) && status !== 'offered')
     .flatMap((phrase) => phrase.words);
@@ -23,7 +23,7 @@ function isDoubtfulWord(word: Word): boolean {
   return isUnknownWord(word) || (word.isApproximate && !word.operator);
 }
 
-function countFoods(words: readonly Word[]): number {
+export function countFoods(words: readonly Word[]): number {
   return words.filter(({ food }) => food).length;
 }
 
@@ -34,7 +34,7 @@ function listUnspecifiedSauces({ phrases }: ParsedItem): string[] {
       ({ field, status, words }, phraseIndex) =>
         field !== 'section' &&
         status === 'stated' &&
-        words.some(({ senses }) => senses[0]?.value.id === 'sauce') &&
+        hasTerm(words, 'sauce') &&
         !words.some(({ food, modifier }) => food ?? modifier?.typical) &&
         !hasConnector(phrases[phraseIndex + 1], 'with', 'made_from', 'bracket')
     )
@@ -42,7 +42,7 @@ function listUnspecifiedSauces({ phrases }: ParsedItem): string[] {
 }
 
 /** Returns whether the dish changes or its contents are unsaid: "Pie of the day". */
-function isUnspecifiedDish(parsed: ParsedItem, head: Mention | undefined): boolean {
+export function isUnspecifiedDish(parsed: ParsedItem, head: Mention | undefined): boolean {
   const words = listWords(parsed, 'name', 'alternateName', 'description');
   // Under a name such as "The Brooklyn", a list of toppings may omit the bread that they are on.
   if (
@@ -52,10 +52,10 @@ function isUnspecifiedDish(parsed: ParsedItem, head: Mention | undefined): boole
     )
   )
     return true;
+  const isSetMeal = hasTerm(words, 'set_meal') || (head && isKindOf(head.food, 'bento'));
+  if (isSetMeal && countFoods(words) < MIN_LISTED_FOOD_COUNT) return true;
   if (!head || !isRecipe(head.food) || countFoods(words) > 1) return false;
-  const isChanging = words.some(({ senses }) =>
-    ['daily', 'special', 'chefs'].includes(senses[0]?.value.id ?? '')
-  );
+  const isChanging = hasTerm(words, 'daily', 'special', 'chefs');
   return (
     countFoods(words) === 0 ||
     ASSORTMENT_IDS.includes(head.food.id) ||
@@ -75,7 +75,7 @@ export function lacksOwnDish(head: Mention | undefined): head is Mention {
 }
 
 /** Returns the words that may name the dish that `head` is a part of: "roll", or the heading. */
-function listUnresolvedBaseWords(parsed: ParsedItem, head: Mention | undefined): Word[] {
+export function listUnresolvedBaseWords(parsed: ParsedItem, head: Mention | undefined): Word[] {
   if (!lacksOwnDish(head)) return [];
   const formWords = parsed.phrases
     .filter(({ field, status }) => field === 'name' && status === 'stated')

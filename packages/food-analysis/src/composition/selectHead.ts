@@ -1,80 +1,12 @@
 import { findMaxBy } from '../collections';
-import { containsFood } from '../knowledge/contents';
-import { getFood, hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
-import { hasConnector, hasOperator } from '../parsing/phrases';
-import { isHeadInitial } from '../parsing/words';
-import type { Mention } from './mentions';
-
-/** How strongly a food claims to be the dish itself rather than a part of it. */
-const HEAD_RANKS = {
-  dish: 6,
-  bread: 5,
-  pasta: 4.7,
-  filling: 4.5,
-  centre: 4,
-  other: 3,
-  topping: 2.5,
-  sauce: 2,
-  seasoning: 1,
-};
-/** The head noun of a phrase outranks an attribute up to one rank above it: "bacon fries". */
-const HEAD_NOUN_BONUS = 1.2;
+import { containsFood, hasBase } from '../knowledge/contents';
+import { hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
+import { hasConnector } from '../parsing/phrases';
+import { getHeadRank, HEAD_RANKS, selectTitleHead } from './headRanks';
+import { isWeakMatch, type Mention } from './mentions';
 
 /** "Caprese" under "Panini" is a panini, but "Caprese salad" is not. */
 const SALAD_PATTERN = /sala[dt]|салат|σαλατ|さらだ|沙拉|샐러드|สลัด/;
-
-function getHeadRank({ food, role }: Mention): number {
-  if (role === 'seasoning' || role === 'fat') return HEAD_RANKS.seasoning;
-  if (role === 'sauce' || role === 'stock') return HEAD_RANKS.sauce;
-  if (role === 'topping' && food.kind !== 'dish') return HEAD_RANKS.topping;
-  if (food.kind === 'dish') {
-    if (role === 'protein' || food.id === 'falafel') return HEAD_RANKS.filling;
-    if (food.course === 'drink') return HEAD_RANKS.filling;
-    return food.course === 'side' || food.id === 'platter' ? HEAD_RANKS.centre : HEAD_RANKS.dish;
-  }
-  if (isKindOf(food, 'pasta', 'noodle', 'rice_noodle')) return HEAD_RANKS.pasta;
-  if (role === 'bread') return HEAD_RANKS.bread;
-  return role === 'protein' || role === 'starch' ? HEAD_RANKS.centre : HEAD_RANKS.other;
-}
-
-function isHeadNoun({ word, phrase }: Mention): boolean {
-  const foodWords = phrase.words.filter((other) => other.food);
-  const isFirst = isHeadInitial(phrase.language) || hasOperator(phrase, 'a_la');
-  return word === foodWords.at(isFirst ? 0 : -1);
-}
-
-/** Returns the head of the first phrase, unless a later one completes it: "steak & ale pie". */
-function selectTitleHead(mentions: readonly Mention[]): Mention | undefined {
-  const phraseHeads = [...new Set(mentions.map(({ phrase }) => phrase))].flatMap(
-    (phrase) =>
-      findMaxBy(
-        mentions.filter((mention) => mention.phrase === phrase),
-        (mention) => getHeadRank(mention) + (isHeadNoun(mention) ? HEAD_NOUN_BONUS : 0)
-      ) ?? []
-  );
-  const [first] = phraseHeads;
-  if (!first) return undefined;
-  const getRank = (mention: Mention) => {
-    const isProtein = mention.role === 'protein';
-    const rank = isProtein ? HEAD_RANKS.centre : getHeadRank(mention);
-    if (mention === first) return rank;
-    const hasAttribute = mention.phrase.words.filter((word) => word.food).length > 1;
-    const completesList = hasAttribute && hasConnector(mention.phrase, 'and');
-    if (completesList && !isHeadInitial(mention.phrase.language))
-      return rank + (isProtein ? 0 : 0.5);
-    // After a protein, a further dish is a side: "salmon, potato salad".
-    return first.role === 'protein' ? 0 : rank - 1;
-  };
-  return findMaxBy(phraseHeads, getRank);
-}
-
-/** Returns whether `food` is, or has as one of its own parts, a bread or a starch. */
-export function hasBase(food: Food): boolean {
-  const parts = isRecipe(food) ? [...food.typical].filter(([, grams]) => grams >= 40) : [];
-  return [food, ...parts.flatMap(([id]) => getFood(id) ?? [])].some((part) =>
-    hasRole(part, 'bread', 'starch')
-  );
-}
 
 /** Returns whether `filling` under the heading `container` is one: "Carnitas" under "Tacos". */
 function isFillingOf({ food: filling, word }: Mention, container: Food): boolean {
@@ -94,6 +26,12 @@ function isFillingOf({ food: filling, word }: Mention, container: Food): boolean
   );
 }
 
+/** Returns the protein of "chicken & coleslaw", where `head` is only its garnish. */
+function findFilling(head: Mention, titleMentions: readonly Mention[]): Mention {
+  const isGarnish = head.food.kind === 'dish' && head.food.course === 'side' && !hasBase(head.food);
+  return titleMentions.find(({ role }) => isGarnish && role === 'protein') ?? head;
+}
+
 /** Returns the protein of a name that runs on into its sides: "Ribeye mashed potatoes & salad". */
 function findProteinBeforeSides(
   [protein, side]: readonly Mention[],
@@ -109,6 +47,11 @@ function findProteinBeforeSides(
   return isServedWithSide ? protein : undefined;
 }
 
+/** Returns whether the foods before `mention` are its filling: "hummus in a wrap". */
+function isWrapper({ food, phrase }: Mention): boolean {
+  return isKindOf(food, 'wrap', 'sandwich') && hasConnector(phrase, 'in', 'on');
+}
+
 /** Returns the mention of the food that the item is, from its name, heading or description. */
 export function selectHead(mentions: readonly Mention[]): Mention | undefined {
   const statedMentions = mentions.filter(({ phrase }) => phrase.status === 'stated');
@@ -119,12 +62,13 @@ export function selectHead(mentions: readonly Mention[]): Mention | undefined {
 
   const titleMentions = statedMentions.filter(({ isInTitle }) => isInTitle);
   const titleHead =
+    selectField('name').find(isWrapper) ??
     findProteinBeforeSides(titleMentions, selectField('description')) ??
     selectTitleHead(titleMentions);
   const alternateHead = selectTitleHead(selectFirstPhrase('alternateName'));
   const nameHead = findMaxBy([titleHead ?? [], alternateHead ?? []].flat(), getHeadRank);
 
-  const sectionMentions = selectField('section');
+  const sectionMentions = selectField('section').filter(({ isSectionSide }) => !isSectionSide);
   const sectionHead =
     sectionMentions.find(({ food }) => food.id === 'pizza') ?? selectTitleHead(sectionMentions);
   // Pizzas have fancy names, so a list of pizza toppings outweighs the name: "Cocktail".
@@ -148,8 +92,14 @@ export function selectHead(mentions: readonly Mention[]): Mention | undefined {
     nameHead?.role === 'drink' &&
     selectField('description').some(({ food }) => isKindOf(food, 'meat'));
   if (isContainer && isDrinkTitle && hasBase(sectionHead.food)) return sectionHead;
-  if (isContainer && (!nameHead || (!hasOwnBread && isFillingOf(nameHead, sectionHead.food))))
-    return sectionHead;
+  if (isContainer && (!nameHead || isWeakMatch(nameHead))) return sectionHead;
+  if (isContainer && nameHead && !hasOwnBread) {
+    const itemMentions = statedMentions.filter(({ phrase }) => phrase.field !== 'section');
+    const isPlainRice =
+      hasBase(sectionHead.food) && itemMentions.length === 1 && isKindOf(nameHead.food, 'rice');
+    if (!isPlainRice && isFillingOf(findFilling(nameHead, titleMentions), sectionHead.food))
+      return sectionHead;
+  }
 
   const describedHead = selectTitleHead(selectFirstPhrase('description'));
   const isDescribedDish =

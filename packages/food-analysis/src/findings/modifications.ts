@@ -8,6 +8,7 @@ import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import { sumNutrients } from '../nutrition/nutrients';
 
 import { hasConnector } from '../parsing/phrases';
+import { hasTerm } from '../parsing/words';
 import { describeOffer } from './offerTips';
 
 /** Dishes that are put together to order, so that a kitchen can leave out one of their parts. */
@@ -72,6 +73,8 @@ function listSeparableParts({ parts: [head, ...additions] }: ComposedDish): Part
       !mention.isInTitle &&
       (!isCookedTogether || hasRole(food, 'bread') || isKindOf(food, 'rice')) &&
       !containsFood(head.food, food.id) &&
+      !containsFood(food, head.food.id) &&
+      !hasTerm(mention.phrase.words, 'stuffed', 'filling') &&
       !(mention.phrase.field === 'name' && hasRole(food, 'protein')) &&
       !hasConnector(mention.phrase, 'in', 'made_from', 'contains')
   );

@@ -2,11 +2,12 @@ import { dietClassSchema, type AllergenId, type DietClass } from '@dishvane/core
 
 import { removeDuplicates } from '../collections';
 import { memoizeByKey } from '../memoize';
-import { getFood, isKindOf, isRecipe, type Food } from './foods';
+import { getFood, hasRole, isKindOf, isRecipe, type Food } from './foods';
 import type { Ingredient } from './ingredients';
 
 /** Bounds the expansion of a recipe that contains itself. */
 export const MAX_RECIPE_DEPTH = 6;
+const MIN_BASE_WEIGHT_G = 40;
 
 function expandFood(food: Food, depth: number): Ingredient[] {
   if (!isRecipe(food)) return [food];
@@ -31,6 +32,16 @@ export function getTypicalDietRank(food: Food): number {
     ...listTypicalIngredients(food).map(({ dietClass }) => getDietRank(dietClass))
   );
 }
+
+/** Returns whether `food` is, or has as one of its own parts, a bread or a starch. */
+export const hasBase = memoizeByKey((food: Food): boolean => {
+  const parts = isRecipe(food)
+    ? [...food.typical].filter(([, grams]) => grams >= MIN_BASE_WEIGHT_G)
+    : [];
+  return [food, ...parts.flatMap(([id]) => getFood(id) ?? [])].some((part) =>
+    hasRole(part, 'bread', 'starch')
+  );
+});
 
 export function containsFood(food: Food, foodId: string): boolean {
   return listTypicalIngredients(food).some((ingredient) => isKindOf(ingredient, foodId));

@@ -24,6 +24,7 @@ export const operatorIdSchema = z.enum([
   'without',
   'without_postfix',
   'not',
+  'hedge',
   'instead_of',
   'add_on',
   'offer',
@@ -104,6 +105,8 @@ export const headNounSchema = z.strictObject({
   languages: z.array(z.string()),
   /** The name or the heading must also have one of these foods, unless the list is empty. */
   contextIds: z.array(foodIdSchema),
+  /** Headings that also count as context, for a name that has no other noun. */
+  headingIds: z.array(z.string()).optional(),
   foodId: foodIdSchema,
 });
 export type HeadNounRecord = z.infer<typeof headNounSchema>;

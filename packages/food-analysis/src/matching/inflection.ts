@@ -38,6 +38,9 @@ const getReplacements = createLazyGetter(() => {
 /** Returns the words of `index` that `word` equals or inflects; the equal word comes first. */
 export function findWordForms(index: TermIndex, word: string): WordForm[] {
   const masksByKey = new Map<string, LanguageMask>();
+  const isForeignTerm =
+    index.senses.has(word) &&
+    !((index.vocabulary.get(word)?.languageMask ?? 0) & getLanguageMask('en'));
   for (
     let stemLength = Math.max(MIN_STEM_LENGTH, word.length - MAX_ENDING_LENGTH);
     stemLength <= word.length;
@@ -48,7 +51,11 @@ export function findWordForms(index: TermIndex, word: string): WordForm[] {
       .get(word.slice(stemLength))
       ?.forEach((endingMask, ending) => {
         const key = stem + ending;
-        const languageMask = (index.vocabulary.get(key)?.languageMask ?? 0) & endingMask;
+        // A term of another language is no English singular: the Italian "pepe" is not "pepes".
+        const allowedMask =
+          isForeignTerm && key === `${word}s` ? ~getLanguageMask('en') : ALL_LANGUAGES;
+        const languageMask =
+          (index.vocabulary.get(key)?.languageMask ?? 0) & endingMask & allowedMask;
         if (languageMask) masksByKey.set(key, (masksByKey.get(key) ?? 0) | languageMask);
       });
   }

@@ -9,10 +9,10 @@ import {
   type LanguageVotes,
 } from './languageVotes';
 import { mergeUnknownCharacters } from './mergeUnknownCharacters';
-import { getWordFormFinder, getWordResolver, type WordPart } from './resolveWord';
 import { selectSenses, type LanguageContext } from './selectSenses';
 import { getLanguageMask, type Sense, type TermIndex } from './termIndex';
 import { tokenizeText, type Token } from './tokenize';
+import { createUnits, type Unit } from './units';
 
 /** A term, an unknown word, a number or a punctuation mark. */
 export interface Match<Value> extends Token {
@@ -29,8 +29,6 @@ interface MatchedText<Value> {
   matches: Match<Value>[];
 }
 
-type Unit = Token & WordPart & { isCompoundPart: boolean };
-
 /** The first match of the cheapest segmentation of the remaining units. */
 interface Step<Value> {
   totalCost: number;
@@ -42,54 +40,6 @@ const MAX_TERM_UNIT_COUNT = 20;
 const TERM_COST = 1;
 const INFLECTION_COST = 0.2;
 const UNKNOWN_COST = 3;
-const AND_KEYS = ['and', 'und', 'et', 'y', 'e', 'en'];
-const SYMBOL_KEYS = new Map([
-  ['&', AND_KEYS],
-  ['n', ['and']],
-]);
-
-/** Returns whether the word forms a term with its neighbours, so that it must not be split. */
-function isInsideTerm(
-  index: TermIndex,
-  tokens: readonly Token[],
-  tokenIndex: number,
-  forms: WordForm[]
-): boolean {
-  const getKey = (offset: number) => tokens[tokenIndex + offset]?.key ?? ' ';
-  return forms.some(({ key }) =>
-    ['', getKey(-1), getKey(-2) + getKey(-1)].some((before) =>
-      ['', getKey(1), getKey(1) + getKey(2)].some(
-        (after) => before + after !== '' && index.senses.has(before + key + after)
-      )
-    )
-  );
-}
-
-function createLiteralPart({ kind, key }: Token): WordPart {
-  const keys = SYMBOL_KEYS.get(key) ?? (kind === 'punctuation' ? [] : [key]);
-  const forms = keys.map((key) => ({ key, languageMask: ALL_LANGUAGES, isInflected: false }));
-  return { key, forms, isApproximate: false };
-}
-
-function createUnits(index: TermIndex, tokens: readonly Token[], language: LanguageCode): Unit[] {
-  const getParts = getWordResolver(index)(language);
-  const resolveWord = (key: string, tokenIndex: number): WordPart[] => {
-    const parts = getParts(key);
-    const forms = parts[0]?.key === key ? [] : getWordFormFinder(index)(key);
-    return isInsideTerm(index, tokens, tokenIndex, forms)
-      ? [{ key, forms, isApproximate: false }]
-      : parts;
-  };
-  const units: Unit[] = [];
-  tokens.forEach((token, tokenIndex) => {
-    const { kind, start, end } = token;
-    const isWord = kind === 'word' && !SYMBOL_KEYS.has(token.key);
-    const parts = isWord ? resolveWord(token.key, tokenIndex) : [createLiteralPart(token)];
-    for (const { key, forms, isApproximate } of parts)
-      units.push({ kind, key, start, end, forms, isApproximate, isCompoundPart: parts.length > 1 });
-  });
-  return units;
-}
 
 function extendPhrases(phrases: readonly WordForm[], forms: readonly WordForm[]): WordForm[] {
   const extendedPhrases: WordForm[] = [];

@@ -19,13 +19,15 @@ const MAX_WORD_LENGTH = 60;
 const MIN_COMPOUND_LENGTH = 5;
 /** From this length, a word is tried as a German or Dutch compound on a menu in any language. */
 const MIN_FOREIGN_COMPOUND_LENGTH = 9;
+/** German adjectives of towns and vineyards, which are no compounds: "Niersteiner" has no kidney. */
+const TOPONYM_PATTERN = /...(?:stein|heim|bach|berg|haus|hausen|dorf|thal|feld|hof|brunn|wald)er$/;
 
 export const getWordFormFinder = memoizeByKey((index: TermIndex) =>
   memoizeByKey((word: string) => findWordForms(index, word))
 );
 
 function listCompoundSplits(index: TermIndex, word: string, language: LanguageCode) {
-  if (word.length < MIN_COMPOUND_LENGTH) return [];
+  if (word.length < MIN_COMPOUND_LENGTH || TOPONYM_PATTERN.test(word)) return [];
   const languages = new Set<LanguageCode>(
     word.length >= MIN_FOREIGN_COMPOUND_LENGTH ? [language, 'en', 'de', 'nl'] : [language]
   );

@@ -1,4 +1,4 @@
-import { clampValue, type Nutrition, type Range } from '@dishvane/core';
+import { clampValue, KCAL_PER_GRAM, type Nutrition, type Range } from '@dishvane/core';
 
 import type { ComposedDish } from '../composition/composeDish';
 
@@ -47,6 +47,9 @@ const CORRECTION_SHARES = { likeTrainingRow: 0.9, other: 0.45 };
 /** Bounds the correction of an item that is unlike every training row. */
 const MAX_LOG_RATIO = 2;
 const LOW_CARB_LIMIT_G = 10;
+/** Above the keto limit of 20 g. */
+const STARCHY_MAIN_CARBS_G = 22;
+const MAX_CARBS_KCAL_SHARE = 0.6;
 const MIN_CORRECTED_SHARE = 0.2;
 const MAX_PORTION_SCALE = 1.5;
 const FINE_STEP_LIMIT_KCAL = 100;
@@ -102,7 +105,16 @@ export function correctNutrients(
   // A steak must not fail keto because chains serve it with fries that this menu does not print.
   if (recipe.carbsG < LOW_CARB_LIMIT_G)
     corrected.carbsG = Math.min(corrected.carbsG, recipe.carbsG + LOW_CARB_LIMIT_G);
+  // Nor may a sandwich pass keto because chains serve a smaller one.
+  if (dish.course === 'main' && recipe.carbsG > STARCHY_MAIN_CARBS_G)
+    corrected.carbsG = Math.max(corrected.carbsG, STARCHY_MAIN_CARBS_G);
   return corrected;
+}
+
+/** A dish with fewer calories than its recipe has less fat before it has less bread or rice. */
+function scaleCarbs({ kcal, carbsG }: Nutrients, kcalScale: number): number {
+  const maxCarbsG = (kcal * kcalScale * MAX_CARBS_KCAL_SHARE) / KCAL_PER_GRAM.carbsG;
+  return Math.max(carbsG * kcalScale, Math.min(carbsG * Math.sqrt(kcalScale), maxCarbsG));
 }
 
 /** Returns the nutrition of one portion: the recipe's, corrected by `model` or by printed calories. */
@@ -125,7 +137,7 @@ export function estimateNutrition(model: NutritionModel, dish: ComposedDish): Nu
       ? createRange(printedKcal, 0)
       : createRange(kcal, margin, kcal < FINE_STEP_LIMIT_KCAL ? 5 : 10),
     proteinG: createMacroRange(proteinG),
-    carbsG: createMacroRange(carbsG),
+    carbsG: createRange(scaleCarbs(corrected, printedScale), macroMargin),
     fatG: createMacroRange(fatG),
     sugarG: scaleAmount(recipe.sugarG, carbsG),
     fibreG: scaleAmount(recipe.fibreG, carbsG),

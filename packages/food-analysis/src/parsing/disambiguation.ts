@@ -9,7 +9,7 @@ import { getWordFormFinder } from '../matching/resolveWord';
 import { createKey } from '../matching/tokenize';
 import { MARK_PATTERN } from './exclusions';
 import type { Field } from './phrases';
-import { isHeadInitial, type Word, type WordList } from './words';
+import { hasTerm, isHeadInitial, type Word, type WordList } from './words';
 
 /** Between romanized Japanese words, "no" means "of": "ebi no tempura". */
 const ROMAJI_PATTERN = /^(?:(?:[kgsztdnhbpmyrw]|sh|ch|ts|n[kgdz]|mp)?[aiueo])+n?$/;
@@ -130,10 +130,11 @@ function resolveHeadNoun({ words, language }: WordList, section: WordList): void
     word === headNoun ? [] : (word.food ?? [])
   );
   const record = HEAD_NOUNS.find(
-    ({ termId, languages, contextIds }) =>
+    ({ termId, languages, contextIds, headingIds = [] }) =>
       termId === headNoun?.senses[0]?.value.id &&
       languages.includes(language) &&
       (contextIds.length === 0 ||
+        (nouns.length === 1 && hasTerm(section.words, ...headingIds)) ||
         contextFoods.some(
           (food) =>
             isKindOf(food, ...contextIds) ||

@@ -111,6 +111,15 @@ function findDeniedPhrases(phrases: Phrase[]): Set<Phrase> {
   );
 }
 
+/** Returns whether `phrase` follows "with or without". */
+function isOptional(phrase: Phrase): boolean {
+  return (
+    hasConnector(phrase, 'with') &&
+    hasConnector(phrase, 'or', 'slash') &&
+    (hasConnector(phrase, 'without') || phrase.exclusions.length > 0)
+  );
+}
+
 /** Turns the negated foods of `phrases` into exclusions, and drops the claims that are denied. */
 export function applyNegations(phrases: Phrase[]): void {
   const deniedPhrases = findDeniedPhrases(phrases);
@@ -120,6 +129,9 @@ export function applyNegations(phrases: Phrase[]): void {
       const foodWords = phrase.words.filter(isFoodOrAllergen);
       const warnsOfAllergens = foodWords.length > 0 && foodWords.every((word) => word.allergenWord);
       if (warnsOfAllergens && (phraseIndex > 0 || phrase.field !== 'name')) phrase.status = 'trace';
+    } else if (isOptional(phrase)) {
+      phrase.exclusions = [];
+      phrase.status = 'uncertain';
     } else if (hasConnector(phrase, 'without', 'instead_of')) {
       phrase.exclusions = [];
       applyPrefixNegation(phrases, phrase, phraseIndex);

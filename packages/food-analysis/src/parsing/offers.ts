@@ -1,5 +1,5 @@
 import { isAlternativeFood } from '../lexicon/substitutes';
-import { hasConnector, hasOperator, isFoodOrAllergen, type Phrase } from './phrases';
+import { hasConnector, hasOperator, isBareClaim, isFoodOrAllergen, type Phrase } from './phrases';
 
 /** Wording that offers a variant or an addition: "vegan cheese on request", "add bacon +2". */
 export interface Offer {
@@ -27,7 +27,9 @@ function isPriced({ field, fieldText, start, end }: Phrase): boolean {
 
 function isPricedExtra(phrase: Phrase): boolean {
   return (
-    isPriced(phrase) && [phrase.words[0], phrase.words.at(-1)].some((word) => word?.key === 'extra')
+    isPriced(phrase) &&
+    ((hasConnector(phrase, 'plus') && hasConnector(phrase, 'sentence', 'bracket')) ||
+      [phrase.words[0], phrase.words.at(-1)].some((word) => word?.key === 'extra'))
   );
 }
 
@@ -55,11 +57,10 @@ function takeOfferedPhrases(phrases: Phrase[], endIndex: number): Phrase[] {
   const earlierPhrases = phrases.slice(Math.max(0, endIndex - MAX_OFFER_PHRASE_COUNT), endIndex);
   for (const phrase of earlierPhrases.reverse()) {
     if (hasConnector(offeredPhrases[0], 'sentence')) break;
-    const isBareClaim = phrase.exclusions.length > 0 && !phrase.words.some(isFoodOrAllergen);
     const isListed = hasConnector(offeredPhrases[0], 'and', 'or', 'slash');
     const isOffered =
       offeredPhrases.every(isEmptyPhrase) ||
-      isBareClaim ||
+      isBareClaim(phrase) ||
       (isListed && isVariant(phrase)) ||
       (hasConnector(offeredPhrases[0], 'or', 'slash') &&
         offeredPhrases.some(isVariant) &&

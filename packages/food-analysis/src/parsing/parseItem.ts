@@ -11,6 +11,7 @@ import { tokenizeText } from '../matching/tokenize';
 import { removeAdvisory } from './advisories';
 import { applyChoices } from './choices';
 import { disambiguateWords } from './disambiguation';
+import { applyHedges } from './hedges';
 import { applyNegations } from './negations';
 import { applyOffers, applyTraces, type Offer } from './offers';
 import { splitPhrases, type Field, type Phrase } from './phrases';
@@ -89,6 +90,7 @@ export function parseItem(item: MenuItem, language: string | undefined): ParsedI
     applyTraces(fieldPhrases);
     applyNegations(fieldPhrases);
     offers.push(...applyOffers(fieldPhrases));
+    applyHedges(fieldPhrases, offers);
     applySubstitutes(fieldPhrases, isVeganDish);
     if (field !== 'section') applyChoices(fieldPhrases);
     return fieldPhrases;

@@ -40,7 +40,7 @@ const PUNCTUATION_CONNECTORS: [RegExp, Connector][] = [
   [/\+/, 'plus'],
 ];
 /** Operators that stay inside a phrase. */
-const INNER_OPERATORS: OperatorId[] = ['of', 'a_la', 'article', 'not', 'also'];
+const INNER_OPERATORS: OperatorId[] = ['of', 'a_la', 'article', 'not', 'hedge', 'also'];
 
 export function hasConnector(phrase: Phrase | undefined, ...connectors: Connector[]): boolean {
   return phrase?.connectors.some((connector) => connectors.includes(connector)) ?? false;
@@ -52,6 +52,10 @@ export function hasOperator(phrase: Phrase, operator: OperatorId): boolean {
 
 export function isFoodOrAllergen(word: Word | undefined): word is Word {
   return Boolean(word?.food ?? word?.allergenWord);
+}
+
+export function isBareClaim(phrase: Phrase): boolean {
+  return phrase.exclusions.length > 0 && !phrase.words.some(isFoodOrAllergen);
 }
 
 function getConnector({ kind, key, operator }: Word): Connector | undefined {

@@ -80,6 +80,19 @@ function resolveNounPair(attribute: Word, noun: Word, isVeganDish: boolean): voi
   }
 }
 
+/** Returns whether quotation marks show that a plant imitates `noun`: watermelon "tuna". */
+function isQuotedImitation(attribute: Word, noun: Word, { fieldText, language }: Phrase): boolean {
+  const base = attribute.food;
+  return (
+    language === 'en' &&
+    base !== undefined &&
+    isKindOf(base, ...IMITATION_BASE_IDS, ...PLANT_CUT_BASE_IDS) &&
+    noun.food !== undefined &&
+    getTypicalDietRank(noun.food) > 0 &&
+    / ["“‘']$/.test(fieldText.slice(attribute.end, noun.start))
+  );
+}
+
 function isPlantPhrase(phrase: Phrase): boolean {
   const foods = phrase.words.flatMap((word) => word.food ?? []);
   return (
@@ -98,7 +111,8 @@ export function applySubstitutes(phrases: Phrase[], isVeganDish: boolean): void 
     nouns.forEach((word, wordIndex) => {
       const [next, afterNext] = [nouns[wordIndex + 1], nouns[wordIndex + 2]];
       if (!next) return;
-      if (next.operator !== 'made_from_postfix') {
+      if (isQuotedImitation(word, next, phrase)) next.isSubstitute = true;
+      else if (next.operator !== 'made_from_postfix') {
         const connector = phrase.words[phrase.words.indexOf(word) + 1];
         const isReversed =
           isHeadInitial(phrase.language) ||

@@ -95,6 +95,11 @@ export function readWords(fullText: string, priorVotes?: LanguageVotes): WordLis
   return { text, language, words: matches.map(createWord) };
 }
 
+/** Returns whether the first sense of any of `words` is one of `termIds`. */
+export function hasTerm(words: readonly Word[], ...termIds: string[]): boolean {
+  return words.some(({ senses }) => termIds.includes(senses[0]?.value.id ?? ''));
+}
+
 /** Returns whether `word` has no meaning and is long enough to be the name of a food. */
 export function isUnknownWord(word: Word): boolean {
   if (word.senses.length > 0 || word.food) return false;

@@ -1,0 +1,14 @@
+import type { AnalyzedDish } from '../model/dish';
+
+/** Returns whether the analysis covers enough of the dish to recommend it to any diner. */
+export function isReliableDish({
+  name,
+  section,
+  analysis,
+}: Pick<AnalyzedDish, 'name' | 'section' | 'analysis'>): boolean {
+  // Analyses that version 1.0.0 stored have no `isIncomplete`.
+  const isIncomplete =
+    analysis.isIncomplete ??
+    analysis.unknownWords.some((word) => name.includes(word) || section?.includes(word));
+  return analysis.isRecognized && !analysis.hasUnreadText && !isIncomplete;
+}
