@@ -6,7 +6,7 @@ import { analyzeInputs, scoreDishes, type ScoredMenu } from './analyzeInputs';
 import { formatDishTable, formatMenuTable } from './formatTable';
 import { readDishRows, UsageError } from './inputFiles';
 
-export interface CommandOptions {
+interface CommandOptions {
   isJson: boolean;
   profile: ResolvedProfile;
 }

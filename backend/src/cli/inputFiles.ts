@@ -18,7 +18,7 @@ const dishRowSchema = z.object({
   section: optionalTextSchema,
   language: optionalTextSchema,
 });
-export type DishRow = z.infer<typeof dishRowSchema>;
+type DishRow = z.infer<typeof dishRowSchema>;
 
 /** Strict, because a misspelled `allergens` key would otherwise drop the allergies silently. */
 const profileFileSchema = profileSchema.partial().strict();
@@ -42,7 +42,10 @@ function parseJson<Value>(text: string, schema: z.ZodType<Value>, location: stri
   try {
     return schema.parse(JSON.parse(text));
   } catch (error) {
-    const detail = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    const detail =
+      error instanceof z.ZodError
+        ? z.prettifyError(error)
+        : `Expected one complete JSON object. ${String(error)}`;
     throw new UsageError(`${location}: ${detail}`, { cause: error });
   }
 }

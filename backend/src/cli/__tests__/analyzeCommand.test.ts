@@ -84,3 +84,10 @@ it('refuses a profile with a misspelled key and names it', async () => {
   expect({ exitCode, stdout }).toEqual({ exitCode: 2, stdout: '' });
   expect(stderr).toContain('"allergies"');
 });
+
+it('says that each line of a row file must be one object', async () => {
+  const rowsPath = writeInput('array.jsonl', JSON.stringify([{ id: 1, name: 'Satay' }], null, 2));
+  const { exitCode, stderr } = await runAnalyze('--dishes', rowsPath);
+  expect(exitCode).toBe(2);
+  expect(stderr).toContain('line 1: Expected one complete JSON object.');
+});
