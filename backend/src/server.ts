@@ -30,7 +30,7 @@ export interface ServerDependencies {
 }
 
 /** `close` waits for the requests and scans in progress. */
-export interface Server extends Closeable {
+interface Server extends Closeable {
   /** Undefined for the role `worker`, which serves no HTTP. */
   port: number | undefined;
 }

@@ -1,25 +1,40 @@
-import { getPeriodStart, getTier, type Usage, type User } from '@dishvane/core';
+import { getPeriodStart, getTier, type Account, type User } from '@dishvane/core';
 
 import type { Database, DatabaseTransaction } from '../database/schema';
 import { ApiError } from '../http/apiError';
 
 /** The account was deleted after the request was authenticated. */
-export function createDeletedAccountError(): ApiError {
+function createDeletedAccountError(): ApiError {
   return new ApiError('unauthorized');
 }
 
-export async function getUser(database: Database, userId: string, now: Date): Promise<User> {
-  const row = await database
+/** Reads the whole account in one query, which most requests need. */
+export async function getAccount(database: Database, userId: string, now: Date): Promise<Account> {
+  const periodStart = getPeriodStart(now);
+  const { fields, updatedAt, scansUsed, ...user } = await database
     .selectFrom('users')
+    .innerJoin('profiles', 'profiles.userId', 'id')
+    .leftJoin('usageCounters', (join) =>
+      join.onRef('usageCounters.userId', '=', 'id').on('periodStart', '=', periodStart)
+    )
     .select(['id', 'email', 'createdAt', 'premiumUntil', 'isOnboarded'])
+    .select(['fields', 'updatedAt', 'scansUsed'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(createDeletedAccountError);
   return {
-    ...row,
-    createdAt: row.createdAt.toISOString(),
-    premiumUntil: row.premiumUntil?.toISOString() ?? null,
-    tier: getTier(row.premiumUntil, now),
+    user: {
+      ...user,
+      createdAt: user.createdAt.toISOString(),
+      premiumUntil: user.premiumUntil?.toISOString() ?? null,
+      tier: getTier(user.premiumUntil, now),
+    },
+    profile: { ...fields, userId, updatedAt: updatedAt.toISOString() },
+    usage: { periodStart, scansUsed: scansUsed ?? 0 },
   };
+}
+
+export async function getUser(database: Database, userId: string, now: Date): Promise<User> {
+  return (await getAccount(database, userId, now)).user;
 }
 
 export async function hasUser(database: Database, userId: string): Promise<boolean> {
@@ -55,17 +70,6 @@ export async function markUserOnboarded(database: Database, userId: string): Pro
 /** Every table with account data references `users` with ON DELETE CASCADE. */
 export async function deleteUser(database: Database, userId: string): Promise<void> {
   await database.deleteFrom('users').where('id', '=', userId).execute();
-}
-
-export async function getUsage(database: Database, userId: string, now: Date): Promise<Usage> {
-  const periodStart = getPeriodStart(now);
-  const row = await database
-    .selectFrom('usageCounters')
-    .select('scansUsed')
-    .where('userId', '=', userId)
-    .where('periodStart', '=', periodStart)
-    .executeTakeFirst();
-  return { periodStart, scansUsed: row?.scansUsed ?? 0 };
 }
 
 export async function incrementUsage(database: Database, userId: string, now: Date): Promise<void> {

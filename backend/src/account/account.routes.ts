@@ -1,8 +1,7 @@
 import { accountSchema } from '@dishvane/core';
 
 import { NO_CONTENT_RESPONSE, type RoutePlugin } from '../http/routePlugin';
-import { deleteUser } from './account.repository';
-import { getAccount } from './account.service';
+import { deleteUser, getAccount } from './account.repository';
 
 export const accountRoutes: RoutePlugin = (app, { database, clock }, done) => {
   app.get(

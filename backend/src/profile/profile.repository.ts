@@ -1,17 +1,7 @@
 import { DEFAULT_PROFILE, type Profile } from '@dishvane/core';
 
-import { createDeletedAccountError } from '../account/account.repository';
 import { serializeJsonb } from '../database/jsonb';
 import type { Database } from '../database/schema';
-
-export async function getProfile(database: Database, userId: string): Promise<Profile> {
-  const { fields, updatedAt } = await database
-    .selectFrom('profiles')
-    .select(['fields', 'updatedAt'])
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(createDeletedAccountError);
-  return { ...fields, userId, updatedAt: updatedAt.toISOString() };
-}
 
 /** Inserts the default profile unless `userId` has one. */
 export async function ensureProfile(database: Database, userId: string, now: Date): Promise<void> {

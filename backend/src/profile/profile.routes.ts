@@ -1,5 +1,6 @@
 import { profileSchema, profileUpdateSchema } from '@dishvane/core';
 
+import { withUserLock } from '../account/account.service';
 import type { RoutePlugin } from '../http/routePlugin';
 import { updateProfile } from './profile.service';
 
@@ -23,9 +24,9 @@ export const profileRoutes: RoutePlugin = (app, { database, clock }, done) => {
     },
     (request) => {
       const { userId, updatedAt, ...update } = request.body;
-      return database
-        .transaction()
-        .execute((transaction) => updateProfile(transaction, request.userId, update, clock.now()));
+      return withUserLock(database, request.userId, (transaction) =>
+        updateProfile(transaction, request.userId, update, clock.now())
+      );
     }
   );
 

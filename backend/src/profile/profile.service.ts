@@ -8,20 +8,19 @@ import {
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { max } from 'date-fns/max';
 
-import { lockUser, markUserOnboarded } from '../account/account.repository';
+import { getAccount, markUserOnboarded } from '../account/account.repository';
 import type { DatabaseTransaction } from '../database/schema';
 import { ApiError } from '../http/apiError';
-import { getProfile, saveProfile } from './profile.repository';
+import { saveProfile } from './profile.repository';
 
-/** Replaces the stored profile with the result of `getNextFields`, under the account's lock. */
+/** Replaces the profile with the result of `getNextFields`. Call it within `withUserLock`. */
 export async function changeProfile(
   transaction: DatabaseTransaction,
   userId: string,
   getNextFields: (fields: ProfileFields) => ProfileFields,
   now: Date
 ): Promise<Profile> {
-  await lockUser(transaction, userId);
-  const storedProfile = await getProfile(transaction, userId);
+  const { profile: storedProfile } = await getAccount(transaction, userId, now);
   const { data: fields } = profileFieldsSchema.safeParse(getNextFields(storedProfile));
   if (!fields) {
     throw new ApiError('invalid_request', {

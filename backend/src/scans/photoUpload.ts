@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { ApiError } from '../http/apiError';
+import type { ReserveBytes } from './uploadMemoryBudget';
 
 /** Allows for four photos over a slow mobile connection. */
 export const UPLOAD_TIMEOUT_MS = 120_000;
@@ -23,33 +24,6 @@ export const photoFormSchema = z.object({
   source: z.literal('photo'),
   images: z.array(z.file().max(MAX_IMAGE_BYTES)).min(1).max(MAX_IMAGE_COUNT),
 });
-
-type ReserveBytes = (byteCount: number) => void;
-
-/** Bounds the memory that the uploads in progress hold together. */
-export class UploadMemoryBudget {
-  private availableBytes: number;
-
-  constructor(totalBytes: number) {
-    this.availableBytes = totalBytes;
-  }
-
-  /** Runs `upload`, and releases all that it reserved when it ends. */
-  async withReservation<Result>(
-    upload: (reserve: ReserveBytes) => Promise<Result>
-  ): Promise<Result> {
-    let reservedBytes = 0;
-    try {
-      return await upload((byteCount) => {
-        if (byteCount > this.availableBytes) throw new ApiError('server_busy');
-        this.availableBytes -= byteCount;
-        reservedBytes += byteCount;
-      });
-    } finally {
-      this.availableBytes += reservedBytes;
-    }
-  }
-}
 
 function createFormError(): ApiError {
   return new ApiError('invalid_request', { message: FORM_MESSAGE });

@@ -1,8 +1,8 @@
-import type { Dish, DishSnapshot, Scan } from '@dishvane/core';
+import type { Dish, Scan } from '@dishvane/core';
 import type { InsertObject, Updateable } from 'kysely';
 
-import { serializeJsonb } from '../database/jsonb';
 import type { Database, Tables } from '../database/schema';
+import { getDishesJson } from './dish.repository';
 
 const SCAN_COLUMNS = [
   'id',
@@ -22,14 +22,24 @@ const SCAN_COLUMNS = [
   'scoredProfile',
 ] as const;
 
-async function findDishes(database: Database, scanIds: string[]) {
-  if (scanIds.length === 0) return [];
-  return database
-    .selectFrom('dishes')
-    .select(['scanId', 'data'])
-    .where('scanId', 'in', scanIds)
-    .orderBy('menuIndex')
+/** Returns the scans among `scanIds` that belong to `userId`, unordered and with `dishes` empty. */
+export async function findScansWithoutDishes(
+  database: Database,
+  userId: string,
+  scanIds: string[]
+): Promise<Scan[]> {
+  const rows = await database
+    .selectFrom('scans')
+    .select(SCAN_COLUMNS)
+    .where('userId', '=', userId)
+    .where('id', 'in', scanIds)
     .execute();
+  return rows.map((row) => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    countsTowardLimit: row.status === 'done',
+    dishes: [],
+  }));
 }
 
 /** Returns the scans among `scanIds` that belong to `userId`, in no particular order. */
@@ -38,35 +48,11 @@ export async function findScans(
   userId: string,
   scanIds: string[]
 ): Promise<Scan[]> {
-  if (scanIds.length === 0) return [];
-  const rows = await database
-    .selectFrom('scans')
-    .select(SCAN_COLUMNS)
-    .where('userId', '=', userId)
-    .where('id', 'in', scanIds)
-    .execute();
-  const doneScanIds = rows.filter(({ status }) => status === 'done').map(({ id }) => id);
-  const dishRows = await findDishes(database, doneScanIds);
-  return rows.map((row) => ({
-    ...row,
-    createdAt: row.createdAt.toISOString(),
-    countsTowardLimit: row.status === 'done',
-    dishes: dishRows.filter(({ scanId }) => scanId === row.id).map(({ data }) => data),
-  }));
-}
-
-export function findDishSnapshot(
-  database: Database,
-  userId: string,
-  dishId: string
-): Promise<DishSnapshot | undefined> {
-  return database
-    .selectFrom('dishes')
-    .innerJoin('scans', 'scans.id', 'dishes.scanId')
-    .select(['data as dish', 'restaurantName', 'language', 'notices', 'scoredProfile'])
-    .where('dishes.id', '=', dishId)
-    .where('scans.userId', '=', userId)
-    .executeTakeFirst();
+  const scans = await findScansWithoutDishes(database, userId, scanIds);
+  for (const scan of scans.filter(({ status }) => status === 'done')) {
+    scan.dishes = JSON.parse(await getDishesJson(database, scan.id)) as Dish[];
+  }
+  return scans;
 }
 
 /** Returns the id and status of the scan of `userId` that has the given id or idempotency key. */
@@ -136,16 +122,6 @@ export async function finishScan(
     .select('id')
     .execute();
   return finishedRows.length > 0;
-}
-
-export async function insertDishes(database: Database, dishes: Dish[]): Promise<void> {
-  const rows = dishes.map((dish, menuIndex) => ({
-    id: dish.id,
-    scanId: dish.scanId,
-    menuIndex,
-    data: serializeJsonb(dish),
-  }));
-  await database.insertInto('dishes').values(rows).execute();
 }
 
 /** Returns false if `userId` has no such scan. An empty `restaurantName` is stored as null. */

@@ -5,7 +5,8 @@ import { ApiError } from '../http/apiError';
 import { idParamsSchema, NO_CONTENT_RESPONSE, type RoutePlugin } from '../http/routePlugin';
 import { renameRestaurant } from '../sync/scanEdit.service';
 import { deleteScan } from './scan.repository';
-import { cancelScan, pollScan } from './scan.service';
+import { cancelScan } from './scan.service';
+import { pollScan, serializeScan } from './scanPoll.service';
 
 const ACTION_SCHEMA = { params: idParamsSchema, response: NO_CONTENT_RESPONSE };
 
@@ -22,7 +23,14 @@ export const scanRoutes: RoutePlugin = (app, context, done) => {
         response: { 200: scanSchema },
       },
     },
-    ({ userId, params, query }) => pollScan(context, userId, params.id, query.stage)
+    async ({ userId, params, query }, reply) => {
+      const scan = await pollScan(context, userId, params.id, query.stage);
+      const json = await serializeScan(database, scan);
+      return reply
+        .type('application/json; charset=utf-8')
+        .serializer(() => json)
+        .send(scan);
+    }
   );
 
   app.post(

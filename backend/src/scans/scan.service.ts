@@ -1,21 +1,12 @@
-import {
-  DEFAULT_PROFILE,
-  getEffectiveProfile,
-  POLL_INTERVAL_MS,
-  type Scan,
-  type ScanStage,
-} from '@dishvane/core';
+import { DEFAULT_PROFILE, getEffectiveProfile } from '@dishvane/core';
 import { subDays } from 'date-fns/subDays';
 
-import { lockUser } from '../account/account.repository';
 import type { AnalysisInput } from '../analysis/analyzer';
 import { serializeJsonb } from '../database/jsonb';
 import type { Database, DatabaseTransaction } from '../database/schema';
 import { ApiError } from '../http/apiError';
-import type { RouteContext } from '../http/routePlugin';
 import {
   deleteUnsuccessfulScansBefore,
-  findScans,
   findScanState,
   finishScan,
   insertScan,
@@ -44,14 +35,16 @@ export async function precheckScan(database: Database, request: ScanRequest): Pr
   });
 }
 
-/** Stores and enqueues a scan, and returns its id. A known `idempotencyKey` returns the first id. */
+/**
+ * Stores and enqueues a scan, and returns its id. A known `idempotencyKey` returns the first id.
+ * Call it within `withUserLock`.
+ */
 export async function createScan(
   transaction: DatabaseTransaction,
   request: ScanRequest,
   input: AnalysisInput
 ): Promise<string> {
   const { userId, idempotencyKey, now } = request;
-  await lockUser(transaction, userId);
   const repeatedScanId = await findRepeatedScanId(transaction, request);
   if (repeatedScanId) return repeatedScanId;
 
@@ -71,31 +64,6 @@ export async function createScan(
   return scanId;
 }
 
-async function getScan(database: Database, userId: string, scanId: string): Promise<Scan> {
-  const [scan] = await findScans(database, userId, [scanId]);
-  if (!scan) throw new ApiError('not_found');
-  return scan;
-}
-
-/** Returns an analyzing scan after its next change or POLL_INTERVAL_MS, and any other at once. */
-export async function pollScan(
-  { database, scanProgress }: Pick<RouteContext, 'database' | 'scanProgress'>,
-  userId: string,
-  scanId: string,
-  knownStage?: ScanStage
-): Promise<Scan> {
-  // Subscribing before the first read catches a change that commits during that read.
-  const subscription = scanProgress.subscribe(scanId);
-  try {
-    const scan = await getScan(database, userId, scanId);
-    if (scan.status !== 'analyzing' || (knownStage && knownStage !== scan.stage)) return scan;
-    const hasChanged = await subscription.waitForChange(POLL_INTERVAL_MS);
-    return hasChanged ? await getScan(database, userId, scanId) : scan;
-  } finally {
-    subscription.unsubscribe();
-  }
-}
-
 /** Idempotent. Returns false for a scan that is done, which has been counted and stays done. */
 export async function cancelScan(database: Database, userId: string, id: string): Promise<boolean> {
   if (!(await findScanState(database, userId, { id }))) throw new ApiError('not_found');
@@ -105,7 +73,8 @@ export async function cancelScan(database: Database, userId: string, id: string)
 
 /**
  * Returns the id of the scan with `idempotencyKey`. If its upload has not ended yet, stores a
- * cancelled scan under the key, so that the upload starts no analysis.
+ * cancelled scan under the key, so that the upload starts no analysis. Call it within
+ * `withUserLock`.
  */
 export async function reserveIdempotencyKey(
   transaction: DatabaseTransaction,
@@ -113,7 +82,6 @@ export async function reserveIdempotencyKey(
   idempotencyKey: string,
   now: Date
 ): Promise<string> {
-  await lockUser(transaction, userId);
   const repeatedScanId = await findRepeatedScanId(transaction, { userId, idempotencyKey });
   if (repeatedScanId) return repeatedScanId;
   return insertScan(transaction, {

@@ -2,7 +2,8 @@ import type { Account } from '@dishvane/core';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import type { RawBuilder } from 'kysely';
 
-import { getAccount, hasReachedScanLimit } from '../account/account.service';
+import { getAccount } from '../account/account.repository';
+import { hasReachedScanLimit } from '../account/account.service';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/apiError';
 import type { ScanSource } from './scan.tables';

@@ -12,13 +12,14 @@ import {
 import { resolveProfile } from '@dishvane/food-analysis/profile';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 
-import { incrementUsage, lockUser } from '../account/account.repository';
-import { getAccount, hasReachedScanLimit } from '../account/account.service';
+import { getAccount, incrementUsage, lockUser } from '../account/account.repository';
+import { hasReachedScanLimit } from '../account/account.service';
 import { serializeJsonb } from '../database/jsonb';
 import type { Database, DatabaseTransaction } from '../database/schema';
 import { listLikedDishes } from '../feedback/feedback.service';
 import { LIMIT_MESSAGE } from '../http/apiError';
-import { finishScan, insertDishes } from './scan.repository';
+import { insertDishes } from './dish.repository';
+import { finishScan } from './scan.repository';
 import type { ScanRow } from './scan.tables';
 import { enqueueScan, findStalledScans } from './scanQueue.repository';
 

@@ -2,16 +2,13 @@ import { cancelledUploadSchema, createdScanSchema, linkScanRequestSchema } from 
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
 
+import { withUserLock } from '../account/account.service';
 import type { AnalysisInput } from '../analysis/analyzer';
 import { ApiError } from '../http/apiError';
 import type { RoutePlugin } from '../http/routePlugin';
-import {
-  photoFormSchema,
-  readPhotoUpload,
-  UPLOAD_TIMEOUT_MS,
-  UploadMemoryBudget,
-} from './photoUpload';
+import { photoFormSchema, readPhotoUpload, UPLOAD_TIMEOUT_MS } from './photoUpload';
 import { cancelScan, createScan, precheckScan, reserveIdempotencyKey } from './scan.service';
+import { UploadMemoryBudget } from './uploadMemoryBudget';
 
 const LINK_BODY_MESSAGE = 'Send photos as multipart/form-data, or {"source": "link", "url": "…"}.';
 
@@ -59,9 +56,9 @@ export const scanUploadRoutes: RoutePlugin = (app, context, done) => {
           ? { source: 'photo', images: await readPhotoUpload(request, reserveBytes) }
           : parseLinkInput(request.body);
         const admissionRequest = { ...scanRequest, source: input.source, now: clock.now() };
-        return database
-          .transaction()
-          .execute((transaction) => createScan(transaction, admissionRequest, input));
+        return withUserLock(database, userId, (transaction) =>
+          createScan(transaction, admissionRequest, input)
+        );
       });
       return reply.code(202).send({ id });
     }
@@ -79,9 +76,9 @@ export const scanUploadRoutes: RoutePlugin = (app, context, done) => {
     },
     async ({ userId, headers }) => {
       const key = headers['idempotency-key'];
-      const scanId = await database
-        .transaction()
-        .execute((transaction) => reserveIdempotencyKey(transaction, userId, key, clock.now()));
+      const scanId = await withUserLock(database, userId, (transaction) =>
+        reserveIdempotencyKey(transaction, userId, key, clock.now())
+      );
       return { scanId: (await cancelScan(database, userId, scanId)) ? null : scanId };
     }
   );

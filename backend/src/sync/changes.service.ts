@@ -1,6 +1,6 @@
 import type { ChangesPage, CollectionName } from '@dishvane/core';
 
-import { getAccount } from '../account/account.service';
+import { getAccount } from '../account/account.repository';
 import type { Database } from '../database/schema';
 import { listFavorites } from '../favorites/favorite.repository';
 import { listFeedback } from '../feedback/feedback.repository';

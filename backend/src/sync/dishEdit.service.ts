@@ -6,7 +6,7 @@ import type { Database } from '../database/schema';
 import { listFavorites } from '../favorites/favorite.repository';
 import { ApiError } from '../http/apiError';
 import { listOrders } from '../orders/order.repository';
-import { findDishSnapshot } from '../scans/scan.repository';
+import { findDishSnapshot } from '../scans/dish.repository';
 import { commitEdit, type EditDependencies } from './edit.service';
 
 async function findOwnDish(

@@ -2,7 +2,7 @@ import type { EditOfKind, Scan } from '@dishvane/core';
 
 import { serializeJsonb } from '../database/jsonb';
 import type { Database, DatabaseTransaction } from '../database/schema';
-import { insertDishes } from '../scans/scan.repository';
+import { deleteDishes, insertDishes } from '../scans/dish.repository';
 import type { SyncTables } from './sync.tables';
 
 export type RecordRevision = Omit<SyncTables['recordRevisions'], 'userId'>;
@@ -65,6 +65,6 @@ export async function replaceScores(transaction: DatabaseTransaction, scan: Scan
     .set({ scoredProfile: serializeJsonb(scan.scoredProfile) })
     .where('id', '=', scan.id)
     .execute();
-  await transaction.deleteFrom('dishes').where('scanId', '=', scan.id).execute();
+  await deleteDishes(transaction, scan.id);
   await insertDishes(transaction, scan.dishes);
 }

@@ -96,6 +96,15 @@ describe('POST /scans', () => {
     );
   });
 
+  it('is refused at the scan limit before it has ended', async () => {
+    for (let scanCount = 0; scanCount < 3; scanCount += 1) await client.runScan([PHOTO]);
+    const controller = new AbortController();
+    const stalledBody = new ReadableStream({ start: (stream) => stream.enqueue(FORM_HEADER) });
+    expect((await postBody(stalledBody, undefined, controller.signal)).status).toBe(402);
+    controller.abort();
+    expect((await client.postScan(LARGEST_UPLOAD)).status).toBe(402);
+  });
+
   it('refuses uploads beyond the memory budget, and frees it when clients disconnect', async () => {
     const controller = new AbortController();
     const stalledUploads = Array.from({ length: 8 }, () => {

@@ -2,6 +2,7 @@ import { NO_MENU_MESSAGE, SCAN_TIMEOUT_MS, ScanError } from '@dishvane/core';
 import { buildAnalyzedDish } from '@dishvane/core/testing';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { createFakeAnalyzer } from '../../../../dev/analyzer.fake';
 import {
   createErrorResponse,
   createImage,
@@ -148,6 +149,19 @@ describe('a scan', () => {
 });
 
 describe('the long poll', () => {
+  it('returns the same JSON for a scan as a page of changes', async () => {
+    const { scanId, analysis } = await startHeldScan();
+    analysis.finish(await createFakeAnalyzer()(analysis.input));
+    await client.waitForScan(scanId);
+    const { body, headers } = await client.request('GET', `/scans/${scanId}`);
+    expect(body.dishes.length).toBeGreaterThan(1);
+    expect(body).toStrictEqual((await client.fetchBody('GET', '/sync/changes')).scans[scanId]);
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-type': 'application/json; charset=utf-8',
+      'content-encoding': 'gzip',
+    });
+  });
+
   it('serves more waiting clients than the pool has connections', async () => {
     const { scanId } = await startHeldScan();
     const polls = Array.from({ length: 50 }, () => client.request('GET', `/scans/${scanId}`));
