@@ -1,7 +1,7 @@
 // Writes small PDFs for tests and benchmarks. Positions are in points from the top left of A4.
 
-export const PAGE_WIDTH = 595;
-export const PAGE_HEIGHT = 842;
+const PAGE_WIDTH = 595;
+const PAGE_HEIGHT = 842;
 
 const createLatinFont = (name: string) =>
   `<< /Type /Font /Subtype /Type1 /BaseFont /${name} /Encoding /WinAnsiEncoding >>`;
@@ -16,7 +16,7 @@ const FONTS = {
   vertical: createJapaneseFont('V'),
 };
 
-export interface PdfPage {
+interface PdfPage {
   content: string;
   /** The JPEG that `drawImage` paints. */
   image?: { data: Buffer; info: { width: number; height: number } };
