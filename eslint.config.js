@@ -61,7 +61,14 @@ export default defineConfig(
   {
     files: ['frontend/**', 'dev/app/**'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      // React Compiler caches what a render computes, so renders must be pure.
+      'react-hooks/globals': 'error',
+      'react-hooks/immutability': 'error',
+      'react-hooks/purity': 'error',
+    },
   },
   forbidImports(['packages/core/src/**'], {
     ...PURE_PACKAGE,

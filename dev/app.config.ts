@@ -8,6 +8,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   web: { output: 'single', favicon: '../frontend/assets/splash-icon.png' },
 };
 

@@ -92,6 +92,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withAsyncStorageLimit',
   ],
+  experiments: { reactCompiler: true },
   extra: parseSettings(),
 };
 

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, SearchField } from '@/components/base';
@@ -38,14 +38,8 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>) {
   const deleteScan = useScanStore((state) => state.deleteScan);
   const [query, setQuery] = useState('');
   const [isEditing, setIsEditing] = useState(false);
-  const sections = useMemo(
-    () => groupScansByDate(searchScans(summaries, query), today),
-    [summaries, query, today]
-  );
-  const openScan = useCallback(
-    (scanId: string) => navigation.navigate('Results', { scanId }),
-    [navigation]
-  );
+  const sections = groupScansByDate(searchScans(summaries, query), today);
+  const openScan = (scanId: string) => navigation.navigate('Results', { scanId });
 
   const hasScans = summaries.length > 0;
   const editButton = (
