@@ -129,7 +129,7 @@ test('a 402 opens the Paywall, and a purchase returns to the photos', async ({ p
   await expectResults(page);
 });
 
-test('a long menu scrolls to its last dish, and a tab change returns to the top', async ({
+test('a long menu scrolls to its last dish, and another tab starts at its top', async ({
   page,
   diner,
   scripts,
@@ -150,7 +150,9 @@ test('a long menu scrolls to its last dish, and a tab change returns to the top'
   }).toPass({ intervals: [0] });
 
   await selectTab(page, 'Top picks');
-  await expect(page.getByText('Nutrition is an estimate.')).toBeInViewport();
+  await expect(
+    page.getByText('Nutrition is an estimate.').filter({ visible: true })
+  ).toBeInViewport();
   await expect(getButton(page, /, Score /)).toHaveCount(5);
   expect(await getScansUsed(diner)).toBe(2);
 });

@@ -17,7 +17,9 @@ const test = baseTest.extend({
 test('Results renames, searches and filters', async ({ page, createDiner, openResults }) => {
   const diner = await createDiner({ allergens: ['peanuts'] });
   const scan = await openResults(diner, 'thai-kitchen');
-  await expect(page.getByText(/The menu says.+nuts and sesame/)).toHaveCount(1);
+  await expect(
+    page.getByText(/The menu says.+nuts and sesame/).filter({ visible: true })
+  ).toHaveCount(1);
 
   await getButton(page, /Edit restaurant name/).click();
   await page.getByRole('textbox', { name: 'Restaurant name' }).fill(' <b>Baan</b> Thai ');
@@ -45,6 +47,34 @@ test('Results renames, searches and filters', async ({ page, createDiner, openRe
   ).length;
   await getButton(page, `Show ${expectedCount} dishes`).click();
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a tab keeps its scroll offset until the filter changes', async ({
+  page,
+  createDiner,
+  openResults,
+}) => {
+  await openResults(await createDiner({ allergens: ['peanuts'] }), 'thai-kitchen');
+  const lastHeading = page.getByRole('heading', { name: 'Desserts' });
+  await selectTab(page, 'All dishes');
+  await page.getByRole('searchbox').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(lastHeading).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+
+  await selectTab(page, 'Avoid');
+  await expect(getDishCard(page, 'Chicken satay')).toBeInViewport();
+  await selectTab(page, 'All dishes');
+  await expect(lastHeading).toBeInViewport();
+
+  await selectTab(page, 'Avoid');
+  await getButton(page, 'Filter').click();
+  await page.getByRole('switch', { name: 'Hide conflicts' }).click();
+  await getButton(page, /^Show \d/).click();
+  await selectTab(page, 'All dishes');
+  await expect(page.getByRole('searchbox')).toBeInViewport();
+  await expect(getDishCard(page, 'Chicken satay')).toBeHidden();
 });
 
 test('a premium diner sees combinations within the calorie target', async ({

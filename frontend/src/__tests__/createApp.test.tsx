@@ -123,7 +123,9 @@ test('the screens render on React Native, from sign-in to sign-out', async () =>
   for (const label of ['Next', 'Next', 'Next', 'Finish']) await pressControl(label);
 
   for (const label of ['Open camera', 'Choose from library', 'Analyze']) await pressControl(label);
-  await pressControl(/^Grilled Salmon, Score/);
+  await pressControl(/^All dishes/, 'tab');
+  // The queries also find the card in the hidden Top picks tab.
+  await userEvent.press(screen.getAllByRole('button', { name: /^Grilled Salmon, Score/ }).at(-1));
   await pressControl('Favorite', 'checkbox');
   await pressControl('Add to My Orders');
   await pressControl('In My Orders');

@@ -5,8 +5,8 @@ export function getRecycledRowKey(_item: unknown, index: number): string {
   return String(index);
 }
 
-/** Returns the item that a recycled row shows. Below the first screen, it changes after the frame. */
-export function useRecycledItem<Item>(item: Item, isOnFirstScreen: boolean): Item {
+/** Returns the item that a recycled row shows. Unless `isVisible`, it changes after the frame. */
+export function useRecycledItem<Item>(item: Item, isVisible: boolean): Item {
   const deferredItem = useDeferredValue(item);
-  return isOnFirstScreen ? item : deferredItem;
+  return isVisible ? item : deferredItem;
 }

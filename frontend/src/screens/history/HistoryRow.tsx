@@ -10,7 +10,8 @@ import { useStyles, type Theme } from '@/theme';
 
 import { SwipeToDelete } from './SwipeToDelete';
 
-const ROWS_PER_SCREEN = 6;
+/** The rows that show above the keyboard. */
+const UNCOVERED_ROW_COUNT = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface HistoryRowProps {
@@ -57,7 +58,7 @@ const DeletableScanRow = memo(function DeletableScanRow({
 
 export function HistoryRow({ summary, index, ...props }: HistoryRowProps & { index: number }) {
   return (
-    <DeletableScanRow summary={useRecycledItem(summary, index < ROWS_PER_SCREEN)} {...props} />
+    <DeletableScanRow summary={useRecycledItem(summary, index < UNCOVERED_ROW_COUNT)} {...props} />
   );
 }
 

@@ -1,21 +1,23 @@
 import type { Dish } from '@dishvane/core';
-import { memo, useCallback, type Ref } from 'react';
-import { FlatList, StyleSheet, type FlatListProps, type ListRenderItem } from 'react-native';
+import { memo, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { Text } from '@/components/base';
 import { DishCard } from '@/components/dish/DishCard';
 import { getRecycledRowKey, useRecycledItem } from '@/hooks/useRecycledItem';
 import { useStyles, type Theme } from '@/theme';
 
-import type { ResultRow } from './resultRows';
+import type { DishFilter, ResultRow } from './resultRows';
 
 /** The cards that fill a phone's screen. */
 const ROWS_PER_SCREEN = 4;
+/** The cards that show above the keyboard or the Filter sheet. */
+const UNCOVERED_ROW_COUNT = 2;
 /** In screen heights. */
 const RENDER_WINDOW_SIZE = 5;
 
 interface CardOptions {
-  showsTips: boolean;
+  showsTips?: boolean;
   onDishPress: (dish: Dish) => void;
 }
 
@@ -26,14 +28,16 @@ const DishListRow = memo(function DishListRow({
   onDishPress,
 }: CardOptions & { item: ResultRow; index: number }) {
   const styles = useStyles(createStyles);
-  // A heading can precede the cards of the first screen.
-  const row = useRecycledItem(item, index <= ROWS_PER_SCREEN);
-  return typeof row === 'string' ? (
-    <Text role="heading" variant="heading" style={styles.sectionHeading}>
-      {row}
-    </Text>
-  ) : (
-    <DishCard dish={row} showsTips={showsTips} onPress={onDishPress} style={styles.card} />
+  const { dish, heading } = useRecycledItem(item, index < UNCOVERED_ROW_COUNT);
+  return (
+    <>
+      {heading !== undefined && (
+        <Text role="heading" variant="heading" style={styles.sectionHeading}>
+          {heading}
+        </Text>
+      )}
+      <DishCard dish={dish} showsTips={showsTips} onPress={onDishPress} style={styles.card} />
+    </>
   );
 });
 
@@ -44,21 +48,28 @@ interface DishListProps
       FlatListProps<ResultRow>,
       'data' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent'
     > {
-  ref: Ref<FlatList<ResultRow>>;
+  /** The list returns to its top when this changes. */
+  filter: DishFilter;
 }
 
-export function DishList({ showsTips, onDishPress, ...listProps }: DishListProps) {
+export function DishList({ showsTips, onDishPress, filter, ...listProps }: DishListProps) {
   const styles = useStyles(createStyles);
-  const renderRow = useCallback<ListRenderItem<ResultRow>>(
-    ({ item, index }) => (
-      <DishListRow item={item} index={index} showsTips={showsTips} onDishPress={onDishPress} />
-    ),
-    [showsTips, onDishPress]
-  );
+  const listRef = useRef<FlatList<ResultRow>>(null);
+  const shownFilterRef = useRef(filter);
+
+  // Effects also run when a hidden tab is shown again, which must keep its scroll offset.
+  useEffect(() => {
+    if (shownFilterRef.current === filter) return;
+    shownFilterRef.current = filter;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
 
   return (
     <FlatList
-      renderItem={renderRow}
+      ref={listRef}
+      renderItem={({ item, index }) => (
+        <DishListRow item={item} index={index} showsTips={showsTips} onDishPress={onDishPress} />
+      )}
       keyExtractor={getRecycledRowKey}
       initialNumToRender={ROWS_PER_SCREEN}
       maxToRenderPerBatch={ROWS_PER_SCREEN}

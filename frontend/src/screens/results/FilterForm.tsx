@@ -14,7 +14,7 @@ const MAX_KCAL_OPTIONS = [null, 400, 500, 600, 800, 1000];
 interface FilterFormProps {
   filter: DishFilter;
   matchCount: number;
-  onChange: (filter: DishFilter) => void;
+  onChange: (changes: Partial<DishFilter>) => void;
 }
 
 /** The content of the Filter sheet. Changes apply at once, behind the sheet. */
@@ -46,7 +46,7 @@ export function FilterForm({ filter, matchCount, onChange }: FilterFormProps) {
         <Switch
           aria-label="Hide conflicts"
           value={filter.hidesConflicts}
-          onValueChange={(hidesConflicts) => onChange({ ...filter, hidesConflicts })}
+          onValueChange={(hidesConflicts) => onChange({ hidesConflicts })}
         />
       </View>
       <Text variant="button">Maximum calories</Text>
@@ -57,7 +57,7 @@ export function FilterForm({ filter, matchCount, onChange }: FilterFormProps) {
             role="radio"
             label={maxKcal === null ? 'Any' : `${formatInteger(maxKcal)} kcal`}
             selected={filter.maxKcal === maxKcal}
-            onPress={() => onChange({ ...filter, maxKcal })}
+            onPress={() => onChange({ maxKcal })}
           />
         ))}
       </ChipGroup>

@@ -1,28 +1,22 @@
-import type { Dish, Scan } from '@dishvane/core';
+import type { Scan } from '@dishvane/core';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View, type FlatList } from 'react-native';
+import { Activity, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button, Notice, SearchField, SegmentedTabs } from '@/components/base';
-import { Deferred, Screen, ScreenHeader } from '@/components/layout';
+import { Button, SegmentedTabs } from '@/components/base';
+import { Screen, ScreenHeader } from '@/components/layout';
 import { useStyles, type Theme } from '@/theme';
 
-import { Combinations } from './Combinations';
-import { DishList } from './DishList';
-import { EmptyResults } from './EmptyResults';
 import { FilterForm } from './FilterForm';
 import { RestaurantTitle } from './RestaurantTitle';
+import { ResultPanel } from './ResultPanel';
 import {
   countActiveFilters,
-  createSectionRows,
   EMPTY_FILTER,
   groupDishesByTab,
-  searchDishes,
   type DishFilter,
-  type ResultRow,
   type ResultTab,
 } from './resultRows';
-import { ScanNotices } from './ScanNotices';
 import { Sheet } from './Sheet';
 
 const TAB_LABELS: [ResultTab, string][] = [
@@ -34,40 +28,22 @@ const TAB_LABELS: [ResultTab, string][] = [
 export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateScores: boolean }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const listRef = useRef<FlatList<ResultRow>>(null);
-  const [tab, setTab] = useState<ResultTab>('topPicks');
+  const [selectedTab, setSelectedTab] = useState<ResultTab>('topPicks');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const [query, setQuery] = useState('');
   const activeFilterCount = countActiveFilters(filter);
+  const dishesByTab = groupDishesByTab(scan, filter);
 
-  const dishesByTab = useMemo(() => groupDishesByTab(scan, filter), [scan, filter]);
-  const showsNearest = tab === 'topPicks' && dishesByTab.nearest.length > 0;
-  const rows = useMemo(
-    () =>
-      tab === 'all'
-        ? createSectionRows(searchDishes(dishesByTab.all, query))
-        : dishesByTab[showsNearest ? 'nearest' : tab],
-    [dishesByTab, query, showsNearest, tab]
-  );
-
-  const openDish = useCallback(
-    ({ id, scanId }: Dish) => navigation.navigate('DishDetail', { dishId: id, scanId }),
-    [navigation]
-  );
-  const closeFilter = useCallback(() => setIsFilterOpen(false), []);
   const openFilter = () => {
     Keyboard.dismiss();
     setIsFilterOpen(true);
   };
-  const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  const changeTab = (nextTab: ResultTab) => {
-    scrollToTop();
-    setTab(nextTab);
-  };
-  const changeFilter = (nextFilter: DishFilter) => {
-    scrollToTop();
-    setFilter(nextFilter);
+  const closeFilter = () => setIsFilterOpen(false);
+  const changeFilter = (changes: Partial<DishFilter>) =>
+    setFilter((previousFilter) => ({ ...previousFilter, ...changes }));
+  const selectTab = (tab: ResultTab) => {
+    Keyboard.dismiss();
+    setSelectedTab(tab);
   };
 
   const header = (
@@ -93,60 +69,30 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
             value,
             label: `${label} ${dishesByTab[value].length}`,
           }))}
-          value={tab}
-          onChange={changeTab}
+          value={selectedTab}
+          onChange={selectTab}
         />
       </View>
-    </>
-  );
-
-  const listHeader = (
-    <>
-      <ScanNotices scan={scan} canUpdateScores={canUpdateScores} />
-      {tab === 'all' && (
-        <SearchField label="Search this menu" value={query} onChangeText={setQuery} />
-      )}
-      {showsNearest && (
-        <Notice
-          tone="primary"
-          title={
-            activeFilterCount > 0 ? 'No top meal matches your filter' : 'No full meal is a top pick'
-          }
-          message="These dishes come closest."
-        />
-      )}
     </>
   );
 
   return (
     <View style={styles.container}>
       <Screen header={header} scrollable={false}>
-        <DishList
-          ref={listRef}
-          data={rows}
-          showsTips={showsNearest}
-          onDishPress={openDish}
-          ListHeaderComponent={listHeader}
-          ListEmptyComponent={
-            <EmptyResults
+        {TAB_LABELS.map(([tab]) => (
+          // A hidden tab renders in the background and keeps its scroll offset and search.
+          <Activity key={tab} mode={tab === selectedTab ? 'visible' : 'hidden'}>
+            <ResultPanel
               tab={tab}
-              isFiltered={activeFilterCount > 0}
-              onResetFilter={() => setFilter(EMPTY_FILTER)}
-              onShowAll={() => setTab('all')}
+              scan={scan}
+              filter={filter}
+              dishesByTab={dishesByTab}
+              canUpdateScores={canUpdateScores}
+              onFilterChange={changeFilter}
+              onTabChange={selectTab}
             />
-          }
-          ListFooterComponent={
-            tab === 'topPicks' && dishesByTab.topPicks.length > 0 ? (
-              <Deferred>
-                <Combinations
-                  dishes={dishesByTab.all}
-                  profile={scan.scoredProfile}
-                  onDishPress={openDish}
-                />
-              </Deferred>
-            ) : null
-          }
-        />
+          </Activity>
+        ))}
       </Screen>
       {isFilterOpen && (
         <Sheet label="Filter" onClose={closeFilter}>

@@ -13,8 +13,12 @@ import { formatMenuName } from '@/components/dish/formatMenuName';
 import { createSearchText } from '@/services/offline/searchText';
 
 export type ResultTab = 'topPicks' | 'all' | 'avoid';
-/** A dish, or the heading of a section. */
-export type ResultRow = Dish | string;
+
+export interface ResultRow {
+  dish: Dish;
+  /** Set on the first dish of a section. */
+  heading?: string;
+}
 
 export interface DishFilter {
   hidesConflicts: boolean;
@@ -36,11 +40,10 @@ function matchesFilter(dish: Dish, { hidesConflicts, maxKcal }: DishFilter): boo
   );
 }
 
-/** Returns the dishes of each tab. `nearest` replaces `topPicks` when that is empty. */
-export function groupDishesByTab(
-  { dishes, scoredProfile }: Scan,
-  filter: DishFilter
-): Record<ResultTab | 'nearest', Dish[]> {
+/** `nearest` replaces `topPicks` when that is empty. */
+export type DishesByTab = Record<ResultTab | 'nearest', Dish[]>;
+
+export function groupDishesByTab({ dishes, scoredProfile }: Scan, filter: DishFilter): DishesByTab {
   const isVisible = (dish: Dish) => matchesFilter(dish, filter);
   const all = dishes.filter(isVisible);
   const topPicks = selectTopPicks(dishes, isVisible);
@@ -72,11 +75,10 @@ export function searchDishes(dishes: Dish[], query: string): Dish[] {
 /** Returns the sections in menu order, each with its dishes best first. */
 export function createSectionRows(dishes: Dish[]): ResultRow[] {
   const sections = [...new Set(dishes.map(({ section }) => section))];
-  return sections.flatMap((section, index) => {
-    const heading = section ?? (index > 0 ? 'Other dishes' : null);
-    return [
-      ...(heading === null ? [] : [formatMenuName(heading)]),
-      ...sortByRank(dishes.filter((dish) => dish.section === section)),
-    ];
+  return sections.flatMap((section, sectionIndex) => {
+    const heading = formatMenuName(section ?? (sectionIndex > 0 ? 'Other dishes' : ''));
+    return sortByRank(dishes.filter((dish) => dish.section === section)).map((dish, index) =>
+      index === 0 && heading !== '' ? { dish, heading } : { dish }
+    );
   });
 }
