@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 
 import type { ScanSummary } from './scanStore';
-import { useScanStore } from './StoreProvider';
+import { useScanStore, useSyncStore } from './StoreProvider';
 
 /**
  * Returns the scans, newest first. A new scan shifts every row of the covered lists, so it is added
@@ -10,6 +10,7 @@ import { useScanStore } from './StoreProvider';
 export function useScanSummaries(): ScanSummary[] {
   const summaries = useScanStore((state) => state.summaries);
   const previousSummaries = useDeferredValue(summaries);
-  const hasNewScan = previousSummaries.length > 0 && summaries.length > previousSummaries.length;
+  const hadCompletedSync = useDeferredValue(useSyncStore((state) => state.hasCompletedSync));
+  const hasNewScan = hadCompletedSync && summaries.length > previousSummaries.length;
   return hasNewScan ? previousSummaries : summaries;
 }

@@ -44,7 +44,7 @@ export function mergeRecords<Value>(
 
 /** Returns `previous` if `next` has the same JSON, so that selectors see no change. */
 export function reuseIfEqual<Value>(previous: Value, next: Value): Value {
-  return JSON.stringify(previous) === JSON.stringify(next) ? previous : next;
+  return previous === next || JSON.stringify(previous) === JSON.stringify(next) ? previous : next;
 }
 
 export function applyChanges(data: AccountData, changes: AccountChanges): AccountData {

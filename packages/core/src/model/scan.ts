@@ -10,7 +10,7 @@ export const MAX_IMAGE_PIXELS = 50_000_000;
 export const SCAN_TIMEOUT_MS = 60_000;
 export const POLL_INTERVAL_MS = 2000;
 
-export const scanStatusSchema = z.enum(['pending', 'analyzing', 'done', 'failed', 'cancelled']);
+const scanStatusSchema = z.enum(['pending', 'analyzing', 'done', 'failed', 'cancelled']);
 
 /** Progress of a scan whose status is `analyzing`. */
 export const scanStageSchema = z.enum(['queued', 'reading', 'matching']);
@@ -62,6 +62,6 @@ export const scanSchema = z.object({
   /** The effective profile that `dishes` were scored with. */
   scoredProfile: profileFieldsSchema,
   /** In menu order; `rank` gives the recommended order. Empty until the scan is done. */
-  dishes: z.array(dishSchema),
+  dishes: z.array(z.compile(dishSchema)),
 });
 export type Scan = z.infer<typeof scanSchema>;

@@ -20,7 +20,7 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 export const usageSchema = z.object({ periodStart: z.iso.date(), scansUsed: z.int().min(0) });
-export type Usage = z.infer<typeof usageSchema>;
+type Usage = z.infer<typeof usageSchema>;
 
 /** Returns the first day of the UTC calendar month that contains `now`, as YYYY-MM-DD. */
 export function getPeriodStart(now: Date): string {
