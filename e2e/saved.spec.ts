@@ -86,6 +86,8 @@ test('an order is added by hand, edited and removed', async ({ page, createDiner
   await getButton(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Corner Café' })).toBeVisible();
 
+  await selectTab(page, 'Home');
+  await selectTab(page, 'Saved');
   await getButton(page, 'Edit Lentil soup').click();
   await page.getByRole('textbox', { name: 'Note' }).fill('x'.repeat(201));
   await expect(page.getByText('Use 200 characters or fewer.')).toBeVisible();

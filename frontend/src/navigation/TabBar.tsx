@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import { selectionAsync } from 'expo-haptics';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,10 +20,10 @@ const TAB_ICONS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles(createStyles);
 
-  function selectTab({ key, name }: { key: string; name: string }) {
+  function selectTab({ key, name, params }: Route<string>) {
     void selectionAsync();
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    if (!event.defaultPrevented) navigation.navigate(name);
+    if (!event.defaultPrevented) navigation.navigate(name, params);
   }
 
   return (

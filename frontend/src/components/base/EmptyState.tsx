@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useStyles, type Theme } from '@/theme';
 
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+
+/** The window height, at a font scale of 1, below which the buttons need the icon's space. */
+const MIN_HEIGHT_FOR_ICON = 600;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -17,9 +20,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   const styles = useStyles(createStyles);
+  const { height, fontScale } = useWindowDimensions();
+  const showsIcon = !children || height / fontScale >= MIN_HEIGHT_FOR_ICON;
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} size={64} />
+      {showsIcon && <IconTile icon={icon} size={64} />}
       <Text role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </Text>

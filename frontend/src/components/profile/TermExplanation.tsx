@@ -6,8 +6,10 @@ import { Text } from '@/components/base';
 
 /** Says how the free text `term` was understood, and which of its words were not. */
 export const TermExplanation = memo(function TermExplanation({ term }: { term: string }) {
-  const { understoodNames, coveredNames, literals } = describeTerm(term);
-  const meaning = formatList(understoodNames);
+  const { understoodNames, coveredNames, exemptNames, literals } = describeTerm(term);
+  const meaning = [formatList(understoodNames), formatList(exemptNames)]
+    .filter(Boolean)
+    .join(' except ');
   const isVerbatim = foldText(meaning) === foldText(term);
   const coverage = coveredNames.length > 0 && `also covers foods like ${formatList(coveredNames)}`;
   const unknownText = formatList(literals.map((literal) => `“${literal}”`)) || `“${term}”`;

@@ -68,6 +68,7 @@ const createStyles = ({ colors, spacing }: Theme) =>
       flexWrap: 'wrap',
       alignItems: 'center',
       columnGap: spacing.sm,
+      rowGap: spacing.xs,
     },
     explanation: { flexGrow: 1, flexBasis: 160 },
   });

@@ -13,7 +13,7 @@ export function findQuoteContext(
   if (!source) return { prefix: '', suffix: '' };
   const startIndex = source.indexOf(menuText);
   const prefix = source.slice(0, startIndex);
-  const suffix = source.slice(startIndex + menuText.length);
+  const suffix = source.slice(startIndex + menuText.length).replace(/[.。]$/, '');
   return {
     prefix:
       prefix.length > CONTEXT_LENGTH
