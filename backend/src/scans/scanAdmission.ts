@@ -17,8 +17,8 @@ import { countWorkers } from './workerCapacity.repository';
 const PREMIUM_PRIORITY_MS = 15_000;
 /** With PREMIUM_PRIORITY_MS added, it leaves 10 of a scan's 60 seconds for the analysis. */
 const MAX_QUEUE_WAIT_MS = 35_000;
-/** A table's burst is admitted whatever the estimate, since even one core reads it in time. */
-const MIN_QUEUE_PAGE_COUNT = 20;
+/** A short queue, such as one table's burst, reserves no time for premium scans to overtake it. */
+const SHORT_QUEUE_PAGE_COUNT = 20;
 /** Applies while no worker is running, so that scans are still accepted during a restart. */
 const FALLBACK_PAGES_PER_SECOND = 1;
 /** Longer than a restart. After this time without a worker, new scans are refused. */
@@ -48,7 +48,7 @@ async function assertRecentWorker(
  * Returns the `queuedAt` of a new scan, and the account that it was admitted for.
  *
  * @throws ApiError `limit_reached`; `service_unavailable` if no worker is expected; `server_busy`
- * if the scan would not start within MAX_QUEUE_WAIT_MS.
+ * if the scan would not start in time.
  */
 export async function admitScan(
   database: Database,
@@ -62,7 +62,8 @@ export async function admitScan(
   const { pageCount, pagesPerSecond } = await getQueueLoad(database, source, queuedAt);
   if (pagesPerSecond === null) await assertRecentWorker(database, request);
   const expectedWaitMs = (1000 * pageCount) / (pagesPerSecond ?? FALLBACK_PAGES_PER_SECOND);
-  if (pageCount >= MIN_QUEUE_PAGE_COUNT && expectedWaitMs > MAX_QUEUE_WAIT_MS) {
+  const extraWaitMs = pageCount < SHORT_QUEUE_PAGE_COUNT ? PREMIUM_PRIORITY_MS : 0;
+  if (expectedWaitMs > MAX_QUEUE_WAIT_MS + extraWaitMs) {
     throw new ApiError('server_busy', { retryAfterMs: expectedWaitMs - MAX_QUEUE_WAIT_MS / 2 });
   }
   return { account, queuedAt };

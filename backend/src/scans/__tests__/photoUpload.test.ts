@@ -97,6 +97,7 @@ describe('POST /scans', () => {
   });
 
   it('is refused at the scan limit before it has ended', async () => {
+    client = await server.signIn();
     for (let scanCount = 0; scanCount < 3; scanCount += 1) await client.runScan([PHOTO]);
     const controller = new AbortController();
     const stalledBody = new ReadableStream({ start: (stream) => stream.enqueue(FORM_HEADER) });
