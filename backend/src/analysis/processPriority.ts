@@ -3,6 +3,8 @@ import { constants, getPriority, setPriority } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const NICE_INCREMENT = 5;
+/** A session yields to every other program, so a higher value lets scans time out beside them. */
+const SESSION_NICE_VALUE = 3;
 /** Linux allows unprivileged processes one change of an autogroup per 100 ms in total. */
 const AUTOGROUP_RETRY_DELAY_MS = 100;
 
@@ -12,7 +14,7 @@ const AUTOGROUP_RETRY_DELAY_MS = 100;
  */
 async function lowerSessionPriority(): Promise<void> {
   try {
-    await writeFile('/proc/self/autogroup', String(NICE_INCREMENT));
+    await writeFile('/proc/self/autogroup', String(SESSION_NICE_VALUE));
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code !== 'EAGAIN') return;
     await sleep(AUTOGROUP_RETRY_DELAY_MS);
