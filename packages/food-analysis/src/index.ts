@@ -1,7 +1,2 @@
 export { analyzeDish, analyzeMenu } from './analyzeDish';
-export {
-  findAllergensInText,
-  getFoodTextFeatures,
-  isKnownWord,
-  type FoodTextFeatures,
-} from './textFeatures';
+export { findAllergensInText, getFoodTextFeatures, isKnownWord } from './textFeatures';

@@ -9,7 +9,7 @@ import { createKey, tokenizeText } from './matching/tokenize';
 import { memoizeByKey } from './memoize';
 import { MAX_FIELD_LENGTH, readWords, type Word } from './parsing/words';
 
-export interface FoodTextFeatures {
+interface FoodTextFeatures {
   /** The share of the letters, from 0 to 1, in names of foods and in words that describe food. */
   foodCoverage: number;
   /** The share of the letters in any known word, ordinary menu prose included. */

@@ -17,11 +17,11 @@ import { computeLogisticGradient, trainNetwork, type TrainingOptions } from './t
 const MAX_DECLARED_ALLERGEN_COUNT = 9;
 
 const OPTIONS: TrainingOptions = {
-  hiddenCount: 48,
-  epochCount: 20,
+  hiddenCount: 64,
+  epochCount: 24,
   learningRate: 0.03,
   weightDecay: 0.05,
-  dropout: { input: 0.5, hidden: 0.45 },
+  dropout: { input: 0.5, hidden: 0.5 },
   hasRestaurantInput: true,
   getGradient: computeLogisticGradient,
 };

@@ -23,11 +23,11 @@ import { computeLogisticGradient, trainNetwork, type TrainingOptions } from './t
 /** Log errors beyond this size count linearly (Huber loss), so the fit tends to the median. */
 const HUBER_DELTA = 0.15;
 /** The share of training rows whose range is no wider than usual; it must exceed a half. */
-const USUAL_RANGE_SHARE = 0.57;
+const USUAL_RANGE_SHARE = 0.54;
 
 const CORRECTION_OPTIONS: TrainingOptions = {
   hiddenCount: 48,
-  epochCount: 20,
+  epochCount: 40,
   learningRate: 0.01,
   weightDecay: 0.5,
   dropout: { input: 0.35, hidden: 0.2 },

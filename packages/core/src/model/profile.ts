@@ -34,7 +34,7 @@ const MAX_DISLIKE_COUNT = 3000;
 const termSchema = createUserTextSchema(MAX_TERM_LENGTH).min(1);
 
 const CALORIE_TARGET_MESSAGE = 'Enter a whole number from 800 to 5,000.';
-export const calorieTargetSchema = z
+const calorieTargetSchema = z
   .int(CALORIE_TARGET_MESSAGE)
   .min(800, CALORIE_TARGET_MESSAGE)
   .max(5000, CALORIE_TARGET_MESSAGE);

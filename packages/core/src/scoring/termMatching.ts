@@ -5,7 +5,7 @@ import type { ResolvedTerm } from '../model/profile';
 import { foldText } from '../text/foldText';
 import { capitalize } from '../text/sentences';
 
-export type TermMatch = Pick<Exclusion, 'foodName' | 'level' | 'menuText' | 'explanation'>;
+type TermMatch = Pick<Exclusion, 'foodName' | 'level' | 'menuText' | 'explanation'>;
 
 const LEVEL_VERBS: Record<FindingLevel, string> = {
   stated: 'has',

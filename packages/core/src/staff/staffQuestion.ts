@@ -17,7 +17,7 @@ interface StaffPhrases extends Record<Exclude<DietStyle, 'balanced'>, string> {
   ingredientQuestion: string;
 }
 
-export type FoodNameLookup = (foodId: string, language: LanguageCode) => string;
+type FoodNameLookup = (foodId: string, language: LanguageCode) => string;
 
 const STAFF_PHRASES: Record<LanguageCode, StaffPhrases> = staffPhrases;
 

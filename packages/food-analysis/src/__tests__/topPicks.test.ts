@@ -30,6 +30,8 @@ describe('a dish that is only partly understood', () => {
     ['en', 'Gniued cuttlefish'],
     ['en', 'Grilled chicken | | Zxqorbs'],
     ['en', 'Chicken'],
+    ['es', 'Coliflor al pastor'],
+    ['en', 'House favourite | served with coleslaw'],
     ['en', 'Jerk chicken meal'],
     ['en', 'Teriyaki chicken | | Lunch specials'],
     ['en', 'Marinated olives | | Mains'],
@@ -49,6 +51,10 @@ describe('a dish that is only partly understood', () => {
     expect(selectTopPicks([scoreLine('en', line)])).toHaveLength(1);
   });
 
+  it('includes a vegetable under the name of a meat dish', () => {
+    expect(scoreLine('en', 'Collard greens | | Prime rib').analysis.isIncomplete).toBe(true);
+  });
+
   it('keeps desserts from becoming the meal', () => {
     const dishes = scoreMenu('fr', ['Menu du midi | 1 produit et 1 eau', 'Glace']);
     expect(selectTopPicks(dishes)).toEqual([]);
@@ -59,6 +65,8 @@ describe('keto', () => {
   it.each([
     ['en', 'Cheese omelet | | Omelets served with toast and home fries'],
     ['en', 'Ribeye | | Steaks with fries'],
+    ['en', 'Plain steak | on an Italian roll'],
+    ['en', 'Beef slider'],
     ['en', 'BBQ chicken & coleslaw | | Sandwiches'],
     ['en', 'Chicken sandwich | brioche bun, mayo, lettuce. 400 cal'],
     ['de', 'Hähnchen Tasche | Zaziki | Im Brot & Gerollt'],
@@ -91,6 +99,8 @@ describe('a vegan', () => {
     ['zh', '蒜蓉西兰花'],
     ['vi', 'Rau luộc'],
     ['en', 'Spinach | | Sides'],
+    ['en', 'Chana masala'],
+    ['en', 'Grilled cauliflower with herb sauce'],
   ])('has to ask about %s %s', (language, line) => {
     expect(getVerdictLabel(scoreLine(language, line, VEGAN))).toBe('Ask staff');
   });
@@ -111,6 +121,19 @@ describe('a vegan', () => {
 describe('portions', () => {
   it('does not shrink a main to the weight of one of its parts', () => {
     expect(scoreLine('es', 'Quesadilla | 30 g').kcalMin).toBeGreaterThan(300);
+  });
+
+  it('counts the unprinted oil of a main without a recipe', () => {
+    const { analysis } = scoreLine('it', 'Linguine | pomodoro, aglio');
+    expect(analysis.ingredients).toContainEqual(
+      expect.objectContaining({ id: 'vegetable_oil', weightG: 15 })
+    );
+  });
+
+  it('scales a sandwich by its length', () => {
+    const getPortionG = (length) =>
+      scoreLine('de', `Sandwich | Salami, ${length} cm`).analysis.nutrition.portionG;
+    expect(getPortionG(30) / getPortionG(15)).toBeCloseTo(2, 1);
   });
 
   it('gives plain rice nothing of its heading', () => {

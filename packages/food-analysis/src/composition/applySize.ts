@@ -10,15 +10,16 @@ import { flattenParts, getWeightG, scaleParts, setWeightG, type Part } from './p
 /** Menus give the raw weight of meat and fish. */
 const COOKED_WEIGHT_SHARE = 0.78;
 const STANDARD_PIZZA_DIAMETER_CM = 30;
+const STANDARD_SANDWICH_LENGTH_CM = 20;
 const MIN_SCALE = 0.1;
 const MAX_SCALE = 6;
 /** The size of a main dish when it is served as another course. */
 const COURSE_SIZE_FACTORS: Partial<Record<Course, number>> = { starter: 0.65, side: 0.6 };
 /** A printed weight below this share of the usual portion is that of the meat or of one piece. */
 const MIN_DISH_WEIGHT_SHARES: Partial<Record<Course, number>> = { main: 0.6, starter: 0.25 };
-/** The singular of a dish whose usual portion is two or three pieces. */
-const SINGLE_PIECE_PATTERN = /(?:slider|taco|taquito|flauta|enchilada)$/;
-const SINGLE_PIECE_SIZE_FACTOR = 0.55;
+/** The singular of a dish whose usual portion is several pieces. */
+const SINGLE_PIECE_PATTERN = /slider$/;
+const SINGLE_PIECE_SIZE_FACTOR = 0.65;
 const PIECE_WEIGHTS_G = {
   chicken_wing: 35,
   chicken_leg: 90,
@@ -75,6 +76,8 @@ function applyQuantity(
   else if (weightG && !isPartWeight) scaleDish(weightG / (dishWeightG || weightG));
   else if (diameterCm && isKindOf(head.food, 'pizza')) {
     scaleDish((diameterCm / STANDARD_PIZZA_DIAMETER_CM) ** 2);
+  } else if (diameterCm && isKindOf(head.food, 'sandwich')) {
+    scaleDish(diameterCm / STANDARD_SANDWICH_LENGTH_CM);
   } else if (pieceCount && pieceWeightG) {
     const countedParts = parts.filter((part) => part.mention?.isInTitle ?? true);
     const factor = (pieceCount * pieceWeightG) / (getWeightG(head) || pieceWeightG);

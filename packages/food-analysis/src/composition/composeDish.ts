@@ -15,10 +15,12 @@ import {
   getImpliedCuisine,
   listCompanionParts,
   listCuisineParts,
+  listOtherSenseParts,
   listSectionParts,
 } from './contextParts';
+import { listCookingFatParts } from './cookingFat';
 import { getServedCourse, getUsualCourse } from './course';
-import { listHabitParts } from './kitchenHabits';
+import { listHabitParts } from './habits/listHabitParts';
 import { listLeaves, type Leaf } from './leaves';
 import { listMentions, type Mention } from './mentions';
 import type { Part } from './parts';
@@ -114,6 +116,7 @@ export function composeParsedItem(
   const contextParts = [
     ...listCuisineParts(impliedCuisine, item.name),
     ...listCompanionParts(head),
+    ...listOtherSenseParts(mentions),
     ...listSectionParts(parsed, phrases, head),
     ...(menu.possibleBase ? [createPossibleBase(menu.possibleBase, 'sibling', item.name)] : []),
     ...listHabitParts(head, [...printedParts, ...additions], {
@@ -131,6 +134,7 @@ export function composeParsedItem(
 
   const usualCourse = getUsualCourse(head ? parts : []);
   const course = getServedCourse(usualCourse, head && parts[0], parsed.phrases);
+  if (head && course === 'main') parts.push(...listCookingFatParts(parts, methods));
   const quantity = parseQuantity(item, parsed.phrases);
   applySize(
     parts,

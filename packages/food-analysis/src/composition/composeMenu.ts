@@ -5,11 +5,12 @@ import { hasBase } from '../knowledge/contents';
 import { getFood, hasRole, isKindOf, type Food } from '../knowledge/foods';
 import { memoizeByKey } from '../memoize';
 import { composeDish, composeParsedItem, type ComposedDish } from './composeDish';
-import { SOUTHEAST_ASIAN_CUISINES } from './kitchenHabits';
+import { SOUTHEAST_ASIAN_CUISINES } from './habits/kitchenHabit';
 import { lacksOwnDish, listWords } from './recognition';
 
 /** Dishes that menus list by a title and toppings alone. */
 const BASE_DISH_IDS = ['pizza', 'burger', 'sandwich', 'wrap', 'taco', 'pancake', 'sushi'];
+const SAUSAGE_IDS = ['sausage', 'beef_sausage', 'chicken_sausage'];
 const MIN_EVIDENCE_COUNT = 2;
 /** The least share of a heading's items, and of those with a base, that must be the base dish. */
 const MIN_BASE_SHARES = { ofItems: 0.125, ofBasedDishes: 0.5 };
@@ -120,7 +121,7 @@ export function composeMenu(
     }
     // Where hot dogs are sold, a sausage may come in a bun too.
     const bun =
-      hasHotDogs && head && isKindOf(head.food, 'sausage') ? getFood('hot_dog') : undefined;
+      hasHotDogs && head && isKindOf(head.food, ...SAUSAGE_IDS) ? getFood('hot_dog') : undefined;
     const menu = { cuisine, possibleBase: possibleBase ?? bun, hasMixedSection };
     return (cuisine ?? menu.possibleBase)
       ? composeParsedItem(item, dish.parsed, menu)

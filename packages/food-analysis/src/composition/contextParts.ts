@@ -62,6 +62,22 @@ export function listCompanionParts(head: Mention | undefined): Part[] {
     );
 }
 
+/** Returns the other ingredients that an ambiguous word can name, if they have further allergens. */
+export function listOtherSenseParts(mentions: readonly Mention[]): Part[] {
+  return mentions.flatMap(({ food, word }) =>
+    word.foods
+      .filter(
+        (other) =>
+          !isRecipe(food) &&
+          !isRecipe(other) &&
+          other.allergens.some((allergen) => !food.allergens.includes(allergen))
+      )
+      .map((other) =>
+        createPart(other, 0, { level: 'possible', source: 'modifier', menuText: word.text })
+      )
+  );
+}
+
 /** Returns the dish `food` without its default fillings, as a possible part. */
 export function createPossibleBase(food: Food, source: Part['source'], menuText: string): Part {
   const part = createPart(food, 0, { level: 'possible', source, menuText });

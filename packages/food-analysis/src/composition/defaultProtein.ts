@@ -14,7 +14,8 @@ const MEAT_ALTERNATIVE_IDS = (
 /** Dishes that keep their meat whatever tops them: a mushroom burger is usually beef. */
 const MEAT_DISH_IDS = ['burger', 'hot_dog', 'steak', 'meatball', 'mixed_grill', 'cutlet'];
 /** Vegetables that are cut and cooked like meat: "Sellerieschnitzel". */
-const MEAT_LIKE_VEGETABLE_IDS = 'cauliflower celeriac celery kohlrabi eggplant beetroot'.split(' ');
+export const MEAT_LIKE_VEGETABLE_IDS =
+  'cauliflower celeriac celery kohlrabi eggplant beetroot'.split(' ');
 const AROMATIC_IDS = ['allium', 'tomato', 'bell_pepper', 'pickle', 'olive'];
 /** In these cuisines, a dish that is named after a vegetable often still has some meat. */
 const UNNAMED_MEAT_CUISINES: CuisineId[] = ['chinese', 'japanese', 'korean', 'thai', 'vietnamese'];

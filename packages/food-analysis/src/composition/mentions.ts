@@ -24,6 +24,11 @@ export function isWeakMatch({ word }: Mention): boolean {
   return word.isApproximate && word.key.length < MIN_GUESSED_WORD_LENGTH;
 }
 
+/** Returns whether the description names the food only as a side: "served with tostadas". */
+export function isAccompaniment({ phrase }: Mention): boolean {
+  return phrase.field === 'description' && hasConnector(phrase, 'with');
+}
+
 /** Returns whether a claim or a plant beside the food may make it a substitute. */
 export function isQualified({ phrase, word }: Mention): boolean {
   return phrase.exclusions.length > 0 || word.isSubstitute === true;

@@ -5,13 +5,14 @@ import type { ParsedItem } from '../parsing/parseItem';
 import { hasConnector, type Field } from '../parsing/phrases';
 import { isProseWord } from '../parsing/prose';
 import { hasTerm, isHeadInitial, isUnknownWord, type Word } from '../parsing/words';
-import type { Mention } from './mentions';
+import { isAccompaniment, type Mention } from './mentions';
 
 const MIN_LISTED_FOOD_COUNT = 3;
 /** Forms that imply a dough, wrapper or coating without saying which. */
 const AMBIGUOUS_FORM_IDS = ['roll', 'parcel', 'balls', 'bites', 'shapes', 'base'];
 /** Dishes that can consist of anything. */
-const ASSORTMENT_IDS = ['platter', 'chinese_cold_dish', 'bento'];
+const ASSORTMENT_IDS = ['platter', 'chinese_cold_dish'];
+const SET_MEAL_IDS = ['bento', 'baekban'];
 
 export function listWords({ phrases }: ParsedItem, ...fields: Field[]): Word[] {
   return phrases
@@ -52,7 +53,11 @@ export function isUnspecifiedDish(parsed: ParsedItem, head: Mention | undefined)
     )
   )
     return true;
-  const isSetMeal = hasTerm(words, 'set_meal') || (head && isKindOf(head.food, 'bento'));
+  if (head && isAccompaniment(head)) return true;
+  const isLoneIngredient =
+    head?.food.kind === 'ingredient' && head.role !== 'drink' && countFoods(words) === 1;
+  if (isLoneIngredient && head.phrase.field === 'description') return true;
+  const isSetMeal = hasTerm(words, 'set_meal') || (head && isKindOf(head.food, ...SET_MEAL_IDS));
   if (isSetMeal && countFoods(words) < MIN_LISTED_FOOD_COUNT) return true;
   if (!head || !isRecipe(head.food) || countFoods(words) > 1) return false;
   const isChanging = hasTerm(words, 'daily', 'special', 'chefs');

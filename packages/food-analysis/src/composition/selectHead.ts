@@ -112,7 +112,12 @@ export function selectHead(mentions: readonly Mention[]): Mention | undefined {
   }
   const getFallbackRank = (mention: Mention) =>
     mention.role === 'protein' ? HEAD_RANKS.bread : getHeadRank(mention);
+  // "Garlic & pepper" names only the seasoning of the meat that it describes.
+  const seasonedProtein = selectField('description').find(
+    ({ role }) => role === 'protein' && nameHead?.role === 'seasoning'
+  );
   return (
+    seasonedProtein ??
     nameHead ??
     findMaxBy([...selectField('name'), ...selectField('description')], getFallbackRank) ??
     sectionHead

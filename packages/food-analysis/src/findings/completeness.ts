@@ -1,6 +1,7 @@
 import { isPresent } from '@dishvane/core';
 
 import type { ComposedDish } from '../composition/composeDish';
+import { MEAT_LIKE_VEGETABLE_IDS } from '../composition/defaultProtein';
 import type { Mention } from '../composition/mentions';
 import { flattenParts } from '../composition/parts';
 import {
@@ -9,7 +10,7 @@ import {
   listUnresolvedBaseWords,
   listWords,
 } from '../composition/recognition';
-import { hasBase } from '../knowledge/contents';
+import { containsFood, hasBase } from '../knowledge/contents';
 import { isKindOf } from '../knowledge/foods';
 import { sumNutrients } from '../nutrition/nutrients';
 import type { Field } from '../parsing/phrases';
@@ -21,6 +22,7 @@ const MIN_DESCRIBED_FOOD_COUNT = 3;
 const MAX_PHRASE_FOOD_COUNT = 4;
 /** A main course below either amount is only a part of what is served. */
 const MIN_MAIN = { portionG: 110, kcal: 150 };
+const MIN_MEAT_PORTION_G = 60;
 const POSSESSIVE_PATTERN = /['’]s$/i;
 
 function listUnknownWords({ parsed, unknownWords }: ComposedDish, field: Field): Word[] {
@@ -82,6 +84,31 @@ function hasGuessedHeading({ parsed, isDescribed }: ComposedDish, head: Mention)
   );
 }
 
+/** A meat dish above a vegetable is another item that was read as a heading. */
+function hasMisreadHeading({ parsed }: ComposedDish, head: Mention): boolean {
+  const nameFoods = listWords(parsed, 'name').flatMap(({ food }) => food ?? []);
+  return (
+    head.phrase.field === 'section' &&
+    head.food.kind === 'dish' &&
+    head.food.replaceableIds.length === 0 &&
+    containsFood(head.food, 'meat') &&
+    nameFoods.every(({ role }) => role === 'vegetable')
+  );
+}
+
+/** "Coliflor al pastor" may borrow only the seasoning of the meat dish that it names. */
+function hasDoubtfulMeat({ parsed, leaves }: ComposedDish): boolean {
+  const firstFood = listWords(parsed, 'name').find(({ food }) => food)?.food;
+  return (
+    firstFood !== undefined &&
+    isKindOf(firstFood, ...MEAT_LIKE_VEGETABLE_IDS) &&
+    leaves.some(
+      ({ ingredient, level, part }) =>
+        level === 'typical' && isKindOf(ingredient, 'meat') && part.weightG >= MIN_MEAT_PORTION_G
+    )
+  );
+}
+
 /** Returns whether a main gives neither its preparation nor its sides: "Chicken". */
 function isBareIngredient({ course, methods, parsed }: ComposedDish, head: Mention): boolean {
   return (
@@ -109,6 +136,8 @@ export function isIncompleteDish(dish: ComposedDish): boolean {
     isUnspecifiedDish(parsed, head) ||
     hasUnexplainedName(dish, head) ||
     hasGuessedHeading(dish, head) ||
+    hasMisreadHeading(dish, head) ||
+    hasDoubtfulMeat(dish) ||
     isGarbled(dish, head) ||
     (!['drink', 'dessert'].includes(dish.course) && mayOmitBase(dish, head)) ||
     isBareIngredient(dish, head) ||

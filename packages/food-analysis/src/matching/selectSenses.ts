@@ -12,7 +12,7 @@ export interface LanguageContext {
 }
 
 /** A run of tokens whose joined key is in the index. */
-export interface Candidate {
+interface Candidate {
   key: string;
   printedText: string;
   unitCount: number;

@@ -18,7 +18,7 @@ import { computeSigmoid, predictOutputs, type Network } from './network';
  * allergens per false flag. It is lower for those that are rare and often severe, and higher for
  * milk and eggs, which also decide whether a dish suits a vegan.
  */
-const THRESHOLDS = { rare: 0.035, common: 0.095, milkAndEggs: 0.12 };
+const THRESHOLDS = { rare: 0.035, common: 0.09, milkAndEggs: 0.12 };
 const POSSIBLE_THRESHOLDS: Record<AllergenId, number> = {
   peanuts: THRESHOLDS.rare,
   tree_nuts: THRESHOLDS.rare,

@@ -37,7 +37,7 @@ const PRIOR_NUTRIENTS: Nutrients = {
   portionG: 280,
 };
 /** Half-widths of the calorie range, relative to its midpoint. `usual` gives a ratio under 2. */
-export const MARGINS = { min: 0.25, usual: 0.32, max: 0.55 };
+export const MARGINS = { min: 0.25, usual: 0.32, maxOfMain: 0.48, max: 0.55 };
 /** The probability of a miss below which the narrowest range is enough. */
 const NARROWING_THRESHOLD = 0.2;
 /** The excess over `wideningThreshold` at which the range is widest. */
@@ -81,7 +81,8 @@ function getMargin(model: NutritionModel, dish: ComposedDish, features: Features
   const isLikeTrainingRow = getCorrectionShare(dish) === CORRECTION_SHARES.likeTrainingRow;
   const interval = WIDENING_INTERVALS[isLikeTrainingRow ? 'likeTrainingRow' : 'other'];
   const widening = clampValue((missProbability - model.wideningThreshold) / interval, 0, 1);
-  return MARGINS.usual + (MARGINS.max - MARGINS.usual) * widening;
+  const maxMargin = dish.course === 'main' ? MARGINS.maxOfMain : MARGINS.max;
+  return MARGINS.usual + (maxMargin - MARGINS.usual) * widening;
 }
 
 export function correctNutrients(

@@ -1,21 +1,19 @@
-import headNounData from '../../data/lexicon/head-nouns.json' with { type: 'json' };
 import { findMaxBy } from '../collections';
 import { containsFood, getTypicalDietRank } from '../knowledge/contents';
 import { getFood, isKindOf, type Food } from '../knowledge/foods';
-import type { HeadNounRecord } from '../lexicon/schema';
 import { isAlternativeFood } from '../lexicon/substitutes';
 import { getMenuTermIndex } from '../lexicon/terms';
 import { getWordFormFinder } from '../matching/resolveWord';
 import { createKey } from '../matching/tokenize';
 import { MARK_PATTERN } from './exclusions';
+import { resolveHeadNoun } from './headNouns';
 import type { Field } from './phrases';
-import { hasTerm, isHeadInitial, type Word, type WordList } from './words';
+import { assignFood, type Word, type WordList } from './words';
 
 /** Between romanized Japanese words, "no" means "of": "ebi no tempura". */
 const ROMAJI_PATTERN = /^(?:(?:[kgsztdnhbpmyrw]|sh|ch|ts|n[kgdz]|mp)?[aiueo])+n?$/;
 const MODAL_KEYS = ['may', 'might', 'can', 'could'];
 const MAX_MODAL_DISTANCE = 3;
-const HEAD_NOUNS: HeadNounRecord[] = headNounData;
 
 function findFoodsByKey(key: string): Food[] {
   const senses = getMenuTermIndex().senses.get(key) ?? [];
@@ -33,12 +31,6 @@ function findSectionVariant(word: Word, sectionWord: Word): Food | undefined {
     .flatMap((sectionKey) => [word.key + sectionKey, sectionKey + word.key])
     .flatMap(findFoodsByKey);
   return [...word.foods, ...variants].find((food) => isKindOf(food, sectionWord.food?.id ?? ''));
-}
-
-function assignFood(word: Word, food: Food | undefined): void {
-  if (!food) return;
-  word.food = food;
-  word.modifier = undefined;
 }
 
 /** Drops what only looks like a claim: the "ve" of "we've", or "veggie" in a list of foods. */
@@ -116,32 +108,6 @@ function removeImplausibleGuesses(words: readonly Word[]): void {
     if (neighbours.some((neighbour) => isImplausibleGuess(word, neighbour)))
       Object.assign(word, { senses: [], foods: [], food: undefined, allergenWord: undefined });
   });
-}
-
-/** Applies the first record of `HEAD_NOUNS` that fits the head noun of the name. */
-function resolveHeadNoun({ words, language }: WordList, section: WordList): void {
-  const titleEnd = words.findIndex(
-    ({ key, operator }) => /^[(:-]$/.test(key) || ['with', 'in', 'on'].includes(operator ?? '')
-  );
-  const titleWords = titleEnd > 0 ? words.slice(0, titleEnd) : words;
-  const nouns = titleWords.filter((word) => word.food ?? word.modifier?.isNoun);
-  const headNoun = nouns.at(isHeadInitial(language) ? 0 : -1);
-  const contextFoods = [...words, ...section.words].flatMap((word) =>
-    word === headNoun ? [] : (word.food ?? [])
-  );
-  const record = HEAD_NOUNS.find(
-    ({ termId, languages, contextIds, headingIds = [] }) =>
-      termId === headNoun?.senses[0]?.value.id &&
-      languages.includes(language) &&
-      (contextIds.length === 0 ||
-        (nouns.length === 1 && hasTerm(section.words, ...headingIds)) ||
-        contextFoods.some(
-          (food) =>
-            isKindOf(food, ...contextIds) ||
-            (contextIds.includes('meat') && containsFood(food, 'meat'))
-        ))
-  );
-  if (headNoun && record) assignFood(headNoun, getFood(record.foodId));
 }
 
 /** Chooses among the foods that a word can name, from its field and the item's heading. */

@@ -11,6 +11,7 @@ import { tokenizeText } from '../matching/tokenize';
 import { removeAdvisory } from './advisories';
 import { applyChoices } from './choices';
 import { disambiguateWords } from './disambiguation';
+import { resolveBreadRoll } from './headNouns';
 import { applyHedges } from './hedges';
 import { applyNegations } from './negations';
 import { applyOffers, applyTraces, type Offer } from './offers';
@@ -87,6 +88,7 @@ export function parseItem(item: MenuItem, language: string | undefined): ParsedI
   const offers: Offer[] = [];
   const phrases = wordLists.flatMap(({ field, wordList }) => {
     const fieldPhrases = removeAdvisory(splitPhrases(wordList, field));
+    fieldPhrases.forEach(resolveBreadRoll);
     applyTraces(fieldPhrases);
     applyNegations(fieldPhrases);
     offers.push(...applyOffers(fieldPhrases));

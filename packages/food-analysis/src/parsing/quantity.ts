@@ -11,6 +11,7 @@ export interface Quantity {
   /** True when the description gives `weightG` for a protein, not for the whole dish. */
   isProteinWeight?: boolean;
   pieceCount?: number;
+  /** The diameter of a pizza, or the length of a sandwich. */
   diameterCm?: number;
 }
 
@@ -126,6 +127,6 @@ export function parseQuantity(
     pieceCount:
       findAmount(title, countUnits, COUNT_LIMITS) ??
       findAmount(servedText, countUnits.slice(0, 1), COUNT_LIMITS),
-    diameterCm: findAmount(title, DIAMETER_UNITS, DIAMETER_LIMITS_CM),
+    diameterCm: findAmount(servedText, DIAMETER_UNITS, DIAMETER_LIMITS_CM),
   };
 }

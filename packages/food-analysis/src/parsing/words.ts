@@ -95,6 +95,12 @@ export function readWords(fullText: string, priorVotes?: LanguageVotes): WordLis
   return { text, language, words: matches.map(createWord) };
 }
 
+export function assignFood(word: Word, food: Food | undefined): void {
+  if (!food) return;
+  word.food = food;
+  word.modifier = undefined;
+}
+
 /** Returns whether the first sense of any of `words` is one of `termIds`. */
 export function hasTerm(words: readonly Word[], ...termIds: string[]): boolean {
   return words.some(({ senses }) => termIds.includes(senses[0]?.value.id ?? ''));

@@ -4,7 +4,7 @@ import { getFoodName } from './profileTerms';
 import { readTerm } from './readTerm';
 
 /** How a restriction, like or dislike was understood. */
-export interface TermDescription {
+interface TermDescription {
   /** English names of what the text names. */
   understoodNames: string[];
   /** A few well-known foods that those names also cover. */

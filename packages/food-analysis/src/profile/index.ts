@@ -1,4 +1,4 @@
-export { describeTerm, type TermDescription } from './describeTerm';
+export { describeTerm } from './describeTerm';
 export { getFoodName } from './profileTerms';
 export { resolveProfile } from './resolveProfile';
 export { TASTE_SUGGESTIONS } from './tasteSuggestions';

@@ -1,6 +1,7 @@
 import { capitalize, isPresent } from '@dishvane/core';
 
 import type { ComposedDish } from '../composition/composeDish';
+import { isAccompaniment } from '../composition/mentions';
 import { listTypicalIngredients } from '../knowledge/contents';
 import { isKindOf, isRecipe } from '../knowledge/foods';
 import { isNamedIn } from '../knowledge/naming';
@@ -11,7 +12,7 @@ import { isNamedIn } from '../knowledge/naming';
  */
 export function findSummary({ parts, leaves, isRecognized }: ComposedDish): string | null {
   const [head] = parts;
-  if (!head || !isRecognized) return null;
+  if (!head || !isRecognized || (head.mention && isAccompaniment(head.mention))) return null;
   const recipe = [head, ...head.parts, ...parts.slice(1)]
     .filter((part) => part === head || part.mention?.isInTitle)
     .map(({ food }) => food)

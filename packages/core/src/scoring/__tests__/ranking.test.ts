@@ -94,6 +94,15 @@ describe('top picks', () => {
     );
   });
 
+  it('omits incomplete dishes, and judges older analyses by their unknown words', () => {
+    const dishes = [
+      buildMenuDish('Combo', { isIncomplete: true }),
+      buildMenuDish('Zxq cod', { unknownWords: ['Zxq'] }),
+      buildMenuDish('Zxq salad', { unknownWords: ['Zxq'], isIncomplete: false }),
+    ];
+    expect(listNames(selectTopPicks(scoreMenu([...dishes, olives])))).toEqual(['Zxq salad']);
+  });
+
   it('lists small plates and drinks only where nothing is more substantial', () => {
     expect(listNames(selectTopPicks(scoreMenu([cola, salsa, olives])))).toEqual(['Olives']);
     expect(listNames(selectTopPicks(scoreMenu([cola, salsa])))).toEqual(['Diet cola']);
