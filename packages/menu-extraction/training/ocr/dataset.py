@@ -2,7 +2,8 @@
 
 import json
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
+from itertools import chain
 from pathlib import Path
 from random import Random
 from typing import NamedTuple
@@ -51,17 +52,24 @@ def stack_samples(samples: list[StoredSample]) -> Batch:
     )
 
 
+def group_samples[T: tuple](
+    samples: Iterable[T], batch_frame_count: int, random: Random
+) -> list[list[T]]:
+    """Returns shuffled groups of equally long `samples`, whose first field has a row per frame."""
+    samples_by_length = defaultdict(list)
+    for sample in samples:
+        samples_by_length[len(sample[0])].append(sample)
+    groups = []
+    for frame_count, members in samples_by_length.items():
+        random.shuffle(members)
+        size = max(1, batch_frame_count // frame_count)
+        groups += [members[start : start + size] for start in range(0, len(members), size)]
+    random.shuffle(groups)
+    return groups
+
+
 def iterate_batches(root: Path, random: Random) -> Iterator[Batch]:
     """Yields batches of equally long samples without end. Each epoch picks up new shards."""
     while True:
-        samples_by_length = defaultdict(list)
-        for path in sorted(root.glob("shards/*.json")):
-            for sample in read_shard(path):
-                samples_by_length[len(sample.components)].append(sample)
-        groups = []
-        for frame_count, samples in samples_by_length.items():
-            random.shuffle(samples)
-            size = max(1, BATCH_FRAME_COUNT // frame_count)
-            groups += [samples[start : start + size] for start in range(0, len(samples), size)]
-        random.shuffle(groups)
-        yield from map(stack_samples, groups)
+        samples = chain.from_iterable(map(read_shard, sorted(root.glob("shards/*.json"))))
+        yield from map(stack_samples, group_samples(samples, BATCH_FRAME_COUNT, random))

@@ -25,9 +25,12 @@ debian_packages=(
   hunspell-ko edict python3-jieba
 )
 google_fonts=(
-  abril-fatface amatic-sc anton bangers barlow-condensed caveat cinzel great-vibes josefin-sans
-  kalam kanit mansalva marck-script montserrat oleo-script oswald pacifico patrick-hand
-  permanent-marker playfair-display prompt sarabun satisfy special-elite
+  abril-fatface alegreya amatic-sc anton antonio archivo-black bangers barlow barlow-condensed
+  bitter bodoni-moda caveat cinzel cormorant-garamond crimson-text dm-serif-display great-vibes
+  josefin-sans jost kalam kanit league-gothic libre-baskerville libre-franklin lora mansalva
+  marck-script merriweather montserrat nunito oleo-script oswald pacifico patrick-hand
+  permanent-marker playfair-display poppins prompt raleway sarabun satisfy sorts-mill-goudy
+  source-sans-3 special-elite tenor-sans titillium-web ubuntu zilla-slab
 )
 
 mkdir -p "$work_directory"

@@ -11,6 +11,7 @@ from fonts import EM_PX, Bitmap, Font, rasterize_cluster
 CANVAS_HEIGHT_PX = 4 * EM_PX
 BASELINE_PX = round(2.4 * EM_PX)
 SIDEWAYS_IN_VERTICAL_TEXT = "ー()「」【】~-"
+TYPOGRAPHIC_VARIANTS = {"'": "’", '"': "”", "·": "•", "-": "–"}
 
 
 def scale_bitmap(bitmap: Bitmap, scale: float, rise_px: float = 0) -> Bitmap:
@@ -61,6 +62,9 @@ def draw_line(clusters: list[str], font: Font, is_vertical: bool, random: Random
                 draw_bitmap(leader, pen_x + offset)
             pen_x += gap_px
         else:
+            variant = TYPOGRAPHIC_VARIANTS.get(cluster)
+            if variant and not is_vertical and font.can_render(variant):
+                cluster = random.choice([cluster, variant])
             bitmap = rasterize_cluster(font, cluster.removesuffix(RAISED_MARK))
             if cluster.endswith(RAISED_MARK) or (cluster == "$" and has_small_capitals):
                 bitmap = scale_bitmap(bitmap, 0.6, 0.32 * EM_PX)

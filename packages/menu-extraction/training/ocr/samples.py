@@ -43,6 +43,13 @@ class Sample(NamedTuple):
     """Counterclockwise quarter turns of the glyphs: 0 for horizontal text and 1 for vertical."""
 
 
+def resize_crop(levels: np.ndarray, width: float) -> np.ndarray:
+    """Resizes to the whole number of frames nearest to `width`, with levels from -1 to 1."""
+    frame_count = max(MIN_FRAME_COUNT, round(width / FRAME_WIDTH_PX))
+    pixels = cv2.resize(levels, (frame_count * FRAME_WIDTH_PX, CROP_HEIGHT_PX))
+    return cv2.normalize(pixels, None, -1, 1, cv2.NORM_MINMAX, cv2.CV_32F)
+
+
 class SampleGenerator:
     def __init__(self, root: Path, pretrained_characters: set[str], random: Random) -> None:
         self.random = random
@@ -63,7 +70,7 @@ class SampleGenerator:
                 return text, font
         return self.choose_text_and_font(language)
 
-    def generate_sample(self, language: str) -> Sample:
+    def generate_sample(self, language: str, inversion_probability: float = 0.08) -> Sample:
         random = self.random
         text, font = self.choose_text_and_font(language)
         is_vertical = random.random() < {"ja": 0.25, "zh": 0.15, "ko": 0.03}.get(language, 0)
@@ -74,6 +81,9 @@ class SampleGenerator:
             apply_lighting(crop_line(canvas, random), random), min_em_px, random
         )
         pixels = self.normalize_crop(levels, text, language)
+        # The caller makes the ink dark, but misjudges the polarity of some crops.
+        if random.random() < inversion_probability:
+            pixels = -pixels
         if random.random() < 0.04:
             return Sample(pixels[::-1, ::-1], "", 2 + is_vertical)
         return Sample(pixels, " ".join(text.split()), int(is_vertical))
@@ -86,8 +96,4 @@ class SampleGenerator:
             # Lines of real menus have 9 to 18 crop pixels per character.
             dense_width = (len(text) + 2) * random.triangular(9, 20, 11)
             width = min(width, max(dense_width, 0.6 * natural_width))
-        frame_count = max(MIN_FRAME_COUNT, round(width / FRAME_WIDTH_PX))
-        pixels = cv2.resize(levels, (frame_count * FRAME_WIDTH_PX, CROP_HEIGHT_PX))
-        pixels = cv2.normalize(pixels, None, -1, 1, cv2.NORM_MINMAX, cv2.CV_32F)
-        # The caller makes the ink dark, but misjudges the polarity of some crops.
-        return -pixels if random.random() < 0.08 else pixels
+        return resize_crop(levels, width)
