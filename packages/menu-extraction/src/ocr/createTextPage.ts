@@ -4,7 +4,6 @@ import type { PointTransform } from './geometry/levelRows';
 import { fitPageTransform } from './geometry/pageTransform';
 import {
   alignRegion,
-  getAspectRatio,
   getBounds,
   getCorners,
   getRegionPoint,
@@ -13,36 +12,8 @@ import {
   sliceRegion,
   type TextRegion,
 } from './geometry/textRegion';
-import { applyVocabulary } from './recognition/applyVocabulary';
-import type { PageReading } from './recognition/readPage';
-import { calculateConfidence } from './recognition/readRegion';
-import { resolveLookalikes } from './recognition/resolveLookalikes';
-import { resolveScripts } from './recognition/resolveScripts';
-import { respellWord } from './recognition/respellWord';
-import { calculateMedianStyle, type MeasuredWord, segmentReading } from './style/segmentReading';
-
-/** A line with a lower confidence is reported without text. */
-const MIN_READABLE_CONFIDENCE = 0.5;
-/** A shorter unreadable region is usually an icon or part of a picture, and is omitted. */
-const MIN_UNREADABLE_ASPECT_RATIO = 2.5;
-
-interface Segment {
-  words: MeasuredWord[];
-  confidence: number;
-  /** The detected region, to which the extents of `words` refer. */
-  parentRegion: TextRegion;
-  region: TextRegion;
-}
-
-function createSegment(words: MeasuredWord[], parentRegion: TextRegion): Segment {
-  const region = sliceRegion(parentRegion, words[0]!.extent.start, words.at(-1)!.extent.end);
-  const confidence = calculateConfidence(words.flatMap(({ glyphs }) => glyphs));
-  return { words, confidence, parentRegion, region };
-}
-
-function isReadable({ confidence }: Segment): boolean {
-  return confidence >= MIN_READABLE_CONFIDENCE;
-}
+import { isReadable, type Segment } from './readSegments';
+import { calculateMedianStyle, type MeasuredWord } from './style/segmentReading';
 
 /** Bounds the midpoints of the edges, so that residual skew does not inflate the box. */
 function transformRegion(region: TextRegion, transform: PointTransform): Box {
@@ -112,24 +83,12 @@ function calculatePageBounds(
   ]);
 }
 
-/** Converts the readings of `image` to styled lines on a rectified page, from top to bottom. */
-export function createTextPage(image: RgbImage, { readings, pageAngle }: PageReading): TextPage {
-  const wordsByReading = resolveScripts(readings).map((words, index) =>
-    words.map((word) =>
-      respellWord(applyVocabulary(resolveLookalikes(word)), readings[index]!.output)
-    )
-  );
-  const segments = readings
-    .flatMap((reading, index) =>
-      segmentReading(image, reading, wordsByReading[index]!).map((words) =>
-        createSegment(words, reading.region)
-      )
-    )
-    .filter(
-      (segment) =>
-        isReadable(segment) ||
-        (segment.confidence > 0 && getAspectRatio(segment.region) >= MIN_UNREADABLE_ASPECT_RATIO)
-    );
+/** Converts the `segments` of `image` to styled lines on a rectified page, from top to bottom. */
+export function createTextPage(
+  image: RgbImage,
+  segments: readonly Segment[],
+  pageAngle: number
+): TextPage {
   const regions = segments.map(({ region }) => region);
   const rectifyPoint = fitPageTransform(regions, pageAngle);
   const { left, top, right, bottom } = calculatePageBounds(image, regions, pageAngle, rectifyPoint);

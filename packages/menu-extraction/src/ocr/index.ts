@@ -6,6 +6,7 @@ import { createTextPage } from './createTextPage';
 import { detectRegions } from './detection/detectRegions';
 import { splitAtLeaders } from './detection/splitAtLeaders';
 import { getModels } from './inference/models';
+import { readSegments } from './readSegments';
 import { convertToGray } from './recognition/cropRegion';
 import { readPage } from './recognition/readPage';
 import { createRegionReader } from './recognition/readRegion';
@@ -14,7 +15,7 @@ import { createRegionReader } from './recognition/readRegion';
 export const stageTimingChannel = channel('dishvane:ocr:stage');
 
 export interface StageTiming {
-  stage: 'decoding' | 'detection' | 'recognition' | 'styling and rectification';
+  stage: 'decoding' | 'detection' | 'recognition' | 'retries and styling' | 'rectification';
   durationMs: number;
 }
 
@@ -50,8 +51,12 @@ export async function recognizePage(file: Buffer): Promise<TextPage> {
       splitAtLeaders(grayImage, region)
     );
   const regions = await runStage('detection', () => detectTurnedRegions(0));
-  const pageReading = await runStage('recognition', () =>
-    readPage(regions, createRegionReader(grayImage, runRecognizer), detectTurnedRegions)
+  const readRegion = createRegionReader(grayImage, runRecognizer);
+  const { readings, pageAngle } = await runStage('recognition', () =>
+    readPage(regions, readRegion, detectTurnedRegions)
   );
-  return runStage('styling and rectification', () => createTextPage(image, pageReading));
+  const segments = await runStage('retries and styling', () =>
+    readSegments(image, readings, readRegion)
+  );
+  return runStage('rectification', () => createTextPage(image, segments, pageAngle));
 }

@@ -46,10 +46,13 @@ describe('getModels', () => {
   it('rejects the request that fails a worker, and restarts the worker', async () => {
     const { runRecognizer } = await getModels();
     const levels = new Float32Array(32 * 32);
-    await expect(runRecognizer({ crop: { levels, width: 64, height: 32 } })).rejects.toThrow(
-      /size/
-    );
-    const { orientations } = await runRecognizer({ crop: { levels, width: 32, height: 32 } });
+    await expect(
+      runRecognizer({ model: 'latin', crop: { levels, width: 64, height: 32 } })
+    ).rejects.toThrow(/size/);
+    const { orientations } = await runRecognizer({
+      model: 'latin',
+      crop: { levels, width: 32, height: 32 },
+    });
     expect(orientations).toHaveLength(4);
   });
 });

@@ -90,6 +90,9 @@ async function loadRecognizer(threadCount: number): Promise<Recognizer> {
   const runRecognizer = createRecognizerPool(
     resolvePackageFile('@dishvane/menu-extraction/recognizer-worker'),
     {
+      latin: await readFile(
+        resolvePackageFile('@dishvane/menu-extraction/models/latin-recognizer.onnx')
+      ),
       backbone: toBinary(ModelProtoSchema, backbone),
       head: toBinary(ModelProtoSchema, head),
       sessionOptions: createSessionOptions(1),
@@ -98,7 +101,8 @@ async function loadRecognizer(threadCount: number): Promise<Recognizer> {
   );
   const levels = new Float32Array(WARM_UP_SIDE_PX ** 2);
   const crop = { levels, width: WARM_UP_SIDE_PX, height: WARM_UP_SIDE_PX };
-  await Promise.all(Array.from({ length: threadCount }, () => runRecognizer({ crop })));
+  for (const model of ['latin', 'multilingual'] as const)
+    await Promise.all(Array.from({ length: threadCount }, () => runRecognizer({ model, crop })));
   return runRecognizer;
 }
 

@@ -12,7 +12,11 @@ export interface GrayCrop {
   height: number;
 }
 
+/** The CPU time per crop pixel of each recognition model, in arbitrary units. */
+const MODEL_COSTS = { latin: 1, multilingual: 10 };
+
 export interface RecognizerInput {
+  model: keyof typeof MODEL_COSTS;
   crop: GrayCrop;
   /** The same region at the same width and a greater height; replaces PP-OCRv4's embedding. */
   tallCrop?: GrayCrop;
@@ -24,6 +28,7 @@ export type Factor = 'base' | 'innerMark' | 'outerMark' | 'han' | 'pretrained';
 /**
  * The most probable classes of each factor as row-major matrices. `pretrained` has a row per frame
  * of 8 crop pixels, `han` a row per entry of `hanFrames`, and the others a row per half frame.
+ * The Latin model has no `han` rows, and its `pretrained` rows are blank.
  */
 export interface RecognizerOutput extends Record<
   `${Factor}${'Classes' | 'Probabilities'}`,
@@ -36,13 +41,14 @@ export interface RecognizerOutput extends Record<
 }
 
 interface RecognizerWorkerData {
+  latin: Uint8Array;
   backbone: Uint8Array;
   head: Uint8Array;
   sessionOptions: InferenceSession.SessionOptions;
 }
 
 interface PendingRequest {
-  pixelCount: number;
+  cost: number;
   resolve: (output: RecognizerOutput) => void;
   reject: (error: Error) => void;
 }
@@ -57,16 +63,17 @@ class RecognizerThread {
     this.createWorker = createWorker;
   }
 
-  get pendingPixelCount(): number {
-    return calculateSum(this.requests, ({ pixelCount }) => pixelCount);
+  get pendingCost(): number {
+    return calculateSum(this.requests, ({ cost }) => cost);
   }
 
   runRecognizer(input: RecognizerInput): Promise<RecognizerOutput> {
     const worker = (this.worker ??= this.startWorker());
     const pixelCount = input.crop.levels.length + (input.tallCrop?.levels.length ?? 0);
+    const cost = MODEL_COSTS[input.model] * pixelCount;
     worker.ref();
     worker.postMessage(input);
-    return new Promise((resolve, reject) => this.requests.push({ pixelCount, resolve, reject }));
+    return new Promise((resolve, reject) => this.requests.push({ cost, resolve, reject }));
   }
 
   private startWorker(): Worker {
@@ -96,6 +103,5 @@ export function createRecognizerPool(
 ): Recognizer {
   const createWorker = (): Worker => new Worker(workerPath, { workerData, execArgv: [] });
   const threads = Array.from({ length: threadCount }, () => new RecognizerThread(createWorker));
-  return (input) =>
-    findMaximum(threads, (thread) => -thread.pendingPixelCount)!.runRecognizer(input);
+  return (input) => findMaximum(threads, (thread) => -thread.pendingCost)!.runRecognizer(input);
 }

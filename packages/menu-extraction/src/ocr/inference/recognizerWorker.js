@@ -5,16 +5,25 @@ import { parentPort, workerData } from 'node:worker_threads';
 
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
-const backbone = await InferenceSession.create(workerData.backbone, workerData.sessionOptions);
-const head = await InferenceSession.create(workerData.head, workerData.sessionOptions);
+const [latin, backbone, head] = await Promise.all(
+  [workerData.latin, workerData.backbone, workerData.head].map((model) =>
+    InferenceSession.create(model, workerData.sessionOptions)
+  )
+);
 
-function extractFeatures({ levels, width, height }) {
-  return backbone.run({ x: new Tensor('float32', levels, [1, 1, height, width]) });
+function runSession(session, { levels, width, height }) {
+  return session.run({ x: new Tensor('float32', levels, [1, 1, height, width]) });
 }
 
-for await (const [{ crop, tallCrop }] of on(parentPort, 'message')) {
-  const features = await extractFeatures(crop);
-  const { embedding } = tallCrop ? await extractFeatures(tallCrop) : features;
-  const outputs = Object.entries(await head.run({ ...features, embedding }));
+async function runMultilingualModel(crop, tallCrop) {
+  const features = await runSession(backbone, crop);
+  const { embedding } = tallCrop ? await runSession(backbone, tallCrop) : features;
+  return head.run({ ...features, embedding });
+}
+
+for await (const [{ model, crop, tallCrop }] of on(parentPort, 'message')) {
+  const outputs = Object.entries(
+    await (model === 'latin' ? runSession(latin, crop) : runMultilingualModel(crop, tallCrop))
+  );
   parentPort.postMessage(Object.fromEntries(outputs.map(([name, { data }]) => [name, data])));
 }

@@ -23,7 +23,7 @@ export function countSteps(output: RecognizerOutput): number {
   return STEPS_PER_FRAME * output.pretrainedClasses.length;
 }
 
-function getColumnCount(output: RecognizerOutput, factor: Factor): number {
+export function getColumnCount(output: RecognizerOutput, factor: Factor): number {
   if (factor === 'pretrained') return 1;
   const rowCount = factor === 'han' ? output.hanFrames.length : countSteps(output);
   return output[`${factor}Classes`].length / rowCount;
@@ -42,4 +42,15 @@ export function listCandidates(output: RecognizerOutput, factor: Factor, row: nu
     });
   }
   return candidates;
+}
+
+/** Returns the base candidates of each step from `start` up to `end`. */
+export function listBaseRows(
+  output: RecognizerOutput,
+  start = 0,
+  end = countSteps(output)
+): Candidate[][] {
+  const rows: Candidate[][] = [];
+  for (let step = start; step < end; step++) rows.push(listCandidates(output, 'base', step));
+  return rows;
 }

@@ -92,3 +92,15 @@ export function cropRegion(
   normalizeLevels(crop);
   return crop;
 }
+
+/** Returns the columns of `crop` from `start` up to `end` or its right edge. */
+export function sliceCrop(crop: GrayCrop, start: number, end: number): GrayCrop {
+  const { height } = crop;
+  const width = Math.min(end, crop.width) - start;
+  const levels = new Float32Array(width * height);
+  for (let row = 0; row < height; row++) {
+    const offset = row * crop.width + start;
+    levels.set(crop.levels.subarray(offset, offset + width), row * width);
+  }
+  return { levels, width, height };
+}

@@ -4,6 +4,7 @@ import {
   type Candidate,
   CJK_CHARACTER,
   countSteps,
+  listBaseRows,
   listCandidates,
   STEPS_PER_FRAME,
 } from './candidates';
@@ -27,7 +28,7 @@ interface Peak extends Candidate {
 }
 
 /** Decodes by greedy CTC: returns the most probable row of each run of one non-blank class. */
-function findGreedyPeaks(rows: readonly Candidate[][]): Peak[] {
+export function findGreedyPeaks(rows: readonly Candidate[][]): Peak[] {
   const peaks: Peak[] = [];
   rows.forEach(([best], row) => {
     if (!best?.text) return;
@@ -117,9 +118,7 @@ function addMissedPeaks(peaks: Peak[], rows: readonly Candidate[][], pitch: numb
  * emits it twice or not at all; the line's pitch reveals both errors.
  */
 export function findBasePeaks(output: RecognizerOutput): number[] {
-  const rows = Array.from({ length: countSteps(output) }, (_, step) =>
-    listCandidates(output, 'base', step)
-  );
+  const rows = listBaseRows(output);
   const peaks = findGreedyPeaks(rows);
   if (endsInLeaderDot(peaks, output)) peaks.pop();
   const pitch = calculateMedian(peaks.slice(1).map(({ row }, index) => row - peaks[index]!.row));

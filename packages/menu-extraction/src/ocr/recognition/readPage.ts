@@ -8,24 +8,22 @@ import {
   wrapAngle,
 } from '../geometry/textRegion';
 import { calculateWeightedQuantile, findMaximum } from '../statistics';
-import { decodePretrainedGlyphs } from './decodeGlyphs';
-import { isAlphanumeric, type Reading, type RegionReader } from './readRegion';
+import {
+  MAX_PRICE_ASPECT_RATIO,
+  type Reading,
+  type RegionReader,
+  scoreReading,
+} from './readRegion';
 import { splitStacks } from './splitStacks';
-import { listPageScripts } from './resolveScripts';
+import { isVietnamesePage, listPageScripts } from './resolveScripts';
 
 const ORIENTATION_SAMPLE_COUNT = 16;
 const MIN_SAMPLE_ASPECT_RATIO = 2;
 /** An upright region that is narrower than this holds vertical text or one narrow glyph. */
 const MAX_VERTICAL_ASPECT_RATIO = 0.7;
 const MIN_GLYPH_ASPECT_RATIO = 0.4;
-/** A line with a less probable glyph is read again. */
-const MIN_SETTLED_PROBABILITY = 0.8;
-/** A glyph of this probability makes a reading neither better nor worse. */
-const NEUTRAL_PROBABILITY = 0.5;
-/** Limits second readings, as a sum of aspect ratios. Each unit of text on the page lowers it. */
-const RETRY_BUDGET = { max: 100, min: 15, decrease: 0.2 };
 
-export interface PageReading {
+interface PageReading {
   /** The direction of the page's x axis in the image, in radians. */
   pageAngle: number;
   readings: Reading[];
@@ -51,40 +49,22 @@ function listDirections(region: TextRegion, pageAngle: number): TextRegion[] {
   ];
 }
 
-/** Rises with each probable glyph and falls with each doubtful one. */
-function scoreReading({ glyphs }: Reading): number {
-  return calculateSum(
-    glyphs.filter(isAlphanumeric),
-    ({ probability }) => probability - NEUTRAL_PROBABILITY
-  );
-}
-
-function isDoubtful({ glyphs }: Reading): boolean {
-  return glyphs.some(
-    (glyph) => isAlphanumeric(glyph) && glyph.probability < MIN_SETTLED_PROBABILITY
-  );
-}
-
-/** Reads doubtful lines again at a higher resolution, shortest first: names and prices are short. */
-function retryDoubtfulReadings(readings: Reading[], readRegion: RegionReader): Promise<Reading[]> {
-  const isLatinPage = listPageScripts(readings).size === 1;
-  const textLength = calculateSum(readings, ({ region }) => getAspectRatio(region));
-  let remainingBudget = Math.max(
-    RETRY_BUDGET.min,
-    RETRY_BUDGET.max - RETRY_BUDGET.decrease * textLength
-  );
+/**
+ * The Latin model takes Cyrillic "ОРЕХ" for "OPEX", and can overlook a Vietnamese tone mark or a
+ * small "円" after a price. Replaces its readings where the rest of the page makes that likely.
+ */
+function replaceLatinReadings(readings: Reading[], readRegion: RegionReader): Promise<Reading[]> {
+  const scripts = listPageScripts(readings);
+  const resemblesLatin =
+    scripts.has('cyrillic') || scripts.has('greek') || isVietnamesePage(readings);
+  const isSuspect = ({ region }: Reading): boolean =>
+    resemblesLatin || (scripts.size > 1 && getAspectRatio(region) <= MAX_PRICE_ASPECT_RATIO);
   return Promise.all(
-    readings
-      .toSorted((left, right) => left.crop.width - right.crop.width)
-      .map(async (reading) => {
-        if (remainingBudget <= 0 || !isDoubtful(reading)) return reading;
-        remainingBudget -= getAspectRatio(reading.region);
-        const retry = await readRegion(reading.region, 'precise');
-        const options = [retry, reading];
-        if (isLatinPage)
-          options.push({ ...retry, glyphs: decodePretrainedGlyphs(retry.output, retry.glyphs) });
-        return findMaximum(options, scoreReading)!;
-      })
+    readings.map(async (reading) =>
+      reading.assumesLatin && isSuspect(reading)
+        ? readRegion(reading.region, 'multilingual')
+        : reading
+    )
   );
 }
 
@@ -131,5 +111,5 @@ export async function readPage(
           pageAngle
         );
   const lineReadings = await splitStacks(readings, pageAngle, readRegion);
-  return { pageAngle, readings: await retryDoubtfulReadings(lineReadings, readRegion) };
+  return { pageAngle, readings: await replaceLatinReadings(lineReadings, readRegion) };
 }

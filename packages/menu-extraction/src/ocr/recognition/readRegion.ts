@@ -5,37 +5,65 @@ import { getAspectRatio, type TextRegion } from '../geometry/textRegion';
 import type { GrayCrop, Recognizer, RecognizerOutput } from '../inference/recognizerPool';
 import { cropRegion, type GrayImage } from './cropRegion';
 import { decodeGlyphs, FRAME_WIDTH_PX, type Glyph } from './decodeGlyphs';
+import { runCascade } from './runCascade';
 
 const CROP_HEIGHT_PX = 32;
 const TALL_CROP_HEIGHT_PX = 48;
 const MIN_FRAME_COUNT = 4;
 const MAX_FRAME_COUNT = 500;
-/** Crop pixels per unit of aspect ratio. Long lines are mostly narrow lower case and need more. */
-const UNIT_WIDTH_PX = { short: 31, long: 36, precise: 48 };
+/** Crop pixels per unit of aspect ratio. Digits, and the lower case of long lines, need more. */
+const UNIT_WIDTH_PX = { price: 38, name: 31, long: 36, precise: 48 };
+export const MAX_PRICE_ASPECT_RATIO = 4;
 const MIN_LONG_ASPECT_RATIO = 9;
+/** A glyph of this probability makes a reading neither better nor worse. */
+const NEUTRAL_PROBABILITY = 0.5;
 
 export interface Reading {
   region: TextRegion;
   crop: GrayCrop;
   output: RecognizerOutput;
   glyphs: Glyph[];
+  /** True if the Latin model read some of `glyphs`, which have no candidates of other scripts. */
+  assumesLatin: boolean;
 }
 
-/** A `precise` reading costs almost four times as much as a `fast` one. */
-export type RegionReader = (region: TextRegion, mode: 'fast' | 'precise') => Promise<Reading>;
+/**
+ * `fast` starts with the Latin model, and `multilingual` omits it. `precise` is `multilingual` at a
+ * higher resolution, for almost four times its cost.
+ */
+type ReadingMode = 'fast' | 'multilingual' | 'precise';
+
+export type RegionReader = (region: TextRegion, mode: ReadingMode) => Promise<Reading>;
+
+function getUnitWidthPx(aspectRatio: number, mode: ReadingMode): number {
+  if (mode === 'precise') return UNIT_WIDTH_PX.precise;
+  if (aspectRatio <= MAX_PRICE_ASPECT_RATIO) return UNIT_WIDTH_PX.price;
+  return aspectRatio < MIN_LONG_ASPECT_RATIO ? UNIT_WIDTH_PX.name : UNIT_WIDTH_PX.long;
+}
 
 export function createRegionReader(image: GrayImage, runRecognizer: Recognizer): RegionReader {
   return async (region, mode) => {
     const aspectRatio = getAspectRatio(region);
-    const lengthClass = aspectRatio < MIN_LONG_ASPECT_RATIO ? 'short' : 'long';
-    const unitWidth = UNIT_WIDTH_PX[mode === 'precise' ? mode : lengthClass];
+    const unitWidth = getUnitWidthPx(aspectRatio, mode);
     const frameCount = Math.ceil((aspectRatio * unitWidth) / FRAME_WIDTH_PX);
     const width = FRAME_WIDTH_PX * clampValue(frameCount, MIN_FRAME_COUNT, MAX_FRAME_COUNT);
     const crop = cropRegion(image, region, width, CROP_HEIGHT_PX);
     const tallCrop =
       mode === 'precise' ? cropRegion(image, region, width, TALL_CROP_HEIGHT_PX) : undefined;
-    const output = await runRecognizer({ crop, tallCrop });
-    return { region, crop, output, glyphs: decodeGlyphs(output, width / aspectRatio) };
+    const { output, assumesLatin } =
+      mode === 'fast'
+        ? await runCascade(crop, runRecognizer)
+        : {
+            output: await runRecognizer({ model: 'multilingual', crop, tallCrop }),
+            assumesLatin: false,
+          };
+    return {
+      region,
+      crop,
+      output,
+      assumesLatin,
+      glyphs: decodeGlyphs(output, width / aspectRatio),
+    };
   };
 }
 
@@ -46,6 +74,14 @@ export function getColumnOffset({ region, crop }: Reading, column: number): numb
 
 export function isAlphanumeric({ text }: Glyph): boolean {
   return /[\p{L}\p{N}\p{Sc}]/u.test(text);
+}
+
+/** Rises with each probable glyph and falls with each doubtful one. */
+export function scoreReading({ glyphs }: Reading): number {
+  return calculateSum(
+    glyphs.filter(isAlphanumeric),
+    ({ probability }) => probability - NEUTRAL_PROBABILITY
+  );
 }
 
 /** Returns the mean probability of the letters, digits and currency signs; 0 if there are none. */

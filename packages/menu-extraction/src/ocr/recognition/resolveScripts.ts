@@ -1,6 +1,6 @@
 import { calculateSum } from '../../collections';
 import { findMaximum } from '../statistics';
-import { type Glyph, joinTexts, splitWords } from './decodeGlyphs';
+import type { Glyph } from './decodeGlyphs';
 import type { Reading } from './readRegion';
 
 const SCRIPT_PATTERNS = {
@@ -20,9 +20,10 @@ const ALPHABETS: Script[] = ['latin', 'cyrillic', 'greek'];
 const MIN_EVIDENCE_PROBABILITY = 0.9;
 const MIN_EVIDENCE_GLYPH_COUNT = 6;
 const MIN_SCRIPT_WEIGHT = 0.01;
+const VIETNAMESE_LETTER = /[ăđơưẠ-ỹ]/iu;
 /** The weights of Vietnamese and of other non-ASCII Latin letters on a page that has too few. */
 const RARE_LETTER_GROUPS = [
-  { pattern: /[ăđơưẠ-ỹ]/iu, weight: 0.03 },
+  { pattern: VIETNAMESE_LETTER, weight: 0.03 },
   { pattern: /[À-ɏḀ-ỹ]/u, weight: 0.25 },
 ];
 const MIN_RARE_LETTER_COUNT = 3;
@@ -50,6 +51,15 @@ export function listPageScripts(readings: readonly Reading[]): Map<Script, numbe
   return new Map([...counts].filter(([script, count]) => script === 'latin' || count >= minCount));
 }
 
+function hasLetters(readings: readonly Reading[], pattern: RegExp): boolean {
+  const count = calculateSum(listCertainGlyphs(readings), ({ text }) => pattern.test(text));
+  return count >= MIN_RARE_LETTER_COUNT;
+}
+
+export function isVietnamesePage(readings: readonly Reading[]): boolean {
+  return hasLetters(readings, VIETNAMESE_LETTER);
+}
+
 function weightGlyph(glyph: Glyph, getWeight: ScriptWeights): Glyph {
   const candidates = glyph.candidates
     .map(({ text, probability }) => {
@@ -60,18 +70,15 @@ function weightGlyph(glyph: Glyph, getWeight: ScriptWeights): Glyph {
   return { ...glyph, ...candidates[0], candidates };
 }
 
-/** Reads each word in one alphabet, and penalizes the scripts that the rest of the page lacks. */
-export function resolveScripts(readings: readonly Reading[]): Glyph[][][] {
+/** Returns a function that reads a word in one alphabet, and penalizes the scripts that `readings` lack. */
+export function createScriptResolver(readings: readonly Reading[]): (word: Glyph[]) => Glyph[] {
   const counts = listPageScripts(readings);
-  const certainText = joinTexts(listCertainGlyphs(readings));
-  const absentGroups = RARE_LETTER_GROUPS.filter(
-    ({ pattern }) => certainText.split(pattern).length <= MIN_RARE_LETTER_COUNT
-  );
+  const absentGroups = RARE_LETTER_GROUPS.filter(({ pattern }) => !hasLetters(readings, pattern));
   const getPageWeight: ScriptWeights = (script, text) =>
     counts.has(script)
       ? (absentGroups.find(({ pattern }) => pattern.test(text))?.weight ?? 1)
       : MIN_SCRIPT_WEIGHT;
-  const resolveWord = (word: Glyph[]): Glyph[] => {
+  return (word) => {
     const variants = ALPHABETS.filter((alphabet) => counts.has(alphabet)).map((alphabet) => {
       const getWeight: ScriptWeights = (script, text) =>
         script !== alphabet && ALPHABETS.includes(script)
@@ -85,5 +92,4 @@ export function resolveScripts(readings: readonly Reading[]): Glyph[][][] {
     });
     return findMaximum(variants, ({ score }) => score)!.glyphs;
   };
-  return readings.map(({ glyphs }) => splitWords(glyphs).map(resolveWord));
 }

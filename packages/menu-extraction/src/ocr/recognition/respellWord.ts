@@ -1,5 +1,6 @@
 import { isKnownWord } from '@dishvane/food-analysis';
 
+import alphabet from '../../../models/recognizer-alphabet.json' with { type: 'json' };
 import type { RecognizerOutput } from '../inference/recognizerPool';
 import { countSteps } from './candidates';
 import { decodeGlyph, getStep, type Glyph, hasBase, joinTexts } from './decodeGlyphs';
@@ -31,6 +32,7 @@ export function respellWord(word: Glyph[], output: RecognizerOutput): Glyph[] {
   const spelling = searchSpellings(output, firstStep, lastStep).find((option) => {
     const newRuns = listLetterRuns(option.text);
     return (
+      !option.text.includes(alphabet.hanBase) &&
       newRuns.length > 0 &&
       newRuns.length <= runs.length &&
       keptRuns.every((run) => newRuns.some((newRun) => newRun === run)) &&

@@ -4,9 +4,11 @@ import { listCandidates } from './candidates';
 const BEAM_WIDTH = 20;
 /** Hypotheses below this share of the best one's probability are dropped. */
 const MIN_RELATIVE_PROBABILITY = 0.01;
+/** The share of a run of one letter that counts as a double letter with an omitted blank. */
+const MERGED_PAIR_WEIGHT = 0.05;
 
 /** A sequence of base classes, without marks. */
-export interface Spelling {
+interface Spelling {
   text: string;
   /** The step of each character of `text`. */
   steps: number[];
@@ -43,8 +45,9 @@ function extendBeam(
       if (text.trim() === '')
         addPath(parent, '', pathProbability).blankProbability += pathProbability;
       else if (parent.text.endsWith(text)) {
-        addPath(parent, '', (parent.probability - parent.blankProbability) * probability);
-        addPath(parent, text, parent.blankProbability * probability);
+        const runProbability = (parent.probability - parent.blankProbability) * probability;
+        addPath(parent, '', runProbability);
+        addPath(parent, text, pathProbability - (1 - MERGED_PAIR_WEIGHT) * runProbability);
       } else addPath(parent, text, pathProbability);
     }
   }

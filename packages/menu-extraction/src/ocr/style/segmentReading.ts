@@ -6,7 +6,7 @@ import { getRegionPoint, rotatePoint, type TextRegion } from '../geometry/textRe
 import { CJK_CHARACTER } from '../recognition/candidates';
 import type { Glyph } from '../recognition/decodeGlyphs';
 import { formatWord } from '../recognition/formatWord';
-import { getColumnOffset, type Reading } from '../recognition/readRegion';
+import { getColumnOffset, isAlphanumeric, type Reading } from '../recognition/readRegion';
 import { calculateWeightedQuantile } from '../statistics';
 import { countInk, createInkMask, findLongestRun, type InkMask, type Span } from './inkMask';
 import { type ColorSampler, measureStyle } from './measureStyle';
@@ -56,10 +56,22 @@ function locateWords(words: readonly Glyph[][], mask: InkMask, region: TextRegio
       },
       (column) => countInk(mask, { start: column, end: column + 1 }, rows) === 0
     );
-  return words.map((glyphs, index) => ({
-    start: clampValue(findGap(index).end, glyphs[0]!.x - reach, glyphs[0]!.x - 1),
-    end: clampValue(findGap(index + 1).start, glyphs.at(-1)!.x + 1, glyphs.at(-1)!.x + reach),
-  }));
+  /** A letter under glare is missing from `mask`, and is assumed to have a typical width. */
+  const getMinReach = (glyph: Glyph): number => {
+    const radius = Math.round(reach / 2);
+    const columns = {
+      start: Math.max(0, glyph.x - radius),
+      end: Math.min(mask.width, glyph.x + radius),
+    };
+    return countInk(mask, columns, rows) === 0 && isAlphanumeric(glyph) ? radius : 1;
+  };
+  return words.map((glyphs, index) => {
+    const [first, last] = [glyphs[0]!, glyphs.at(-1)!];
+    return {
+      start: clampValue(findGap(index).end, first.x - reach, first.x - getMinReach(first)),
+      end: clampValue(findGap(index + 1).start, last.x + getMinReach(last), last.x + reach),
+    };
+  });
 }
 
 /** Returns the median of a style property over the glyphs of `words`. */

@@ -1,0 +1,37 @@
+import type { RecognizerOutput } from '../inference/recognizerPool';
+import type { Span } from '../style/inkMask';
+import { getColumnCount, STEPS_PER_FRAME } from './candidates';
+
+const MATRIX_SUFFIXES = ['Classes', 'Probabilities'] as const;
+
+/** Sets the probability of the best base of `steps` to 1, so that they need no further reading. */
+export function confirmSteps(output: RecognizerOutput, steps: Span): void {
+  const columnCount = getColumnCount(output, 'base');
+  for (let step = steps.start; step < steps.end; step++)
+    output.baseProbabilities[columnCount * step] = 1;
+}
+
+/** Overwrites the `steps` of `target` from `source`, whose crop begins at `startFrame` of it. */
+export function copySteps(
+  source: RecognizerOutput,
+  target: RecognizerOutput,
+  steps: Span,
+  startFrame: number
+): void {
+  for (const factor of ['base', 'innerMark', 'outerMark'] as const) {
+    const columnCount = getColumnCount(target, factor);
+    const getSourceIndex = (step: number): number =>
+      columnCount * (step - STEPS_PER_FRAME * startFrame);
+    for (const suffix of MATRIX_SUFFIXES) {
+      const key = `${factor}${suffix}` as const;
+      const rows = source[key].subarray(getSourceIndex(steps.start), getSourceIndex(steps.end));
+      target[key].set(rows, columnCount * steps.start);
+    }
+  }
+  const shiftedSource = {
+    ...source,
+    hanFrames: source.hanFrames.map((frame) => frame + startFrame),
+  };
+  for (const key of ['hanFrames', 'hanClasses', 'hanProbabilities'] as const)
+    target[key] = Float32Array.of(...target[key], ...shiftedSource[key]);
+}
