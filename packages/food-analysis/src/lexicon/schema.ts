@@ -20,6 +20,7 @@ export const operatorIdSchema = z.enum([
   'a_la',
   'article',
   'but',
+  'except',
   'also',
   'without',
   'without_postfix',

@@ -1,13 +1,21 @@
 import type { Offer } from './offers';
-import { hasConnector, hasOperator, isBareClaim, type Phrase } from './phrases';
+import { hasConnector, hasOperator, isBareClaim, type Connector, type Phrase } from './phrases';
 
-function splitClauses(phrases: readonly Phrase[]): Phrase[][] {
-  const clauses: Phrase[][] = [[]];
+function splitAtConnectors(phrases: readonly Phrase[], ...connectors: Connector[]): Phrase[][] {
+  const groups: Phrase[][] = [[]];
   for (const phrase of phrases) {
-    if (hasConnector(phrase, 'sentence', 'comma', 'bracket')) clauses.push([]);
-    clauses.at(-1)?.push(phrase);
+    if (hasConnector(phrase, ...connectors)) groups.push([]);
+    groups.at(-1)?.push(phrase);
   }
-  return clauses;
+  return groups;
+}
+
+/** Returns whether `phrase` exempts a part from a claim: "except the bun", "but not the bun". */
+function isException(phrase: Phrase): boolean {
+  return (
+    hasConnector(phrase, 'except') ||
+    (hasConnector(phrase, 'but') && hasOperator(phrase, 'not') && hasOperator(phrase, 'article'))
+  );
 }
 
 /** Returns whether a claim holds for one variant: "regular or vegan", "GF without the bun". */
@@ -36,12 +44,18 @@ function isHedged(phrase: Phrase, phraseIndex: number, clause: readonly Phrase[]
   );
 }
 
-/** Drops the exclusions of each clause that is a condition, a question or a disclaimer. */
+/**
+ * Drops the exclusions of each clause that is a condition, a question or a disclaimer, and of each
+ * sentence that has an exception.
+ */
 export function applyHedges(phrases: readonly Phrase[], offers: readonly Offer[]): void {
   if (phrases.every(({ exclusions }) => exclusions.length === 0)) return;
   const offeredPhrases = new Set(offers.flatMap((offer) => offer.phrases));
-  const hedgedPhrases = splitClauses(phrases)
-    .filter((clause) => clause.some(isHedged))
-    .flat();
+  const hedgedPhrases = [
+    ...splitAtConnectors(phrases, 'sentence', 'comma', 'bracket').filter((clause) =>
+      clause.some(isHedged)
+    ),
+    ...splitAtConnectors(phrases, 'sentence').filter((sentence) => sentence.some(isException)),
+  ].flat();
   for (const phrase of hedgedPhrases) if (!offeredPhrases.has(phrase)) phrase.exclusions = [];
 }

@@ -43,7 +43,7 @@ function takeRestOfSentence(phrases: Phrase[], startIndex: number): Phrase[] {
   const endIndex = phrases.findIndex(
     (phrase, phraseIndex) =>
       phraseIndex > startIndex &&
-      (hasConnector(phrase, 'sentence', 'but', 'contains') ||
+      (hasConnector(phrase, 'sentence', 'but', 'except', 'contains') ||
         (hasConnector(phrase, 'comma') && hasConnector(phrase, 'with')) ||
         (hasConnector(phrases[startIndex], 'bracket') &&
           phrase.fieldText.slice(phrases[phraseIndex - 1]?.end, phrase.start).includes(')')))

@@ -8,7 +8,8 @@ import type { Word, WordList } from './words';
 export type Field = 'name' | 'alternateName' | 'description' | 'section' | 'statement';
 
 /** `continuation` joins the words after a negated food to those before the negation. */
-type Connector = OperatorId | 'sentence' | 'comma' | 'slash' | 'plus' | 'bracket' | 'continuation';
+export type Connector =
+  OperatorId | 'sentence' | 'comma' | 'slash' | 'plus' | 'bracket' | 'continuation';
 
 /**
  * What a phrase says of its foods. `offered`: they come only on request. `uncertain`: the wording
