@@ -35,6 +35,8 @@ describe('a dish that is only partly understood', () => {
     ['en', 'Jerk chicken meal'],
     ['en', 'Teriyaki chicken | | Lunch specials'],
     ['en', 'Marinated olives | | Mains'],
+    ['en', 'Sushi restaurant'],
+    ['en', 'Basil | onion, peppers and green beans in brown sauce | Mains'],
     ['zh', '牛肉鴨雞豬肉叉燒香腸'],
   ])('is no top pick: %s %s', (language, line) => {
     const dish = scoreLine(language, line);
@@ -62,6 +64,10 @@ describe('a dish that is only partly understood', () => {
 });
 
 describe('keto', () => {
+  it.each(['Pez espada', 'Mero', 'Pulpo', 'Rodaballo'])('counts no coating on %s', (name) => {
+    expect(scoreLine('es', `${name} a la plancha`, KETO).carbsG).toBeLessThan(5);
+  });
+
   it.each([
     ['en', 'Cheese omelet | | Omelets served with toast and home fries'],
     ['en', 'Ribeye | | Steaks with fries'],

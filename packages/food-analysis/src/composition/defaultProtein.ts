@@ -46,7 +46,10 @@ function mayHaveUnnamedMeat({ cuisine }: Recipe): boolean {
 function isFilling({ food, mention }: Part, recipe: Recipe): boolean {
   if (mention?.role !== food.role) return false;
   if (hasRole(food, 'fruit', 'sweet'))
-    return (!recipe.cuisine || isKindOf(recipe, 'carpaccio')) && !isKindOf(recipe, 'curry', 'stew');
+    return (
+      (!recipe.cuisine || isKindOf(recipe, 'carpaccio', 'tempura')) &&
+      !isKindOf(recipe, 'curry', 'stew')
+    );
   return (
     hasRole(food, 'protein', 'vegetable', 'cheese') ||
     (isKindOf(recipe, 'sandwich', 'wrap') &&

@@ -11,7 +11,7 @@ import {
   listWords,
 } from '../composition/recognition';
 import { containsFood, hasBase } from '../knowledge/contents';
-import { isKindOf } from '../knowledge/foods';
+import { hasRole, isKindOf } from '../knowledge/foods';
 import { sumNutrients } from '../nutrition/nutrients';
 import type { Field } from '../parsing/phrases';
 import { hasTerm, isUnknownWord, type Word } from '../parsing/words';
@@ -23,6 +23,12 @@ const MAX_PHRASE_FOOD_COUNT = 4;
 /** A main course below either amount is only a part of what is served. */
 const MIN_MAIN = { portionG: 110, kcal: 150 };
 const MIN_MEAT_PORTION_G = 60;
+/** Folded words of a restaurant's banner, which can name foods too: "Sushi bar and restaurant". */
+const VENUE_WORDS = new Set(
+  'catering cucina cuisine delivery pizzeria restaurant restaurante ristorante takeaway trattoria'.split(
+    ' '
+  )
+);
 const POSSESSIVE_PATTERN = /['’]s$/i;
 
 function listUnknownWords({ parsed, unknownWords }: ComposedDish, field: Field): Word[] {
@@ -121,6 +127,19 @@ function isBareIngredient({ course, methods, parsed }: ComposedDish, head: Menti
   );
 }
 
+/** A main that is named after its seasoning, such as Thai "Basil", comes with a choice of meat. */
+function lacksChosenProtein({ course, parts }: ComposedDish, head: Mention): boolean {
+  return (
+    course === 'main' &&
+    hasRole(head.food, 'seasoning', 'topping') &&
+    !flattenParts(parts).some((part) => isPresent(part) && hasRole(part.food, 'protein', 'starch'))
+  );
+}
+
+function mayBeBanner({ parsed, isDescribed }: ComposedDish): boolean {
+  return !isDescribed && listWords(parsed, 'name').some(({ key }) => VENUE_WORDS.has(key));
+}
+
 function isTooSmall({ course, parts }: ComposedDish): boolean {
   if (course !== 'main') return false;
   const { portionG, kcal } = sumNutrients(parts);
@@ -141,6 +160,8 @@ export function isIncompleteDish(dish: ComposedDish): boolean {
     isGarbled(dish, head) ||
     (!['drink', 'dessert'].includes(dish.course) && mayOmitBase(dish, head)) ||
     isBareIngredient(dish, head) ||
+    lacksChosenProtein(dish, head) ||
+    mayBeBanner(dish) ||
     isTooSmall(dish)
   );
 }
