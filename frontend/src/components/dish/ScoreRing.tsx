@@ -1,4 +1,4 @@
-import { getVerdictLabel, type Dish, type Verdict } from '@dishvane/core';
+import { getVerdictLabel, isRecommendable, type Dish, type Verdict } from '@dishvane/core';
 import { StyleSheet, View } from 'react-native';
 
 import { Ring, Text } from '@/components/base';
@@ -17,7 +17,8 @@ interface ScoreRingProps {
 }
 
 export function ScoreRing({ dish, ...ringProps }: ScoreRingProps) {
-  const color = VERDICT_COLORS[dish.verdict];
+  const isDoubtfulPick = dish.verdict === 'top_pick' && !isRecommendable(dish);
+  const color = VERDICT_COLORS[isDoubtfulPick ? 'ok' : dish.verdict];
   return (
     <View style={styles.container}>
       <Ring value={dish.score} label="Score" color={color} {...ringProps} />

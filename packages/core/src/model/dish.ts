@@ -77,6 +77,8 @@ const dishScoreSchema = z.object({
   /** Sentences that say why the diner must ask the staff. Any entry caps the score at 60. */
   uncertainties: z.array(z.string()),
   conflicts: z.array(z.string()),
+  /** True if the dish meets the diet's calorie or carb limit only narrowly. Absent in version 1.0.0. */
+  isBorderline: z.boolean().optional(),
   /** One line for the card. */
   reason: z.string(),
   /** The sentences of the full explanation. */

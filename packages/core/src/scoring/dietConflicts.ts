@@ -11,9 +11,11 @@ type PlantBasedDiet = Extract<DietStyle, DietClass>;
 interface NutrientLimit {
   nutrient: 'kcal' | 'carbsG' | 'sugarG';
   /** Each threshold that the dish exceeds is one conflict. */
-  thresholds: number[];
+  thresholds: [number, ...number[]];
   /** Completes "a lot for": "keto". */
   purpose: string;
+  /** True if the limit is the point of the diet, so that a top pick must meet it clearly. */
+  isPrimary?: boolean;
 }
 
 const CONFLICT_POINTS: Record<Strictness, number> = { strict: -40, flexible: -20 };
@@ -79,22 +81,33 @@ function findIngredientConflicts(analysis: DishAnalysis, dietStyle: DietStyle): 
   return labels.map((label) => ({ label, clause, sentence }));
 }
 
-function getNutrientLimits({ dietStyle, goal }: ProfileFields): NutrientLimit[] {
+export function getNutrientLimits({ dietStyle, goal }: ProfileFields): NutrientLimit[] {
   switch (dietStyle) {
     case 'keto':
-      return [{ nutrient: 'carbsG', thresholds: [20, 50], purpose: 'keto' }];
+      return [{ nutrient: 'carbsG', thresholds: [20, 50], purpose: 'keto', isPrimary: true }];
     case 'low_calorie':
-      return [{ nutrient: 'kcal', thresholds: [600, 900], purpose: 'a low-calorie diet' }];
+      return [
+        {
+          nutrient: 'kcal',
+          thresholds: [600, 900],
+          purpose: 'a low-calorie diet',
+          isPrimary: true,
+        },
+      ];
     case 'balanced':
       return [
         { nutrient: 'sugarG', thresholds: [25], purpose: 'a balanced diet' },
         goal === 'lose_weight'
-          ? { nutrient: 'kcal', thresholds: [700, 1000], purpose: 'losing weight' }
+          ? { nutrient: 'kcal', thresholds: [700, 1000], purpose: 'losing weight', isPrimary: true }
           : { nutrient: 'kcal', thresholds: [1000], purpose: 'one meal' },
       ];
     default:
       return [];
   }
+}
+
+export function formatAmount(amount: number, nutrient: NutrientLimit['nutrient']): string {
+  return `${formatInteger(amount)} ${NUTRIENT_UNITS[nutrient]}`;
 }
 
 /** Returns one entry for each threshold of the profile's diet that `intake` exceeds. */
@@ -111,9 +124,9 @@ function findNutrientConflicts(analysis: DishAnalysis, profile: ProfileFields): 
   return findExceededLimits(intake, profile)
     .filter(({ nutrient }) => (nutrient === 'kcal' ? isKcalKnown(analysis) : analysis.isRecognized))
     .map(({ nutrient, threshold, purpose }) => {
-      const amount = `about ${formatInteger(intake[nutrient])} ${NUTRIENT_UNITS[nutrient]}`;
+      const amount = `about ${formatAmount(intake[nutrient], nutrient)}`;
       return {
-        label: `Over ${formatInteger(threshold)} ${NUTRIENT_UNITS[nutrient]}`,
+        label: `Over ${formatAmount(threshold, nutrient)}`,
         clause: `${amount} is a lot for ${purpose}`,
         sentence: `It has ${amount}, which is a lot for ${purpose}.`,
       };

@@ -3,6 +3,7 @@ import type { DishAnalysis } from '../model/analysis';
 import type { Exclusion, Verdict } from '../model/dish';
 import type { ProfileFields } from '../model/profile';
 import { capitalize, formatInteger, formatList } from '../text/sentences';
+import type { Caveat } from './borderline';
 import { isPlantBasedDiet } from './dietConflicts';
 import { listFoodNames } from './exclusions';
 import type { Factor } from './factor';
@@ -22,6 +23,7 @@ interface Assessment {
   uncertainties: string[];
   factors: Factor[];
   isReliable: boolean;
+  borderlineCaveat: Caveat | undefined;
 }
 
 const INCOMPLETE_SENTENCE = 'We may be missing part of this dish, so ask what comes with it.';
@@ -35,11 +37,12 @@ function describeExclusions(exclusions: Exclusion[]): string {
 }
 
 function describeFit(
-  { analysis, profile, factors }: Assessment,
+  { analysis, profile, factors, borderlineCaveat }: Assessment,
   drawback: string | undefined
 ): string {
   const [highNutrient] = listHighNutrients(analysis);
-  const caveat = drawback ?? (highNutrient && `likely high in ${highNutrient}`);
+  const caveat =
+    drawback ?? borderlineCaveat?.clause ?? (highNutrient && `likely high in ${highNutrient}`);
   const strengths = [
     ...(isPlantBasedDiet(profile.dietStyle) ? [`usually ${profile.dietStyle}`] : []),
     ...describeStrengths(analysis, profile),
@@ -74,13 +77,20 @@ export function buildReason(assessment: Assessment): string {
   return drawbacks[0] ? `${capitalize(drawbacks[0])}.` : INCOMPLETE_SENTENCE;
 }
 
-function describeNutrition({ analysis, profile, factors, isReliable }: Assessment): string[] {
+function describeNutrition({
+  analysis,
+  profile,
+  factors,
+  isReliable,
+  borderlineCaveat,
+}: Assessment): string[] {
   if (!isReliable) return [INCOMPLETE_SENTENCE];
   const strengths = describeStrengths(analysis, profile);
   const highNutrients = listHighNutrients(analysis);
   const targetKcal = getMealKcalTarget(profile);
   return [
     strengths.length > 0 && `By our estimate it is ${formatList(strengths)}.`,
+    borderlineCaveat?.sentence,
     targetKcal !== null &&
       !factors.some(({ kind }) => kind === 'calories') &&
       `It is within your ${formatInteger(targetKcal)} kcal a meal.`,

@@ -6,6 +6,13 @@ export const KCAL_PER_GRAM = { proteinG: 4, carbsG: 4, fatG: 9 } as const;
 export type Macro = keyof typeof KCAL_PER_GRAM;
 export const MACROS = Object.keys(KCAL_PER_GRAM) as Macro[];
 
+/** A dish above this density is under a calorie limit only because its portion is small. */
+const MAX_KCAL_PER_GRAM = 2.25;
+/** Plain meat and fish are as dense, but filling. */
+const FILLING_PROTEIN_KCAL_SHARE = 0.3;
+/** Recipes omit the water of soups and porridges, so density alone does not show richness. */
+const RICH_FAT_KCAL_SHARE = 0.35;
+
 /** The point estimates that the diet rules and the targets apply to. */
 export type Intake = Record<Macro | 'kcal' | 'sugarG', number>;
 
@@ -17,6 +24,15 @@ export function getIntake(nutrition: Nutrition): Intake {
     fatG: Math.round(getMidpoint(nutrition.fatG)),
     sugarG: nutrition.sugarG,
   };
+}
+
+export function isEnergyDense(nutrition: Nutrition): boolean {
+  const { kcal, proteinG, fatG } = getIntake(nutrition);
+  return (
+    kcal > nutrition.portionG * MAX_KCAL_PER_GRAM &&
+    fatG * KCAL_PER_GRAM.fatG > kcal * RICH_FAT_KCAL_SHARE &&
+    proteinG * KCAL_PER_GRAM.proteinG < kcal * FILLING_PROTEIN_KCAL_SHARE
+  );
 }
 
 export function isKcalKnown(analysis: DishAnalysis): boolean {

@@ -2,7 +2,14 @@ import { isPresent } from '../model/allergen';
 import type { DishAnalysis } from '../model/analysis';
 import type { DietStyle, Goal, ProfileFields } from '../model/profile';
 import { formatInteger, formatList } from '../text/sentences';
-import { getIntake, KCAL_PER_GRAM, MACROS, MEALS_PER_DAY, type Macro } from './nutritionFigures';
+import {
+  getIntake,
+  isEnergyDense,
+  KCAL_PER_GRAM,
+  MACROS,
+  MEALS_PER_DAY,
+  type Macro,
+} from './nutritionFigures';
 import { isKindOf } from './termMatching';
 
 type Strength = 'protein' | 'produce' | 'fibre' | 'lowKcal' | 'lowCarbs' | 'lowSodium';
@@ -47,7 +54,7 @@ export function describeStrengths(analysis: DishAnalysis, profile: ProfileFields
     protein: proteinG >= HIGH_PROTEIN_G && `high in ${isLean ? 'lean ' : ''}protein`,
     produce: isSavoury && nutrition.produceG >= HIGH_PRODUCE_G && 'full of vegetables',
     fibre: nutrition.fibreG >= HIGH_FIBRE_G && 'high in fibre',
-    lowKcal: course === 'main' && kcal <= LOW_KCAL && 'light',
+    lowKcal: course === 'main' && kcal <= LOW_KCAL && !isEnergyDense(nutrition) && 'light',
     lowCarbs: carbsG <= LOW_CARBS_G && 'low in carbs',
     lowSodium: course === 'main' && nutrition.sodiumMg <= LOW_SODIUM_MG && 'low in salt',
   };

@@ -79,8 +79,10 @@ function createSimilarityMeasure(likedDishes: readonly LikedDish[]) {
 }
 
 function getUncertaintyLevel(dish: ScoredDish): number {
-  if (!dish.isRecognized) return 3;
-  return dish.uncertainties.length > 0 ? 2 : Number(!isReliableDish(dish));
+  if (!dish.isRecognized) return 4;
+  if (dish.uncertainties.length > 0) return 3;
+  if (!isReliableDish(dish)) return 2;
+  return dish.isBorderline ? 1 : 0;
 }
 
 /** Returns `dishes` best first: by score, then certainty, then fit with goal, macros and habits. */

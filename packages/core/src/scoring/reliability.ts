@@ -1,4 +1,4 @@
-import type { AnalyzedDish } from '../model/dish';
+import type { AnalyzedDish, ScoredDish } from '../model/dish';
 
 /** Returns whether the analysis covers enough of the dish to recommend it to any diner. */
 export function isReliableDish({
@@ -11,4 +11,9 @@ export function isReliableDish({
     analysis.isIncomplete ??
     analysis.unknownWords.some((word) => name.includes(word) || section?.includes(word));
   return analysis.isRecognized && !analysis.hasUnreadText && !isIncomplete;
+}
+
+/** Returns whether the verdict `top_pick` holds despite the uncertainty of the analysis. */
+export function isRecommendable(dish: ScoredDish): boolean {
+  return dish.verdict === 'top_pick' && !dish.isBorderline && isReliableDish(dish);
 }

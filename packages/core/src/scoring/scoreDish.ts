@@ -2,6 +2,7 @@ import { isPresent } from '../model/allergen';
 import type { AnalyzedDish, DishScore, ScoredDish, ScoreTerm, Verdict } from '../model/dish';
 import type { ResolvedProfile } from '../model/profile';
 import { formatList } from '../text/sentences';
+import { findBorderlineCaveat } from './borderline';
 import { findDietConflicts } from './dietConflicts';
 import {
   findExclusions,
@@ -12,7 +13,7 @@ import {
 import { buildExplanation, buildReason } from './explanation';
 import { getIntake } from './nutritionFigures';
 import { findCalorieFactors, findSoftDislikeFactors, findTasteFactors } from './preferences';
-import { isReliableDish } from './reliability';
+import { isRecommendable, isReliableDish } from './reliability';
 import { buildTips } from './tips';
 
 const MAX_SCORE = 100;
@@ -80,6 +81,7 @@ export function scoreDish(dish: AnalyzedDish, profile: ResolvedProfile): DishSco
     uncertainties,
     factors,
     isReliable: isReliableDish(dish),
+    borderlineCaveat: findBorderlineCaveat(analysis, profile),
   };
   const { proteinG, carbsG, fatG } = getIntake(analysis.nutrition);
 
@@ -95,6 +97,7 @@ export function scoreDish(dish: AnalyzedDish, profile: ResolvedProfile): DishSco
         ...dietConflicts.map(({ label }) => label),
       ]),
     ],
+    isBorderline: assessment.borderlineCaveat !== undefined,
     reason: buildReason(assessment),
     explanation: buildExplanation(assessment),
     tips: buildTips(dish, profile, exclusions, possibleFoodNames),
@@ -113,12 +116,12 @@ export function scoreDish(dish: AnalyzedDish, profile: ResolvedProfile): DishSco
 
 /**
  * Returns the text beside the score. "Ask staff" replaces "OK" for an uncertain dish, and "May fit"
- * replaces "Top pick" for one whose analysis is not reliable.
+ * replaces "Top pick" for one that cannot be recommended.
  */
 export function getVerdictLabel(dish: ScoredDish): string {
   if (dish.verdict === 'ok') return dish.uncertainties.length > 0 ? 'Ask staff' : 'OK';
   if (dish.verdict === 'avoid') return 'Avoid';
-  return isReliableDish(dish) ? 'Top pick' : 'May fit';
+  return isRecommendable(dish) ? 'Top pick' : 'May fit';
 }
 
 /** True for the dishes that the "hide conflicts" filter hides. */

@@ -1,7 +1,7 @@
 import type { Course } from '../model/analysis';
 import type { Dish } from '../model/dish';
 import type { DietStyle } from '../model/profile';
-import { isReliableDish } from './reliability';
+import { isRecommendable, isReliableDish } from './reliability';
 import { hasHelpfulChange } from './tips';
 
 const MAX_TOP_PICK_COUNT = 5;
@@ -23,7 +23,7 @@ function findMealCourses(dishes: readonly Dish[]): Course[] {
 }
 
 /**
- * Returns up to five reliable `top_pick` dishes that make a meal, best first. `dishes` is the whole
+ * Returns up to five recommendable dishes that make a meal, best first. `dishes` is the whole
  * menu; `isEligible` applies the diner's filter before the cut to five.
  */
 export function selectTopPicks(
@@ -32,8 +32,7 @@ export function selectTopPicks(
 ): Dish[] {
   const courses = findMealCourses(dishes);
   const candidates = dishes.filter(
-    (dish) =>
-      dish.verdict === 'top_pick' && isReliableDish(dish) && courses.includes(dish.analysis.course)
+    (dish) => isRecommendable(dish) && courses.includes(dish.analysis.course)
   );
   return sortByRank(candidates.filter(isEligible)).slice(0, MAX_TOP_PICK_COUNT);
 }
