@@ -27,6 +27,8 @@ interface DishCardProps {
   dish: Dish;
   /** Adds the dish's tips below the reason. */
   showsTips?: boolean;
+  /** True in a list that shows the section as a heading. */
+  hidesSection?: boolean;
   onPress: (dish: Dish) => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -53,10 +55,16 @@ function formatMacros({ analysis: { nutrition } }: Dish): string {
     .replaceAll('–', '–\u2060');
 }
 
-export const DishCard = memo(function DishCard({ dish, showsTips, onPress, style }: DishCardProps) {
+export const DishCard = memo(function DishCard({
+  dish,
+  showsTips,
+  hidesSection,
+  onPress,
+  style,
+}: DishCardProps) {
   const styles = useStyles(createStyles);
   const name = formatMenuName(dish.name);
-  const subtitle = formatSubtitle(dish);
+  const subtitle = formatSubtitle(dish, hidesSection ? null : dish.section);
   const badges = listCardBadges(dish);
   const calories = isKcalKnown(dish.analysis) ? formatCalories(dish) : 'Nutrition unknown';
   const tips = showsTips ? dish.tips.join(' ') : '';

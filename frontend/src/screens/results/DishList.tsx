@@ -18,14 +18,15 @@ const RENDER_WINDOW_SIZE = 5;
 
 interface CardOptions {
   showsTips?: boolean;
+  hidesSection?: boolean;
   onDishPress: (dish: Dish) => void;
 }
 
 const DishListRow = memo(function DishListRow({
   item,
   index,
-  showsTips,
   onDishPress,
+  ...cardProps
 }: CardOptions & { item: ResultRow; index: number }) {
   const styles = useStyles(createStyles);
   const { dish, heading } = useRecycledItem(item, index < UNCOVERED_ROW_COUNT);
@@ -36,7 +37,7 @@ const DishListRow = memo(function DishListRow({
           {heading}
         </Text>
       )}
-      <DishCard dish={dish} showsTips={showsTips} onPress={onDishPress} style={styles.card} />
+      <DishCard dish={dish} onPress={onDishPress} style={styles.card} {...cardProps} />
     </>
   );
 });
@@ -52,7 +53,13 @@ interface DishListProps
   filter: DishFilter;
 }
 
-export function DishList({ showsTips, onDishPress, filter, ...listProps }: DishListProps) {
+export function DishList({
+  showsTips,
+  hidesSection,
+  onDishPress,
+  filter,
+  ...listProps
+}: DishListProps) {
   const styles = useStyles(createStyles);
   const listRef = useRef<FlatList<ResultRow>>(null);
   const shownFilterRef = useRef(filter);
@@ -68,7 +75,13 @@ export function DishList({ showsTips, onDishPress, filter, ...listProps }: DishL
     <FlatList
       ref={listRef}
       renderItem={({ item, index }) => (
-        <DishListRow item={item} index={index} showsTips={showsTips} onDishPress={onDishPress} />
+        <DishListRow
+          item={item}
+          index={index}
+          showsTips={showsTips}
+          hidesSection={hidesSection}
+          onDishPress={onDishPress}
+        />
       )}
       keyExtractor={getRecycledRowKey}
       initialNumToRender={ROWS_PER_SCREEN}

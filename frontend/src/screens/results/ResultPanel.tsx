@@ -81,6 +81,7 @@ export const ResultPanel = memo(function ResultPanel({
       data={rows}
       filter={filter}
       showsTips={showsNearest}
+      hidesSection={tab === 'all'}
       onDishPress={openDish}
       ListHeaderComponent={header}
       ListEmptyComponent={
