@@ -31,6 +31,8 @@ interface ScanState {
   /** Shows a finished scan at once, counts it, and stores it in the background. */
   saveScan: (scan: Scan) => void;
   /** Reads a scan into the cache that `useScan` renders. Resolves to false if it is unavailable. */
+  prefetchScan: (scanId: string) => Promise<boolean>;
+  /** Like `prefetchScan`, but tells the diner when the stored scan is damaged. */
   loadScan: (scanId: string) => Promise<boolean>;
   refreshBestPick: (scanId: string) => Promise<void>;
   renameScan: (scanId: string, restaurantName: string | null) => void;
@@ -99,13 +101,18 @@ export function createScanStore(
       setTimeout(() => void session.synchronize(), NEW_SCAN_DELAY_MS);
     },
 
-    async loadScan(scanId) {
+    async prefetchScan(scanId) {
       const { session } = sync.getState();
       const scan = await session?.readScan(scanId);
       if (scan) session?.replica.cacheScan(scan);
-      else if (session?.replica.state.data.scans[scanId])
-        messages.getState().showMessage({ text: DAMAGED_SCAN_MESSAGE });
       return scan !== undefined;
+    },
+
+    async loadScan(scanId) {
+      const isLoaded = await get().prefetchScan(scanId);
+      if (!isLoaded && sync.getState().replicaState?.data.scans[scanId])
+        messages.getState().showMessage({ text: DAMAGED_SCAN_MESSAGE });
+      return isLoaded;
     },
 
     refreshBestPick(scanId) {

@@ -7,14 +7,16 @@ import { Touchable } from './Touchable';
 interface CardProps extends ViewProps {
   /** Makes the whole card a button. */
   onPress?: () => void;
+  onPressIn?: () => void;
   disabled?: boolean;
 }
 
-export function Card({ onPress, disabled, style, ...props }: CardProps) {
+export function Card({ onPress, onPressIn, disabled, style, ...props }: CardProps) {
   const styles = useStyles(createStyles);
   return onPress ? (
     <Touchable
       disabled={disabled}
+      onPressIn={onPressIn}
       onPress={() => onPress()}
       style={[styles.card, style]}
       {...props}

@@ -30,7 +30,7 @@ export function ScanRow({ summary, onPress, showsLanguage = false, ...props }: S
   const { width, fontScale } = useWindowDimensions();
   const today = useScanStore((state) => state.today);
   const refreshBestPick = useScanStore((state) => state.refreshBestPick);
-  const loadScan = useScanStore((state) => state.loadScan);
+  const prefetchScan = useScanStore((state) => state.prefetchScan);
   const bestPickName = summary.bestPickName && formatMenuName(summary.bestPickName);
 
   // Only the rows on screen are scored again after an allergy changes, not the whole history.
@@ -41,7 +41,7 @@ export function ScanRow({ summary, onPress, showsLanguage = false, ...props }: S
   /** Reading the scan first spares Results a frame with a spinner. */
   function openScan(): void {
     const timeout = new Promise((resolve) => setTimeout(resolve, LOAD_TIMEOUT_MS));
-    void Promise.race([loadScan(summary.id), timeout]).then(() => onPress());
+    void Promise.race([prefetchScan(summary.id), timeout]).then(() => onPress());
   }
 
   const title = getRestaurantLabel(summary.restaurantName);
@@ -56,6 +56,7 @@ export function ScanRow({ summary, onPress, showsLanguage = false, ...props }: S
   return (
     <Card
       aria-label={[title, ...details, pickLabel].join(', ')}
+      onPressIn={() => void prefetchScan(summary.id)}
       onPress={openScan}
       style={styles.row}
       {...props}

@@ -150,7 +150,8 @@ export class Replica {
 
     const storedScan = await this.storage
       .readRows([getRowKey('scanBodies', scanId)])
-      .then(([row]) => decodeScan(row?.[1] ?? ''))
+      // An overlapping read may have cached the scan by now.
+      .then(([row]) => this.state.cachedScans[scanId] ?? decodeScan(row?.[1] ?? ''))
       .catch(() => undefined);
     const scan = storedScan ?? (await downloadScan(scanId));
     // A sync can replace or delete the scan during the read.
