@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
@@ -22,16 +24,17 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
       enterKeyHint="search"
       leading={<Icon name="search" color="textSecondary" />}
       trailing={
-        value !== '' && (
-          <IconButton
-            icon="close-circle"
-            label="Clear search"
-            size={20}
-            color="textSecondary"
-            onPress={() => onChangeText('')}
-          />
-        )
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          size={20}
+          color="textSecondary"
+          onPress={() => onChangeText('')}
+          style={value === '' && styles.hidden}
+        />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -10,6 +10,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon, Text, Touchable } from '@/components/base';
+import { Slot, SlotContext } from '@/components/layout/Slot';
 import { useStyles, type Theme } from '@/theme';
 
 const BUTTON_WIDTH = 76;
@@ -70,19 +71,21 @@ export function SwipeToDelete({ itemId, onDelete, style, children }: SwipeToDele
           </Text>
         </Touchable>
       )}
-      <GestureDetector gesture={panGesture} touchAction="pan-y">
-        <Animated.View style={offsetStyle}>
-          {children}
-          {isRevealed && (
-            <Pressable
-              role="button"
-              aria-label="Hide Delete"
-              onPress={closeRow}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-        </Animated.View>
-      </GestureDetector>
+      <SlotContext value={children}>
+        <GestureDetector gesture={panGesture} touchAction="pan-y">
+          <Animated.View style={offsetStyle}>
+            <Slot />
+            {isRevealed && (
+              <Pressable
+                role="button"
+                aria-label="Hide Delete"
+                onPress={closeRow}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </Animated.View>
+        </GestureDetector>
+      </SlotContext>
     </View>
   );
 }

@@ -3,14 +3,12 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, memo, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Slot, SlotContext } from '@/components/layout/Slot';
 import { useStyles, type Theme } from '@/theme';
-
-/** Lets the content change without a render of BottomSheet, which rebuilds its gestures. */
-const ContentContext = createContext<ReactNode>(null);
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
@@ -63,7 +61,7 @@ const SheetFrame = memo(function SheetFrame({ label, onClose }: SheetFrameProps)
       >
         <View role="dialog" aria-modal aria-label={label} style={styles.content}>
           <View style={styles.handle} />
-          <ContentContext.Consumer>{(content) => content}</ContentContext.Consumer>
+          <Slot />
         </View>
       </BottomSheetScrollView>
     </BottomSheet>
@@ -73,9 +71,9 @@ const SheetFrame = memo(function SheetFrame({ label, onClose }: SheetFrameProps)
 /** A bottom sheet that opens when it mounts. `children` close it through `useBottomSheet`. */
 export function Sheet({ children, ...frameProps }: SheetFrameProps & { children: ReactNode }) {
   return (
-    <ContentContext value={children}>
+    <SlotContext value={children}>
       <SheetFrame {...frameProps} />
-    </ContentContext>
+    </SlotContext>
   );
 }
 
