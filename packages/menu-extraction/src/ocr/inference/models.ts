@@ -4,10 +4,12 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { fromBinary, toBinary } from '@bufbuild/protobuf';
-import { type GraphProto, type ModelProto, ModelProtoSchema } from 'onnx-buf';
+import { type GraphProto, ModelProtoSchema } from 'onnx-buf';
 import type { InferenceSession } from 'onnxruntime-node';
 
 import { optimizeDetectorGraph } from './detectorGraph';
+import type { OnnxModel } from './onnxGraph';
+import { quantizeProducts } from './quantizeProducts';
 import { connectRecognizerGraphs } from './recognizerGraph';
 import { createRecognizerPool, type Recognizer } from './recognizerPool';
 
@@ -53,7 +55,7 @@ function createSessionOptions(threadCount: number): InferenceSession.SessionOpti
   };
 }
 
-async function readModel(filePath: string): Promise<ModelProto & { graph: GraphProto }> {
+async function readModel(filePath: string): Promise<OnnxModel> {
   const model = fromBinary(ModelProtoSchema, await readFile(filePath));
   if (!model.graph) throw new Error(`The ONNX model ${filePath} has no graph`);
   return { ...model, graph: model.graph };
@@ -76,23 +78,26 @@ async function loadDetector(threadCount: number): Promise<Detector> {
 }
 
 /** Returns PP-OCRv4's recognizer as the backbone of `head`, to which it adds initializers. */
-export async function readBackbone(head: GraphProto): Promise<ModelProto> {
+export async function readBackbone(head: GraphProto): Promise<OnnxModel> {
   const backbone = await readModel(getPretrainedModelPath('ch_PP-OCRv4_rec_infer.onnx'));
   connectRecognizerGraphs(backbone.graph, head);
   return backbone;
 }
 
+async function readOwnModel(fileName: string): Promise<OnnxModel> {
+  const model = await readModel(resolvePackageFile(`@dishvane/menu-extraction/models/${fileName}`));
+  quantizeProducts(model);
+  return model;
+}
+
 async function loadRecognizer(threadCount: number): Promise<Recognizer> {
-  const head = await readModel(
-    resolvePackageFile('@dishvane/menu-extraction/models/recognizer-head.onnx')
-  );
+  const latin = await readOwnModel('latin-recognizer.onnx');
+  const head = await readOwnModel('recognizer-head.onnx');
   const backbone = await readBackbone(head.graph);
   const runRecognizer = createRecognizerPool(
     resolvePackageFile('@dishvane/menu-extraction/recognizer-worker'),
     {
-      latin: await readFile(
-        resolvePackageFile('@dishvane/menu-extraction/models/latin-recognizer.onnx')
-      ),
+      latin: toBinary(ModelProtoSchema, latin),
       backbone: toBinary(ModelProtoSchema, backbone),
       head: toBinary(ModelProtoSchema, head),
       sessionOptions: createSessionOptions(1),

@@ -2,6 +2,7 @@ import { create } from '@bufbuild/protobuf';
 import {
   AttributeProto_AttributeType,
   type GraphProto,
+  type ModelProto,
   type NodeProto,
   NodeProtoSchema,
   type TensorProto,
@@ -10,6 +11,8 @@ import {
   type ValueInfoProto,
   ValueInfoProtoSchema,
 } from 'onnx-buf';
+
+export type OnnxModel = ModelProto & { graph: GraphProto };
 
 type AttributeValue = number | bigint | number[];
 

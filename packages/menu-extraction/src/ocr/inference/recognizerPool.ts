@@ -13,7 +13,7 @@ export interface GrayCrop {
 }
 
 /** The CPU time per crop pixel of each recognition model, in arbitrary units. */
-const MODEL_COSTS = { latin: 1, multilingual: 10 };
+const MODEL_COSTS = { latin: 1, multilingual: 8 };
 
 export interface RecognizerInput {
   model: keyof typeof MODEL_COSTS;
