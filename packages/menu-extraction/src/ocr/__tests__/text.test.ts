@@ -27,6 +27,8 @@ describe('scripts', () => {
     ['traditional Chinese', ['紅燒牛肉麵', '滷肉飯', '蝦仁水餃']],
     ['Japanese', ['味噌ラーメン 850円', '鶏の唐揚げ', 'えびの天ぷら']],
     ['Korean', ['김치찌개 9,000원', '해물파전', '돌솥비빔밥']],
+    ['double letters and digits', ['Grilled mozzarella 11.99', 'Pollo alla griglia 22.00']],
+    ['Cyrillic that resembles Latin', ['Салат с креветками', 'Жареный цыплёнок', 'ОРЕХ']],
     [
       'two scripts on one page',
       ['불고기 Grilled beef', '비빔밥 Mixed rice', '물냉면 Cold noodles'],

@@ -1,6 +1,8 @@
+import { isKnownWord } from '@dishvane/food-analysis';
+
 import { calculateSum } from '../../collections';
 import { findMaximum } from '../statistics';
-import type { Glyph } from './decodeGlyphs';
+import { type Glyph, joinTexts } from './decodeGlyphs';
 import type { Reading } from './readRegion';
 
 const SCRIPT_PATTERNS = {
@@ -17,6 +19,12 @@ const SCRIPTS = Object.keys(SCRIPT_PATTERNS) as Script[];
 
 /** These share letter shapes, and a word is written in only one of them. */
 const ALPHABETS: Script[] = ['latin', 'cyrillic', 'greek'];
+/** Capitals of the same shape, at equal indices. */
+const HOMOGLYPHS: { script: Script; latin: string; native: string }[] = [
+  { script: 'cyrillic', latin: 'ABCEHKMOPTX', native: 'АВСЕНКМОРТХ' },
+  { script: 'greek', latin: 'ABEHIKMNOPTXYZ', native: 'ΑΒΕΗΙΚΜΝΟΡΤΧΥΖ' },
+];
+const MIN_HOMOGLYPH_WORD_LENGTH = 3;
 const MIN_EVIDENCE_PROBABILITY = 0.9;
 const MIN_EVIDENCE_GLYPH_COUNT = 6;
 const MIN_SCRIPT_WEIGHT = 0.01;
@@ -60,6 +68,23 @@ export function isVietnamesePage(readings: readonly Reading[]): boolean {
   return hasLetters(readings, VIETNAMESE_LETTER);
 }
 
+/** Converts `word` to one of `scripts` if its shapes are a known word there, and not in Latin. */
+function replaceHomoglyphs(word: Glyph[], scripts: ReadonlyMap<Script, number>): Glyph[] {
+  if (word.length < MIN_HOMOGLYPH_WORD_LENGTH) return word;
+  for (const { script, latin, native } of HOMOGLYPHS) {
+    if (!scripts.has(script)) continue;
+    const indices = word.map(({ text }) => Math.max(latin.indexOf(text), native.indexOf(text)));
+    if (indices.includes(-1)) continue;
+    const glyphs = word.map((glyph, index) => {
+      const candidate = { text: native[indices[index]!]!, probability: glyph.probability };
+      return { ...glyph, ...candidate, candidates: [candidate] };
+    });
+    const latinText = indices.map((index) => latin[index]).join('');
+    if (isKnownWord(joinTexts(glyphs)) && !isKnownWord(latinText)) return glyphs;
+  }
+  return word;
+}
+
 function weightGlyph(glyph: Glyph, getWeight: ScriptWeights): Glyph {
   const candidates = glyph.candidates
     .map(({ text, probability }) => {
@@ -70,7 +95,7 @@ function weightGlyph(glyph: Glyph, getWeight: ScriptWeights): Glyph {
   return { ...glyph, ...candidates[0], candidates };
 }
 
-/** Returns a function that reads a word in one alphabet, and penalizes the scripts that `readings` lack. */
+/** The returned function reads a word in one alphabet, and penalizes scripts that `readings` lack. */
 export function createScriptResolver(readings: readonly Reading[]): (word: Glyph[]) => Glyph[] {
   const counts = listPageScripts(readings);
   const absentGroups = RARE_LETTER_GROUPS.filter(({ pattern }) => !hasLetters(readings, pattern));
@@ -90,6 +115,6 @@ export function createScriptResolver(readings: readonly Reading[]): (word: Glyph
         calculateSum(glyphs, ({ probability }) => Math.log(probability + Number.EPSILON));
       return { glyphs, score };
     });
-    return findMaximum(variants, ({ score }) => score)!.glyphs;
+    return replaceHomoglyphs(findMaximum(variants, ({ score }) => score)!.glyphs, counts);
   };
 }
