@@ -11,6 +11,7 @@ import { calculateWeightedQuantile, findMaximum } from '../statistics';
 import {
   MAX_PRICE_ASPECT_RATIO,
   type Reading,
+  type ReadingMode,
   type RegionReader,
   scoreReading,
 } from './readRegion';
@@ -51,20 +52,24 @@ function listDirections(region: TextRegion, pageAngle: number): TextRegion[] {
 
 /**
  * The Latin model takes Cyrillic "ОРЕХ" for "OPEX", and can overlook a Vietnamese tone mark or a
- * small "円" after a price. Replaces its readings where the rest of the page makes that likely.
+ * small "円" after a price. Returns a function that omits it where `readings` make that likely.
  */
-function replaceLatinReadings(readings: Reading[], readRegion: RegionReader): Promise<Reading[]> {
+function createModeSelector(readings: readonly Reading[]): (region: TextRegion) => ReadingMode {
   const scripts = listPageScripts(readings);
-  const resemblesLatin =
-    scripts.has('cyrillic') || scripts.has('greek') || isVietnamesePage(readings);
-  const isSuspect = ({ region }: Reading): boolean =>
-    resemblesLatin || (scripts.size > 1 && getAspectRatio(region) <= MAX_PRICE_ASPECT_RATIO);
+  if (scripts.has('cyrillic') || scripts.has('greek') || isVietnamesePage(readings))
+    return () => 'multilingual';
+  return (region) =>
+    scripts.size > 1 && getAspectRatio(region) <= MAX_PRICE_ASPECT_RATIO ? 'multilingual' : 'fast';
+}
+
+/** Repeats those `readings` for which the whole page rules out the Latin model. */
+function replaceLatinReadings(readings: Reading[], readRegion: RegionReader): Promise<Reading[]> {
+  const selectMode = createModeSelector(readings);
   return Promise.all(
-    readings.map(async (reading) =>
-      reading.assumesLatin && isSuspect(reading)
-        ? readRegion(reading.region, 'multilingual')
-        : reading
-    )
+    readings.map(async (reading) => {
+      const mode = selectMode(reading.region);
+      return reading.assumesLatin && mode !== 'fast' ? readRegion(reading.region, mode) : reading;
+    })
   );
 }
 
@@ -84,11 +89,12 @@ export async function readPage(
   readRegion: RegionReader,
   detectTurnedRegions: (turnCount: number) => Promise<TextRegion[]>
 ): Promise<PageReading> {
+  let selectMode = createModeSelector([]);
   const readRegions = (subset: TextRegion[], angle: number): Promise<Reading[]> =>
     Promise.all(
       subset.map(async (region) => {
         const readings = listDirections(region, angle).map((directed) =>
-          readRegion(directed, 'fast')
+          readRegion(directed, selectMode(directed))
         );
         return findMaximum(await Promise.all(readings), scoreReading)!;
       })
@@ -102,6 +108,7 @@ export async function readPage(
   const sampleRegions = selectSamples(regions);
   const samples = await readRegions(sampleRegions, skewAngle);
   const pageAngle = choosePageAngle(samples, skewAngle);
+  if (pageAngle === skewAngle) selectMode = createModeSelector(samples);
   const otherRegions = regions.filter((region) => !sampleRegions.includes(region));
   const readings =
     pageAngle === skewAngle

@@ -31,7 +31,7 @@ export interface Reading {
  * `fast` starts with the Latin model, and `multilingual` omits it. `precise` is `multilingual` at a
  * higher resolution, for almost four times its cost.
  */
-type ReadingMode = 'fast' | 'multilingual' | 'precise';
+export type ReadingMode = 'fast' | 'multilingual' | 'precise';
 
 export type RegionReader = (region: TextRegion, mode: ReadingMode) => Promise<Reading>;
 

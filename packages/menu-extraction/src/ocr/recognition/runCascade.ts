@@ -1,24 +1,15 @@
-import { isKnownWord } from '@dishvane/food-analysis';
-
 import { calculateSum } from '../../collections';
 import type { GrayCrop, Recognizer, RecognizerOutput } from '../inference/recognizerPool';
 import type { Span } from '../style/inkMask';
-import { countSteps, listBaseRows, listCandidates, STEPS_PER_FRAME } from './candidates';
+import { countSteps, STEPS_PER_FRAME } from './candidates';
 import { sliceCrop } from './cropRegion';
 import { FRAME_WIDTH_PX, joinTexts } from './decodeGlyphs';
 import { confirmSteps, copySteps } from './editOutput';
-import { calculateTextProbability, type ScoredWord, scoreWord, scoreWords } from './scoreWords';
+import { isAccepted, isDelimited, OTHER_SCRIPT, reconcileWord } from './judgeWords';
+import { type ScoredWord, scoreWord, scoreWords } from './scoreWords';
 
-/** From these probabilities, the multilingual model rarely improves a word of the Latin model. */
-const MIN_ACCEPTED_PROBABILITIES = { knownWord: 0.5, unknownWord: 0.9, other: 0.8 };
-const MIN_FORM_PROBABILITY = 0.9;
-/** A word on which both models agree with this product of probabilities needs no third reading. */
-const MIN_AGREEMENT_SCORE = 0.3;
 const MAX_SINGLE_LETTER_SHARE = 0.3;
-/** The Latin model reads every glyph of another script as the Han base class. */
-const OTHER_SCRIPT = /[^\P{L}\p{sc=Latin}]/u;
 const MIN_UPRIGHT_PROBABILITY = 0.9;
-const LONG_WORD = /^\p{P}?(\p{L}{4,})\p{P}*$/u;
 /** Up to this share, the glyphs of another script are icons or blots in a Latin line. */
 const MAX_OTHER_SCRIPT_SHARE = 0.1;
 /** The context on each side of a span that is read again, including its space. */
@@ -32,15 +23,6 @@ interface CascadeResult {
   assumesLatin: boolean;
 }
 
-function isAccepted({ text, probability, formProbability }: ScoredWord): boolean {
-  const { knownWord, unknownWord, other } = MIN_ACCEPTED_PROBABILITIES;
-  if (probability < knownWord || formProbability < MIN_FORM_PROBABILITY) return false;
-  if (OTHER_SCRIPT.test(text) || /\p{Ll}\p{Lu}/u.test(text)) return false;
-  if (probability >= unknownWord) return true;
-  const letters = LONG_WORD.exec(text)?.[1];
-  return letters ? isKnownWord(letters) : probability >= other;
-}
-
 /** Returns the steps of the `words` that are not accepted. Nearby words share one span. */
 function listDoubtfulSpans(words: readonly ScoredWord[]): Span[] {
   const spans: Span[] = [];
@@ -50,16 +32,6 @@ function listDoubtfulSpans(words: readonly ScoredWord[]): Span[] {
     else spans.push({ start, end });
   }
   return spans;
-}
-
-/** Returns false if `output` has a glyph directly before or after `span`. */
-function isDelimited(output: RecognizerOutput, { start, end }: Span): boolean {
-  return [start - 1, end].every(
-    (step) =>
-      step < 0 ||
-      step >= countSteps(output) ||
-      !listCandidates(output, 'base', step)[0]!.text.trim()
-  );
 }
 
 /**
@@ -73,34 +45,22 @@ async function reviseSpans(
   runRecognizer: Recognizer
 ): Promise<RecognizerOutput | undefined> {
   const output = structuredClone(draft);
-  const agreements = spans.map(async ({ start, end }) => {
+  const agreements = spans.map(async (span) => {
+    const { start, end } = span;
     const startFrame = Math.max(0, Math.floor((start - CONTEXT_STEP_COUNT) / STEPS_PER_FRAME));
     const endFrame = Math.ceil((end + CONTEXT_STEP_COUNT) / STEPS_PER_FRAME);
     const revision = await runRecognizer({
       model: 'multilingual',
       crop: sliceCrop(crop, FRAME_WIDTH_PX * startFrame, FRAME_WIDTH_PX * endFrame),
     });
-    copySteps(revision, output, { start, end }, startFrame);
+    copySteps(revision, output, span, startFrame);
     const offset = STEPS_PER_FRAME * startFrame;
-    return isDelimited(revision, { start: start - offset, end: end - offset });
+    return (
+      isDelimited(revision, { start: start - offset, end: end - offset }) ||
+      scoreWord(output, span).text.length === scoreWord(draft, span).text.length
+    );
   });
   return (await Promise.all(agreements)).every(Boolean) ? output : undefined;
-}
-
-/** Restores the `word` of `draft` in `output` if the product of both models' probabilities favors it. */
-function reconcileWord(word: ScoredWord, draft: RecognizerOutput, output: RecognizerOutput): void {
-  if (!isDelimited(output, word)) return;
-  const revised = scoreWord(output, word);
-  if (OTHER_SCRIPT.test(word.text + revised.text)) return;
-  const listRows = (source: RecognizerOutput) => listBaseRows(source, word.start, word.end);
-  // The multilingual model often omits the blank in a double letter or digit.
-  const draftScore = word.probability * calculateTextProbability(listRows(output), word.text, 1);
-  const revisedScore =
-    revised.probability * calculateTextProbability(listRows(draft), revised.text);
-  if (revised.text === word.text) {
-    if (word.formProbability >= MIN_FORM_PROBABILITY) copySteps(draft, output, word, 0);
-    if (draftScore >= MIN_AGREEMENT_SCORE) confirmSteps(output, word);
-  } else if (draftScore > revisedScore) copySteps(draft, output, word, 0);
 }
 
 function isUsableDraft(draft: RecognizerOutput, words: readonly ScoredWord[]): boolean {

@@ -6,6 +6,8 @@ import { findGreedyPeaks } from './findPeaks';
 
 /** The assumed probability of a class that is not among a step's candidates. */
 const UNLISTED_PROBABILITY = 0.0002;
+/** The Latin model is overconfident about case, for which it sees too few neighboring letters. */
+const CASE_EXPONENT = 4;
 const MIN_SPACE_PROBABILITY = 0.9;
 /** The probability of one space is spread over this many steps on each side of its peak. */
 const SPACE_RADIUS = 1;
@@ -78,7 +80,13 @@ export function scoreWord(output: RecognizerOutput, { start, end }: Span): Score
       if (other.text.toUpperCase() === base.toUpperCase()) caseProbability *= 1 - other.probability;
   }
   const probability = markProbability * calculateTextProbability(rows, text);
-  return { start, end, text, probability, formProbability: markProbability * caseProbability };
+  return {
+    start,
+    end,
+    text,
+    probability,
+    formProbability: markProbability * caseProbability ** CASE_EXPONENT,
+  };
 }
 
 /** Splits a line at its certain spaces. */
