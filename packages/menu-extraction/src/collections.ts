@@ -19,7 +19,9 @@ export function calculateSum<T>(
   elements: readonly T[],
   getValue: (element: T) => number | boolean
 ): number {
-  return elements.reduce((sum, element) => sum + Number(getValue(element)), 0);
+  let sum = 0;
+  for (const element of elements) sum += Number(getValue(element));
+  return sum;
 }
 
 /** Returns 0 for an empty `elements`. */

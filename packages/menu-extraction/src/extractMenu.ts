@@ -8,7 +8,7 @@ import { loadOcrModels, recognizePage } from './ocr';
 import type { TextPage } from './textPage';
 
 /** Photos of one menu, or one file that is a photo, a PDF or a web page. */
-export type MenuSource = { kind: 'images'; images: Buffer[] } | { kind: 'file'; file: Buffer };
+type MenuSource = { kind: 'images'; images: Buffer[] } | { kind: 'file'; file: Buffer };
 
 /** Loads the models, so that the first `extractMenu` call is as fast as later ones. */
 export async function loadMenuExtraction(): Promise<void> {

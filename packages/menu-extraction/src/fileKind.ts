@@ -9,7 +9,7 @@ const HTML_TAG_PATTERN =
   /<(?:!doctype html|html|head|body|meta|script|main|section|article|div|table|[uod]l|h[1-6]|p|pre|br|a)[\s>/]/i;
 
 /** `image` includes formats that `validateImage` refuses by name, such as HEIC. */
-export type FileKind = 'image' | 'pdf' | 'html' | 'unknown';
+type FileKind = 'image' | 'pdf' | 'html' | 'unknown';
 
 /** Decides by content, as file names and Content-Type headers are often wrong. */
 export function detectFileKind(file: Buffer): FileKind {

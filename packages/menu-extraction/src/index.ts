@@ -1,10 +1,4 @@
-export {
-  extractMenu,
-  loadMenuExtraction,
-  type MenuSource,
-  readImageMenu,
-  readPdfMenu,
-} from './extractMenu';
+export { extractMenu, loadMenuExtraction, readImageMenu, readPdfMenu } from './extractMenu';
 export { detectFileKind } from './fileKind';
 
 export type { MenuLinks } from './html/menuLinks';

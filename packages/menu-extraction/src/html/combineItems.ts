@@ -38,7 +38,11 @@ function isCopy(first: DraftItem, second: DraftItem): boolean {
 
 function combineDescriptions(description = '', otherDescription = ''): string {
   if (otherDescription.includes(description)) return otherDescription;
-  if (description.includes(otherDescription)) return description;
+  if (
+    description.includes(otherDescription) ||
+    createNameKey(description) === createNameKey(otherDescription)
+  )
+    return description;
   return addsAllergen(otherDescription, description)
     ? `${description}; ${otherDescription}`
     : description;
@@ -56,7 +60,7 @@ function completeItem(item: DraftItem, other: DraftItem): DraftItem {
 }
 
 /** Keeps one of the copies that a page has for phones and desktops, or in an "All" tab. */
-export function removeCopies(items: readonly DraftItem[]): DraftItem[] {
+function removeCopies(items: readonly DraftItem[]): DraftItem[] {
   const entries: { item: DraftItem }[] = [];
   const entriesByName = new Map<string, { item: DraftItem }[]>();
   for (const item of items) {

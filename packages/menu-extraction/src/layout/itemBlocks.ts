@@ -2,12 +2,13 @@ import { findAllergensInText } from '@dishvane/food-analysis';
 
 import type { Box } from '../textPage';
 import { getGapEm } from './features/relations';
-import { getAlignmentOffset, getUnionBox, isSameRow } from './geometry';
+import { getAlignmentOffset, getOverlapX, getUnionBox, isSameRow } from './geometry';
 import { isLegendLine, isStatementLine, isWarningLine } from './noteLines';
 import { findRowPartners } from './pairedColumns';
+import { completesHyphenatedWord } from './roleRules';
 import { getRoleProbability, MEMBER_ROLES, type Role, type RoleProbabilities } from './roles';
 import { getOwnPrice, getWordNeighbor, type Segment } from './segments';
-import { completesHyphenatedWord, selectRoles } from './selectRoles';
+import { selectRoles } from './selectRoles';
 import { findSideName } from './sideDescriptions';
 
 /** The segments of one dish or drink. */
@@ -132,7 +133,13 @@ export function buildItemBlocks(
         : undefined;
     }
     const link = findLink(segment);
-    const linkedParent = link && link.probability >= minProbability ? link.parent : undefined;
+    // A name does not continue in another column.
+    const isAcrossGutter =
+      role === 'continuation' &&
+      link &&
+      getOverlapX(link.parent.box, segment.box) < -MAX_FRAGMENT_GAP_EM * segment.line.fontSize;
+    const linkedParent =
+      link && link.probability >= minProbability && !isAcrossGutter ? link.parent : undefined;
     const parent = [linkedParent, ...findTouchingSegments(segment)].find(
       (candidate) => candidate && resolveBlock(candidate)
     );
@@ -150,7 +157,10 @@ export function buildItemBlocks(
     const isItemText = MEMBER_ROLES.includes(role);
     if (parent && block) {
       block.members.push(segment);
-      if (role === 'continuation' && block.nameLines.includes(parent))
+      // "With cheese 3.95" below a priced name is a variant.
+      const hasTwoPrices =
+        segment.profile.startsWithConnector && getOwnPrice(segment) && getOwnPrice(parent);
+      if (role === 'continuation' && block.nameLines.includes(parent) && !hasTwoPrices)
         block.nameLines.push(segment);
       else if (role === 'continuation' && roles[parent.index] === 'alternate')
         roles[segment.index] = 'alternate';

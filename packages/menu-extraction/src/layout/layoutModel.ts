@@ -1,10 +1,8 @@
-import type { Classifier } from './classifier';
+import type { Classifier } from './inference/classifier';
 
 /** The classifiers of layout analysis, in the order in which they run. */
 export interface LayoutModel {
-  /** `ROLES` from a segment and its neighbours. */
-  initialRole: Classifier;
-  /** `ROLES` again, given the initial roles of the whole page. */
+  /** `ROLES` of a segment. */
   role: Classifier;
   /** Whether a segment belongs to the same item as a neighbour. */
   link: Classifier;

@@ -27,9 +27,10 @@ export function isUnreadText({ line, box, profile, prices, left }: Segment): boo
 
 /** Returns whether `name` is so uncertain that listing it would only show the diner noise. */
 export function isMisreadName({ line, profile }: Segment): boolean {
+  const { foodCoverage, knownCoverage } = profile.food;
+  if (foodCoverage === 0 && profile.letterCount <= Math.max(2, profile.digitCount)) return true;
   return (
-    line.confidence <
-    (profile.food.knownCoverage > 0.5 ? MIN_READABLE_CONFIDENCE : MIN_RELIABLE_CONFIDENCE)
+    line.confidence < (knownCoverage > 0.5 ? MIN_READABLE_CONFIDENCE : MIN_RELIABLE_CONFIDENCE)
   );
 }
 

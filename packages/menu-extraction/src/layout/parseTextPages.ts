@@ -3,6 +3,7 @@ import type { ExtractedMenu } from '@dishvane/core';
 import { finalizeMenu } from '../menu/finalizeMenu';
 import { isMenu, isOtherDocument } from '../menu/menuDetection';
 import { mergePageItems } from '../menu/mergePageItems';
+import { mergeSizes } from '../menu/mergeSizes';
 import type { TextPage } from '../textPage';
 import { analyzePage } from './analyzePage';
 import layoutWeights from './layout.weights.json' with { type: 'json' };
@@ -33,10 +34,11 @@ export function parseTextPages(
   const drafts = pages.map((page) => parsePage(page, model));
   const items = mergePageItems(drafts.map((draft) => draft.items));
   if (!isMenu(items)) return null;
-  return finalizeMenu({
+  const menu = finalizeMenu({
     restaurantName: drafts.find((draft) => draft.title)?.title ?? null,
     items,
     notes: drafts.flatMap((draft) => draft.notes),
     hardToReadPages: drafts.flatMap((draft, index) => (draft.isHardToRead ? [index + 1] : [])),
   });
+  return { ...menu, items: mergeSizes(menu.items) };
 }

@@ -30,3 +30,19 @@ export function getRoleProbability(
 ): number {
   return (segment && probabilities[segment.index]?.[ROLES.indexOf(role)]) ?? 0;
 }
+
+/** Returns `probabilities` on the condition that none of `segments` has `role`. */
+export function excludeRole(
+  probabilities: RoleProbabilities,
+  segments: readonly { index: number }[],
+  role: Role
+): RoleProbabilities {
+  const rows = probabilities.slice();
+  for (const segment of segments) {
+    const remainder = 1 - getRoleProbability(probabilities, segment, role);
+    rows[segment.index] = ROLES.map((other) =>
+      other === role ? 0 : getRoleProbability(probabilities, segment, other) / remainder
+    );
+  }
+  return rows;
+}

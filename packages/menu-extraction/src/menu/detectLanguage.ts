@@ -42,6 +42,7 @@ const NAME_WEIGHT = 0.6;
 /** The English vocabulary also holds every wine, brand and romanized name, which add up on a long menu. */
 const ENGLISH_WEIGHT = 0.8;
 const LONG_MENU_ITEM_COUNT = 10;
+const MAX_SAMPLE_ITEM_COUNT = 36;
 
 function countVotes(texts: readonly string[]): (language: LanguageCode) => number {
   const fullText = texts.join(' ');
@@ -77,10 +78,20 @@ function detectScriptLanguage(items: readonly DraftItem[]): LanguageCode | undef
   return japaneseCount > MIN_KANA_SHARE * countScriptLetters(text, 'han') ? 'ja' : 'zh';
 }
 
-/** Returns the language that the menu is written in; for a bilingual menu, that of its names. */
-export function detectLanguage({ items, notes }: Pick<MenuDraft, 'items' | 'notes'>): LanguageCode {
-  const scriptLanguage = detectScriptLanguage(items);
-  if (scriptLanguage) return scriptLanguage;
+/** Prices in Asia have no cents, so "芥蘭雞 Chicken with broccoli 9.75" is on an English menu. */
+function isEnglishWithOriginalNames(items: readonly DraftItem[], language: LanguageCode): boolean {
+  const getTranslation = ({ alternateName, description = '' }: DraftItem) =>
+    alternateName || description;
+  const isForeignItem = (item: DraftItem) =>
+    /[a-z]{4}/i.test(getTranslation(item)) && /^[$£]? ?\d{1,2}\.(?!00)\d\d$/.test(item.price ?? '');
+  return (
+    ['zh', 'ja', 'ko', 'th', 'vi'].includes(language) &&
+    calculateMean(items, isForeignItem) > 0.5 &&
+    selectLanguage(countVotes(items.map(getTranslation))) === 'en'
+  );
+}
+
+function detectLatinLanguage({ items, notes }: Pick<MenuDraft, 'items' | 'notes'>): LanguageCode {
   const getNameVotes = countVotes(items.map((item) => item.name));
   const getProseVotes = countVotes([
     ...items.map((item) => item.description ?? ''),
@@ -102,4 +113,13 @@ export function detectLanguage({ items, notes }: Pick<MenuDraft, 'items' | 'note
     getNameVotes(nameLanguage) > 1.5 * getNameVotes('en')
     ? nameLanguage
     : language;
+}
+
+/** Returns the language that the menu is written in; for a bilingual menu, that of its names. */
+export function detectLanguage(draft: Pick<MenuDraft, 'items' | 'notes'>): LanguageCode {
+  const stride = Math.max(1, Math.ceil(draft.items.length / MAX_SAMPLE_ITEM_COUNT));
+  const isSampled = (_: unknown, index: number) => index % stride === 0;
+  const [items, notes] = [draft.items.filter(isSampled), draft.notes.filter(isSampled)];
+  const language = detectScriptLanguage(items) ?? detectLatinLanguage({ items, notes });
+  return isEnglishWithOriginalNames(items, language) ? 'en' : language;
 }

@@ -23,11 +23,10 @@ export interface TextRow {
 
 function namesFood(item: DraftItem): boolean {
   return (
-    hasCodeList(item) ||
     [item.name, item.alternateName, item.description].some((text = '') => {
       const { foodCoverage, dishTermCount, ingredientTermCount } = getFoodTextFeatures(text);
       return foodCoverage >= MIN_FOOD_COVERAGE && dishTermCount + ingredientTermCount > 0;
-    })
+    }) || hasCodeList(item)
   );
 }
 
@@ -118,6 +117,7 @@ function isCertainItem(item: DraftItem): boolean {
   const text = `${name} ${description}`.trim();
   return (
     Boolean(price) &&
+    !hasCue(foldText(text), 'venue') &&
     getFoodTextFeatures(text).foodCoverage > 2 * MIN_FOOD_COVERAGE &&
     (/[^a-z]/i.test(name) || isKnownWord(name))
   );
@@ -128,9 +128,9 @@ export function isMenu(items: readonly DraftItem[]): boolean {
   const foods = items.filter(namesFood);
   const foodShare = foods.length / items.length;
   const pricedCount = foods.filter((item) => item.price ?? hasCodeList(item)).length;
+  if (pricedCount >= MIN_RELIABLE_FOOD_COUNT) return foodShare >= MIN_FOOD_SHARE;
   const dishCount = foods.filter(namesDish).length;
-  if (pricedCount >= MIN_RELIABLE_FOOD_COUNT || dishCount >= 2 * MIN_RELIABLE_FOOD_COUNT)
-    return foodShare >= MIN_FOOD_SHARE;
+  if (dishCount >= 2 * MIN_RELIABLE_FOOD_COUNT) return foodShare >= MIN_FOOD_SHARE;
   if (!(foodShare >= MIN_SHORT_LIST_FOOD_SHARE)) return false;
   return (
     (pricedCount >= foods.length / 2 && foods.some(isCertainItem)) ||

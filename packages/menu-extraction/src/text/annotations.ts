@@ -63,7 +63,7 @@ export function extractAnnotations(
     quantities.push(quantity.trim());
     return ' ';
   };
-  const text = /[\d½¼¾⅓]/.test(printedText)
+  const text = /[\d½¼¾⅓/]/.test(printedText)
     ? printedText
         .replace(QUANTITY_PATTERN, removeQuantity)
         .replace(UNITLESS_QUANTITY_PATTERN, removeQuantity)

@@ -15,7 +15,7 @@ const SCRIPT_PATTERNS = {
   han: /[\u3400-\u9fff]/g,
 };
 export type Script = keyof typeof SCRIPT_PATTERNS;
-export const SCRIPTS = Object.keys(SCRIPT_PATTERNS) as Script[];
+const SCRIPTS = Object.keys(SCRIPT_PATTERNS) as Script[];
 
 export function countMatches(text: string, globalPattern: RegExp): number {
   return text.match(globalPattern)?.length ?? 0;
@@ -62,10 +62,15 @@ function getCharacterWidthEm(character: string): number {
   return character === character.toLowerCase() ? 0.53 : 0.68;
 }
 
+const ASCII_WIDTHS_EM = Float64Array.from({ length: 128 }, (_, code) =>
+  getCharacterWidthEm(String.fromCharCode(code))
+);
+
 /** Returns the width of `text` in a typical proportional typeface. */
 export function estimateTextWidthEm(text: string): number {
   let widthEm = 0;
-  for (const character of text) widthEm += getCharacterWidthEm(character);
+  for (const character of text)
+    widthEm += ASCII_WIDTHS_EM[character.charCodeAt(0)] ?? getCharacterWidthEm(character);
   return widthEm;
 }
 

@@ -56,9 +56,13 @@ export function endsWithCue(foldedText: string, cue: Cue): boolean {
   return getPatterns(cue).end.test(foldedText);
 }
 
+export function removeCues(foldedText: string, cue: Cue): string {
+  return foldedText.replace(getPatterns(cue).anywhere, '');
+}
+
 /** Returns whether `foldedText` has no letters outside the words of `cue`. */
 export function hasOnlyCues(foldedText: string, cue: Cue): boolean {
-  return !/\p{L}/u.test(foldedText.replace(getPatterns(cue).anywhere, ''));
+  return !/\p{L}/u.test(removeCues(foldedText, cue));
 }
 
 /** Removes the words of `cue` from the end of `text`, unless no other word precedes them. */
@@ -66,3 +70,6 @@ export function removeFinalCue(text: string, cue: Cue): string {
   const length = getPatterns(cue).end.exec(foldText(text))?.[0].length ?? 0;
   return text.slice(0, text.length - length).replace(/[ ,:–-]{1,4}$/, '') || text;
 }
+
+/** The line between the choices of a set menu. */
+export const ALTERNATIVE_PATTERN = /^[ *~–—-]{0,6}(?:or|ou|oder|o|of|oppure)[ *~–—-]{0,6}$/i;

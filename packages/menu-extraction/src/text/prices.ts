@@ -22,16 +22,17 @@ const SUPERSCRIPT_CENTS = '[⁰¹²³⁴-⁹]{2}(?![⁰¹²³⁴-⁹])';
 const KANJI_DIGITS = '〇一二三四五六七八九';
 const KANJI_MULTIPLIERS: Record<string, number> = { 十: 10, 百: 100, 千: 1000 };
 const SIGN = '[$€£¥￥₩₽₺₫฿₹₸₱₪]';
-const CODE = 'EUR|USD|GBP|CHF|AED|VN[DĐ]|THB|RMB|TL';
+const CODE = 'EUR|USD|GBP|CHF|AED|VN[DĐ]|THB|RMB|INR|SAR|TL';
 // OCR reads "$" as "S".
-const PREFIX = String.raw`(?:(?<!\p{L})(?:R|NT|HK|US))?${SIGN}|(?<!\p{L})(?:${CODE}|RM|R[sp]\.?|S?Fr\.|S/\.?|S(?=\d))`;
-const SUFFIX = String.raw`${SIGN}(?!\d)|[円元원块塊]|บาท|(?:${CODE}|[Ee]uros?|EUROS?|tl|[kK]r?|[đĐ]|(?<=000 ?)d|vn[dđ]|[Rr]s|[Bb]aht|[Yy]en|zł|Kč|руб(?:лей)?\.?|[рР]\.?|тг)(?!\p{L})`;
+const PREFIX = String.raw`(?:(?<!\p{L})(?:R|NT|HK|US))?${SIGN}|(?<!\p{L})(?:${CODE}|RM|R[sp]\.?|S?Fr\.|S/\.?|W(?=\d{1,2},\d{3})|S(?=\d))`;
+const SUFFIX = String.raw`${SIGN}(?!\d)|[円元원块塊]|천원|บาท|(?:${CODE}|[Ee]uros?|EUROS?|tl|[kK]r?|[đĐ]|(?<=000 ?)d|vn[dđ]|[Rr]s|[Bb]aht|[Yy]en|zł|Kč|lei|Ft|kn|rb|SR|DH|лв|грн|с[оу]м|руб(?:лей)?\.?|[рР]\.?|тг)(?!\p{L})`;
 const AMOUNT = [
   String.raw`\d{1,3}[.,]?${SUPERSCRIPT_CENTS}`,
   String.raw`[1-9]\d{0,2}(?:[.,']\d{3}){1,2}(?:[.,]\d{2})?(?!\d)`,
   String.raw`[1-9]\d{0,2}[.,]? 000(?!\d)|[1-9] \d{3}(?= ?[₽р₸])`,
   String.raw`\d{1,4} ?[.,/][-–—=]{1,2}(?!\d)`,
-  String.raw`\d{1,4}(?:[.,·'’]\d{1,2}|€\d{2}|[.,] (?:[059]0|9[59]))(?!\d)`,
+  String.raw`\d{1,4}(?:[.,·'’´]\d{1,2}|€\d{2}|(?: ?[.,] | [.,])(?:[059]0|9[59])|(?:\. | € )(?:[27]5|[59]0|49)(?=$| ?€))(?!\d)`,
+  String.raw`(?<=£)\d{1,2}-(?:[059]0|[279]5|99)(?![\d.])`,
   String.raw`(?<=^|[ $])\.\d{2}(?!\d|[.,]\d)`,
   String.raw`[1-9]\d{0,5}(?!\d)`,
   `[一二三四五六七八九][${KANJI_DIGITS}○0]{1,2}[〇○0]|[${KANJI_DIGITS}十百千]{1,6}(?=[円元])`,
@@ -108,9 +109,9 @@ function normalizeAmount(amount: string): string {
       new RegExp(`[.,]?(${SUPERSCRIPT_CENTS})`),
       (_, cents: string) => `.${cents.normalize('NFKC')}`
     )
-    .replace(/[·'’](?=\d{1,2}$)/, '.')
-    .replace(/€(\d\d)/, ',$1 €')
-    .replace(/(?<=[.,]) /, '');
+    .replace(/[·'’´-](?=\d{1,2}$)/, '.')
+    .replace(/ ?€ ?(\d\d)/, ',$1 €')
+    .replace(/ ?([.,]) ?(?=\d)/, '$1');
 }
 
 /** Returns the numbers in `text` that are not quantities, codes, times, dates or phone numbers. */

@@ -58,14 +58,19 @@ export function createTextProfile(text: string) {
     endsWithComma: /[,，、]$/.test(text),
     endsWithPeriod: /[.。!！]$/.test(text),
     endsWithColon: /[:：]$/.test(text),
+    endsWithPlural: /[^su'’]s$/i.test(words.at(-1) ?? ''),
+    endsWithAddOn: endsWithCue(foldedText, 'addOn'),
+    hasPossessive: /['’]s\b|s['’]$/.test(foldedText),
+    hasProse: hasCue(foldedText, 'prose'),
     hasDelimiter: delimiterOffset >= 0,
     hasMarks: annotations.marks.length > 0,
     hasQuantity: annotations.quantities.length > 0,
     hasConnector: hasCue(foldedText, 'connector'),
     isHeadingTerm:
-      food.headingTermCount > 0 &&
-      food.headingTermCount >= longWords.length &&
-      countLetters(text) <= 12 * food.headingTermCount,
+      (food.headingTermCount > 0 &&
+        food.headingTermCount >= longWords.length &&
+        countLetters(text) <= 12 * food.headingTermCount) ||
+      (countLetters(text) > 3 && hasOnlyCues(foldedText, 'heading')),
     hasAddOn: hasCue(foldedText, 'addOn'),
     hasChoice: hasCue(foldedText, 'choice'),
     hasHours: hasCue(foldedText, 'hours'),

@@ -18,6 +18,7 @@ const MIN_PRICED_SIMILARITY = 0.33;
 const MIN_EXACT_SIMILARITY = 0.8;
 const MAX_NAME_LINE_COUNT = 4;
 const MAX_PRICE_COST_EM = 9;
+const MAX_SHARED_PRICE_COST_EM = 4;
 
 /** A run of text that may be a name: from `start` in its first segment to `end` in its last. */
 interface Span {
@@ -159,11 +160,16 @@ function labelPrices(
     if (roles[0] !== 'name' || !dish || typeof itemIndex !== 'number') return [];
     if (!dish.price) prices.set(itemIndex, null);
     return segments
-      .map((price) => ({ itemIndex, price, cost: getPriceCostEm(name, price, dish) }))
+      .map((price) => ({ name, itemIndex, price, cost: getPriceCostEm(name, price, dish) }))
       .filter(({ cost }) => cost < MAX_PRICE_COST_EM);
   });
   for (const { itemIndex, price } of pairs.sort((first, second) => first.cost - second.cost)) {
     if (!prices.has(itemIndex) && ![...prices.values()].includes(price))
+      prices.set(itemIndex, price);
+  }
+  // The remaining items share a price with a neighbour, unless their own was misread.
+  for (const { name, itemIndex, price, cost } of pairs) {
+    if (!prices.has(itemIndex) && !getRowPrice(name) && cost < MAX_SHARED_PRICE_COST_EM)
       prices.set(itemIndex, price);
   }
 }

@@ -1,14 +1,12 @@
+import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
+import { mersenne } from 'pure-rand/generator/mersenne';
+
 export type Random = ReturnType<typeof createRandom>;
 
-/** Returns a deterministic generator: a counter passed through an integer hash. */
+/** Returns the distributions that training draws from, all determined by `seed`. */
 export function createRandom(seed: number) {
-  let state = Math.imul(seed + 1, 0x2c9277b5);
-  const getFraction = () => {
-    state = (state + 0x9e3779b9) | 0;
-    let hash = Math.imul(state ^ (state >>> 16), 0x85ebca6b);
-    hash = Math.imul(hash ^ (hash >>> 13), 0xc2b2ae35);
-    return ((hash ^ (hash >>> 16)) >>> 0) / 2 ** 32;
-  };
+  const generator = mersenne(seed);
+  const getFraction = () => uniformFloat32(generator);
   const getNumber = (min: number, max: number) => min + (max - min) * getFraction();
   const getInteger = (min: number, max: number) => Math.floor(getNumber(min, max + 1));
   const pickElement = <T>(elements: readonly T[]): T => {

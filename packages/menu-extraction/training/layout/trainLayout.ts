@@ -8,20 +8,22 @@ import { parseTextPages } from '../../src/layout/parseTextPages';
 import { alignLabels } from './alignLabels';
 import { augmentPage } from './augmentPage';
 import { IMAGE_FILE_PATTERN, listLabelledInputs, loadTextPage } from './dataset';
-import { fitLayoutModel, FOLD_COUNT, type WeightedPage } from './fitLayoutModel';
+import { fitLayoutModels, type FoldedPage } from './fitLayoutModel';
+import { FOLD_COUNT } from './network/trainClassifiers';
 import { createRandom } from './random';
 import { scoreMenu } from './scoreMenu';
 import { createSyntheticPage } from './synthetic/syntheticPage';
 
 const WEIGHTS_PATH = join(import.meta.dirname, '../../src/layout/layout.weights.json');
-const SYNTHETIC_PAGE_COUNT = 1600;
-const SYNTHETIC_WEIGHT = 0.2;
-const AUGMENTED_COPY_COUNT = 1;
-const AUGMENTED_WEIGHT = 0.5;
+const SYNTHETIC_PAGE_COUNT = 4000;
+const AUGMENTED_COPY_COUNT = 9;
 
 const printLine = (text: string) => void process.stdout.write(`${text}\n`);
 
-async function trainLayout(directory: string, { ocrCache }: { ocrCache?: string }): Promise<void> {
+async function trainLayout(
+  directory: string,
+  { ocrCache, foldModels }: { ocrCache?: string; foldModels?: string }
+): Promise<void> {
   const photos = [];
   for (const input of await listLabelledInputs(directory, IMAGE_FILE_PATTERN)) {
     if (input.labels)
@@ -29,23 +31,21 @@ async function trainLayout(directory: string, { ocrCache }: { ocrCache?: string 
   }
   if (photos.length === 0) program.error(`${directory} has no labelled photos.`);
   const random = createRandom(0);
-  const pages: WeightedPage[] = photos.flatMap(({ page, labels }, index) =>
-    [page, ...Array.from({ length: AUGMENTED_COPY_COUNT }, () => augmentPage(page, random))].map(
-      (version) => ({
-        ...alignLabels(version, labels),
-        weight: version === page ? 1 : AUGMENTED_WEIGHT,
-        fold: index % FOLD_COUNT,
-      })
-    )
-  );
-  for (let seed = 0; seed < SYNTHETIC_PAGE_COUNT; seed += 1) {
-    pages.push({ ...createSyntheticPage(seed), weight: SYNTHETIC_WEIGHT, fold: seed % FOLD_COUNT });
-  }
+  const pages: FoldedPage[] = photos.flatMap(({ page, labels }, index) => {
+    const original = alignLabels(page, labels);
+    const copies = Array.from({ length: AUGMENTED_COPY_COUNT }, () =>
+      augmentPage(original, random)
+    );
+    return [original, ...copies].map((version) => ({ ...version, fold: index % FOLD_COUNT }));
+  });
+  for (let seed = 0; seed < SYNTHETIC_PAGE_COUNT; seed += 1)
+    pages.push({ ...createSyntheticPage(seed), fold: null });
 
-  const getModel = fitLayoutModel(pages, printLine);
-  await writeFile(WEIGHTS_PATH, `${JSON.stringify(getModel())}\n`);
+  const models = await fitLayoutModels(pages, printLine);
+  await writeFile(WEIGHTS_PATH, `${JSON.stringify(models[FOLD_COUNT])}\n`);
+  if (foldModels) await writeFile(foldModels, JSON.stringify(models.slice(0, FOLD_COUNT)));
   const scores = photos.map(({ page, labels }, index) =>
-    scoreMenu(parseTextPages([page], getModel(index % FOLD_COUNT)), labels)
+    scoreMenu(parseTextPages([page], models[index % FOLD_COUNT]), labels)
   );
   const priceAccuracy =
     calculateSum(scores, (score) => score.correctPriceCount) /
@@ -59,5 +59,6 @@ await program
   .description('Trains the layout classifiers and writes layout.weights.json.')
   .argument('<directory>', 'photos, each with its labels in NAME.json')
   .option('--ocr-cache <directory>', 'read and write OCR results here')
+  .option('--fold-models <file>', 'also write the models of the cross-validation')
   .action(trainLayout)
   .parseAsync();

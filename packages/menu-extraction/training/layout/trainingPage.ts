@@ -1,4 +1,4 @@
-import type { Boundary } from '../../src/layout/analyzePage';
+import type { Boundary } from '../../src/layout/nameBoundaries';
 import type { Role } from '../../src/layout/roles';
 import type { Segment } from '../../src/layout/segments';
 

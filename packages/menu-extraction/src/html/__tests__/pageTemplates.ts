@@ -245,7 +245,7 @@ export const MENUS = {
   },
 };
 
-export const PRICE_FORMATS = {
+const PRICE_FORMATS = {
   dollars: (amount) => `$${amount}.50`,
   euros: (amount) => `${amount},90 €`,
   integers: (amount) => String(amount),

@@ -1,10 +1,9 @@
 import { calculateMean, calculateMedian, calculateSum } from '../../collections';
-import { hasCue } from '../../text/cues';
+import { ALTERNATIVE_PATTERN, hasCue } from '../../text/cues';
 import { groupBy } from '../groupBy';
 import { type Field, getCohesion, startsLine } from './fields';
 import { compareProminence, type Phrase, type StyleGroup } from './phrases';
 import { findPricedNames } from './pricedNames';
-import { ALTERNATIVE_PATTERN } from './wording';
 
 const MIN_GROUP_NAME_SCORE = 0.7;
 const MIN_UNPRICED_ITEM_COUNT = 3;

@@ -15,7 +15,7 @@ const MAX_NOTE_LENGTH = 2000;
 /** "We use cookies" would read as an ingredient of every dish. */
 const COOKIE_NOTICE_PATTERN = /\b(?:us[ae]|utili[sz]|verwend|nutz|gebruik|accept)[^.]{0,40}cookie/i;
 
-export interface MarkupContent {
+interface MarkupContent {
   items: DraftItem[];
   notes: DraftNote[];
   /** The page's text without its boilerplate. */

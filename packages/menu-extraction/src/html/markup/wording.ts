@@ -3,7 +3,7 @@ import { getFoodTextFeatures } from '@dishvane/food-analysis';
 
 import { extractAnnotations } from '../../text/annotations';
 import { countLetters, countMatches, getUpperCaseShare } from '../../text/characters';
-import { hasCue, hasOnlyCues, startsWithCue } from '../../text/cues';
+import { ALTERNATIVE_PATTERN, hasCue, hasOnlyCues, startsWithCue } from '../../text/cues';
 import { isDietLabel } from './icons';
 
 const MAX_NAME_LENGTH = 200;
@@ -23,8 +23,6 @@ const SERVICE_PATTERN =
   /\b(?:part(?:y|ies)|weddings?|events?|gift ?cards?|vouchers?|gutschein\w*|corkage|deposit|pfand|fees?|(?:t-)?shirts?|minimum|mindestbestellwert)\b/gi;
 /** A guest's review. */
 const QUOTATION_PATTERN = /^["“«].{20,}[.!] ?["”»]$/;
-/** The line between the choices of a set menu. */
-export const ALTERNATIVE_PATTERN = /^[ *~–—-]{0,6}(?:or|ou|oder|o|of|oppure)[ *~–—-]{0,6}$/i;
 const INTERFACE_TEXT_PATTERN =
   /^(?:(?:add to|market price|view|see|read|learn|show|load|order|buy|shop|book|select|back to|click|download|sort by|filter)\b.{0,22}|add|no\.?|nr\.?|dish|items?|name|description|image|qty|quantity|gericht|beschreibung|new|neu|nuevo|nouveau|popular|best ?seller|sold out|sale|spicy|(?:sub)?total|cart|home|details|ajouter.*|commander|(?:jetzt )?bestellen|in den warenkorb|anadir.*|agregar|pedir|adicionar|aggiungi|в корзину|заказать)[ !:>→+]*$/;
 

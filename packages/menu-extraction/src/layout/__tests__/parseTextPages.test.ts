@@ -134,6 +134,44 @@ describe('layout', () => {
     expect(listValues(menu, 'name')).toEqual(DISH_NAMES);
   });
 
+  it('does not list unpriced toppings as dishes', () => {
+    const menu = parseRows([
+      ...STARTER_ROWS,
+      ...CURRY_ROWS,
+      '# Sauces',
+      '> Sweet chilli',
+      '> Soy',
+      '> Plum',
+    ]);
+    expect(listValues(menu, 'name')).toEqual(DISH_NAMES);
+  });
+
+  it('makes one item of the sizes of a drink', () => {
+    const menu = parseRows([
+      'Cola 0,2 l\t2,50 €',
+      'Cola 0,4 l\t3,90 €',
+      'Apfelsaft 0,2 l\t2,80 €',
+      'Espresso\t2,20 €',
+    ]);
+    expect(menu.items).toMatchObject([
+      { name: 'Cola', price: '2,50 €' },
+      { name: 'Apfelsaft' },
+      { name: 'Espresso' },
+    ]);
+  });
+
+  it('reports English for Chinese names with translations and prices in cents', () => {
+    const menu = parseRows([
+      '* 宫保鸡丁\t9.75',
+      '> Kung Pao Chicken',
+      '* 蛋炒饭\t6.50',
+      '> Egg Fried Rice',
+      '* 酸辣汤\t3.95',
+      '> Hot and Sour Soup',
+    ]);
+    expect(menu.language).toBe('en');
+  });
+
   it('gives a statement under a heading to that section only', () => {
     const menu = parseRows([
       ...STARTER_ROWS,

@@ -10,7 +10,7 @@ import { PRINTED_CASES } from './printedCases';
 /** OCR may misread a letter or two of a name or a unit; prices and structure must be exact. */
 function allowMisreadLetters(expectedItem) {
   const createMatcher = (expectedText) =>
-    expect.toSatisfy((text) => distance(foldText(text ?? ''), foldText(expectedText)) <= 2);
+    expect.toSatisfy((text) => distance(foldText(String(text)), foldText(expectedText)) <= 2);
   return Object.fromEntries(
     Object.entries(expectedItem).map(([key, value]) => [
       key,

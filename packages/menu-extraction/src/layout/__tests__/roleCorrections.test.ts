@@ -114,6 +114,18 @@ describe('names', () => {
     expect(items).toMatchObject([{ name: 'Grilled Salmon with Almond Butter' }]);
   });
 
+  it('keeps a priced dish that is set like the one above as an item', () => {
+    const roles = { 'Fish and chips': 'description' };
+    expect(draftRows(['Tomato soup 5.50', 'Fish and chips 12.00'], { roles }).items).toHaveLength(
+      2
+    );
+  });
+
+  it('starts an item at a continuation that follows no line', () => {
+    const roles = { 'Pork sandwich': 'continuation' };
+    expect(draftRows(['Tomato soup', '', '', 'Pork sandwich'], { roles }).items).toHaveLength(2);
+  });
+
   it('does not take a final allergen code for a connector', () => {
     expect(draftRows(['Apple pie A', 'Tiramisu\t\t6.50']).items).toHaveLength(2);
   });
@@ -136,22 +148,36 @@ describe('restaurant name', () => {
     });
     expect(title).toBe(expected);
   });
+
+  it.each([
+    [['! Asian Fusion Food'], null],
+    [['Welcome to Baan Thai!'], 'Baan Thai'],
+    [['Baan Thai', 'www.baanthai.com'], 'Baan Thai'],
+    [['Facebook', 'www.facebook.com'], null],
+  ])('from %j is %j', (rows, expected) => {
+    const roles = Object.fromEntries(
+      rows.map((row) => (row.startsWith('! ') ? [row.slice(2), 'title'] : [row, 'other']))
+    );
+    expect(draftRows([...rows, 'Tom yum\t\t8.90'], { roles }).title).toBe(expected);
+  });
 });
 
-describe('misread prices', () => {
+describe('group prices', () => {
+  it('gives a section the first price of the fillings below its heading', () => {
+    const roles = { Curries: 'heading', Tofu: 'other', Beef: 'other' };
+    const { items } = draftRows(
+      ['# Curries', 'Tofu 11.95, Beef 13.95', 'Green curry', 'Red curry'],
+      { roles }
+    );
+    expect(items.map(({ price }) => price)).toEqual(['11.95', '11.95']);
+  });
+
   it.each([
-    ['9.999', '9.99'],
-    ['7.,50', '7.50'],
-    ['23.⁵', '23.5'],
-    ['1⁴', '14'],
-    ['9⁹⁵', '9.95'],
-    ['1,200', '1,200'],
-  ])('reads %s as %s among prices with cents', (printed, expected) => {
-    const page = buildTextPage(['Soup\t5.99', 'Salad\t8.99', 'Pasta\t12.99', `Wine\t${printed}`]);
-    expect(
-      createSegments(page)
-        .flatMap(({ prices }) => prices)
-        .at(-1).text
-    ).toBe(expected);
+    [['Small\t9.00', 'Large\t12.00'], '9.00'],
+    [['45.00 per person'], null],
+  ])('prices the unpriced items above %j at %j', (rows, expected) => {
+    const roles = { Small: 'heading', Large: 'heading' };
+    const { items } = draftRows(['Green curry', 'Red curry', '', '', ...rows], { roles });
+    expect(items.map(({ price }) => price)).toEqual([expected, expected]);
   });
 });

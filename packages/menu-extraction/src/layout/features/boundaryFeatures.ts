@@ -12,8 +12,14 @@ import {
 } from '../../text/characters';
 import { endsWithCue, hasCue, hasOnlyCues, startsWithCue } from '../../text/cues';
 import type { ItemBlock } from '../itemBlocks';
-import { getRowPrice, measureSpan, type Segment } from '../segments';
-import { createFeatureVector, type FeatureList, type FeatureVector } from '../treeEnsemble';
+import {
+  createEdges,
+  createFeatureVector,
+  type FeatureList,
+  type GraphNode,
+} from '../inference/graph';
+import { getRowPrice, type Segment } from '../segments';
+import { measureSpan } from '../spanStyle';
 import { compareStyles, getChromaDistance, getLanguageSimilarity } from './relations';
 
 const MAX_CANDIDATE_COUNT = 10;
@@ -22,11 +28,10 @@ const BOUNDARY_PATTERN =
   /[(（[【]|(?<=[ ,.:：/|•·–—)）、，-])[\p{L}\p{N}&"“]|(?<=\p{Lu}{3})\p{Lu}?\p{Ll}|(?<=[\u0e00-\ud7af])(?<![\u1e00-\u1eff])[A-Za-z]|(?<=[a-z])[\u0e00-\u0e7f\u3041-\ud7af]/gu;
 
 /** A position in a name line at which the name may end. */
-export interface BoundaryCandidate {
+export interface BoundaryCandidate extends GraphNode {
   segment: Segment;
   /** An offset in `segment.text`. */
   offset: number;
-  features: FeatureVector;
 }
 
 export function findBoundaryOffsets(text: string): number[] {
@@ -139,11 +144,17 @@ export function findBoundaryCandidates(blocks: readonly ItemBlock[]): BoundaryCa
     calculateMean(blocks, ({ members, nameLines }) => members.length >= nameLines.length),
     calculateMean(blocks, ({ name }) => name.profile.letterCount),
   ];
+  let nodeCount = 0;
   return lines.flatMap((boundaries) => {
+    const nodeIndexes = boundaries.map(() => nodeCount++);
     const maxStrokeDrop = Math.max(...boundaries.map(({ strokeDrop }) => strokeDrop));
-    return boundaries.map(({ segment, offset, signals, features, strokeDrop }) => ({
+    return boundaries.map(({ segment, offset, signals, features, strokeDrop }, rank) => ({
       segment,
       offset,
+      relations: [
+        createEdges(...nodeIndexes.slice(0, rank)),
+        createEdges(...nodeIndexes.slice(rank + 1)),
+      ],
       features: createFeatureVector(
         features,
         pageFeatures,

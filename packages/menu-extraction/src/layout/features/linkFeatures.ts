@@ -1,18 +1,17 @@
 import { findMinimum } from '../../collections';
 import { getCenterY, getOverlapX, isSameRow } from '../geometry';
+import { createFeatureVector, type GraphNode } from '../inference/graph';
 import { type RoleProbabilities, ROLES } from '../roles';
 import { getWordNeighbor, type Segment } from '../segments';
-import { createFeatureVector, type FeatureVector } from '../treeEnsemble';
 import { allowMissing, compareSegments } from './relations';
-import { summarizeSegment } from './segmentFeatures';
+import { summarizeSegment } from './wordingFeatures';
 
 /** The number of preceding segments that are searched for a diagonal neighbour. */
 const SEARCH_WINDOW = 24;
 const NO_PROBABILITIES = ROLES.map(() => -1);
 
-interface LinkCandidate {
+interface LinkCandidate extends GraphNode {
   parent: Segment;
-  features: FeatureVector;
 }
 
 const compareIfPresent = allowMissing(compareSegments);
@@ -53,6 +52,7 @@ export function findLinkCandidates(
     .filter((parent) => parent !== undefined)
     .map((parent) => ({
       parent,
+      relations: [],
       features: createFeatureVector(
         neighbors.map((neighbor) => neighbor === parent),
         compareSegments(segment, parent),

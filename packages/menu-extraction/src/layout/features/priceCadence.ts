@@ -1,5 +1,5 @@
 import { getRowPrice, isPriceOnly, type Segment } from '../segments';
-import type { FeatureList } from '../treeEnsemble';
+import type { FeatureList } from '../inference/graph';
 
 const MAX_STEP_COUNT = 12;
 

@@ -1,72 +1,26 @@
 import { calculateMean, calculateMedian, findMinimum } from '../../collections';
-import {
-  getAlignmentOffset,
-  getCenterX,
-  getCenterY,
-  getOverlapX,
-  getOverlapY,
-  getRowOverlap,
-} from '../geometry';
+import { getCenterX, getCenterY, getOverlapX, getOverlapY, getRowOverlap } from '../geometry';
 import type { ItemBlock } from '../itemBlocks';
+import {
+  connectEqualKeys,
+  createEdges,
+  createFeatureVector,
+  type FeatureList,
+  type GraphNode,
+  MISSING,
+} from '../inference/graph';
 import { getRoleProbability, type RoleProbabilities } from '../roles';
 import { getRowPrice, getWordNeighbor, isPriceOnly, type Segment } from '../segments';
-import { createFeatureVector, type FeatureList, type FeatureVector } from '../treeEnsemble';
-import { MISSING } from './relations';
+import { findColumnPositions } from './columnPositions';
 
-const CANDIDATE_COUNT = 6;
+const CANDIDATE_COUNT = 5;
 const MAX_DISTANCE_EM = 9;
 /** A price is often far to the side of its item, and seldom far above or below it. */
 const HORIZONTAL_DISTANCE_FACTOR = 0.06;
-const COLUMN_TOLERANCE_EM = 1.5;
-const RUN_GAP_FACTOR = 1.7;
 
-export interface PriceCandidate {
+export interface PriceCandidate extends GraphNode {
   block: ItemBlock;
   segment: Segment;
-  features: FeatureVector;
-}
-
-/** The position of a segment among the aligned segments of its kind. */
-interface ColumnPosition {
-  previous?: Segment;
-  next?: Segment;
-  /** Counts of segments before and after: in the whole column, then in the evenly spaced run. */
-  ranks: number[];
-}
-
-function findColumnPositions(segments: readonly Segment[]): Map<Segment, ColumnPosition> {
-  const countRun = (start: Segment, others: Segment[], pitch: number) => {
-    const breakIndex = others.findIndex(
-      ({ box }, index) =>
-        Math.abs(getCenterY(box) - getCenterY((others[index - 1] ?? start).box)) >
-        RUN_GAP_FACTOR * pitch
-    );
-    return breakIndex < 0 ? others.length : breakIndex;
-  };
-  return new Map(
-    segments.map((segment) => {
-      const column = segments.filter(
-        ({ box }) =>
-          getOverlapX(box, segment.box) > 0 &&
-          getAlignmentOffset(box, segment.box) < COLUMN_TOLERANCE_EM * segment.line.fontSize
-      );
-      const before = column.filter(({ index }) => index < segment.index).reverse();
-      const after = column.filter(({ index }) => index > segment.index);
-      const [previous, next] = [before[0], after[0]];
-      const pitch = Math.min(
-        ...[previous, next].map((other) =>
-          other ? Math.abs(getCenterY(other.box) - getCenterY(segment.box)) : Infinity
-        )
-      );
-      const ranks = [
-        before.length,
-        after.length,
-        countRun(segment, before, pitch),
-        countRun(segment, after, pitch),
-      ];
-      return [segment, { previous, next, ranks }];
-    })
-  );
 }
 
 /** Returns whether `segment` is a year in a wine table, with the price further along the row. */
@@ -156,7 +110,14 @@ export function findPriceCandidates(
     (_, index) => pairs.filter(({ placements }) => placements[index]).length / blocks.length
   );
 
-  return pairs.map(({ block, segment, distanceEm, rank, placements }) => {
+  const sameItemEdges = connectEqualKeys(pairs.map(({ block }) => block));
+  const samePriceEdges = connectEqualKeys(pairs.map(({ segment }) => segment));
+  const getPairKey = (name?: Segment, price?: Segment) => `${name?.index} ${price?.index}`;
+  const pairIndexes = new Map(
+    pairs.map(({ block, segment }, index) => [getPairKey(block.name, segment), index])
+  );
+
+  return pairs.map(({ block, segment, distanceEm, rank, placements }, pairIndex) => {
     const { name } = block;
     const em = name.line.fontSize;
     const [price] = segment.prices;
@@ -204,12 +165,26 @@ export function findPriceCandidates(
         getRoleProbability(probabilities, label, 'name'),
         getRoleProbability(probabilities, label, 'heading'),
         getRoleProbability(probabilities, segment.above, 'heading'),
+        namePosition?.previous !== undefined,
+        namePosition?.next !== undefined,
+        pricePosition?.previous !== undefined,
+        pricePosition?.next !== undefined,
+        segment.left !== undefined && segment.left.prices.length > 0,
+        segment.box.right < name.box.left,
+        getRoleProbability(probabilities, name, 'name'),
         price?.isSurcharge ?? false,
         Number(price?.hasCurrency) - currencyShare,
         Number(price?.hasSeparator) - separatorShare,
         Math.log((0.1 + (price?.value ?? 0)) / (0.1 + medianValue)),
       ]
     );
-    return { block, segment, features };
+    // On a skewed page, the pairs of the adjacent rows have the same offset.
+    const relations = [
+      sameItemEdges[pairIndex]!,
+      samePriceEdges[pairIndex]!,
+      createEdges(pairIndexes.get(getPairKey(namePosition?.previous, pricePosition?.previous))),
+      createEdges(pairIndexes.get(getPairKey(namePosition?.next, pricePosition?.next))),
+    ];
+    return { block, segment, features, relations };
   });
 }

@@ -10,11 +10,12 @@ import {
   getOverlapY,
   getWidth,
 } from '../geometry';
-import type { Segment, SpanStyle } from '../segments';
-import type { FeatureList } from '../treeEnsemble';
+import { type FeatureList, MISSING } from '../inference/graph';
+import type { Segment } from '../segments';
+import type { SpanStyle } from '../spanStyle';
 
-/** The value of a feature that describes an absent neighbour. */
-export const MISSING = 99;
+/** Larger gaps between lines all mean the same. */
+export const MAX_GAP_EM = 4;
 
 export function getColorDistance(
   first: TextLine['inkColor'],
@@ -64,8 +65,8 @@ export function getStyleDistance(first: Segment, second: Segment): number {
 
 /** Returns the cosine similarity of the language votes of two texts, or -1 if one has none. */
 export function getLanguageSimilarity(
-  first: TextProfile['food'],
-  second: TextProfile['food']
+  first: Pick<TextProfile['food'], 'languageVotes'>,
+  second: Pick<TextProfile['food'], 'languageVotes'>
 ): number {
   let [product, firstNorm, secondNorm] = [0, 0, 0];
   for (const language of LANGUAGE_CODES) {
@@ -100,12 +101,13 @@ export function compareSegments(segment: Segment, other: Segment): FeatureList {
   return [
     ...compareStyles(segment.style, other.style),
     other.leadingStyle.logStrokeWidth - segment.leadingStyle.logStrokeWidth,
-    getStyleDistance(segment, other),
+    Math.min(40, getStyleDistance(segment, other)),
     Math.max(-getOverlapX(segment.box, other.box), -getOverlapY(segment.box, other.box)) / em,
     (getCenterY(other.box) - getCenterY(segment.box)) / em,
     (other.box.left - segment.box.left) / em,
     Math.abs(getCenterX(other.line.box) - getCenterX(segment.line.box)) / em,
     getAlignmentOffset(segment.style.box, other.style.box) / em,
+    Math.min(1, Math.abs(other.style.box.left - segment.style.box.left) / em),
     (getWidth(other.style.box) - getWidth(segment.style.box)) / em,
     other.profile.leadingUpperCaseShare - segment.profile.leadingUpperCaseShare,
     other.profile.script === segment.profile.script
@@ -114,11 +116,11 @@ export function compareSegments(segment: Segment, other: Segment): FeatureList {
   ];
 }
 
-/** Returns a function like `describe` that gives `MISSING` for every feature of an absent segment. */
+/** Extends `describe` by whether the other segment exists; if not, its features are `MISSING`. */
 export function allowMissing(describe: (segment: Segment, other: Segment) => FeatureList) {
   let missingFeatures: FeatureList | undefined;
   return (segment: Segment, other: Segment | undefined): FeatureList =>
     other
-      ? describe(segment, other)
-      : (missingFeatures ??= describe(segment, segment).map(() => MISSING));
+      ? [true, ...describe(segment, other)]
+      : (missingFeatures ??= [false, ...describe(segment, segment).map(() => MISSING)]);
 }

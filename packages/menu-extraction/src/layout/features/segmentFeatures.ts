@@ -1,9 +1,15 @@
-import { calculateMean, calculateMedian, calculateSum } from '../../collections';
-import { isExplicitPrice } from '../../text/prices';
-import { getCenterX, getCenterY, getHeight, getUnionBox, getWidth } from '../geometry';
-import { getRowPrice, getWordNeighbor, isPriceOnly, type Segment } from '../segments';
-import { createFeatureVector, type FeatureList, type FeatureVector } from '../treeEnsemble';
-import { describePriceCadence } from './priceCadence';
+import { getWidth } from '../geometry';
+import {
+  createEdges,
+  createFeatureVector,
+  type FeatureList,
+  type GraphNode,
+  MISSING,
+} from '../inference/graph';
+import { getRowPrice, getWordNeighbor, type Segment } from '../segments';
+import { createPriceDescriber } from './nearbyPrices';
+import { createPageDescriber } from './pageFeatures';
+import { describePriceCadence, findInColumn } from './priceCadence';
 import {
   allowMissing,
   compareSegments,
@@ -11,97 +17,15 @@ import {
   getColorDistance,
   getGapEm,
   getStyleDistance,
-  MISSING,
+  MAX_GAP_EM,
 } from './relations';
-import { averageOverGroup, findStyleGroups, type StyleGroups } from './styleGroups';
+import { averageOverGroup, findStyleGroups } from './styleGroups';
+import { describeWording, summarizeSegment } from './wordingFeatures';
 
-const MAX_GAP_EM = 4;
 const SAME_STYLE_DISTANCE = 4;
-/** The leading features of a summary, which concern position and prices. */
-const POSITION_FEATURE_COUNT = 23;
 
-/** A segment with words and the inputs of its first classification. */
-export interface DescribedSegment {
+export interface SegmentNode extends GraphNode {
   segment: Segment;
-  groups: StyleGroups;
-  features: FeatureVector;
-}
-
-function describeWording({ profile, line, ...segment }: Segment): FeatureList {
-  return [
-    line.confidence,
-    line.isVertical,
-    Math.min(1.5, segment.marginEm),
-    profile.food.headingTermCount,
-    profile.food.dishTermCount + profile.food.ingredientTermCount - profile.food.headingTermCount,
-    segment.start > 0,
-    segment.end < line.text.length,
-    segment.hasLeader,
-    segment.isPricePerUnit,
-    segment.prices.length,
-    segment.prices.some(isExplicitPrice),
-    profile.script === 'han' || profile.script === 'hangul' || profile.script === 'thai',
-    profile.headLetterCount,
-    profile.wordCount,
-    profile.digitCount,
-    profile.headCommaCount,
-    profile.slashCount,
-    profile.upperCaseShare,
-    profile.leadingUpperCaseShare - profile.upperCaseShare,
-    profile.startsWithAddOn,
-    profile.endsWithComma,
-    profile.hasConnector,
-    profile.hasHours,
-    profile.hasClockTime,
-    profile.hasContact,
-    profile.hasVenue,
-    profile.isHeadingTerm,
-    profile.hasMenuWord,
-    profile.hasWarning,
-    profile.hasUniversal,
-    profile.hasServing,
-    profile.food.ingredientTermCount,
-    profile.food.knownCoverage,
-    profile.food.connectorTermCount,
-  ];
-}
-
-/** The features that also describe a segment as a neighbour and as a member of a style group. */
-export function summarizeSegment(segment: Segment): FeatureList {
-  const { profile } = segment;
-  const rowPrice = getRowPrice(segment);
-  return [
-    rowPrice !== undefined,
-    getGapEm(segment, segment.priceBelow) < 2,
-    segment.hasItemNumber,
-    segment.hasBullet,
-    profile.startsWithDigit,
-    profile.letterCount,
-    profile.commaCount,
-    profile.bracketDepth,
-    profile.leadingUpperCaseShare,
-    profile.titleCaseShare,
-    profile.startsLowerCase,
-    profile.startsWithBracket,
-    profile.startsWithConnector,
-    profile.endsWithConnector || profile.endsWithComma,
-    profile.endsWithPeriod,
-    profile.endsWithColon || profile.hasChoice,
-    profile.hasDelimiter,
-    profile.hasMarks,
-    profile.hasQuantity,
-    profile.isSizeLabel,
-    profile.hasAddOn || Boolean(rowPrice?.prices[0]?.isSurcharge),
-    profile.hasBusiness ||
-      profile.hasContact ||
-      profile.hasHours ||
-      profile.hasClockTime ||
-      profile.hasWarning,
-    profile.legendEntryCount,
-    profile.food.foodCoverage,
-    profile.food.dishTermCount,
-    profile.food.headingTermCount / Math.max(1, profile.wordCount),
-  ];
 }
 
 function describeSurroundings(segment: Segment): FeatureList {
@@ -125,19 +49,6 @@ function describeSurroundings(segment: Segment): FeatureList {
     gapAbove - gapBelow,
     ...describeNeighbor(above),
     ...describeNeighbor(below),
-  ];
-}
-
-function describePrices(segment: Segment): FeatureList {
-  const { box, left, line } = segment;
-  const rowPrice = getRowPrice(segment);
-  return [
-    rowPrice ? (rowPrice.box.right - segment.style.box.right) / line.fontSize : MISSING,
-    rowPrice ? (getCenterY(rowPrice.box) - getCenterY(box)) / line.fontSize : MISSING,
-    rowPrice !== undefined && rowPrice !== segment && getWordNeighbor(rowPrice, 'left') === segment,
-    left && isPriceOnly(left) ? (box.left - left.box.right) / line.fontSize : MISSING,
-    getGapEm(segment, segment.priceAbove),
-    getGapEm(segment, segment.priceBelow),
   ];
 }
 
@@ -166,78 +77,45 @@ const describeFurtherNeighbor = allowMissing((segment, other) => [
   other.profile.letterCount,
 ]);
 
-function createPageDescriber(wordSegments: Segment[]): (segment: Segment) => FeatureList {
-  const textBox = getUnionBox(wordSegments.map(({ box }) => box));
-  const pricedSegments = wordSegments.filter(getRowPrice);
-  const measures = [
-    ({ style }: Segment) => style.logFontSize,
-    ({ style }: Segment) => style.logAdvance,
-    ({ leadingStyle }: Segment) => leadingStyle.logStrokeWidth,
-    ({ style }: Segment) => style.logStrokeWidth - style.logAdvance,
-    ({ style, line }: Segment) =>
-      Math.log(1 + getColorDistance(style.inkColor, line.backgroundColor)),
-    (segment: Segment) => Math.min(MAX_GAP_EM, getGapEm(segment, segment.above)),
-  ].map((getValue) => {
-    const values = wordSegments.map(getValue);
-    const pricedMedian = calculateMedian(
-      pricedSegments.length > 0 ? pricedSegments.map(getValue) : values
-    );
-    return { getValue, values, median: calculateMedian(values), pricedMedian };
-  });
-  const maxLogFontSize = Math.max(...wordSegments.map(({ style }) => style.logFontSize));
-  const meanConfidence = calculateMean(wordSegments, ({ line }) => line.confidence);
-  return (segment) => [
-    ...measures.flatMap(({ getValue, values, median, pricedMedian }) => {
-      const value = getValue(segment);
-      return [
-        value - median,
-        value - pricedMedian,
-        calculateMean(values, (other) => other < value - 0.1),
-      ];
-    }),
-    segment.style.logFontSize - maxLogFontSize,
-    segment.line.confidence - meanConfidence,
-    (segment.box.top - textBox.top) / getHeight(textBox),
-    Math.abs(getCenterX(segment.box) - getCenterX(textBox)) / getWidth(textBox),
-    getWidth(segment.style.box) / getWidth(textBox),
-    calculateMean(pricedSegments, (other) => other.index < segment.index),
-    pricedSegments.length / wordSegments.length - Number(getRowPrice(segment) !== undefined),
-    Math.min(12, wordSegments.length),
-    calculateSum(wordSegments, ({ profile }) => profile.foldedText === segment.profile.foldedText),
-  ];
+/** Returns the nearest larger line above `segment`, which is usually its name or its heading. */
+function findLargerSegment(segment: Segment): Segment | undefined {
+  const getSize = ({ style }: Segment) =>
+    style.logAdvance + style.logFontSize + style.logStrokeWidth;
+  return findInColumn(segment, 'above', (other) => getSize(other) > getSize(segment) + 0.4).other;
 }
 
 /** Describes each segment with words by its wording, style, prices, neighbours and style groups. */
-export function describeSegments(segments: readonly Segment[]): DescribedSegment[] {
+export function describeSegments(segments: readonly Segment[]): SegmentNode[] {
   const wordSegments = segments.filter(({ profile }) => profile.letterCount >= 2);
   if (wordSegments.length === 0) return [];
+  const nodeIndexes = new Map<Segment | undefined, number>(
+    wordSegments.map((segment, index) => [segment, index])
+  );
   const describeOnPage = createPageDescriber(wordSegments);
-  const summaries = segments.map((segment) =>
+  const describePrices = createPriceDescriber(segments, wordSegments);
+  const summaries = wordSegments.map((segment) =>
     createFeatureVector(describeSurroundings(segment), summarizeSegment(segment))
   );
-  return wordSegments.map((segment) => {
+  return findStyleGroups(wordSegments).map(({ page, column }, index) => {
+    const segment = wordSegments[index]!;
     const { above, below } = segment;
-    const groups = findStyleGroups(segment, wordSegments);
-    const summary = summaries[segment.index] ?? [];
-    const columnMeans = averageOverGroup(groups.column, summaries).slice(0, POSITION_FEATURE_COUNT);
+    const [left, right] = [getWordNeighbor(segment, 'left'), getWordNeighbor(segment, 'right')];
     const features = createFeatureVector(
-      summary,
+      summaries[index]!,
       describeWording(segment),
       describePrices(segment),
       describeOnPage(segment),
       compareStyles(segment.style, segment.leadingStyle),
       describeVerticalNeighbor(segment, above),
       describeVerticalNeighbor(segment, below),
-      describeFurtherNeighbor(segment, above?.above),
-      describeFurtherNeighbor(segment, below?.below),
-      describeFurtherNeighbor(segment, getWordNeighbor(segment, 'left')),
-      describeFurtherNeighbor(segment, getWordNeighbor(segment, 'right')),
-      averageOverGroup(groups.page, summaries),
-      columnMeans.map((mean, index) => Number(mean) - (summary[index] ?? 0)),
+      ...[above?.above, below?.below, left, right].map((other) =>
+        describeFurtherNeighbor(segment, other)
+      ),
+      averageOverGroup(page, summaries),
       [
-        groups.page.totalWeight,
-        groups.page.totalWeight / wordSegments.length,
-        groups.column.totalWeight,
+        page.totalSimilarity,
+        page.totalSimilarity / wordSegments.length,
+        column.totalSimilarity,
         getWrapSlackEm(segment),
         above?.above
           ? getGapEm(segment, above) -
@@ -245,6 +123,9 @@ export function describeSegments(segments: readonly Segment[]): DescribedSegment
           : MISSING,
       ]
     );
-    return { segment, groups, features };
+    const neighborEdges = [above, below, left, right, findLargerSegment(segment)].map((other) =>
+      createEdges(nodeIndexes.get(other))
+    );
+    return { segment, features, relations: [...neighborEdges, page, column] };
   });
 }

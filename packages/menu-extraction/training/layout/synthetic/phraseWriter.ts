@@ -56,7 +56,14 @@ export function createPhraseWriter(random: Random, language: LanguageCode, unkno
       : random.getBoolean(0.85)
         ? ', '
         : random.pickElement([' / ', ' · ', ' | ', ' - ', ' + ']);
-  const pickName = (names: typeof DISH_NAMES) => random.pickElement(names.get(language) ?? []);
+  // Common foods have short names.
+  const pickName = (names: typeof DISH_NAMES) => {
+    const [first, second] = [
+      random.pickElement(names.get(language) ?? []),
+      random.pickElement(names.get(language) ?? []),
+    ];
+    return first.length <= second.length ? first : second;
+  };
   const writeUnknownWord = () => {
     const [first = '', second = ''] = [DISH_NAMES, INGREDIENT_NAMES].map(
       (names) => pickName(names).split(' ')[0]
@@ -87,5 +94,5 @@ export function createPhraseWriter(random: Random, language: LanguageCode, unkno
     random
       .pickElement(listPhrases(kind))
       .replace(/\{(\w)\}/g, (_, key: string) => placeholderWriters[key]?.() ?? '');
-  return { listPhrases, writePhrase, writePrice, writeIngredient };
+  return { listPhrases, writePhrase, writePrice, writeIngredient, writeUnknownWord };
 }

@@ -1,8 +1,10 @@
 import { calculateSum } from '../../../src/collections';
 import type { TextLine, TextPage } from '../../../src/textPage';
 import type { Random } from '../random';
+import { createClutter } from './clutter';
 import type { SyntheticMenu } from './composeMenu';
 import type { PlacedWord } from './typesetter';
+import { BASE_FONT_SIZE_PX } from './typeStyles';
 
 /** A recognized line and the misread words that it was made from. */
 export interface SimulatedLine {
@@ -10,15 +12,23 @@ export interface SimulatedLine {
   words: PlacedWord[];
 }
 
-const ORNAMENT_TEXTS = ['', '', 'O', 'ee', 'S8', 'Xo', '0', 'IIl', 'CAo', '8', 'wm', '00Qe'];
-
 function createDistortion(random: Random, { theme }: SyntheticMenu) {
   const severity = random.getBoolean(theme.isExcerpt ? 0.6 : 0.3) ? 0 : random.getNumber(0, 1);
+  const isHandwritten = severity > 0.88;
   return {
     severity,
+    /** Multiplies the errors of position and size. */
+    irregularity: isHandwritten ? 2.2 : 1,
+    priceShiftEm: random.getBoolean(0.3) ? random.getNoise(0.45 * severity) : 0,
+    /** The change of brightness and of measured stroke width from the top of the page to its bottom. */
+    lightingChange: random.getNoise(0.3 * severity),
     /** A PDF text layer has exact positions and styles. */
     isExact: severity === 0 && random.getBoolean(0.3),
-    misreadShare: 0.12 * severity ** 2,
+    misreadShare: isHandwritten ? 0.45 : 0.12 * severity ** 2,
+    backgroundNoise: theme.hasCards ? 25 : 2 + 14 * severity ** 2,
+    /** The difference in brightness between the page and a bar behind each heading. */
+    bannerContrast: random.getBoolean(0.2) ? random.getNumber(30, 150) : 0,
+    lostPriceShare: severity * (isHandwritten || random.getBoolean(0.25) ? 0.35 : 0.05),
     lostSpaceShare: random.getBoolean(0.2) ? 0.4 * severity : 0,
     splitGapEm: random.getNumber(0.8, Math.min(2.2, theme.gutterEm)),
     skew: random.getNoise(0.012 * severity),
@@ -63,33 +73,47 @@ function createLine(
   distortion: Distortion
 ): TextLine {
   const getNoise = (deviation: number) => (distortion.isExact ? 0 : random.getNoise(deviation));
+  const { severity, irregularity } = distortion;
   const [left = 0, right = 0, baseline = 0] = [
     words[0]?.left,
     words.at(-1)?.right,
     words[0]?.baseline,
   ];
-  const shiftX = distortion.shear * baseline + getNoise(1.5);
+  const shiftX = distortion.shear * baseline + getNoise(1.5 * irregularity ** 2);
+  const lighting = distortion.lightingChange * (baseline / menu.height - 0.5);
+  const isPrice = words.every(
+    ({ role, text }) => role === 'price' || (role === 'mark' && /\d[.,]\d\d/.test(text))
+  );
   const shiftY =
-    ((distortion.skew + (distortion.skewChange * baseline) / menu.height) * (left + right)) / 2;
-  const sizeError = 1 + getNoise(0.04 + 0.06 * distortion.severity);
-  const strokeError = 1 + getNoise(0.05 + 0.07 * distortion.severity);
-  const inkError = getNoise(6 + 12 * distortion.severity);
+    ((distortion.skew + (distortion.skewChange * baseline) / menu.height) * (left + right)) / 2 +
+    (isPrice ? distortion.priceShiftEm * BASE_FONT_SIZE_PX : 0) +
+    getNoise(2 * (irregularity - 1));
+  const sizeError = 1 + getNoise(irregularity * (0.035 + 0.04 * severity));
+  const strokeError = 1 + lighting / 2 + getNoise(0.04 + 0.07 * severity);
+  const inkError = 150 * lighting + getNoise(5 + 8 * severity);
+  const distortColor = (
+    [red, green, blue]: TextLine['inkColor'],
+    error: number
+  ): TextLine['inkColor'] => [
+    red + error + getNoise(1 + 4 * severity),
+    green + error,
+    blue + error + getNoise(1 + 4 * severity),
+  ];
+  // OCR takes the tail of a comma or a dollar sign for part of the letter height.
+  const getSizeFactor = (text: string) =>
+    sizeError * (!distortion.isExact && /^[^gjpqy()]*[,$][^gjpqy()]*$/.test(text) ? 1.2 : 1);
   const measuredWords = words.map(({ text, style, ...word }) => ({
     text,
     left: word.left + shiftX + getNoise(1.5),
     right: word.right + shiftX + getNoise(1.5),
-    fontSize: style.fontSize * sizeError * (1 + getNoise(0.06)),
+    fontSize: style.fontSize * getSizeFactor(text) * (1 + getNoise(0.06)),
     strokeRatio:
       (distortion.regularStroke *
         (style.isBold ? distortion.boldFactor : 1) *
         strokeError *
         (1 + getNoise(0.06))) /
-      sizeError,
-    inkColor: [
-      style.color[0] + inkError,
-      style.color[1] + inkError + getNoise(3),
-      style.color[2] + inkError,
-    ] satisfies TextLine['inkColor'],
+      getSizeFactor(text),
+    inkColor: distortColor(style.color, inkError + getNoise(7)),
     slant: (style.isItalic ? 0.2 : 0) + getNoise(0.03),
   }));
   const getMean = (getValue: (word: (typeof measuredWords)[number]) => number) =>
@@ -107,7 +131,7 @@ function createLine(
       top: baseline + shiftY - em * (0.92 + getNoise(0.05)),
       bottom: baseline + shiftY + em * (0.25 + getNoise(0.06)),
     },
-    confidence: 1 - Math.abs(getNoise(0.03 + 0.09 * distortion.severity)),
+    confidence: 1 - Math.abs(getNoise(irregularity * (0.012 + 0.06 * severity ** 2))),
     fontSize: getMean((word) => word.fontSize),
     strokeRatio: getMean((word) => word.strokeRatio),
     inkColor: [
@@ -115,37 +139,14 @@ function createLine(
       getMean((word) => word.inkColor[1]),
       getMean((word) => word.inkColor[2]),
     ],
-    backgroundColor: menu.theme.styles.backgroundColor,
+    backgroundColor: distortColor(
+      menu.theme.styles.backgroundColor,
+      getNoise(distortion.backgroundNoise) +
+        (words[0]?.role === 'heading' ? distortion.bannerContrast : 0)
+    ),
     slant: getMean((word) => word.slant),
     isVertical: false,
     words: measuredWords,
-  };
-}
-
-/** Returns what OCR reads in a picture or an icon. */
-function createOrnament(
-  template: TextLine,
-  { width, height }: SyntheticMenu,
-  random: Random
-): TextLine {
-  const [left, top, fontSize] = [
-    random.getNumber(0, width),
-    random.getNumber(0, height),
-    random.getNumber(12, 50),
-  ];
-  const box = {
-    left,
-    top,
-    right: left + fontSize * random.getNumber(1, 3),
-    bottom: top + fontSize,
-  };
-  return {
-    ...template,
-    text: random.pickElement(ORNAMENT_TEXTS),
-    box,
-    fontSize,
-    confidence: random.getNumber(0.3, 0.8),
-    words: undefined,
   };
 }
 
@@ -158,10 +159,12 @@ export function simulateOcr(
   const isMissed = ({ role, text }: PlacedWord) =>
     random.getBoolean(
       role === 'price'
-        ? 0.06 * distortion.severity
+        ? distortion.lostPriceShare
         : text.startsWith('....') && !distortion.isExact
           ? 0.95
-          : 0
+          : role === 'description'
+            ? 0.015 * distortion.severity
+            : 0
     );
   const readWords = menu.words
     .filter((word) => word.text !== '' && !isMissed(word))
@@ -171,20 +174,9 @@ export function simulateOcr(
     line: createLine(words, menu, random, distortion),
   }));
   const textLines = lines.map(({ line }) => line);
-  const ornaments = textLines
-    .filter(() => random.getBoolean(0.08 * distortion.severity))
-    .map((line) => createOrnament(line, menu, random))
-    .filter(({ box }) =>
-      textLines.every(
-        (line) =>
-          box.right < line.box.left ||
-          box.left > line.box.right ||
-          box.bottom < line.box.top ||
-          box.top > line.box.bottom
-      )
-    );
+  const clutter = createClutter(textLines, menu, random, distortion.severity);
   return {
-    page: { width: menu.width, height: menu.height, lines: [...textLines, ...ornaments] },
+    page: { width: menu.width, height: menu.height, lines: [...textLines, ...clutter] },
     lines,
   };
 }

@@ -1,5 +1,5 @@
-import type { Boundary } from '../../../src/layout/analyzePage';
 import { findBoundaryOffsets } from '../../../src/layout/features/boundaryFeatures';
+import type { Boundary } from '../../../src/layout/nameBoundaries';
 import { createSegments, type Segment } from '../../../src/layout/segments';
 import { createRandom } from '../random';
 import type { SegmentLabel, TrainingPage } from '../trainingPage';
@@ -52,7 +52,7 @@ function labelSegment(
 /** Returns a generated menu page whose labels are all known. */
 export function createSyntheticPage(seed: number): TrainingPage {
   const random = createRandom(seed);
-  const menu = composeMenu(random, random.getNumber(0, 0.35));
+  const menu = composeMenu(random, random.getNumber(0, 0.7) ** 2);
   const { page, lines } = simulateOcr(menu, random);
   const segments = createSegments(page);
   const labels: TrainingPage['labels'] = new Map();
@@ -70,5 +70,8 @@ export function createSyntheticPage(seed: number): TrainingPage {
       .find(({ role }) => role === 'price');
     if (typeof priceWord?.itemIndex === 'number') prices.set(priceWord.itemIndex, segment);
   }
+  menu.dishes.forEach(({ priceOwnerIndex }, itemIndex) => {
+    if (priceOwnerIndex !== undefined) prices.set(itemIndex, prices.get(priceOwnerIndex) ?? null);
+  });
   return { segments, labels, prices };
 }

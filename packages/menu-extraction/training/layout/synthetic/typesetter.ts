@@ -3,7 +3,8 @@ import { capitalize } from '@dishvane/core';
 import type { Role } from '../../../src/layout/roles';
 import { estimateTextWidthEm } from '../../../src/text/characters';
 import type { Random } from '../random';
-import type { Theme, TypeStyle } from './theme';
+import type { Theme } from './theme';
+import type { TypeStyle } from './typeStyles';
 
 /** Text with one style and one meaning. `mark` is an item number, leader, code or further price. */
 export interface TextRun {
@@ -44,7 +45,8 @@ export function applyLetterCase(text: string, { letterCase }: TypeStyle): string
 }
 
 export function measureText(text: string, style: TypeStyle): number {
-  return estimateTextWidthEm(text) * style.fontSize * (style.isBold ? BOLD_WIDTH_FACTOR : 1);
+  const { fontSize, isBold, widthFactor = 1 } = style;
+  return estimateTextWidthEm(text) * fontSize * widthFactor * (isBold ? BOLD_WIDTH_FACTOR : 1);
 }
 
 function breakLines(

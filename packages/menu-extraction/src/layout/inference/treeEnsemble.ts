@@ -1,6 +1,7 @@
+import type { FeatureVector } from './graph';
+
 /** Gradient-boosted decision trees. Nodes are stored in preorder, so a left child follows its parent. */
 export interface TreeEnsemble {
-  featureCount: number;
   classCount: number;
   /** The index of each tree's root node. */
   roots: number[];
@@ -16,22 +17,9 @@ export interface TreeEnsemble {
 
 export const LOGIT_SCALE = 200;
 
-export type FeatureVector = Float32Array;
-export type FeatureList = (number | boolean)[];
-
-export function createFeatureVector(...lists: ArrayLike<number | boolean>[]): FeatureVector {
-  const vector = new Float32Array(lists.reduce((length, list) => length + list.length, 0));
-  let offset = 0;
-  for (const list of lists) {
-    for (let index = 0; index < list.length; index += 1)
-      vector[offset++] = Number(list[index]) || 0;
-  }
-  return vector;
-}
-
-export function predictTreeLogits(ensemble: TreeEnsemble, vector: FeatureVector): number[] {
+export function predictTreeLogits(ensemble: TreeEnsemble, vector: FeatureVector): Float32Array {
   const { classCount, roots, features, thresholds, targets, leafLogits } = ensemble;
-  const logits = new Array<number>(classCount).fill(0);
+  const logits = new Float32Array(classCount);
   for (let node of roots) {
     for (let feature; (feature = features[node] ?? -1) >= 0;) {
       node += (vector[feature] ?? 0) <= (thresholds[node] ?? 0) ? 1 : (targets[node] ?? 1);

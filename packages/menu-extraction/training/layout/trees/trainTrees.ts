@@ -1,6 +1,7 @@
-import { type FeatureVector, LOGIT_SCALE, type TreeEnsemble } from '../../src/layout/treeEnsemble';
+import type { FeatureVector } from '../../../src/layout/inference/graph';
+import { LOGIT_SCALE, type TreeEnsemble } from '../../../src/layout/inference/treeEnsemble';
+import { createRandom } from '../random';
 import { type BinnedFeature, binFeatures } from './binFeatures';
-import { createRandom } from './random';
 import {
   buildHistograms,
   findBestSplit,
@@ -10,14 +11,14 @@ import {
   STATISTIC_COUNT,
 } from './splitSearch';
 
-export interface Example {
+interface Example {
   features: FeatureVector;
   /** The classes that the label allows. Several stand for a label that is only partly known. */
   classes: readonly number[];
   weight: number;
 }
 
-export interface TrainingOptions {
+interface TreeOptions {
   classCount: number;
   treeCount: number;
   maxDepth: number;
@@ -96,12 +97,11 @@ function multiplyColumns(matrix: Float64Array, rows: Int32Array, factors: Float6
 }
 
 /** Fits gradient-boosted trees whose leaves hold a logit for every class. */
-export function trainTrees(examples: readonly Example[], options: TrainingOptions): TreeEnsemble {
+export function trainTrees(examples: readonly Example[], options: TreeOptions): TreeEnsemble {
   const { classCount, treeCount, maxDepth, learningRate } = options;
   const random = createRandom(examples.length);
   const allFeatures = binFeatures(examples.map((example) => example.features));
   const ensemble: TreeEnsemble = {
-    featureCount: allFeatures.length,
     classCount,
     roots: [],
     features: [],

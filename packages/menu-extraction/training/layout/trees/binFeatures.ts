@@ -1,4 +1,4 @@
-import type { FeatureVector } from '../../src/layout/treeEnsemble';
+import type { FeatureVector } from '../../../src/layout/inference/graph';
 
 export const BIN_COUNT = 32;
 const QUANTILE_SAMPLE_SIZE = 3000;

@@ -1,0 +1,52 @@
+import { isExplicitPrice } from '../text/prices';
+import type { PriceCandidate } from './features/priceFeatures';
+import { getRowOverlap } from './geometry';
+import type { ItemBlock } from './itemBlocks';
+import { type Classifier, scoreCandidates } from './inference/classifier';
+import { getOwnPrice, type Segment } from './segments';
+
+const MIN_PRICE_PROBABILITY = 0.04;
+const MIN_SHARED_PRICE_PROBABILITY = 0.3;
+const SAME_ROW_BONUS = 0.3;
+
+function isOnNameRow({ block, segment }: PriceCandidate): boolean {
+  return getOwnPrice(block.name) === segment && getRowOverlap(block.name.box, segment.box) > 0.8;
+}
+
+/** Assigns the most probable pairs first. Two items share a price only on strong evidence. */
+export function assignPrices(
+  classifier: Classifier,
+  candidates: PriceCandidate[]
+): Map<ItemBlock, Segment> {
+  const prices = new Map<ItemBlock, Segment>();
+  const names = new Set(candidates.map(({ block }) => block.name));
+  const usedSegments = new Set<Segment>();
+  const scoredCandidates = scoreCandidates(classifier, candidates)
+    .map((candidate) => ({
+      ...candidate,
+      probability: candidate.probability + (isOnNameRow(candidate) ? SAME_ROW_BONUS : 0),
+    }))
+    .sort((first, second) => second.probability - first.probability);
+  for (const { block, segment, probability } of scoredCandidates) {
+    const minProbability = usedSegments.has(segment)
+      ? MIN_SHARED_PRICE_PROBABILITY
+      : MIN_PRICE_PROBABILITY;
+    const isInsideItem =
+      block.name === segment ||
+      (block.members.some(
+        (member) => getOwnPrice(member) === segment && !member.profile.hasAddOn
+      ) &&
+        segment.prices.some(isExplicitPrice) &&
+        !usedSegments.has(segment));
+    if (segment !== block.name && names.has(segment)) continue;
+    if (
+      segment.prices[0]?.isSurcharge ||
+      (segment !== block.name && segment.profile.startsWithAddOn)
+    )
+      continue;
+    if (prices.has(block) || (probability < minProbability && !isInsideItem)) continue;
+    prices.set(block, segment);
+    usedSegments.add(segment);
+  }
+  return prices;
+}
