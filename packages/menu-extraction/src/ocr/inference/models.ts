@@ -84,14 +84,13 @@ export async function readBackbone(head: GraphProto): Promise<OnnxModel> {
   return backbone;
 }
 
-async function readOwnModel(fileName: string): Promise<OnnxModel> {
-  const model = await readModel(resolvePackageFile(`@dishvane/menu-extraction/models/${fileName}`));
-  quantizeProducts(model);
-  return model;
+function readOwnModel(fileName: string): Promise<OnnxModel> {
+  return readModel(resolvePackageFile(`@dishvane/menu-extraction/models/${fileName}`));
 }
 
 async function loadRecognizer(threadCount: number): Promise<Recognizer> {
   const latin = await readOwnModel('latin-recognizer.onnx');
+  quantizeProducts(latin);
   const head = await readOwnModel('recognizer-head.onnx');
   const backbone = await readBackbone(head.graph);
   const runRecognizer = createRecognizerPool(

@@ -10,11 +10,9 @@ import {
 const OPERATOR_DOMAIN = 'com.microsoft';
 /** Reduces weights to 7 bits: without VNNI, x86 adds pairs of products in a saturating int16. */
 const WEIGHT_SCALE = 127 / 63;
-/** Excludes the head's projection of the backbone features, which amplifies rounding errors. */
-const MAX_ROW_COUNT = 1000;
 
 /**
- * Makes the large matrix products of one of our models run on 8-bit integers. export.py stores such
+ * Makes the large matrix products of the Latin model run on 8-bit integers. export.py stores such
  * a matrix as NAME.int8, with a scale per row in NAME.scales, which moves to the other operand.
  */
 export function quantizeProducts({ graph, opsetImport }: OnnxModel): void {
@@ -22,7 +20,7 @@ export function quantizeProducts({ graph, opsetImport }: OnnxModel): void {
     const name = node.input[1]!;
     const weights = findInitializer(graph, `${name}.int8`);
     const rowScales = findInitializer(graph, `${name}.scales`);
-    if (!weights || !rowScales || weights.dims[0]! > MAX_ROW_COUNT) continue;
+    if (!weights || !rowScales) continue;
     const values = new Int8Array(weights.rawData).map((value) => Math.round(value / WEIGHT_SCALE));
     weights.rawData = new Uint8Array(values.buffer);
     rowScales.dims = rowScales.dims.slice(0, 1);
