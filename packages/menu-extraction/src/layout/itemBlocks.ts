@@ -38,6 +38,7 @@ const MIN_ORPHAN_NAME_PROBABILITY = 0.2;
 const MIN_HEADING_SIZE_FACTOR = 1.2;
 const MAX_FRAGMENT_GAP_EM = 3;
 const MAX_LINE_GAP_EM = 1.2;
+const MIN_GUTTER_EM = 0.5;
 
 export function sortByReadingOrder(segments: readonly Segment[]): Segment[] {
   return segments.toSorted((first, second) =>
@@ -108,6 +109,18 @@ export function buildItemBlocks(
     roles[right.index] = getOwnPrice(left) ? 'alternate' : 'description';
   const blocksBySegment = new Map<Segment, ItemBlock | undefined>();
 
+  const continuesItemAbove = (segment: Segment): boolean => {
+    const { above, box, line } = segment;
+    if (
+      !above ||
+      getGapEm(segment, above) > MAX_LINE_GAP_EM ||
+      getAlignmentOffset(box, above.box) > 2 * line.fontSize
+    )
+      return false;
+    const name = resolveBlock(above)?.name;
+    return name !== undefined && getAlignmentOffset(name.box, box) < 2 * line.fontSize;
+  };
+
   const findParent = (segment: Segment, role: Role): Segment | undefined => {
     if (segment.profile.letterCount < 2) {
       return segment.text === '' && segment.prices.length > 0 ? undefined : findMarkParent(segment);
@@ -133,11 +146,11 @@ export function buildItemBlocks(
         : undefined;
     }
     const link = findLink(segment);
-    // A name does not continue in another column.
+    const gutterEm = link ? -getOverlapX(link.parent.box, segment.box) / segment.line.fontSize : 0;
+    // A name does not continue in another column, and neither does the text below a name.
     const isAcrossGutter =
-      role === 'continuation' &&
-      link &&
-      getOverlapX(link.parent.box, segment.box) < -MAX_FRAGMENT_GAP_EM * segment.line.fontSize;
+      (role === 'continuation' && gutterEm > MAX_FRAGMENT_GAP_EM) ||
+      (gutterEm > MIN_GUTTER_EM && continuesItemAbove(segment));
     const linkedParent =
       link && link.probability >= minProbability && !isAcrossGutter ? link.parent : undefined;
     const parent = [linkedParent, ...findTouchingSegments(segment)].find(

@@ -8,9 +8,12 @@ import { buildTextPage } from './pages';
 
 /**
  * Runs the stages after the classifiers on scripted predictions. A line is a description if it starts
- * in lower case and a name otherwise, unless `roles` lists it. Every line links to the one above.
+ * in lower case and a name otherwise, unless `roles` lists it. Every line links to its `linkSide`.
  */
-function draftRows(rows, { roles = {}, probability = 1, confidence = 0.98 } = {}) {
+function draftRows(
+  rows,
+  { roles = {}, probability = 1, confidence = 0.98, linkSide = 'above' } = {}
+) {
   const page = buildTextPage(rows, { tabStopsEm: [14, 34] });
   const segments = createSegments({
     ...page,
@@ -20,7 +23,7 @@ function draftRows(rows, { roles = {}, probability = 1, confidence = 0.98 } = {}
     const predictedRole = roles[text] ?? (profile.startsLowerCase ? 'description' : 'name');
     return ROLES.map((role) => (role === predictedRole && text !== '' ? probability : 0));
   });
-  const findLink = ({ above }) => above && { parent: above, probability: 0.9 };
+  const findLink = ({ [linkSide]: parent }) => parent && { parent, probability: 0.9 };
   return createPageDraft({
     ...buildItemBlocks(segments, probabilities, findLink),
     segments,
@@ -62,6 +65,16 @@ describe('descriptions beside names', () => {
       'Rice 3.00',
     ]);
     expect(items.map((item) => item.hasUnreadText)).toEqual([true, false]);
+  });
+
+  it('keeps a description below its name when the classifier links it to another column', () => {
+    const { items } = draftRows(
+      ['Green salad\tChicken skewers', 'Steamed rice\twith peanut sauce'],
+      { linkSide: 'left' }
+    );
+    expect(items.find(({ name }) => name === 'Chicken skewers').description).toBe(
+      'with peanut sauce'
+    );
   });
 
   it("leaves the descriptions of a second column with that column's items", () => {
