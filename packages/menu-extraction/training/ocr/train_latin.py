@@ -78,7 +78,7 @@ def main() -> None:
     parser.add_argument("root", type=Path, help="the work directory")
     parser.add_argument("--photos", type=Path, nargs=2, metavar=("DIRECTORY", "OCR_DIRECTORY"))
     parser.add_argument("--line-count", type=int, default=80_000)
-    parser.add_argument("--step-count", type=int, default=11_000)
+    parser.add_argument("--step-count", type=int, default=12_000)
     arguments = parser.parse_args()
     torch.manual_seed(0)
     torch.set_flush_denormal(True)
