@@ -1,5 +1,4 @@
-import { useDeferredValue } from 'react';
-
+import { useValueAfterFrame } from '../hooks/useValueAfterFrame';
 import type { ScanSummary } from './scanStore';
 import { useScanStore, useSyncStore } from './StoreProvider';
 
@@ -9,8 +8,8 @@ import { useScanStore, useSyncStore } from './StoreProvider';
  */
 export function useScanSummaries(): ScanSummary[] {
   const summaries = useScanStore((state) => state.summaries);
-  const previousSummaries = useDeferredValue(summaries);
-  const hadCompletedSync = useDeferredValue(useSyncStore((state) => state.hasCompletedSync));
+  const previousSummaries = useValueAfterFrame(summaries);
+  const hadCompletedSync = useValueAfterFrame(useSyncStore((state) => state.hasCompletedSync));
   const hasNewScan = hadCompletedSync && summaries.length > previousSummaries.length;
   return hasNewScan ? previousSummaries : summaries;
 }

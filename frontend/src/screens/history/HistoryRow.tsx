@@ -11,7 +11,7 @@ import { useStyles, type Theme } from '@/theme';
 import { SwipeToDelete } from './SwipeToDelete';
 
 /** The rows that show above the keyboard. */
-const UNCOVERED_ROW_COUNT = 4;
+const UNCOVERED_ROW_COUNT = 3;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface HistoryRowProps {

@@ -19,12 +19,16 @@ import {
 } from './resultRows';
 import { ScanNotices } from './ScanNotices';
 
+/** The screen's transition starts with these cards, and the others follow during it. */
+const FIRST_FRAME_ROW_COUNT = 2;
+
 interface ResultPanelProps {
   tab: ResultTab;
   scan: Scan;
   filter: DishFilter;
   dishesByTab: DishesByTab;
   canUpdateScores: boolean;
+  isFirstFrame: boolean;
   onFilterChange: (filter: DishFilter) => void;
   onTabChange: (tab: ResultTab) => void;
 }
@@ -36,6 +40,7 @@ export const ResultPanel = memo(function ResultPanel({
   filter,
   dishesByTab,
   canUpdateScores,
+  isFirstFrame,
   onFilterChange,
   onTabChange,
 }: ResultPanelProps) {
@@ -66,7 +71,7 @@ export const ResultPanel = memo(function ResultPanel({
     </>
   );
   const footer =
-    tab === 'topPicks' && dishesByTab.topPicks.length > 0 ? (
+    tab === 'topPicks' && dishesByTab.topPicks.length > 0 && !isFirstFrame ? (
       <Deferred>
         <Combinations
           dishes={dishesByTab.all}
@@ -78,7 +83,7 @@ export const ResultPanel = memo(function ResultPanel({
 
   return (
     <DishList
-      data={rows}
+      data={isFirstFrame ? rows.slice(0, FIRST_FRAME_ROW_COUNT) : rows}
       filter={filter}
       showsTips={showsNearest}
       hidesSection={tab === 'all'}

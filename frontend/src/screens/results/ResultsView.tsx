@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button, SegmentedTabs } from '@/components/base';
 import { Screen, ScreenHeader } from '@/components/layout';
+import { useValueAfterFrame } from '@/hooks/useValueAfterFrame';
 import { useStyles, type Theme } from '@/theme';
 
 import { FilterForm } from './FilterForm';
@@ -31,6 +32,7 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
   const [selectedTab, setSelectedTab] = useState<ResultTab>('topPicks');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const isFirstFrame = useValueAfterFrame(false, true);
   const activeFilterCount = countActiveFilters(filter);
   const dishesByTab = groupDishesByTab(scan, filter);
 
@@ -79,7 +81,7 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
   return (
     <View style={styles.container}>
       <Screen header={header} scrollable={false}>
-        {TAB_LABELS.map(([tab]) => (
+        {TAB_LABELS.filter(([tab]) => tab === selectedTab || !isFirstFrame).map(([tab]) => (
           // A hidden tab renders in the background and keeps its scroll offset and search.
           <Activity key={tab} mode={tab === selectedTab ? 'visible' : 'hidden'}>
             <ResultPanel
@@ -88,6 +90,7 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
               filter={filter}
               dishesByTab={dishesByTab}
               canUpdateScores={canUpdateScores}
+              isFirstFrame={isFirstFrame}
               onFilterChange={changeFilter}
               onTabChange={selectTab}
             />
