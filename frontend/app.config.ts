@@ -28,7 +28,7 @@ function parseSettings(): AppConfig {
 const config: ExpoConfig = {
   name: 'Dishvane',
   slug: 'dishvane',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'dishvane',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
