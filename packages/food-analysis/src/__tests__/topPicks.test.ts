@@ -37,6 +37,8 @@ describe('a dish that is only partly understood', () => {
     ['en', 'Marinated olives | | Mains'],
     ['en', 'Sushi restaurant'],
     ['en', 'Basil | onion, peppers and green beans in brown sauce | Mains'],
+    ['en', 'Chicken duck'],
+    ['zh', '麵麵麵'],
     ['zh', '牛肉鴨雞豬肉叉燒香腸'],
   ])('is no top pick: %s %s', (language, line) => {
     const dish = scoreLine(language, line);

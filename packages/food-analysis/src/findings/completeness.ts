@@ -29,6 +29,8 @@ const VENUE_WORDS = new Set(
     ' '
   )
 );
+/** A row of a board that reads downwards: "飯飯飯飯". */
+const REPEATED_HAN_PATTERN = /([\u4e00-\u9fff])\1\1/;
 const POSSESSIVE_PATTERN = /['’]s$/i;
 
 function listUnknownWords({ parsed, unknownWords }: ComposedDish, field: Field): Word[] {
@@ -58,9 +60,11 @@ function isGarbled(dish: ComposedDish, head: Mention): boolean {
   const isOnlyDescribed = head.phrase.field === 'description' && head.food.kind !== 'dish';
   const maxUnknownCount = isOnlyDescribed ? 0 : Math.max(1, countDescribedFoods(dish));
   return (
+    REPEATED_HAN_PATTERN.test(dish.item.name) ||
     dish.parsed.phrases.some(
       ({ field, words }) => field === 'name' && countFoods(words) > MAX_PHRASE_FOOD_COUNT
-    ) || listUnknownWords(dish, 'description').length > maxUnknownCount
+    ) ||
+    listUnknownWords(dish, 'description').length > maxUnknownCount
   );
 }
 
@@ -122,7 +126,7 @@ function isBareIngredient({ course, methods, parsed }: ComposedDish, head: Menti
     head.food.kind === 'ingredient' &&
     methods.length === 0 &&
     listWords(parsed, 'name', 'alternateName', 'description', 'statement').every(
-      ({ food }) => !food || isKindOf(food, head.food.id)
+      ({ food }) => !food || isKindOf(food, isKindOf(head.food, 'meat') ? 'meat' : head.food.id)
     )
   );
 }
