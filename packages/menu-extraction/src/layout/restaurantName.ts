@@ -16,6 +16,8 @@ const MAX_WORD_GAP_EM = 2;
 const MAX_STYLE_DISTANCE = 9;
 const MIN_LINE_PROBABILITY = 0.35;
 const MIN_TITLE_PROBABILITY = 0.75;
+/** For a cuisine and a kind of venue, such as "Italian Bistro", which is often only a subtitle. */
+const MIN_GENERIC_TITLE_PROBABILITY = 0.9;
 /** OCR misreads the lettering of logos at confidences that are reliable for plain type. */
 const MIN_TITLE_CONFIDENCE = 0.96;
 const MIN_ADDRESS_KEY_LENGTH = 6;
@@ -78,7 +80,10 @@ function findTitle({ segments, probabilities }: PageLayout): string | undefined 
     !/\p{L}\d\p{L}/u.test(title) &&
     (hasNameWording ||
       (!isMenuTitle && lines.some((line) => getProbability(line) >= MIN_TITLE_PROBABILITY)));
-  return isCertain && isDistinctive(title) ? title.replace(/^"|"$/g, '') : undefined;
+  const isName =
+    isDistinctive(title) ||
+    (hasNameWording && getProbability(best) >= MIN_GENERIC_TITLE_PROBABILITY);
+  return isCertain && isName ? title.replace(/^"|"$/g, '') : undefined;
 }
 
 /** Returns the restaurant's name, or null when its role or its spelling is uncertain. */
