@@ -14,7 +14,7 @@ const ROWS_PER_SCREEN = 4;
 /** The cards that show above the keyboard or the Filter sheet. */
 const UNCOVERED_ROW_COUNT = 2;
 /** In screen heights. */
-const RENDER_WINDOW_SIZE = 3;
+const RENDER_WINDOW_SIZE = 5;
 
 interface CardOptions {
   showsTips?: boolean;
