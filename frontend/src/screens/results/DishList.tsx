@@ -62,12 +62,8 @@ export function DishList({
 }: DishListProps) {
   const styles = useStyles(createStyles);
   const listRef = useRef<FlatList<ResultRow>>(null);
-  const shownFilterRef = useRef(filter);
 
-  // Effects also run when a hidden tab is shown again, which must keep its scroll offset.
   useEffect(() => {
-    if (shownFilterRef.current === filter) return;
-    shownFilterRef.current = filter;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 

@@ -1,6 +1,6 @@
 import type { Scan } from '@dishvane/core';
 import { useNavigation } from '@react-navigation/native';
-import { Activity, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button, SegmentedTabs } from '@/components/base';
@@ -19,6 +19,7 @@ import {
   type ResultTab,
 } from './resultRows';
 import { Sheet } from './Sheet';
+import { TabPanel } from './TabPanel';
 
 const TAB_LABELS: [ResultTab, string][] = [
   ['topPicks', 'Top picks'],
@@ -81,9 +82,8 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
   return (
     <View style={styles.container}>
       <Screen header={header} scrollable={false}>
-        {TAB_LABELS.filter(([tab]) => tab === selectedTab || !isFirstFrame).map(([tab]) => (
-          // A hidden tab renders in the background and keeps its scroll offset and search.
-          <Activity key={tab} mode={tab === selectedTab ? 'visible' : 'hidden'}>
+        {TAB_LABELS.map(([tab]) => (
+          <TabPanel key={tab} isSelected={tab === selectedTab}>
             <ResultPanel
               tab={tab}
               scan={scan}
@@ -94,7 +94,7 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
               onFilterChange={changeFilter}
               onTabChange={selectTab}
             />
-          </Activity>
+          </TabPanel>
         ))}
       </Screen>
       {isFilterOpen && (
