@@ -1,13 +1,15 @@
-import { getVerdictLabel, isRecommendable, type Dish, type Verdict } from '@dishvane/core';
+import { getVerdictLabel, type Dish, type VerdictLabel } from '@dishvane/core';
 import { StyleSheet, View } from 'react-native';
 
 import { Ring, Text } from '@/components/base';
 import type { ColorName } from '@/theme';
 
-const VERDICT_COLORS: Record<Verdict, ColorName> = {
-  top_pick: 'success',
-  ok: 'warning',
-  avoid: 'danger',
+const VERDICT_COLORS: Record<VerdictLabel, ColorName> = {
+  'Top pick': 'success',
+  'May fit': 'warning',
+  OK: 'warning',
+  'Ask staff': 'warning',
+  Avoid: 'danger',
 };
 
 interface ScoreRingProps {
@@ -17,13 +19,13 @@ interface ScoreRingProps {
 }
 
 export function ScoreRing({ dish, ...ringProps }: ScoreRingProps) {
-  const isDoubtfulPick = dish.verdict === 'top_pick' && !isRecommendable(dish);
-  const color = VERDICT_COLORS[isDoubtfulPick ? 'ok' : dish.verdict];
+  const label = getVerdictLabel(dish);
+  const color = VERDICT_COLORS[label];
   return (
     <View style={styles.container}>
       <Ring value={dish.score} label="Score" color={color} {...ringProps} />
       <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.4}>
-        {getVerdictLabel(dish)}
+        {label}
       </Text>
     </View>
   );

@@ -114,11 +114,13 @@ export function scoreDish(dish: AnalyzedDish, profile: ResolvedProfile): DishSco
   };
 }
 
+export type VerdictLabel = 'Top pick' | 'May fit' | 'OK' | 'Ask staff' | 'Avoid';
+
 /**
  * Returns the text beside the score. "Ask staff" replaces "OK" for an uncertain dish, and "May fit"
  * replaces "Top pick" for one that cannot be recommended.
  */
-export function getVerdictLabel(dish: ScoredDish): string {
+export function getVerdictLabel(dish: ScoredDish): VerdictLabel {
   if (dish.verdict === 'ok') return dish.uncertainties.length > 0 ? 'Ask staff' : 'OK';
   if (dish.verdict === 'avoid') return 'Avoid';
   return isRecommendable(dish) ? 'Top pick' : 'May fit';
