@@ -85,6 +85,25 @@ describe('stored scans', () => {
     );
   });
 
+  it('never show a best pick that earlier rules selected', async () => {
+    const {
+      client,
+      scans: [scan],
+    } = await createAccount(1);
+    const phone = await startPhone(client);
+    const expectedPickName = phone.scans.summaries[0].bestPickName;
+    const { allergens, restrictions } = phone.account.profile;
+    const scoringKey = JSON.stringify([allergens, restrictions, null]);
+    const [key] = phone.findKeys('/scans/');
+    const entry = JSON.parse(phone.rows.get(key));
+    phone.rows.set(key, JSON.stringify({ ...entry, bestPick: { dishName: 'Fries', scoringKey } }));
+
+    await phone.launch();
+    expect(phone.scans.summaries[0].bestPickName).toBeUndefined();
+    await phone.scans.refreshBestPick(scan.id);
+    expect(phone.scans.summaries[0].bestPickName).toBe(expectedPickName);
+  });
+
   it('keep their scores after a diet change until updated, then match the server', async () => {
     const {
       client,

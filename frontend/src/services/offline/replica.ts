@@ -161,6 +161,7 @@ export class Replica {
   }
 
   cacheScan(scan: Scan): void {
+    if (this.state.cachedScans[scan.id] === scan) return;
     const recentEntries = Object.entries(this.state.cachedScans).slice(1 - MAX_CACHED_SCAN_COUNT);
     this.setState({ cachedScans: { ...Object.fromEntries(recentEntries), [scan.id]: scan } });
   }

@@ -3,6 +3,9 @@ import { z } from 'zod';
 
 import { createSearchText } from './searchText';
 
+/** Increment this when `selectTopPicks` changes, so that stored best picks are selected again. */
+const TOP_PICK_RULES_VERSION = 2;
+
 /** What lists and search need of a scan. Start-up loads these instead of the scans. */
 export const scanEntrySchema = scanSchema
   .pick({ id: true, source: true, restaurantName: true, language: true, createdAt: true })
@@ -21,7 +24,8 @@ export interface ScanEntry extends z.infer<typeof scanEntrySchema> {
 
 /** Identifies the inputs, other than the stored scan, that the displayed scores depend on. */
 export function getScoringKey(profile: ProfileFields, pendingProfile?: ProfileFields): string {
-  return JSON.stringify([profile.allergens, profile.restrictions, pendingProfile]);
+  const { allergens, restrictions } = profile;
+  return JSON.stringify([TOP_PICK_RULES_VERSION, allergens, restrictions, pendingProfile]);
 }
 
 export function getBestPickName(scan: Scan): string | null {
