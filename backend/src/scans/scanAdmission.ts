@@ -7,7 +7,7 @@ import { hasReachedScanLimit } from '../account/account.service';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/apiError';
 import type { ScanSource } from './scan.tables';
-import { getDatabaseTime, getQueueLoad } from './scanQueue.repository';
+import { countPendingScans, getDatabaseTime, getQueueLoad } from './scanQueue.repository';
 import { countWorkers } from './workerCapacity.repository';
 
 /**
@@ -63,8 +63,11 @@ export async function admitScan(
   if (pagesPerSecond === null) await assertRecentWorker(database, request);
   const expectedWaitMs = (1000 * pageCount) / (pagesPerSecond ?? FALLBACK_PAGES_PER_SECOND);
   const extraWaitMs = pageCount < SHORT_QUEUE_PAGE_COUNT ? PREMIUM_PRIORITY_MS : 0;
-  if (expectedWaitMs > MAX_QUEUE_WAIT_MS + extraWaitMs) {
-    throw new ApiError('server_busy', { retryAfterMs: expectedWaitMs - MAX_QUEUE_WAIT_MS / 2 });
+  if (expectedWaitMs <= MAX_QUEUE_WAIT_MS + extraWaitMs) return { account, queuedAt };
+
+  // `server_busy` asks for a retry, which cannot succeed once the pending scans are counted.
+  if (hasReachedScanLimit(account, now, await countPendingScans(database, userId))) {
+    throw new ApiError('limit_reached');
   }
-  return { account, queuedAt };
+  throw new ApiError('server_busy', { retryAfterMs: expectedWaitMs - MAX_QUEUE_WAIT_MS / 2 });
 }

@@ -80,6 +80,16 @@ export function findStalledScans(database: Database, createdBy: Date) {
     .execute();
 }
 
+export async function countPendingScans(database: Database, userId: string): Promise<number> {
+  const { count } = await database
+    .selectFrom('scans')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('status', '=', 'analyzing')
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return Number(count);
+}
+
 /** Returns the pages that wait ahead of `queuedAt`, and the speed of the live workers. */
 export async function getQueueLoad(
   database: Database,

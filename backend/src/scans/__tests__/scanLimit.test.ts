@@ -33,12 +33,17 @@ describe('the free limit', () => {
   it('completes exactly one of twenty parallel scans when one is left', async () => {
     await runScans(2);
     server.holdAnalyses();
-    const scanIds = await repeatInParallel(20, () => client.startScan([PHOTO]));
+    const responses = await repeatInParallel(20, () => client.postScan([PHOTO]));
     server.releaseAnalyses();
-    const scans = await Promise.all(scanIds.map((id) => client.waitForScan(id)));
+    // The measured speed of the workers decides how many are refused before they are queued.
+    const outcomes = await Promise.all(
+      responses.map(async ({ body }) => {
+        const scan = body.id && (await client.waitForScan(body.id));
+        return body.code ?? scan.errorCode ?? scan.status;
+      })
+    );
 
-    const outcomes = scans.map(({ status, errorCode }) => errorCode ?? status).sort();
-    expect(outcomes).toEqual(['done', ...Array(19).fill('limit_reached')]);
+    expect(outcomes.sort()).toEqual(['done', ...Array(19).fill('limit_reached')]);
     expect(await getScansUsed(client)).toBe(3);
     expect(await server.query('select from scan_images')).toEqual([]);
   });

@@ -24,6 +24,7 @@ describe('the scan queue', () => {
     let response;
     let uploadCount = 0;
     do {
+      freeClient = await server.signIn();
       response = await freeClient.postScan(Array(4).fill(PHOTO));
     } while (response.status === 202 && ++uploadCount < 50);
 
@@ -33,6 +34,8 @@ describe('the scan queue', () => {
       uploadCount
     );
     expect(await getScansUsed(freeClient)).toBe(0);
+    // However long the uploads took, they are recent enough to be overtaken.
+    await server.query('update scans set queued_at = now()');
     expect((await premiumClient.postScan([PHOTO])).status).toBe(202);
   });
 
