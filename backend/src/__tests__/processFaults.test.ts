@@ -1,10 +1,15 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+
 import { describe, expect, it } from 'vitest';
 
 import { ApiClient } from '../../../dev/server/apiClient';
+import { acquireDatabaseLock } from './support/databaseLock';
 import { useScriptedDeployment } from './support/scriptedDeployment';
 import { getScansUsed, waitFor } from './support/testServer';
 
-const { startProcess, startScan, query, expectCountedOnce } = useScriptedDeployment();
+const { startProcess, startScan, query, expectCountedOnce, getDatabaseUrl } =
+  useScriptedDeployment();
 
 /** Occupies both analysis processes and queues a third scan, each for its own user. */
 async function startScanInEachStage(api) {
@@ -24,21 +29,25 @@ async function expectAllCountedOnce(api, entries) {
   );
 }
 
+/** Sends `signal` and waits until `server` accepts no more connections. */
+async function sendSignal(server, signal) {
+  server.child.kill(signal);
+  const port = Number(new URL(server.url).port);
+  await waitFor(async () => {
+    const socket = connect(port, '127.0.0.1');
+    const connection = once(socket, 'connect').finally(() => socket.destroy());
+    await expect(connection).rejects.toThrow('ECONNREFUSED');
+  });
+}
+
 /** Signals `server` inside the transaction that `startWrite` causes, at its insert into `table`. */
 async function signalDuringInsert(server, signal, table, startWrite) {
-  await query(`
-    create function pause_insert() returns trigger language plpgsql
-      as $$ begin perform pg_sleep(3); return null; end $$;
-    create trigger pause_insert after insert on ${table} execute function pause_insert()`);
+  const lock = await acquireDatabaseLock(getDatabaseUrl(), `lock table ${table} in share mode`);
   const write = startWrite().catch(() => undefined);
-  await waitFor(async () => {
-    const statement = `select from pg_stat_activity
-      where datname = current_database() and wait_event = 'PgSleep'`;
-    expect(await query(statement)).toHaveLength(1);
-  });
-  server.child.kill(signal);
+  await lock.waitForBlockedQuery();
+  await sendSignal(server, signal);
+  await lock.release();
   await server.exitCode;
-  await query('drop function pause_insert cascade');
   return write;
 }
 
@@ -79,8 +88,7 @@ describe('SIGTERM', () => {
   it('finishes the running scans and leaves the queued one to the next worker', async () => {
     const server = await startProcess('all');
     const entries = await startScanInEachStage(server);
-    server.child.kill('SIGTERM');
-    await waitFor(() => expect(fetch(`${server.url}/health`)).rejects.toThrow());
+    await sendSignal(server, 'SIGTERM');
     server.child.kill('SIGTERM');
     await Promise.all(entries.map(({ scan }) => scan.release()));
 

@@ -9,6 +9,8 @@ import { ApiClient } from '../../../dev/server/apiClient';
 import { createDeployment } from '../../../dev/server/productionServer';
 import { getScansUsed, getTier, repeatInParallel } from './support/testServer';
 
+const DATABASE_POOL_SIZE = '4';
+
 let deployment;
 let servers;
 
@@ -20,7 +22,9 @@ beforeAll(async () => {
   deployment = await createDeployment();
   // They migrate the empty database at the same time.
   servers = await Promise.all(
-    [undefined, 'api', 'api'].map((PROCESS_ROLE) => deployment.startProcess({ PROCESS_ROLE }))
+    [undefined, 'api', 'api'].map((PROCESS_ROLE) =>
+      deployment.startProcess({ PROCESS_ROLE, DATABASE_POOL_SIZE })
+    )
   );
 });
 afterAll(() => deployment.close());
@@ -49,7 +53,11 @@ describe('the built server, with production dependencies only', () => {
   });
 
   it('refuses a burst of bad uploads under a 128 MB heap limit', async () => {
-    const settings = { PROCESS_ROLE: 'api', NODE_OPTIONS: '--max-old-space-size=128' };
+    const settings = {
+      PROCESS_ROLE: 'api',
+      DATABASE_POOL_SIZE,
+      NODE_OPTIONS: '--max-old-space-size=128',
+    };
     const client = await (await deployment.startProcess(settings)).signIn();
     const files = [0, 20, MAX_IMAGE_BYTES, 3 * MAX_IMAGE_BYTES].map((byteCount) =>
       Buffer.alloc(byteCount, 'menu')
@@ -68,7 +76,7 @@ describe('the built server, with production dependencies only', () => {
         encoding: 'utf8',
       });
       for (const pid of pids.trim().split('\n')) {
-        expect(await readFile(`/proc/${pid}/autogroup`, 'utf8')).toMatch(/ nice [1-9]/);
+        await expect.poll(() => readFile(`/proc/${pid}/autogroup`, 'utf8')).toMatch(/ nice [1-9]/);
       }
     }
   );

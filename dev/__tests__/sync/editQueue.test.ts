@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { SimulatedPhone, startPhone } from './simulatedPhone';
 import { FAULTS, startFaultProxy, useSyncServer } from './syncServer';
@@ -24,7 +24,7 @@ describe('the queue', () => {
 
     await phone.synchronize();
     expect((await client.waitForScan(scans[0].id)).restaurantName).toBe('Name 12');
-    await vi.waitFor(() => expect(phone.findKeys('/edits/')).toEqual([]));
+    await expect.poll(() => phone.findKeys('/edits/')).toEqual([]);
   });
 
   it('reports an edit of a scan that was deleted elsewhere, and sends the edits around it', async () => {
@@ -62,7 +62,7 @@ describe('the queue', () => {
       expect(phone.account.profile.allergens).toEqual(['fish']);
 
       currentFault = undefined;
-      await vi.waitFor(() => expect(phone.sync.unsentEditCount).toBe(0), 60_000);
+      await expect.poll(() => phone.sync.unsentEditCount).toBe(0);
       expect(Object.values((await startPhone(client)).saved.orders)).toMatchObject([ORDER]);
     }
   );
@@ -171,10 +171,7 @@ describe('sessions', () => {
       [],
       [],
     ]);
-    await vi.waitFor(
-      async () => expect((await client.request('GET', '/me')).status).toBe(401),
-      30_000
-    );
+    await expect.poll(() => client.request('GET', '/me')).toMatchObject({ status: 401 });
     expect(phone.findKeys('')).toEqual([]);
   });
 

@@ -45,6 +45,13 @@ async function guessCodes(ipAddress, codeCount) {
   return statuses;
 }
 
+/** In batches, as one burst can exceed the timeout of the connection pool on a busy machine. */
+async function requestSeventyCodes(getAddress) {
+  for (let offset = 0; offset < 70; offset += 10) {
+    await repeatInParallel(10, (index) => requestCode(getAddress(offset + index)));
+  }
+}
+
 function getWrongCode() {
   return ['000000', '000001'].find((code) => !sentCodes.includes(code));
 }
@@ -60,7 +67,7 @@ describe('a stranger on another network', () => {
     await repeatInParallel(10, () => verifyCode(OTHER_ADDRESS, getWrongCode()));
     expect(await verifyCode(OTHER_ADDRESS, code)).toBe(401);
     expect(await guessCodes(OTHER_ADDRESS, 10)).toContain(429);
-    await repeatInParallel(70, () => requestCode(OTHER_ADDRESS));
+    await requestSeventyCodes(() => OTHER_ADDRESS);
     expect(sentCodes).toHaveLength(1 + 10);
 
     expect(await verifyCode(OWNER_ADDRESS, code)).toBe(200);
@@ -75,7 +82,7 @@ describe('a stranger on another network', () => {
 
 describe('many networks together', () => {
   it('send one address 60 mails an hour', async () => {
-    await repeatInParallel(70, (index) => requestCode(`203.0.113.${100 + index}`));
+    await requestSeventyCodes((index) => `203.0.113.${100 + index}`);
     expect(sentCodes).toHaveLength(60);
   });
 

@@ -55,23 +55,26 @@ describe('rate limits', () => {
   });
 
   it('limits each client behind a trusted proxy by the address that the proxy appended', async () => {
-    await repeatInParallel(CODE_REQUESTS_PER_CLIENT, (index) =>
-      requestCode(proxiedServer, `${index}@example.com`, `203.0.113.${index}, 198.51.100.1`)
-    );
+    await requestCode(proxiedServer, 'a@example.com', '203.0.113.1, 198.51.100.1');
+    await setRequestCount('codeRequestsPerClient', CODE_REQUESTS_PER_CLIENT - 1);
+    expect(
+      (await requestCode(proxiedServer, 'b@example.com', '203.0.113.2, 198.51.100.1')).status
+    ).toBe(204);
     expect((await requestCode(proxiedServer, 'c@example.com', '198.51.100.1')).status).toBe(429);
     expect((await requestCode(proxiedServer, 'c@example.com', '198.51.100.2')).status).toBe(204);
   });
 
   it('ignores X-Forwarded-For without a trusted proxy', async () => {
-    await repeatInParallel(CODE_REQUESTS_PER_CLIENT, (index) =>
-      requestCode(directServer, `${index}@example.com`, `203.0.113.${index}`)
-    );
+    await requestCode(directServer, 'a@example.com', '203.0.113.1');
+    await setRequestCount('codeRequestsPerClient', CODE_REQUESTS_PER_CLIENT);
     expect((await requestCode(directServer, 'c@example.com', '198.51.100.2')).status).toBe(429);
   });
 
   it('limits the uploads of one user', async () => {
     const client = await directServer.signIn();
-    await repeatInParallel(SCANS_PER_USER, () => client.postScan([]));
+    await client.postScan([]);
+    await setRequestCount('scansPerUser', SCANS_PER_USER - 1);
+    expect((await client.postScan([])).status).toBe(400);
     expect(await client.postScan([PHOTO])).toMatchObject(createErrorResponse(429, 'rate_limited'));
   });
 
