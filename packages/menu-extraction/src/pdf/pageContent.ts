@@ -1,4 +1,4 @@
-import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { Box } from '../textPage';
 import type { PdfFont } from './fontStyle';
@@ -16,6 +16,7 @@ import {
   transformBox,
   translateMatrix,
 } from './matrix';
+import { OPS } from './pdfjs';
 
 const UNIT_SQUARE: Box = { left: 0, top: 0, right: 1, bottom: 1 };
 const FILL_OPERATORS = new Set([OPS.fill, OPS.eoFill, OPS.fillStroke, OPS.eoFillStroke]);

@@ -2,13 +2,10 @@ import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
 
 import { ScanError } from '@dishvane/core';
-import {
-  getDocument,
-  type PDFDocumentProxy,
-  VerbosityLevel,
-} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { createLinkError } from '../linkLimits';
+import { getDocument, VerbosityLevel } from './pdfjs';
 
 const PACKAGE_DIRECTORY = dirname(
   createRequire(import.meta.url).resolve('pdfjs-dist/package.json')
