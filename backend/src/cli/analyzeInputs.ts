@@ -1,10 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import {
-  createDishes,
   linkUrlSchema,
   MAX_IMAGE_COUNT,
-  type AnalyzedDish,
   type AnalyzedMenu,
   type Dish,
   type ResolvedProfile,
@@ -13,6 +9,7 @@ import { analyzeMenu } from '@dishvane/food-analysis';
 import { extractMenu } from '@dishvane/menu-extraction';
 
 import { analyzeSource } from '../analysis/analyzeSource';
+import { scoreDishes } from './command';
 import { readInputFile, UsageError } from './inputFiles';
 
 export interface ScoredMenu extends AnalyzedMenu {
@@ -36,10 +33,6 @@ async function readMenu(inputs: string[]): Promise<AnalyzedMenu> {
   if (inputs.length === 1)
     return analyzeMenu(await extractMenu({ kind: 'file', file: await readInputFile(firstInput) }));
   return analyzeSource({ source: 'photo', images: await Promise.all(inputs.map(readInputFile)) });
-}
-
-export function scoreDishes(dishes: AnalyzedDish[], profile: ResolvedProfile): Dish[] {
-  return createDishes(dishes, profile, { scanId: randomUUID(), createId: randomUUID });
 }
 
 /** Analyzes and scores the one menu that `inputs` (file paths or a URL) make up. */

@@ -2,7 +2,7 @@ import { DEFAULT_PROFILE } from '@dishvane/core';
 import { resolveProfile } from '@dishvane/food-analysis/profile';
 import { Command, Option } from 'commander';
 
-import { printBatch, printDishRows, printMenu } from './commands';
+import { printDishRows } from './dishCommand';
 import { readProfileFile, UsageError } from './inputFiles';
 
 interface Flags {
@@ -27,8 +27,10 @@ async function runCommand(inputs: string[], flags: Flags): Promise<void> {
   }
   const profile = flags.profile ? await readProfileFile(flags.profile) : DEFAULT_PROFILE;
   const options = { isJson: flags.json ?? false, profile: resolveProfile(profile) };
-  if (flags.dishes !== undefined) await printDishRows(flags.dishes, options);
-  else await (flags.batch ? printBatch : printMenu)(inputs, options);
+  if (flags.dishes !== undefined) return printDishRows(flags.dishes, options);
+  // Dish rows do not need the libraries and models that read a menu.
+  const { printBatch, printMenu } = await import('./menuCommands');
+  await (flags.batch ? printBatch : printMenu)(inputs, options);
 }
 
 // A reader such as `head` may close the pipe before the output ends.

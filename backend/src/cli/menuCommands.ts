@@ -1,25 +1,12 @@
-import { createAnalyzedDish, ScanError, type ResolvedProfile } from '@dishvane/core';
-import { analyzeDish } from '@dishvane/food-analysis';
-import { loadMenuExtraction } from '@dishvane/menu-extraction';
+import { ScanError } from '@dishvane/core';
 
-import { analyzeInputs, scoreDishes, type ScoredMenu } from './analyzeInputs';
-import { formatDishTable, formatMenuTable } from './formatTable';
-import { readDishRows, UsageError } from './inputFiles';
-
-interface CommandOptions {
-  isJson: boolean;
-  profile: ResolvedProfile;
-}
+import { prepareAnalysis } from '../analysis/prepareAnalysis';
+import { analyzeInputs, type ScoredMenu } from './analyzeInputs';
+import { printOutput, printProgress, type CommandOptions } from './command';
+import { formatMenuTable } from './formatTable';
+import { UsageError } from './inputFiles';
 
 type MenuResult = ScoredMenu | { errorCode: string; message: string };
-
-function printOutput(text: string): void {
-  process.stdout.write(`${text}\n`);
-}
-
-function printProgress(text: string): void {
-  process.stderr.write(`${text}\n`);
-}
 
 function convertError(error: unknown): MenuResult {
   if (error instanceof ScanError) return { errorCode: error.code, message: error.message };
@@ -47,7 +34,7 @@ export async function printBatch(
   inputs: string[],
   { isJson, profile }: CommandOptions
 ): Promise<void> {
-  await loadMenuExtraction();
+  await prepareAnalysis('photo');
   for (const [index, input] of inputs.entries()) {
     printProgress(`Reading ${input} (${index + 1} of ${inputs.length})`);
     const startedAtMs = performance.now();
@@ -59,19 +46,4 @@ export async function printBatch(
         : `${input} (${durationMs} ms)\n${formatResult(result)}\n`
     );
   }
-}
-
-export async function printDishRows(
-  filePath: string,
-  { isJson, profile }: CommandOptions
-): Promise<void> {
-  const rows = await readDishRows(filePath);
-  printProgress(`Analyzing ${rows.length} rows of ${filePath}`);
-  const dishes = scoreDishes(
-    rows.map((row) => createAnalyzedDish(row, analyzeDish(row, row.language))),
-    profile
-  );
-  if (isJson)
-    dishes.forEach((dish, index) => printOutput(JSON.stringify({ ...dish, id: rows[index]?.id })));
-  else printOutput(formatDishTable(dishes));
 }

@@ -1,6 +1,5 @@
-// The analysis process of the tests whose restaurant site runs on loopback.
+// The analysis process of the tests and benchmarks whose restaurant site runs on loopback.
+import { runAnalysisProcess } from '../../analysis/runAnalysisProcess';
 import { LOOPBACK_NETWORK } from './website';
-import { analyzeSource } from '../../analysis/analyzeSource';
-import { serveAnalyzer } from '../../analysis/serveAnalyzer';
 
-serveAnalyzer((input, options) => analyzeSource(input, { ...options, network: LOOPBACK_NETWORK }));
+await runAnalysisProcess(LOOPBACK_NETWORK);
