@@ -90,6 +90,23 @@ function isTopping({ name, section }: DraftItem): boolean {
   );
 }
 
+/** "Starter + Main" is the price of a set menu. */
+function isSetMenuPrice({ name }: DraftItem): boolean {
+  const courses = name.split(/[+/]| (?:ou|or) /i).map(getFoodTextFeatures);
+  return (
+    courses.length > 1 &&
+    courses.some(({ headingTermCount }) => headingTermCount > 0) &&
+    courses.every(
+      (course) =>
+        course.knownCoverage === 1 && course.dishTermCount + course.ingredientTermCount === 0
+    )
+  );
+}
+
+function isOrderable(item: DraftItem): boolean {
+  return !isTopping(item) && !isSetMenuPrice(item);
+}
+
 /** Returns the items of the fuller source, completed with the other's descriptions and marks. */
 export function combineItems(
   markupItems: readonly DraftItem[],
@@ -97,7 +114,7 @@ export function combineItems(
 ): DraftItem[] {
   const markup = removeCopies(markupItems);
   const data = isMenu(dataItems) || markup.length === 0 ? removeCopies(dataItems) : [];
-  if (data.length === 0) return markup.filter((item) => !isTopping(item));
+  if (data.length === 0) return markup.filter(isOrderable);
   const markupByName = groupBy(markup, getNameKey);
   const shownShare = calculateMean(data, (item) => markupByName.has(getNameKey(item)));
   const prefersMarkup =
@@ -112,5 +129,5 @@ export function combineItems(
           : namesakes.find(({ section }) => section === item.section);
       return other ? completeItem(item, other) : item;
     })
-    .filter((item) => !isTopping(item));
+    .filter(isOrderable);
 }

@@ -7,7 +7,7 @@ import { findPriceTokens } from '../../text/prices';
 import { convertHtmlToText } from '../htmlDocument';
 import { splitIdentifiers } from '../markup/elementContext';
 import { type DataNode, getSchemaType } from './dataNodes';
-import { type DataObject, isDataObject } from './embeddedValues';
+import { type DataObject, isDataObject } from './dataObject';
 
 const MAX_VALUE_DEPTH = 4;
 const MAX_TEXT_LENGTH = 2000;
@@ -25,7 +25,7 @@ const DESCRIPTION_KEY = createKeyPattern(
   'desc\\w*|ingred\\w+|details?|beschreibung|zutaten|omschrijving|subtitle|d$'
 );
 const SECTION_KEY = createKeyPattern(
-  '(?:categor(?:y|ia|ie)|kategorie?|section|cat|course|group)(?:_?name)?'
+  '(?:categor(?:y|ia|ie)|kategorie?|section|cat|course|group|heading)(?:_?name)?'
 );
 const PRICE_KEY =
   /^(?!old|original|compare|was).{0,12}price(?!_?(?:range|currency|valid|type|id|level))|^(?:preis|prix|precio|prezzo|pre[cç]o|prijs|fiyat|cost|p$|offers$)/i;
@@ -35,7 +35,8 @@ const LIST_KEY =
   /^(?:menu_?)?(?:items|dishes|products|entries|sections|groups|categories|plats|platos|piatti|gerichte)$/i;
 const ALLERGEN_KEY = /^al+erg/i;
 const DIET_KEY = /^(?:suitableForDiet|diet\w*|tags|labels|badges)$/i;
-const OPTION_KEY = /modifi|option|add_?on|extras|topping|varia|sizes|choices|offers|review/i;
+const OPTION_KEY =
+  /modifi|option|add_?on|extras|topping|varia|sizes|choices|offers|review|gift_?card|voucher/i;
 
 /** Returns the strings in `value`. Of a text in several languages, that in `language` or the first. */
 function readTexts(value: unknown, language: string, depth = 0): string[] {
@@ -99,9 +100,14 @@ function indexNames(nodes: readonly DataNode[], language: string) {
     const [name] = id === undefined ? [] : readProperties(object, NAME_KEY, language);
     if (!name || readAmount(object, '', 0)) continue;
     namesById.set(id, name);
-    for (const itemId of [object.itemIds ?? []].flat()) sectionsByItemId.set(itemId, name);
+    for (const itemId of [object.itemIds ?? object.item_ids ?? []].flat())
+      sectionsByItemId.set(itemId, name);
   }
   return { namesById, sectionsByItemId };
+}
+
+function getSectionId(object: DataObject): unknown {
+  return object.categoryId ?? object.category_id ?? object.sectionId ?? object.category;
 }
 
 function hasChildItems(object: DataObject): boolean {
@@ -125,7 +131,7 @@ export function readDataItems(nodes: readonly DataNode[], language: string): Dra
   const { namesById, sectionsByItemId } = indexNames(nodes, language);
   const readSection = ({ object, key, parent }: DataNode) =>
     sectionsByItemId.get(object.id ?? object._id) ??
-    namesById.get(object.categoryId ?? object.category_id ?? object.sectionId ?? object.category) ??
+    namesById.get(getSectionId(object)) ??
     readProperties(object, SECTION_KEY, language).find((text) => /^\D+$/.test(text)) ??
     convertKeyToHeading(key) ??
     (parent &&
@@ -133,6 +139,10 @@ export function readDataItems(nodes: readonly DataNode[], language: string): Dra
         readProperties(parent.object, NAME_KEY, language)[0] ??
         convertKeyToHeading(parent.key)));
 
+  const optionIds = new Set<unknown>(
+    nodes.flatMap(({ object, key }) => (OPTION_KEY.test(key) ? (object.id ?? []) : []))
+  );
+  const hasSectionIds = nodes.some(({ object }) => namesById.has(getSectionId(object)));
   const items: DraftItem[] = [];
   const itemParts = new Set<DataNode | undefined>();
   for (const node of nodes) {
@@ -153,8 +163,13 @@ export function readDataItems(nodes: readonly DataNode[], language: string): Dra
       (LIST_KEY.test(key) && parent ? readAmount(parent.object, '', 0) : undefined);
     const descriptions = readProperties(object, DESCRIPTION_KEY, language);
     const section = price || isMenuItem || descriptions.length > 0 ? readSection(node) : undefined;
-    if (!price && !isMenuItem && getFoodTextFeatures(section ?? '').headingTermCount === 0)
-      continue;
+    // A dish at the market price has an empty price field.
+    const isUnpricedItem =
+      Boolean(section) && Object.keys(object).some((property) => PRICE_KEY.test(property));
+    const isInCourse = getFoodTextFeatures(section ?? '').headingTermCount > 0;
+    if (!price && !isMenuItem && !isUnpricedItem && !isInCourse) continue;
+    // Ordering systems list the options of dishes as items that belong to no section.
+    if (hasSectionIds && !section && optionIds.has(object.id)) continue;
     const allergens = readProperties(object, ALLERGEN_KEY, language);
     const codes = allergens.filter((text) => /^(?:(?:[A-Za-z]\d?|\d{1,2})(?:, ?|$))+$/.test(text));
     const diets = readProperties(object, DIET_KEY, language).map((text) =>

@@ -1,4 +1,5 @@
-import { type DataObject, isDataObject } from './embeddedValues';
+import { type DataObject, isDataObject } from './dataObject';
+import { decodeApolloCache } from './serializedState';
 
 /** An object in a page's data, and where it is. */
 export interface DataNode {
@@ -29,7 +30,9 @@ export function listDataNodes(values: readonly unknown[]): DataNode[] {
   const stack: { value: unknown; key: string; parent?: DataNode }[] = [{ value: values, key: '' }];
   for (let entry = stack.pop(); entry; entry = stack.pop()) {
     const { key, parent } = entry;
-    const value = (Array.isArray(entry.value) && convertRow(entry.value)) || entry.value;
+    const value = Array.isArray(entry.value)
+      ? (convertRow(entry.value) ?? entry.value)
+      : decodeApolloCache(entry.value);
     if (Array.isArray(value)) {
       for (const element of value.toReversed()) stack.push({ value: element, key, parent });
     } else if (isDataObject(value)) {

@@ -1,38 +1,36 @@
-import { type AnyNode, parse } from 'acorn';
+import { type AnyNode, type CallExpression, type FunctionExpression, parse } from 'acorn';
 import { recursive } from 'acorn-walk';
 
 import { getAttribute, getRawText, type HtmlDocument } from '../htmlDocument';
+import { decodeAstroProps, decodeNuxtPayload } from './serializedState';
 
 const MIN_JSON_LENGTH = 80;
 /** Analytics and framework code lacks these, and is not worth parsing. */
 const MENU_DATA_PATTERN =
   /(?:price|preis|prix|precio|prezzo|pre[cç]o|prijs|fiyat|desc|ingred)\w{0,12}\\?["']?\s?:|(?:menu|dishes)\w{0,12}\s?=\s?[[{]/i;
 
-export type DataObject = Record<string, unknown>;
-
-export function isDataObject(value: unknown): value is DataObject {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
 /** Returns no value for malformed JSON, which a browser would ignore as well. */
 function parseJson(text: string): unknown[] {
   try {
+    const json = /^%[57]B/.test(text) ? decodeURIComponent(text) : text;
     // Templates leave raw line breaks inside strings.
-    return [JSON.parse(text.replace(/[\n\r\t]/g, ' '))];
+    return [JSON.parse(json.replace(/[\n\r\t]/g, ' '))];
   } catch {
     return [];
   }
 }
 
 /** Returns the value of a literal. Whatever would have to be evaluated becomes undefined. */
-function readLiteral(node: AnyNode | null): unknown {
+function readLiteral(node: AnyNode | null, parameters?: ReadonlyMap<string, unknown>): unknown {
   switch (node?.type) {
+    case 'Identifier':
+      return parameters?.get(node.name);
     case 'Literal':
       return node.regex ? undefined : node.value;
     case 'TemplateLiteral':
       return node.expressions.length === 0 ? node.quasis[0]?.value.cooked : undefined;
     case 'ArrayExpression':
-      return node.elements.map(readLiteral);
+      return node.elements.map((element) => readLiteral(element, parameters));
     case 'ObjectExpression':
       return Object.fromEntries(
         node.properties.flatMap((property) =>
@@ -42,7 +40,7 @@ function readLiteral(node: AnyNode | null): unknown {
                   property.key.type === 'Identifier'
                     ? property.key.name
                     : String(readLiteral(property.key)),
-                  readLiteral(property.value),
+                  readLiteral(property.value, parameters),
                 ],
               ]
             : []
@@ -53,10 +51,23 @@ function readLiteral(node: AnyNode | null): unknown {
   }
 }
 
+/** Nuxt 2 passes each repeated value as an argument: `(function (a) { … })(9.5)`. */
+function readParameters({ params }: FunctionExpression, call: CallExpression) {
+  return new Map(
+    params.flatMap((parameter, index) => {
+      const argument = call.arguments[index];
+      return parameter.type === 'Identifier' && argument?.type === 'Literal'
+        ? [[parameter.name, readLiteral(argument)] as const]
+        : [];
+    })
+  );
+}
+
 /** Returns the outermost literals of a script. The script is parsed and never run. */
 function readScriptLiterals(source: string): unknown[] {
   const values: unknown[] = [];
-  const collectLiteral = (node: AnyNode) => void values.push(readLiteral(node));
+  let parameters: ReadonlyMap<string, unknown> | undefined;
+  const collectLiteral = (node: AnyNode) => void values.push(readLiteral(node, parameters));
   try {
     recursive(
       parse(source, {
@@ -73,6 +84,14 @@ function readScriptLiterals(source: string): unknown[] {
         ObjectExpression(node, isNested, visit) {
           if (!isNested) collectLiteral(node);
           for (const property of node.properties) visit(property, true);
+        },
+        CallExpression(node, isNested, visit) {
+          const outerParameters = parameters;
+          if (node.callee.type === 'FunctionExpression')
+            parameters = readParameters(node.callee, node);
+          visit(node.callee, isNested);
+          parameters = outerParameters;
+          for (const argument of node.arguments) visit(argument, isNested);
         },
         Function: ({ body }, _isNested, visit) => visit(body, false),
         Literal({ value }) {
@@ -109,20 +128,23 @@ export function collectEmbeddedValues({ elements }: HtmlDocument): unknown[] {
     .filter(({ tagName }) => tagName === 'script')
     .map((script) => ({
       isJson: /json/i.test(getAttribute(script, 'type')),
+      isNuxtPayload: getAttribute(script, 'id') === '__NUXT_DATA__',
       source: getRawText(script).trim(),
     }));
   return [
-    ...scripts.flatMap(({ isJson, source }) => {
+    ...scripts.flatMap(({ isJson, isNuxtPayload, source }) => {
+      if (isNuxtPayload) return parseJson(source).map(decodeNuxtPayload);
       if (isJson) return parseJson(source);
       return !source.startsWith('self.__next_f') && MENU_DATA_PATTERN.test(source)
         ? readScriptLiterals(source)
         : [];
     }),
     ...readNextRows(scripts.map(({ source }) => source)),
-    ...elements.flatMap(({ attrs }) =>
-      attrs.flatMap(({ value }) =>
-        looksLikeJson(value) && MENU_DATA_PATTERN.test(value) ? parseJson(value) : []
-      )
+    ...elements.flatMap(({ attrs, tagName }) =>
+      attrs
+        .filter(({ value }) => looksLikeJson(value) && MENU_DATA_PATTERN.test(value))
+        .flatMap(({ value }) => parseJson(value))
+        .map((value) => (tagName === 'astro-island' ? decodeAstroProps(value) : value))
     ),
   ];
 }

@@ -102,7 +102,9 @@ export function createDraftItem({ name: { field: nameField }, members }: ItemRec
     else if (!wording.isSizeLabel && !isBadge) descriptionFields.push(field);
   });
   const isWholeName =
-    (nameField.context.rank > 0 || nameField.context.hint === 'name') && nameField.text.length < 50;
+    (nameField.context.rank > 0 || nameField.context.hint === 'name') &&
+    nameField.text.length < 50 &&
+    !nameField.text.includes('....');
   const [fullName, inlineDescription] = isWholeName
     ? [nameField.text, '']
     : splitNameLine(nameField.text);

@@ -1,5 +1,8 @@
+import { foldText } from '@dishvane/core';
+
 import { calculateMean, calculateSum } from '../../collections';
 import { countLetters } from '../../text/characters';
+import { startsWithCue } from '../../text/cues';
 import { isExplicitPrice, type PriceToken } from '../../text/prices';
 import { splitLine } from '../../text/splitLine';
 import { groupBy } from '../groupBy';
@@ -11,6 +14,9 @@ const MIN_MENU_PRICE_COUNT = 5;
 const RATING_PATTERN = /^(?:[34][.,]\d|5[.,]0)$/;
 /** "The burger ($14) was dry." */
 const PROSE_PRICE_PATTERN = /\(\p{Sc}[\d.,]+\),? (?!with|served)\p{Ll}.*[.!]$/u;
+/** The fees, coupons and former prices of ordering platforms. */
+const OTHER_AMOUNT_PATTERN =
+  /^\P{L}*(?:(?:delivery|service) fee|min(?:imum|\.)? order|(?<=[\d%] )off\b|liefer(?:kosten|gebühr)|mindestbestell|frais de livraison|taxa de entrega|gastos de envío|pedido mínimo|original price)|\b(?:purchases?|orders?) (?:of|over) \p{Sc}/iu;
 
 /** The unit of classification: a run's words, the prices after them, or both. */
 export interface Field extends TextRun {
@@ -47,14 +53,22 @@ function splitRun(run: TextRun): FieldDraft[] {
     run.isIcon ||
     run.text.length > MAX_PRICED_LINE_LENGTH ||
     PROSE_PRICE_PATTERN.test(run.text) ||
+    OTHER_AMOUNT_PATTERN.test(run.text) ||
     !/^\P{L}|[\p{N}円元]/u.test(run.text)
   )
     return [{ ...run, printedText: run.text, prices: [], isPricePerUnit: false }];
+  // "Add chicken $6, shrimp $8 or salmon $10"
+  const continuesAddOn = (text: string) =>
+    /^\p{Ll}/u.test(text) && startsWithCue(foldText(run.text), 'addOn');
   return splitLine(run.text).map(({ text, start, end, prices, isPricePerUnit }, index) => ({
     ...run,
     text,
     printedText: run.text.slice(start, end).trim(),
-    prices: prices.filter(({ value }) => value > 0),
+    prices: prices
+      .filter(({ value }) => value > 0)
+      .map((price) =>
+        index > 0 && continuesAddOn(text) ? { ...price, isSurcharge: true } : price
+      ),
     isPricePerUnit,
     cohesion:
       index === 0 ? run.cohesion : run.context.depth * COHESION_PER_LEVEL + Spacing.sameLine,

@@ -1,6 +1,10 @@
 import { calculateMean } from '../../collections';
+import { hasCue, hasOnlyCues } from '../../text/cues';
 import { groupBy } from '../groupBy';
+import { PAGE_TITLE_RANK } from './elementContext';
+import { type Field, getCohesion } from './fields';
 import type { ItemRecord } from './records';
+import { COHESION_PER_LEVEL } from './textRuns';
 
 const MIN_LIST_LENGTH = 3;
 const MIN_FOOD_SHARE = { longPriceList: 0.25, other: 0.5 };
@@ -32,21 +36,71 @@ function selectListItems(list: readonly ItemRecord[]): ItemRecord[] {
   // The vocabulary lacks most wines and beers.
   const isDrinkList =
     list.every(hasPrice) && (isLong || list[0]?.name.previous?.field.wording.isHeadingTerm);
-  if (!isFoodList && !isDrinkList) return [];
+  const isAllergenFilter =
+    !isPriced &&
+    isLong &&
+    calculateMean(list, ({ name }) => hasOnlyCues(name.field.wording.foldedText, 'allergenName')) >
+      0.7;
+  if (isAllergenFilter || (!isFoodList && !isDrinkList)) return [];
   return list.filter((record) => {
-    const { wording } = record.name.field;
-    if (list.length < MIN_LIST_LENGTH && (wording.nameScore <= 0 || wording.isBusinessText))
+    const { wording, context } = record.name.field;
+    if (
+      list.length < MIN_LIST_LENGTH &&
+      (context.rank === PAGE_TITLE_RANK || wording.nameScore <= 0 || wording.isBusinessText)
+    )
       return false;
     return hasFood(record) || (!wording.isBusinessText && (hasPrice(record) || !isPriced));
   });
 }
 
+function hasMenuHeading({ name: { previous } }: ItemRecord): boolean {
+  return [previous, previous?.previous].some((phrase) => {
+    const wording = phrase?.field.wording;
+    return (
+      wording &&
+      (wording.isHeadingTerm ||
+        hasCue(wording.foldedText, 'menu') ||
+        (phrase === previous && wording.hasFood))
+    );
+  });
+}
+
+/**
+ * Returns whether `list` is a few unpriced cards outside the element that holds `pricedRecords`:
+ * selling points, reviews or other restaurants.
+ */
+function isAside(
+  list: readonly ItemRecord[],
+  pricedRecords: readonly ItemRecord[],
+  fields: readonly Field[]
+): boolean {
+  const [record] = list;
+  if (!record || list.length >= MIN_LONG_LIST_LENGTH || pricedRecords.length < MIN_LONG_LIST_LENGTH)
+    return false;
+  if (list.some(hasPrice) || hasMenuHeading(record)) return false;
+  const { index } = record.name.field;
+  const [start = 0, end = 0] = [0, -1].map(
+    (position) => pricedRecords.at(position)?.name.field.index
+  );
+  const getDepth = (startIndex: number, endIndex: number) =>
+    Math.floor(getCohesion(fields, startIndex, endIndex) / COHESION_PER_LEVEL);
+  return getDepth(Math.min(index, start), Math.max(index, end)) < getDepth(start, end);
+}
+
 /** Removes the lists that are not about food, such as vouchers, reviews and opening hours. */
-export function selectFoodRecords(records: readonly ItemRecord[]): ItemRecord[] {
+export function selectFoodRecords(
+  records: readonly ItemRecord[],
+  fields: readonly Field[]
+): ItemRecord[] {
   const lists = groupBy(records, ({ name: { field } }) =>
     [field.context.path.slice(0, 2), field.context.format].join()
   );
-  const items = new Set([...lists.values()].flatMap(selectListItems));
+  const pricedRecords = records.filter(hasPrice);
+  const items = new Set(
+    [...lists.values()]
+      .filter((list) => !isAside(list, pricedRecords, fields))
+      .flatMap(selectListItems)
+  );
   // A card with a class of its own, such as "featured", forms a list of one.
   const getNameMarkup = ({ name: { field } }: ItemRecord) =>
     [field.context.path[0], field.context.format, field.context.depth].join();

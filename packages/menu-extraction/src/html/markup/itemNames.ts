@@ -1,4 +1,4 @@
-import { calculateMean, calculateMedian, calculateSum } from '../../collections';
+import { calculateMean, calculateMedian } from '../../collections';
 import { ALTERNATIVE_PATTERN, hasCue } from '../../text/cues';
 import { groupBy } from '../groupBy';
 import { type Field, getCohesion, startsLine } from './fields';
@@ -9,7 +9,11 @@ const MIN_GROUP_NAME_SCORE = 0.7;
 const MIN_UNPRICED_ITEM_COUNT = 3;
 /** With this share of a group priced, its other phrases are items too, such as "market price" ones. */
 const MIN_PRICED_SHARE = 0.5;
+const MAX_VARIANT_LETTER_COUNT = 14;
 const LOOKAHEAD_PHRASE_COUNT = 12;
+
+/** What most phrases of a group are, if that is clear. */
+type GroupRole = 'items' | 'headings';
 
 /** Returns the phrases after `phrase`, up to the next one that is like it or more prominent. */
 function listFollowers(phrase: Phrase): Phrase[] {
@@ -49,13 +53,27 @@ function isTitle({ field }: Phrase): boolean {
   return field.context.rank > 0 || field.context.hint === 'name';
 }
 
+/** Tells "Chicken" and "King Prawn" from the names of dishes. */
+function namesVariants(rows: readonly Phrase[]): boolean {
+  return (
+    rows.length >= 2 &&
+    rows.every(
+      ({ field, next }, index) =>
+        field.wording.letterCount <= MAX_VARIANT_LETTER_COUNT && next === (rows[index + 1] ?? next)
+    ) &&
+    calculateMean(rows, ({ field }) => field.wording.hasFood) >= 0.5 &&
+    calculateMean(rows, ({ field }) => field.wording.food.dishTermCount > 0) < 0.5
+  );
+}
+
 /** Tells the dishes under a heading from the ingredients and variants under a dish. */
 function introducesList(
   phrase: Phrase,
   dishGroups: ReadonlySet<StyleGroup>,
   pricedNames: ReadonlySet<Phrase>,
-  isAmongItems: boolean
+  groupRole?: GroupRole
 ): boolean {
+  const isAmongItems = groupRole === 'items';
   const { wording, isPricePerUnit, context } = phrase.field;
   const isCourse =
     wording.isHeadingTerm ||
@@ -66,6 +84,7 @@ function introducesList(
     const isOnlyDish = (member: Phrase) =>
       isTitle(member) && pricedNames.has(member) && member.field.text !== phrase.field.text;
     if (members.length < 2 && !(isCourse && members.every(isOnlyDish))) return false;
+    if (isAmongItems && !isCourse && wording.hasFood && namesVariants(members)) return false;
     const readsAsDishes =
       calculateMean(
         members,
@@ -73,7 +92,11 @@ function introducesList(
       ) > 0.6;
     if (!members.some((member) => pricedNames.has(member)))
       return dishGroups.has(group) && (isCourse || (readsAsDishes && !isAmongItems));
-    if (pricedNames.has(phrase))
+    // A price in the note below a heading does not make that heading an item.
+    if (
+      pricedNames.has(phrase) &&
+      !(groupRole === 'headings' && (readsAsDishes || dishGroups.has(group)))
+    )
       return (
         (isCourse &&
           readsAsDishes &&
@@ -103,6 +126,22 @@ function findNestedNames(fields: readonly Field[], names: ReadonlySet<Phrase>): 
           : previous === name && nameScore - group.nameScore > 1.5 && isProse(group)
       )
     );
+  });
+}
+
+/** Returns the priced rows, such as "Chicken" and "Steak", below a name without a price. */
+function findVariantRows(fields: readonly Field[], names: ReadonlySet<Phrase>): Phrase[] {
+  return [...names].flatMap((name) => {
+    const followers = listFollowers(name);
+    const group = followers.find((follower) => names.has(follower))?.group;
+    const rows = followers.filter((follower) => follower.group === group);
+    const areVariants =
+      name.field.wording.hasFood &&
+      namesVariants(rows) &&
+      fields
+        .slice(name.field.index, rows[0]?.field.index)
+        .every(({ prices }) => prices.length === 0);
+    return areVariants ? rows : [];
   });
 }
 
@@ -183,26 +222,33 @@ export function findItemNames(fields: readonly Field[], phrases: readonly Phrase
   const pricedNames = findPricedNames(fields, phrases);
   const groups = [...new Set(phrases.map(({ group }) => group))];
   const dishGroups = new Set(groups.filter(namesDishes));
-  const isHeading = (phrase: Phrase, isAmongItems = false) =>
-    introducesList(phrase, dishGroups, pricedNames, isAmongItems);
+  const isHeading = (phrase: Phrase, groupRole?: GroupRole) =>
+    introducesList(phrase, dishGroups, pricedNames, groupRole);
   const names = new Set<Phrase>();
   const unpricedGroups: StyleGroup[] = [];
   for (const group of groups) {
-    const pricedCount = calculateSum(group.phrases, (phrase) => pricedNames.has(phrase));
+    const pricedPhrases = group.phrases.filter((phrase) => pricedNames.has(phrase));
+    const pricedCount = pricedPhrases.length;
+    // Page builders give headings the markup of names, but nest them less deeply.
+    const minDepth = Math.min(...new Set(pricedPhrases.map(({ field }) => field.context.depth)));
     if (pricedCount === 0 && !dishGroups.has(group)) continue;
-    const isHeadingGroup = calculateMean(group.phrases, isHeading) >= 0.5;
+    const isHeadingGroup = calculateMean(group.phrases, (phrase) => isHeading(phrase)) >= 0.5;
     const isPricedGroup =
       pricedCount >= 2 && pricedCount >= MIN_PRICED_SHARE * group.phrases.length;
+    const groupRole = isHeadingGroup ? 'headings' : isPricedGroup ? 'items' : undefined;
     for (const phrase of group.phrases) {
       const isItem =
-        pricedNames.has(phrase) || (isPricedGroup && isUnpricedItem(phrase, pricedNames));
+        pricedNames.has(phrase) ||
+        (isPricedGroup &&
+          phrase.field.context.depth >= minDepth - 1 &&
+          isUnpricedItem(phrase, pricedNames));
       if (
         isItem &&
         !(
           (isHeadingGroup ||
             isTitle(phrase) ||
             (!isPricedGroup && phrase.field.wording.isHeadingTerm)) &&
-          isHeading(phrase, isPricedGroup && !isHeadingGroup)
+          isHeading(phrase, groupRole)
         )
       )
         names.add(phrase);
@@ -220,6 +266,7 @@ export function findItemNames(fields: readonly Field[], phrases: readonly Phrase
       if (!(isTitle(phrase) && isHeading(phrase))) names.add(phrase);
   }
   for (const phrase of findNestedNames(fields, names)) names.delete(phrase);
+  for (const phrase of findVariantRows(fields, names)) names.delete(phrase);
   for (const phrase of phrases) {
     if (isAlternative(phrase, fields, names)) names.add(phrase);
     else if (isOption(phrase, names)) names.delete(phrase);

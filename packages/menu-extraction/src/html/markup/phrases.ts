@@ -152,6 +152,20 @@ function describeGroup(phrases: Phrase[]): StyleGroup {
   };
 }
 
+/** A name stays a name when a badge precedes it, if its class usually starts a line. */
+function ignoreLeadingBadges(phrases: readonly Phrase[]): void {
+  const getSelector = (phrase?: Phrase) => phrase?.field.context.path[0] ?? '';
+  for (const members of groupBy(
+    phrases,
+    (phrase) => getSelector(phrase) + phrase.field.context.format
+  ).values()) {
+    const selector = getSelector(members[0]);
+    if (!selector.includes('.') || calculateMean(members, ({ isMidLine }) => isMidLine) > 0.5)
+      continue;
+    for (const phrase of members) phrase.isMidLine &&= getSelector(phrase.previous) === selector;
+  }
+}
+
 /** Returns the fields with words, linked in reading order and grouped by markup. */
 export function createPhrases(fields: readonly Field[]): Phrase[] {
   const phrases: Phrase[] = [];
@@ -173,6 +187,7 @@ export function createPhrases(fields: readonly Field[]): Phrase[] {
     if (previous) previous.next = phrase;
     phrases.push(phrase);
   }
+  ignoreLeadingBadges(phrases);
   const markupGroups = [...groupBy(phrases, getMarkupKey).values()];
   for (const members of markupGroups.flatMap((markupGroup) =>
     splitMixedGroup(markupGroup, fields)

@@ -35,7 +35,7 @@ export function readMarkup(document: HtmlDocument): MarkupContent {
   const { fields, boilerplate } = createFields(interleavePriceColumns(contentRuns));
   const phrases = createPhrases(fields);
   const candidates = createRecords(fields, phrases, findItemNames(fields, phrases)).records;
-  const names = selectFoodRecords(candidates).map(({ name }) => name);
+  const names = selectFoodRecords(candidates, fields).map(({ name }) => name);
   const { records, headings, ownedFields } = createRecords(fields, phrases, names);
   const recordsByName = new Map(records.map((record) => [record.name.field, record]));
   const sections = new SectionTracker(document);

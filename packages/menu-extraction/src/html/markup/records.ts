@@ -51,16 +51,22 @@ function findDescriptionGroups(names: readonly Phrase[]): Set<StyleGroup> {
 }
 
 /** Returns whether `phrase` is short, plain and not in a list of links or options. */
-function canBeHeading({ field, group, isMidLine, previous, next }: Phrase): boolean {
+function canBeHeading({ field, group, isMidLine, previous, next }: Phrase, name: Field): boolean {
   const { wording, context } = field;
+  // "to start" and "from the grill" read like descriptions.
+  const isShortTitle =
+    context.rank > Math.max(1, name.context.rank) &&
+    wording.letterCount <= MAX_HEADING_LETTER_COUNT / 3 &&
+    !wording.hasFood;
   const isInList = [
     previous?.isMidLine ? previous.previous : previous,
     next?.isMidLine ? next.next : next,
   ].some((neighbor) => neighbor?.group === group);
   return (
     !isMidLine &&
+    (startsLine(field) || previous?.field.context !== context) &&
     wording.letterCount <= MAX_HEADING_LETTER_COUNT &&
-    wording.nameScore > (context.rank > 1 ? -0.3 : 0.2) &&
+    (isShortTitle || wording.nameScore > (context.rank > 1 ? -0.3 : 0.2)) &&
     !(wording.isSentence && wording.letterCount > MAX_HEADING_LETTER_COUNT / 2) &&
     context.hint !== 'description' &&
     !(
@@ -69,6 +75,29 @@ function canBeHeading({ field, group, isMidLine, previous, next }: Phrase): bool
     ) &&
     !hasCue(wording.foldedText, 'traces') &&
     !isStatement(field)
+  );
+}
+
+/** Returns whether `phrase` is one of several adjacent rows that each have a price. */
+function isVariantRow(fields: readonly Field[], phrase: Phrase): boolean {
+  const hasPrice = ({ field }: Phrase) =>
+    field.prices.length > 0 ||
+    (fields[field.index + 1]?.text === '' && fields[field.index + 1]?.prices.length !== 0);
+  return (
+    hasPrice(phrase) &&
+    [phrase.previous, phrase.next].some((row) => row?.group === phrase.group && hasPrice(row))
+  );
+}
+
+/** Returns whether `phrase`, which follows `heading`, is a note on that section and no subsection. */
+function isSubtitle({ field, next }: Phrase, heading: Field): boolean {
+  const { context, wording } = field;
+  const isProse =
+    wording.nameScore < 0.2 || (next?.field.context === context && !startsLine(next.field));
+  return (
+    compareProminence(heading, field) > 0 &&
+    ((context.hint === 'section' && heading.context.hint === 'section' && context.rank === 0) ||
+      (isProse && wording.hasFood))
   );
 }
 
@@ -91,7 +120,15 @@ function findHeadings(
     const { wording, context } = field;
     if (phrase === names[nameIndex]) nameIndex += 1;
     const name = (names[nameIndex] ?? names.at(-1))?.field;
-    if (!name || ownedFields.has(field) || !canBeHeading(phrase)) continue;
+    if (!name || ownedFields.has(field) || !canBeHeading(phrase, name)) continue;
+    // "Chicken 9.95" below a name is a variant.
+    if (compareProminence(field, name) < 0 && isVariantRow(fields, phrase)) continue;
+    if (
+      phrase.previous &&
+      headings.has(phrase.previous.field) &&
+      isSubtitle(phrase, phrase.previous.field)
+    )
+      continue;
     const isProminent = compareProminence(field, name) > 0 || context.hint === 'section';
     const opensList =
       [next, next?.next].some((other) => other?.field === name) &&

@@ -34,7 +34,7 @@ function collectTabLabels({ elements }: HtmlDocument): Map<string, string> {
       /^(?:div|p|ul|ol|h\d)$/.test(nodeName)
     );
     const label =
-      /^[#.]?[\w-]+$/.test(target) && !(hasBlocks && element.tagName === 'li')
+      /^[#.]?[\w -]+$/.test(target) && !(hasBlocks && element.tagName === 'li')
         ? getText(element)
         : '';
     if (

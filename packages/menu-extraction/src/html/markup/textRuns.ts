@@ -20,7 +20,7 @@ const SKIPPED_TAGS = new Set(
   )
 );
 const SKIPPED_CLASS_PATTERN =
-  /(?:^| )(?:material-(?:icons|symbols)|(?:old|original|was)-price|price-old|line-through|strike|w-condition-invisible)/;
+  /(?:^| )(?:material-(?:icons|symbols)|(?:old|original|was)-price|price-old|line-through|strike|unit-price caption|w-condition-invisible)/;
 const INLINE_TAGS = new Set(
   'a abbr b bdi bdo big cite code data em font i img ins label mark meta nobr picture q ruby small source span strong sub sup td th time tt u wbr'.split(
     ' '
@@ -92,9 +92,16 @@ function isSuperscript(element: Element): boolean {
 function formatSuperscript(text: string, precedingText: string): string {
   if (/^[.,]?\d\d$/.test(text) && /\d[.,]?$/.test(precedingText.slice(-2)))
     return /^\d\d$/.test(precedingText.slice(-1) + text.charAt(0)) ? `.${text}` : text;
+  // Without the space, the codes "1,3" would read as a price.
   return /^(?:\w{1,3}(?:[,./) ]+|$)){1,16}$/.test(text)
-    ? ` (${text.replace(/\)/g, '')}) `
+    ? ` (${text.replaceAll(')', '').replace(/,(?! )/g, ', ')}) `
     : ` ${text} `;
+}
+
+/** Framer renders each card once per breakpoint. */
+function isBreakpointCopy(node: Node, siblingTexts: Set<string>): boolean {
+  if (!('tagName' in node) || !getAttribute(node, 'class').startsWith('ssr-variant')) return false;
+  return siblingTexts.size === siblingTexts.add(getText(node)).size;
 }
 
 class RunCollector {
@@ -148,8 +155,11 @@ class RunCollector {
   private visitContent(element: Element, context: ElementContext): void {
     const isBlock = !INLINE_TAGS.has(element.tagName);
     const firstRunIndex = this.runs.length;
+    const outerSpacing = this.spacing;
     if (isBlock) this.spacing = Math.min(this.spacing, Spacing.lineBreak);
-    for (const child of element.childNodes) this.visit(child, context);
+    const siblingTexts = new Set<string>();
+    for (const child of element.childNodes)
+      if (!isBreakpointCopy(child, siblingTexts)) this.visit(child, context);
     const isEmpty = this.runs.length === firstRunIndex;
     if (
       element.tagName === 'meta' &&
@@ -166,6 +176,8 @@ class RunCollector {
       this.spacing = Spacing.lineBreak;
     }
     if (isEmpty && /^(?:p|hr|tr)$/.test(element.tagName)) this.spacing = Spacing.blankLine;
+    // The empty paragraph in an empty cell leaves no gap between two rows.
+    if (isEmpty && /^t[dh]$/.test(element.tagName)) this.spacing = outerSpacing;
   }
 
   private addLineBreak(): void {

@@ -25,6 +25,9 @@ const SERVICE_PATTERN =
 const QUOTATION_PATTERN = /^["“«].{20,}[.!] ?["”»]$/;
 const INTERFACE_TEXT_PATTERN =
   /^(?:(?:add to|market price|view|see|read|learn|show|load|order|buy|shop|book|select|back to|click|download|sort by|filter)\b.{0,22}|add|no\.?|nr\.?|dish|items?|name|description|image|qty|quantity|gericht|beschreibung|new|neu|nuevo|nouveau|popular|best ?seller|sold out|sale|spicy|(?:sub)?total|cart|home|details|ajouter.*|commander|(?:jetzt )?bestellen|in den warenkorb|anadir.*|agregar|pedir|adicionar|aggiungi|в корзину|заказать)[ !:>→+]*$/;
+/** What shops and ordering platforms say about an item's stock, price and popularity. */
+const ITEM_STATUS_PATTERN =
+  /^\P{L}*(?:(?:this )?product (?:is out of|is not available|has multiple) [a-z .]+|(?:out of|low|in) stock|(?:sale|unit|original|current) price(?: was| is)?|price range|through|rated|out of|reviews?|photos?|most liked|produktinfo|ausverkauft|epuise|agotado|esgotado|esaurito)\P{L}*$/u;
 
 function splitAtFirstMatch(
   text: string,
@@ -115,6 +118,7 @@ export function describeWording(text: string) {
     isDietLabel: isDietLabel(words),
     // "Order of fries" and "Select oysters" are dishes.
     isInterfaceText:
+      ITEM_STATUS_PATTERN.test(foldedText) ||
       (!hasFood &&
         (INTERFACE_TEXT_PATTERN.test(foldedText) ||
           (isBusinessText && hasOnlyCues(foldedText, 'hours')))) ||
