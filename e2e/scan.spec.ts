@@ -43,7 +43,10 @@ test('acceptance check 10: a thumbs-down lowers a similar dish in the next scan'
   const firstScore = await scanAndReadScore();
 
   await getDishCard(page, 'Fettuccine Alfredo').click();
-  await page.getByRole('checkbox', { name: 'Thumbs down' }).click();
+  await page.getByRole('checkbox', { name: 'Thumbs up' }).check();
+  await page.getByRole('checkbox', { name: 'Thumbs down' }).check();
+  // `count` does not retry, so the first vote's message cannot pass by timing out.
+  expect(await page.getByText('will rank higher').count()).toBe(0);
   await closePastDish(page);
 
   expect(await scanAndReadScore()).toBeLessThan(firstScore);

@@ -1,5 +1,6 @@
 import type { DishSnapshot, FeedbackValue } from '@dishvane/core';
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/components/base';
@@ -18,6 +19,8 @@ export function DishActions({ snapshot }: { snapshot: DishSnapshot }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const showMessage = useMessageStore((state) => state.showMessage);
+  const dismissMessage = useMessageStore((state) => state.dismissMessage);
+  const voteMessageIdRef = useRef<number>(null);
   const setFeedback = useSavedStore((state) => state.setFeedback);
   const addOrder = useSavedStore((state) => state.addOrder);
   const vote = useSavedStore((state) => state.feedback[dish.id]?.value);
@@ -27,7 +30,9 @@ export function DishActions({ snapshot }: { snapshot: DishSnapshot }) {
 
   const toggleVote = (value: FeedbackValue) => {
     setFeedback(dish, value === vote ? null : value);
-    if (value !== vote && dish.isRecognized) showMessage({ text: FEEDBACK_MESSAGES[value] });
+    if (voteMessageIdRef.current !== null) dismissMessage(voteMessageIdRef.current);
+    if (value !== vote && dish.isRecognized)
+      voteMessageIdRef.current = showMessage({ text: FEEDBACK_MESSAGES[value] });
   };
 
   return (
