@@ -42,6 +42,7 @@ const createStyles = ({ radii, spacing }: Theme) =>
       gap: spacing.xs,
       maxWidth: '100%',
       minHeight: 24,
+      paddingVertical: 2,
       paddingHorizontal: spacing.sm,
       borderWidth: 1,
       borderColor: 'transparent',
