@@ -4,6 +4,7 @@ import { memo, useState } from 'react';
 
 import { Notice, SearchField } from '@/components/base';
 import { Deferred } from '@/components/layout';
+import { useValueAfterFrame } from '@/hooks/useValueAfterFrame';
 
 import { Combinations } from './Combinations';
 import { DishList } from './DishList';
@@ -28,7 +29,6 @@ interface ResultPanelProps {
   filter: DishFilter;
   dishesByTab: DishesByTab;
   canUpdateScores: boolean;
-  isFirstFrame: boolean;
   onFilterChange: (filter: DishFilter) => void;
   onTabChange: (tab: ResultTab) => void;
 }
@@ -40,12 +40,12 @@ export const ResultPanel = memo(function ResultPanel({
   filter,
   dishesByTab,
   canUpdateScores,
-  isFirstFrame,
   onFilterChange,
   onTabChange,
 }: ResultPanelProps) {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
+  const isFirstFrame = useValueAfterFrame(false, true);
   const isFiltered = countActiveFilters(filter) > 0;
   const showsNearest = tab === 'topPicks' && dishesByTab.nearest.length > 0;
   const rows =

@@ -5,7 +5,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button, SegmentedTabs } from '@/components/base';
 import { Screen, ScreenHeader } from '@/components/layout';
-import { useValueAfterFrame } from '@/hooks/useValueAfterFrame';
 import { useStyles, type Theme } from '@/theme';
 
 import { FilterForm } from './FilterForm';
@@ -33,7 +32,6 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
   const [selectedTab, setSelectedTab] = useState<ResultTab>('topPicks');
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const isFirstFrame = useValueAfterFrame(false, true);
   const activeFilterCount = countActiveFilters(filter);
   const dishesByTab = groupDishesByTab(scan, filter);
 
@@ -90,7 +88,6 @@ export function ResultsView({ scan, canUpdateScores }: { scan: Scan; canUpdateSc
               filter={filter}
               dishesByTab={dishesByTab}
               canUpdateScores={canUpdateScores}
-              isFirstFrame={isFirstFrame}
               onFilterChange={changeFilter}
               onTabChange={selectTab}
             />
