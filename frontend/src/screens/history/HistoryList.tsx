@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, SearchField } from '@/components/base';
+import { getRecycledRowKey } from '@/components/layout';
 import { SyncedSectionList } from '@/components/sync/SyncedSectionList';
-import { getRecycledRowKey } from '@/hooks/useRecycledItem';
 import { useScanGuard } from '@/hooks/useScanGuard';
 import { useScanStore, type ScanSummary } from '@/store';
 import { useStyles, type Theme } from '@/theme';

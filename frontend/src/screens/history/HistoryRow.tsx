@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/base';
+import { RecycledRow } from '@/components/layout';
 import { getRestaurantLabel } from '@/components/scan/scanLabels';
 import { ScanRow } from '@/components/scan/ScanRow';
-import { useRecycledItem } from '@/hooks/useRecycledItem';
 import type { ScanSummary } from '@/store';
 import { useStyles, type Theme } from '@/theme';
 
@@ -22,12 +22,7 @@ interface HistoryRowProps {
   onDelete: (scanId: string) => void;
 }
 
-const DeletableScanRow = memo(function DeletableScanRow({
-  summary,
-  isEditing,
-  onOpen,
-  onDelete,
-}: HistoryRowProps) {
+function DeletableScanRow({ summary, isEditing, onOpen, onDelete }: HistoryRowProps) {
   const styles = useStyles(createStyles);
   const deleteScan = () => onDelete(summary.id);
   const scanRow = (
@@ -54,13 +49,18 @@ const DeletableScanRow = memo(function DeletableScanRow({
       {scanRow}
     </SwipeToDelete>
   );
-});
-
-export function HistoryRow({ summary, index, ...props }: HistoryRowProps & { index: number }) {
-  return (
-    <DeletableScanRow summary={useRecycledItem(summary, index < UNCOVERED_ROW_COUNT)} {...props} />
-  );
 }
+
+export const HistoryRow = memo(function HistoryRow({
+  index,
+  ...props
+}: HistoryRowProps & { index: number }) {
+  return (
+    <RecycledRow itemId={props.summary.id} isDeferred={index >= UNCOVERED_ROW_COUNT}>
+      <DeletableScanRow {...props} />
+    </RecycledRow>
+  );
+});
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { Text } from '@/components/base';
 import { DishCard } from '@/components/dish/DishCard';
-import { getRecycledRowKey, useRecycledItem } from '@/hooks/useRecycledItem';
+import { getRecycledRowKey, RecycledRow } from '@/components/layout';
 import { useStyles, type Theme } from '@/theme';
 
 import type { DishFilter, ResultRow } from './resultRows';
@@ -23,22 +23,21 @@ interface CardOptions {
 }
 
 const DishListRow = memo(function DishListRow({
-  item,
+  item: { dish, heading },
   index,
   onDishPress,
   ...cardProps
 }: CardOptions & { item: ResultRow; index: number }) {
   const styles = useStyles(createStyles);
-  const { dish, heading } = useRecycledItem(item, index < UNCOVERED_ROW_COUNT);
   return (
-    <>
+    <RecycledRow itemId={dish.id} isDeferred={index >= UNCOVERED_ROW_COUNT}>
       {heading !== undefined && (
         <Text role="heading" variant="heading" style={styles.sectionHeading}>
           {heading}
         </Text>
       )}
       <DishCard dish={dish} onPress={onDishPress} style={styles.card} {...cardProps} />
-    </>
+    </RecycledRow>
   );
 });
 
