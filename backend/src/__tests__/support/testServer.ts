@@ -33,6 +33,17 @@ export async function getScansUsed(client) {
   return (await client.request('GET', '/me')).body.usage.scansUsed;
 }
 
+/** Returns, sorted, the error code or final status of each response to `POST /scans`. */
+export async function waitForOutcomes(client, responses) {
+  const outcomes = await Promise.all(
+    responses.map(async ({ body }) => {
+      const scan = body.id && (await client.waitForScan(body.id));
+      return body.code ?? scan.errorCode ?? scan.status;
+    })
+  );
+  return outcomes.sort();
+}
+
 export async function getTier(client) {
   return (await client.request('GET', '/me')).body.user.tier;
 }

@@ -6,6 +6,7 @@ import {
   PHOTO,
   repeatInParallel,
   useTestServer,
+  waitForOutcomes,
 } from '../../__tests__/support/testServer';
 
 const server = useTestServer(() => ({ settings: { PHOTO_CONCURRENCY: 4 } }));
@@ -35,15 +36,11 @@ describe('the free limit', () => {
     server.holdAnalyses();
     const responses = await repeatInParallel(20, () => client.postScan([PHOTO]));
     server.releaseAnalyses();
-    // The measured speed of the workers decides how many are refused before they are queued.
-    const outcomes = await Promise.all(
-      responses.map(async ({ body }) => {
-        const scan = body.id && (await client.waitForScan(body.id));
-        return body.code ?? scan.errorCode ?? scan.status;
-      })
-    );
 
-    expect(outcomes.sort()).toEqual(['done', ...Array(19).fill('limit_reached')]);
+    expect(await waitForOutcomes(client, responses)).toEqual([
+      'done',
+      ...Array(19).fill('limit_reached'),
+    ]);
     expect(await getScansUsed(client)).toBe(3);
     expect(await server.query('select from scan_images')).toEqual([]);
   });
