@@ -13,6 +13,10 @@ const MIN_SAVED_KCAL = 50;
 const MIN_SAVED_CARBS_G = 8;
 /** A dish to avoid on keto is worth changing only if one change removes this share of its carbs. */
 const MIN_HELPFUL_CARBS_SHARE = 0.5;
+/** A main below both amounts is printed without a side. */
+const SIDELESS_LIMITS = { carbsG: 15, produceG: 60 };
+const KETO_SIDE_TIP =
+  'If it comes with fries, rice or bread, ask for vegetables or a salad instead.';
 
 function findRemovals(changes: Modification[], ingredients: IngredientFinding[]) {
   return ingredients
@@ -50,6 +54,14 @@ function buildSavingTips(changes: Modification[], profile: ResolvedProfile): str
     );
 }
 
+function mayHaveUnprintedSide({ course, nutrition }: DishAnalysis): boolean {
+  return (
+    course === 'main' &&
+    nutrition.carbsG.min < SIDELESS_LIMITS.carbsG &&
+    nutrition.produceG < SIDELESS_LIMITS.produceG
+  );
+}
+
 function buildChangeTips(dish: AnalyzedDish, profile: ResolvedProfile): string[] {
   const changes = dish.analysis.modifications.filter(({ kind }) => kind !== 'offer');
   const dislikedIngredients = profile.dislikeTerms.flatMap((term) =>
@@ -60,6 +72,7 @@ function buildChangeTips(dish: AnalyzedDish, profile: ResolvedProfile): string[]
   return [
     ...removals.flatMap((removal) => removal?.text ?? []),
     ...buildSavingTips(otherChanges, profile),
+    ...(profile.dietStyle === 'keto' && mayHaveUnprintedSide(dish.analysis) ? [KETO_SIDE_TIP] : []),
   ].slice(0, MAX_OPTIONAL_TIP_COUNT);
 }
 

@@ -40,6 +40,10 @@ it.each([
 
 it.each([
   ['plain meat', { portionG: 190, proteinG: { min: 45, max: 60 }, produceG: 0, fibreG: 0 }],
+  [
+    'lean meat with vegetables',
+    { kcal: { min: 400, max: 760 }, proteinG: { min: 45, max: 60 }, produceG: 150 },
+  ],
   ['a light soup', { ...LOW_PROTEIN, kcal: { min: 150, max: 290 }, produceG: 0, fibreG: 1 }],
   ['printed calories at the limit', { kcal: { min: 700, max: 700 }, isKcalPrinted: true }],
 ])('recommends %s for losing weight', (_description, overrides) => {
