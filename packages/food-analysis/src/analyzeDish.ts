@@ -14,6 +14,7 @@ import { flattenParts, type Part } from './composition/parts';
 import { findKnownAllergens } from './findings/allergenFindings';
 import { isIncompleteDish } from './findings/completeness';
 import { findIngredients, findMainIngredientIds } from './findings/ingredientFindings';
+import { getMealCourse } from './findings/mealCourse';
 import { findModifications } from './findings/modifications';
 import { isRecipe } from './knowledge/foods';
 import { addLikelyAllergens } from './model/allergenModel';
@@ -45,7 +46,7 @@ function createAnalysis(dish: ComposedDish): DishAnalysis {
     hasUnreadText: (dish.item.hasUnreadText ?? false) || dish.parsed.isTruncated,
     isIncomplete: isIncompleteDish(dish),
     cuisine: dish.cuisine,
-    course: dish.course,
+    course: getMealCourse(dish),
     methods: dish.methods,
     nutrition: estimateNutrition(nutritionModel, dish),
     modifications: findModifications(dish),

@@ -20,7 +20,7 @@ const OPTIONS: TrainingOptions = {
   hiddenCount: 64,
   epochCount: 24,
   learningRate: 0.03,
-  weightDecay: 0.05,
+  weightDecay: 0.25,
   dropout: { input: 0.5, hidden: 0.5 },
   hasRestaurantInput: true,
   getGradient: computeLogisticGradient,

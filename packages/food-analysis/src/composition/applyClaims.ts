@@ -1,8 +1,11 @@
+import { isPresent } from '@dishvane/core';
+
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import { isAlternativeTo } from '../lexicon/substitutes';
 import { CLAIMS } from '../lexicon/terms';
 import { createClaimExclusion, type Exclusion } from '../parsing/exclusions';
 import { hasConnector, type Phrase } from '../parsing/phrases';
+import { isHeadInitial } from '../parsing/words';
 import { applyExclusion, isContradicted } from './applyExclusions';
 import type { Mention } from './mentions';
 import type { Part } from './parts';
@@ -28,11 +31,18 @@ function listOwnExclusions(
   const phraseIndex = phrases.indexOf(phrase);
   if (phraseIndex < 0) return [];
   const lastFoodStart = phrase.words.findLast((other) => other.food)?.start ?? 0;
+  // The adjective of "chorizo vegano a la sidra" follows its noun.
+  const adjectiveStart = isHeadInitial(phrase.language)
+    ? phrase.words[phrase.words.indexOf(word) + 1]?.start
+    : undefined;
   const withStart =
     phrase.words.findLast((other) => other.operator === 'a_la' && other.start < word.start)
       ?.start ?? -1;
   const attributes = phrase.exclusions.filter(
-    ({ start }) => (start <= word.start && start > withStart) || start > lastFoodStart
+    ({ start }) =>
+      (start <= word.start && start > withStart) ||
+      start > lastFoodStart ||
+      start === adjectiveStart
   );
   const isBracketed = findBracketOwner(phrases, phraseIndex + 1) === phrase;
   const bracketed = isBracketed ? (phrases[phraseIndex + 1]?.exclusions ?? []) : [];
@@ -57,6 +67,22 @@ function applyOwnExclusions(parts: Part[], phrases: readonly Phrase[]): Part[] {
       [part]
     );
   });
+}
+
+/** An "anchovy-free dressing" is probably the dish's own, whose anchovy becomes merely possible. */
+function applySauceExclusions(parts: Part[], phrases: readonly Phrase[]): void {
+  const exclusions = phrases
+    .filter(({ field, exclusions }) => field === 'description' && exclusions.length > 0)
+    .filter(({ words }) => words.some(({ food, modifier }) => (food ?? modifier)?.role === 'sauce'))
+    .flatMap((phrase) => phrase.exclusions.filter(({ isMark }) => !isMark));
+  if (exclusions.length === 0) return;
+  const sauces = [...parts, ...(parts[0]?.parts ?? [])].filter(
+    (part) =>
+      hasRole(part.food, 'sauce') && isPresent(part) && part.mention?.phrase.field !== 'description'
+  );
+  const [sauce] = sauces;
+  if (!sauce || sauces.length > 1) return;
+  for (const exclusion of exclusions) sauce.parts = applyExclusion(sauce.parts, exclusion, 'doubt');
 }
 
 /** Returns the exclusions that stand alone, in the heading, or beside the name of the dish. */
@@ -104,6 +130,7 @@ export function applyClaims(
   phrases: readonly Phrase[],
   dishExclusions: readonly Exclusion[]
 ): Part[] {
+  applySauceExclusions(parts, phrases);
   return dishExclusions.reduce(
     (rest, exclusion) =>
       applyExclusion(rest, exclusion, isContradicted(rest, exclusion) ? 'doubt' : 'remove'),

@@ -5,6 +5,7 @@ import { hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
 import type { ModifierRecord } from '../lexicon/schema';
 import { MODIFIERS } from '../lexicon/terms';
 import type { Quantity } from '../parsing/quantity';
+import { HANDHELD_DISH_IDS } from './assembleParts';
 import { flattenParts, getWeightG, scaleParts, setWeightG, type Part } from './parts';
 
 /** Menus give the raw weight of meat and fish. */
@@ -106,7 +107,9 @@ export function applySize(
   const protein = findMainProtein(parts);
   const proteinFactor = modifiers.find((modifier) => modifier.proteinFactor)?.proteinFactor;
   if (protein && proteinFactor) scaleParts([protein], proteinFactor);
-  const courseFactor = courses.usual === 'main' ? COURSE_SIZE_FACTORS[courses.served] : undefined;
+  // A sandwich under "Snacks" is as large as any other.
+  const isResized = courses.usual === 'main' && !isKindOf(head.food, ...HANDHELD_DISH_IDS);
+  const courseFactor = isResized ? COURSE_SIZE_FACTORS[courses.served] : undefined;
   const sizeFactors = modifiers.flatMap(({ sizeFactor }) => sizeFactor ?? []);
   const isSizeChoice = ['small', 'large'].every((id) =>
     modifiers.some((modifier) => modifier === MODIFIERS.get(id))

@@ -1,12 +1,13 @@
 import { isPresent } from '@dishvane/core';
 
 import { sumBy } from '../collections';
-import { hasBase } from '../knowledge/contents';
+import { containsFood, hasBase } from '../knowledge/contents';
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
+import { PLAIN_PASTA_IDS } from './cookingFat';
 import { isMeatAlternative, resolveDefaultProteins } from './defaultProtein';
 import { isAttributeOf, isQualified, type Mention } from './mentions';
 import { mergePrintedParts } from './mergePrintedParts';
-import { getWeightG, scaleParts, type Part } from './parts';
+import { getWeightG, scaleParts, setWeightG, type Part } from './parts';
 import { createHeadPart, createPrintedPart } from './printedParts';
 
 /** Headings too broad to add a protein to the items under them. */
@@ -17,7 +18,8 @@ const MIN_FULL_LIST_LENGTH = 4;
 /** The most that toppings add to a recipe, relative to its weight. */
 const MAX_TOPPING_SHARE = 0.3;
 const MAX_SPREAD_SHARE = 0.2;
-const HANDHELD_DISH_IDS = ['sandwich', 'burger', 'wrap', 'hot_dog', 'toastie'];
+const PASTA_SAUCE_G = 85;
+export const HANDHELD_DISH_IDS = ['sandwich', 'burger', 'wrap', 'hot_dog', 'toastie'];
 
 /** Drops repeated foods, the tasting notes of a wine, and headings that the name overrides. */
 function selectFurtherMentions(mentions: readonly Mention[], head: Mention | undefined): Mention[] {
@@ -52,6 +54,7 @@ function selectFurtherMentions(mentions: readonly Mention[], head: Mention | und
       !isRecipe(food) &&
       !BROAD_SECTION_FOOD_IDS.includes(food.id) &&
       !hasOwnProtein &&
+      !(head && containsFood(head.food, food.id === 'mixed_seafood' ? 'seafood' : food.id)) &&
       !isPlainSide &&
       head?.role !== 'drink'
     );
@@ -75,7 +78,8 @@ function limitToppings(head: Part, otherParts: readonly Part[]): void {
   const needsProtein =
     isKindOf(head.food, 'salad') || hasRole(head.food, 'bread', 'starch', 'vegetable');
   const toppings = otherParts.filter(({ food, mention }) => {
-    if (needsProtein && hasRole(food, 'protein')) return false;
+    const isMain = food.kind === 'dish' && food.course === 'main';
+    if (needsProtein && (hasRole(food, 'protein') || isMain)) return false;
     const isBeforeHead =
       mention?.isInTitle && mention.phrase.start <= (head.mention?.phrase.start ?? 0);
     return isBeforeHead || !(food.kind === 'dish' || hasRole(food, 'starch', 'bread', 'sauce'));
@@ -96,6 +100,17 @@ function limitFillings(head: Part, otherParts: readonly Part[]): void {
   const sauces = [...head.parts, ...otherParts].filter(({ mention }) => mention?.role === 'sauce');
   limitWeight(fillings, MAX_TOPPING_SHARE * head.food.portionG);
   limitWeight(sauces, MAX_SPREAD_SHARE * head.food.portionG);
+}
+
+/** The cream or the cheese that pasta is named after is its sauce, not a garnish. */
+function enlargePastaSauce(head: Part, otherParts: readonly Part[]): void {
+  if (!isKindOf(head.food, ...PLAIN_PASTA_IDS, 'ravioli')) return;
+  const sauce = otherParts.find(
+    ({ food, mention }) =>
+      isKindOf(food, 'cream') || (isKindOf(food, 'blue_cheese') && mention?.phrase.field === 'name')
+  );
+  if (sauce && !otherParts.some(({ food }) => hasRole(food, 'sauce')))
+    setWeightG(sauce, PASTA_SAUCE_G);
 }
 
 /** Returns the printed parts with the head first, each recipe adapted to the foods beside it. */
@@ -138,6 +153,7 @@ export function assembleParts(head: Mention | undefined, mentions: readonly Ment
     removeUnlistedToppings(headPart, printedParts);
     limitToppings(headPart, [...otherParts]);
     limitFillings(headPart, [...otherParts]);
+    enlargePastaSauce(headPart, [...otherParts]);
   }
   return [...headParts, ...otherParts];
 }

@@ -15,8 +15,10 @@ import {
   getImpliedCuisine,
   listCompanionParts,
   listCuisineParts,
+  listLiteralSenseParts,
   listOtherSenseParts,
   listSectionParts,
+  listUnmarkedDishParts,
 } from './contextParts';
 import { listCookingFatParts } from './cookingFat';
 import { getServedCourse, getUsualCourse } from './course';
@@ -25,6 +27,7 @@ import { listLeaves, type Leaf } from './leaves';
 import { listMentions, type Mention } from './mentions';
 import type { Part } from './parts';
 import { findUnknownWords, isRecognizedDish } from './recognition';
+import { removeRestatedWeights } from './restatements';
 import { selectSectionPhrases } from './sectionPhrases';
 import { selectHead } from './selectHead';
 
@@ -56,6 +59,10 @@ interface MenuContext {
   possibleBase?: Food;
   /** True when the heading covers dishes of several kinds, so that it names no base. */
   hasMixedSection?: boolean;
+  /** True when most dishes under the heading are printed with fries, rice or bread. */
+  hasStarchSides?: boolean;
+  /** True when the menu marks its vegan dishes, so that an unmarked one is probably not vegan. */
+  needsVeganMark?: boolean;
 }
 
 /** Returns the modifiers that describe the whole dish, those of the name first. */
@@ -107,6 +114,7 @@ export function composeParsedItem(
 
   const printedParts = assembleParts(head, mentions);
   const { additions, methods } = applyModifiers(printedParts, phrases);
+  removeRestatedWeights(printedParts);
   const exclusions = listDishExclusions(claimPhrases, head);
   const impliedCuisine = getImpliedCuisine(parsed, head);
   const cuisine = findCuisine(printedParts, statedPhrases) ?? impliedCuisine;
@@ -117,12 +125,15 @@ export function composeParsedItem(
     ...listCuisineParts(impliedCuisine, item.name),
     ...listCompanionParts(head),
     ...listOtherSenseParts(mentions),
+    ...listLiteralSenseParts(mentions),
     ...listSectionParts(parsed, phrases, head),
     ...(menu.possibleBase ? [createPossibleBase(menu.possibleBase, 'sibling', item.name)] : []),
+    ...(menu.needsVeganMark ? listUnmarkedDishParts(item.name) : []),
     ...listHabitParts(head, [...printedParts, ...additions], {
       methods,
       printedMethods: listPrintedMethods(phrases),
       cuisines,
+      menuCuisine: menu.cuisine,
       language: parsed.language,
     }),
   ];

@@ -6,7 +6,7 @@ import { MODIFIERS } from '../lexicon/terms';
 import type { ParsedItem } from '../parsing/parseItem';
 import type { Phrase } from '../parsing/phrases';
 import type { Mention } from './mentions';
-import { createPart, type Part } from './parts';
+import { createPart, markPossible, type Part } from './parts';
 
 /** Cuisines whose staple sauces are in most dishes without being printed, by the menu's language. */
 export const CUISINES_BY_LANGUAGE: Partial<Record<LanguageCode, CuisineId>> = {
@@ -76,6 +76,28 @@ export function listOtherSenseParts(mentions: readonly Mention[]): Part[] {
         createPart(other, 0, { level: 'possible', source: 'modifier', menuText: word.text })
       )
   );
+}
+
+/** Returns the animal foods that probable imitations name, as possible parts. */
+export function listLiteralSenseParts(mentions: readonly Mention[]): Part[] {
+  return mentions
+    .filter(({ word }) => word.mayBeLiteral)
+    .map(({ food, word }) => {
+      // A part that is created as possible would omit the foods of its variants.
+      const part = createPart(food, 0, {
+        level: 'stated',
+        source: 'uncertain',
+        menuText: word.text,
+      });
+      markPossible(part);
+      return part;
+    });
+}
+
+/** Returns the unnamed animal product of a dish, which a vegan claim on the dish removes. */
+export function listUnmarkedDishParts(menuText: string): Part[] {
+  const food = getFood('animal_product');
+  return food ? [createPart(food, 0, { level: 'possible', source: 'uncertain', menuText })] : [];
 }
 
 /** Returns the dish `food` without its default fillings, as a possible part. */

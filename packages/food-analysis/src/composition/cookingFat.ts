@@ -6,6 +6,10 @@ import { createPart, flattenParts, type Part } from './parts';
 
 /** The least fat with which a restaurant cooks a main course in a pan, wok or pot. */
 const MIN_COOKING_FAT_G = 15;
+/** Pasta is finished with further oil or butter. */
+const MIN_PASTA_FAT_G = 25;
+/** Pasta whose record has no sauce. */
+export const PLAIN_PASTA_IDS = ['pasta', 'gnocchi'];
 const FATLESS_METHODS: CookingMethod[] = ['raw', 'steamed', 'boiled', 'grilled', 'smoked'];
 /** Foods that are served as they are, or that cook in their own fat. */
 const READY_FOOD_IDS = [
@@ -32,9 +36,11 @@ export function listCookingFatParts(
     hasRole(head.food, 'protein', 'vegetable', 'starch') &&
     !isKindOf(head.food, ...READY_FOOD_IDS) &&
     !methods.some((method) => FATLESS_METHODS.includes(method));
-  if (!oil || !isCookedInFat) return [];
+  const isPasta = head !== undefined && isKindOf(head.food, ...PLAIN_PASTA_IDS);
+  if (!oil || !(isCookedInFat || isPasta)) return [];
   const fats = flattenParts(parts).filter(({ food }) => hasRole(food, 'fat'));
-  const missingG = MIN_COOKING_FAT_G - sumBy(fats, ({ weightG }) => weightG);
+  const missingG =
+    (isPasta ? MIN_PASTA_FAT_G : MIN_COOKING_FAT_G) - sumBy(fats, ({ weightG }) => weightG);
   const { menuText } = head;
   return missingG > 0
     ? [createPart(oil, missingG, { level: 'typical', source: 'cuisine', menuText })]

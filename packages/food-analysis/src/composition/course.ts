@@ -30,7 +30,10 @@ const MIN_SALAD_MEAL_WEIGHT_G = 260;
 const MIN_MEAL_KCAL = 380;
 const MIN_MEAL_WEIGHT_G = 330;
 /** Proteins that are a small plate when they come alone. */
-const APPETIZER_IDS = ['cured_pork', 'oyster', 'anchovy', 'fish_roe', 'foie_gras', 'snail', 'egg'];
+const APPETIZER_IDS = (
+  'cured_pork oyster anchovy fish_roe foie_gras snail egg bone_marrow chicken_skin chicken_foot ' +
+  'duck_foot chicken_cartilage silkworm_pupa'
+).split(' ');
 
 export function getFoodCourse(food: Food): Course {
   if (isRecipe(food) && food.course && !(food.course === 'sauce' && hasRole(food, 'bread')))
@@ -77,6 +80,10 @@ function isMeal(parts: readonly Part[], head: Part): boolean {
       !isKindOf(head.food, 'soup')
     );
   }
+  // Ham with cheese is still a small plate.
+  const isAppetizer = isKindOf(head.food, ...APPETIZER_IDS) && !isKindOf(head.food, 'egg');
+  if (isAppetizer && additions.every(({ food }) => !hasRole(food, 'protein', 'bread', 'starch')))
+    return false;
   return (
     (hasRole(head.food, 'bread', 'starch', 'protein') && proteinG > 0) ||
     proteinG >= MIN_MEAL_PROTEIN_G * 1.5 ||

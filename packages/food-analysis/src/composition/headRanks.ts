@@ -35,7 +35,9 @@ export function getHeadRank({ food, role }: Mention): number {
 
 function isHeadNoun({ word, phrase }: Mention): boolean {
   // The wine of "veal Madeira" is its sauce.
-  const hasMeat = phrase.words.some(({ food }) => food && isKindOf(food, 'meat', 'seafood'));
+  const hasMeat = phrase.words.some(
+    ({ food, kind }) => kind === 'word' && food && isKindOf(food, 'meat', 'seafood')
+  );
   const foodWords = phrase.words.filter(({ food }) => food && !(hasMeat && hasRole(food, 'drink')));
   const isFirst = isHeadInitial(phrase.language) || hasOperator(phrase, 'a_la');
   return word === foodWords.at(isFirst ? 0 : -1);

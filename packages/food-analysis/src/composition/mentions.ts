@@ -53,7 +53,9 @@ function getRole(food: Food, phrase: Phrase, wordIndex: number): Role | undefine
   const neighbours = isHeadInitial(phrase.language)
     ? phrase.words.slice(Math.max(0, wordIndex - 3), wordIndex).reverse()
     : phrase.words.slice(wordIndex + 1, wordIndex + 2);
-  return neighbours.find((word) => !word.operator)?.modifier?.role ?? food.role;
+  const role = neighbours.find((word) => !word.operator)?.modifier?.role ?? food.role;
+  // The heading "Pizza flavours" lists pizzas.
+  return phrase.field === 'section' && role === 'seasoning' ? food.role : role;
 }
 
 /** Returns the foods of `phrases` that are or may be in the dish. */

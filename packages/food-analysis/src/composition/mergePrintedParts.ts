@@ -16,19 +16,26 @@ import { flattenParts, getWeightG, markPossible, setWeightG, type Part } from '.
 
 /** A printed food takes the weight of the default that it replaces, within these portions. */
 const REPLACEMENT_PORTION_LIMITS = { min: 0.5, max: 2.5 };
+/** Matches the key of a vegetable that replaces a starch: "cauliflower rice". */
+const STARCH_IMITATION_PATTERN = /rice$|^riced|oodles?$/;
 
 /** Returns the role of the replaceable defaults that `printed` replaces. */
 function getReplacedRole(printed: Part, isAttribute: boolean): Role | undefined {
   const { food, parts, mention } = printed;
   if (!mention || mention.role !== food.role || mention.phrase.field === 'statement')
     return undefined;
+  if (hasRole(food, 'vegetable') && STARCH_IMITATION_PATTERN.test(mention.word.key))
+    return 'starch';
   if (isAttribute && isMeatAlternative(printed)) return 'protein';
   if (food.kind === 'dish' && !hasRole(food, 'sauce')) {
     const hasProtein =
       hasRole(food, 'protein') || parts.some((part) => isPresent(part) && isMainProtein(part.food));
-    return hasProtein && (isAttribute || !hasBase(food)) ? 'protein' : undefined;
+    const isSideDish = hasBase(food) || isKindOf(food, 'soup');
+    return hasProtein && (isAttribute || !isSideDish) ? 'protein' : undefined;
   }
-  if (hasRole(food, 'protein')) return isMainProtein(food) ? 'protein' : undefined;
+  const isPlantFilling = mention.word.isSubstitute && isKindOf(food, 'chorizo');
+  if (hasRole(food, 'protein'))
+    return isMainProtein(food) || isPlantFilling ? 'protein' : undefined;
   const isSide = hasRole(food, 'starch', 'vegetable') && !isAttribute && !isKindOf(food, 'grain');
   return isSide ? undefined : food.role;
 }
@@ -78,7 +85,8 @@ function findCounterpart(dish: Part, printed: Part, isAttribute: boolean, isRepe
         (part.food.id === 'vegetable' &&
           mention?.role === 'vegetable' &&
           !isKindOf(food, 'allium') &&
-          role !== 'protein')
+          role !== 'protein' &&
+          role !== 'starch')
     ) ??
     defaults.find(
       (part) =>
@@ -103,13 +111,15 @@ function replaceDefault(dish: Part, counterpart: Part, replacements: Part[]): vo
   }
   dish.parts.splice(dish.parts.indexOf(counterpart), 1, ...replacements);
   // A kitchen that makes its pancakes with oat milk may not fry them in butter.
-  const isPlantMilkVersion =
-    isKindOf(counterpart.food, 'milk') &&
-    replacements.some(({ food }) => isAlternativeTo(food, counterpart.food));
-  if (isPlantMilkVersion) {
+  const isPlantVersion =
+    isKindOf(counterpart.food, 'milk', 'cheese') &&
+    replacements.some(
+      ({ food, mention }) => mention?.word.isSubstitute ?? isAlternativeTo(food, counterpart.food)
+    );
+  if (isPlantVersion) {
     dish.parts
       .filter(
-        ({ food, source, isNamed }) => food.id === 'butter' && source === 'recipe' && !isNamed
+        ({ food, source, isNamed }) => isKindOf(food, 'dairy') && source === 'recipe' && !isNamed
       )
       .forEach(markPossible);
   }

@@ -116,7 +116,11 @@ export function findUnknownWords(parsed: ParsedItem, head: Mention | undefined):
       (word) => !proseWords.has(word)
     ),
   ];
-  const unknownWords = [...words.map(({ text }) => text), ...listUnspecifiedSauces(parsed)];
+  const unknownWords = [
+    ...words.map(({ text }) => text),
+    ...parsed.splitWords,
+    ...listUnspecifiedSauces(parsed),
+  ];
   return unknownWords.length === 0 && isUnspecifiedDish(parsed, head)
     ? [parsed.nameWords.text]
     : removeDuplicates(unknownWords);

@@ -7,10 +7,12 @@ import { isWeakMatch, type Mention } from './mentions';
 
 /** "Caprese" under "Panini" is a panini, but "Caprese salad" is not. */
 const SALAD_PATTERN = /sala[dt]|салат|σαλατ|さらだ|沙拉|샐러드|สลัด/;
+/** As a heading, these cover dishes that are ordered one by one. */
+const ASSORTMENT_IDS = ['mezze', 'brotzeit', 'antipasto_misto', 'cicchetti'];
 
 /** Returns whether `filling` under the heading `container` is one: "Carnitas" under "Tacos". */
 function isFillingOf({ food: filling, word }: Mention, container: Food): boolean {
-  if (isKindOf(filling, container.id)) return false;
+  if (isKindOf(filling, container.id) || ASSORTMENT_IDS.includes(container.id)) return false;
   const isDrink = (food: Food) =>
     hasRole(food, 'drink') || (isRecipe(food) && food.course === 'drink');
   if (isDrink(filling)) return isRecipe(container) && container.course === 'dessert';

@@ -11,10 +11,10 @@ import {
   listWords,
 } from '../composition/recognition';
 import { containsFood, hasBase } from '../knowledge/contents';
-import { hasRole, isKindOf } from '../knowledge/foods';
+import { hasRole, isKindOf, type Food } from '../knowledge/foods';
 import { sumNutrients } from '../nutrition/nutrients';
-import type { Field } from '../parsing/phrases';
-import { hasTerm, isUnknownWord, type Word } from '../parsing/words';
+import { hasConnector, type Field } from '../parsing/phrases';
+import { hasTerm, isHeadInitial, isUnknownWord, type Word } from '../parsing/words';
 
 /** A description with this many foods says what the dish is, whatever its name. */
 const MIN_DESCRIBED_FOOD_COUNT = 3;
@@ -23,6 +23,10 @@ const MAX_PHRASE_FOOD_COUNT = 4;
 /** A main course below either amount is only a part of what is served. */
 const MIN_MAIN = { portionG: 110, kcal: 150 };
 const MIN_MEAT_PORTION_G = 60;
+/** Cuts that are grilled unless the menu says otherwise. */
+const GRILLED_CUT_IDS = ['beef_steak', 'lamb_chop'];
+/** With only these, a name is as often that of a sandwich: "Ham and cheese". */
+const SANDWICH_FILLING_IDS = ['cheese', 'egg', 'avocado', 'mayonnaise', 'pesto', 'buffalo_sauce'];
 /** Folded words of a restaurant's banner, which can name foods too: "Sushi bar and restaurant". */
 const VENUE_WORDS = new Set(
   'catering cucina cuisine delivery pizzeria restaurant restaurante ristorante takeaway trattoria'.split(
@@ -48,12 +52,24 @@ function hasKnownBase({ parts }: ComposedDish): boolean {
   return flattenParts(parts).some((part) => isPresent(part) && hasBase(part.food));
 }
 
+/** Returns whether `word` is in the position of a breed or an origin: "Herdwick lamb". */
+function isProteinAttribute(word: Word, { role, isInTitle, phrase, word: noun }: Mention): boolean {
+  return (
+    role === 'protein' &&
+    isInTitle &&
+    phrase.words.includes(word) &&
+    word.start > noun.start === isHeadInitial(phrase.language)
+  );
+}
+
 /** An unknown word of the name may be the dish itself, or its main ingredient. */
 function hasUnexplainedName(dish: ComposedDish, head: Mention): boolean {
-  const isExplained =
-    countDescribedFoods(dish) >= MIN_DESCRIBED_FOOD_COUNT &&
-    (head.food.kind === 'dish' || hasKnownBase(dish));
-  return !isExplained && (head.word.isApproximate || listUnknownWords(dish, 'name').length > 0);
+  const isDescribed = countDescribedFoods(dish) >= MIN_DESCRIBED_FOOD_COUNT;
+  if (isDescribed && (head.food.kind === 'dish' || hasKnownBase(dish))) return false;
+  return (
+    head.word.isApproximate ||
+    listUnknownWords(dish, 'name').some((word) => !(isDescribed && isProteinAttribute(word, head)))
+  );
 }
 
 function isGarbled(dish: ComposedDish, head: Mention): boolean {
@@ -68,9 +84,16 @@ function isGarbled(dish: ComposedDish, head: Mention): boolean {
   );
 }
 
+/** Meat with "lettuce, tomato" is in a bun, even where no word says so. */
+function hasSandwichGarnish({ parsed }: ComposedDish, head: Mention): boolean {
+  const words = listWords(parsed, 'description');
+  return head.role === 'protein' && hasTerm(words, 'lettuce') && hasTerm(words, 'tomato', 'pickle');
+}
+
 /** Returns whether the heading, the other items or a word such as "combo" imply an uncounted base. */
 function mayOmitBase(dish: ComposedDish, head: Mention): boolean {
   const { parsed, parts, menu } = dish;
+  const nameWords = listWords(parsed, 'name');
   const sectionWords = listWords(parsed, 'section');
   const hasPossibleBase = parts.some(
     ({ food, source }) => ['section', 'sibling'].includes(source) && hasBase(food)
@@ -78,7 +101,11 @@ function mayOmitBase(dish: ComposedDish, head: Mention): boolean {
   return (
     !hasKnownBase(dish) &&
     (hasPossibleBase ||
-      hasTerm([...listWords(parsed, 'name'), ...sectionWords], 'set_meal', 'parcel') ||
+      hasTerm([...nameWords, ...sectionWords], 'set_meal', 'parcel', 'basket') ||
+      hasTerm(nameWords.slice(0, 1), 'roll') ||
+      hasTerm(nameWords.slice(-1), 'dinners', 'lunches') ||
+      hasSandwichGarnish(dish, head) ||
+      (menu.hasStarchSides === true && !dish.isDescribed && countFoods(nameWords) === 1) ||
       listUnresolvedBaseWords(parsed, head).some(
         (word) => !(menu.hasMixedSection && sectionWords.includes(word))
       ))
@@ -119,16 +146,48 @@ function hasDoubtfulMeat({ parsed, leaves }: ComposedDish): boolean {
   );
 }
 
-/** Returns whether a main gives neither its preparation nor its sides: "Chicken". */
-function isBareIngredient({ course, methods, parsed }: ComposedDish, head: Mention): boolean {
+/**
+ * Returns whether a main gives neither its preparation nor its sides: "Chicken". A flavour does not
+ * help, since "Lemon chicken" is as often battered and glazed as it is grilled.
+ */
+function isBareIngredient(dish: ComposedDish, head: Mention): boolean {
+  const { course, methods, parsed, isDescribed } = dish;
+  const isFlavour = (food: Food) =>
+    !isDescribed &&
+    (hasRole(food, 'seasoning', 'topping', 'fruit') ||
+      ((parsed.language === 'en' || isKindOf(head.food, 'ham', 'cold_cut')) &&
+        isKindOf(food, ...SANDWICH_FILLING_IDS)));
   return (
     course === 'main' &&
     head.food.kind === 'ingredient' &&
     methods.length === 0 &&
+    !isKindOf(head.food, ...GRILLED_CUT_IDS) &&
     listWords(parsed, 'name', 'alternateName', 'description', 'statement').every(
-      ({ food }) => !food || isKindOf(food, isKindOf(head.food, 'meat') ? 'meat' : head.food.id)
+      ({ food }) =>
+        !food ||
+        isFlavour(food) ||
+        isKindOf(food, isKindOf(head.food, 'meat') ? 'meat' : head.food.id)
     )
   );
+}
+
+/** Returns whether the item comes with sides or a stuffing that it does not name. */
+function hasUnnamedPart({ parsed, isDescribed, course }: ComposedDish, head: Mention): boolean {
+  const hasUnnamedSide = parsed.phrases.some(
+    (phrase, phraseIndex) =>
+      phrase.status === 'stated' &&
+      hasConnector(phrase, 'with', 'and', 'choice') &&
+      hasTerm(phrase.words, 'sides') &&
+      parsed.phrases
+        .slice(phraseIndex)
+        .every(({ field, words }) => field !== phrase.field || countFoods(words) === 0)
+  );
+  const hasUnnamedStuffing =
+    head.food.kind === 'ingredient' &&
+    !isDescribed &&
+    hasTerm(head.phrase.words, 'stuffed') &&
+    countFoods(listWords(parsed, 'name')) === 1;
+  return (course === 'main' && hasUnnamedSide) || hasUnnamedStuffing;
 }
 
 /** A main that is named after its seasoning, such as Thai "Basil", comes with a choice of meat. */
@@ -164,6 +223,7 @@ export function isIncompleteDish(dish: ComposedDish): boolean {
     isGarbled(dish, head) ||
     (!['drink', 'dessert'].includes(dish.course) && mayOmitBase(dish, head)) ||
     isBareIngredient(dish, head) ||
+    hasUnnamedPart(dish, head) ||
     lacksChosenProtein(dish, head) ||
     mayBeBanner(dish) ||
     isTooSmall(dish)

@@ -80,12 +80,15 @@ export function addLikelyAllergens(
   const isPlantDish = dish.leaves.every(
     (leaf) => !isPresent(leaf) || leaf.ingredient.dietClass === 'vegan'
   );
+  // What restaurants declare for a bare cut comes from sides that this menu may not serve.
+  const isLoneIngredient = !dish.item.section && dish.leaves.filter(isPresent).length === 1;
   const likelyFindings = ALLERGEN_IDS.flatMap((allergen, outputIndex): AllergenFinding[] => {
     const probability = computeSigmoid(logits[outputIndex] ?? -Infinity);
     const factor = getThresholdFactor(dish, allergen, isPlantDish);
     if (probability < POSSIBLE_THRESHOLDS[allergen] * factor || isExcludedAllergen(dish, allergen))
       return [];
-    const isTypical = probability >= TYPICAL_THRESHOLD * factor && !isFreeFromDish(dish);
+    const isTypical =
+      probability >= TYPICAL_THRESHOLD * factor && !isLoneIngredient && !isFreeFromDish(dish);
     return [
       {
         allergen,

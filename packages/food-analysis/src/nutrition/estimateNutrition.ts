@@ -46,7 +46,13 @@ const PRINTED_KCAL_MACRO_MARGIN = 0.2;
 const CORRECTION_SHARES = { likeTrainingRow: 0.9, other: 0.45 };
 /** Bounds the correction of an item that is unlike every training row. */
 const MAX_LOG_RATIO = 2;
-const LOW_CARB_LIMIT_G = 10;
+const MIN_MAIN_LOG_RATIO = -0.3;
+/** The correction adds at most `addedG` of carbs to a recipe that has under `recipeG`. */
+const LOW_CARB_LIMITS = {
+  withoutSides: { recipeG: 10, addedG: 10 },
+  withSides: { recipeG: 15, addedG: 2 },
+};
+const MIN_SIDE_PRODUCE_G = 60;
 /** Above the keto limit of 20 g. */
 const STARCHY_MAIN_CARBS_G = 22;
 const MAX_CARBS_KCAL_SHARE = 0.6;
@@ -85,6 +91,12 @@ function getMargin(model: NutritionModel, dish: ComposedDish, features: Features
   return MARGINS.usual + (maxMargin - MARGINS.usual) * widening;
 }
 
+/** Chains list tacos and fried food by the piece, which must not make a main look light. */
+function getMinLogRatio({ course, methods }: ComposedDish): number {
+  if (course !== 'main') return -MAX_LOG_RATIO;
+  return methods.includes('deep_fried') ? 0 : MIN_MAIN_LOG_RATIO;
+}
+
 export function correctNutrients(
   correction: Network,
   dish: ComposedDish,
@@ -95,17 +107,17 @@ export function correctNutrients(
   if (share === 0) return recipe;
   const logRatios = predictOutputs(correction, features);
   const corrected = { ...recipe };
-  // Chains list fried food by the piece, which must not make a fried main look light.
-  const isFriedMain = dish.course === 'main' && dish.methods.includes('deep_fried');
-  const minLogRatio = isFriedMain ? 0 : -MAX_LOG_RATIO;
+  const minLogRatio = getMinLogRatio(dish);
   CORRECTED_NUTRIENTS.forEach(({ id, offset }, outputIndex) => {
     const logRatio = clampValue(logRatios[outputIndex] ?? 0, minLogRatio, MAX_LOG_RATIO);
     const amount = (recipe[id] + offset) * Math.exp(share * logRatio) - offset;
     corrected[id] = Math.max(recipe[id] * MIN_CORRECTED_SHARE, amount);
   });
   // A steak must not fail keto because chains serve it with fries that this menu does not print.
-  if (recipe.carbsG < LOW_CARB_LIMIT_G)
-    corrected.carbsG = Math.min(corrected.carbsG, recipe.carbsG + LOW_CARB_LIMIT_G);
+  const hasPrintedSides = dish.isDescribed || recipe.produceG >= MIN_SIDE_PRODUCE_G;
+  const { recipeG, addedG } = LOW_CARB_LIMITS[hasPrintedSides ? 'withSides' : 'withoutSides'];
+  if (recipe.carbsG < recipeG)
+    corrected.carbsG = Math.min(corrected.carbsG, recipe.carbsG + addedG);
   // Nor may a sandwich pass keto because chains serve a smaller one.
   if (dish.course === 'main' && recipe.carbsG > STARCHY_MAIN_CARBS_G)
     corrected.carbsG = Math.max(corrected.carbsG, STARCHY_MAIN_CARBS_G);

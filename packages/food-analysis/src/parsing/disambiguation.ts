@@ -14,6 +14,7 @@ import { assignFood, type Word, type WordList } from './words';
 const ROMAJI_PATTERN = /^(?:(?:[kgsztdnhbpmyrw]|sh|ch|ts|n[kgdz]|mp)?[aiueo])+n?$/;
 const MODAL_KEYS = ['may', 'might', 'can', 'could'];
 const MAX_MODAL_DISTANCE = 3;
+const CITY_ADJECTIVE_KEYS = 'wiener hamburger berliner frankfurter nurnberger thuringer'.split(' ');
 
 function findFoodsByKey(key: string): Food[] {
   const senses = getMenuTermIndex().senses.get(key) ?? [];
@@ -59,13 +60,29 @@ function resolveClaim(
   }
 }
 
-/** Reads "may sometimes contain" as "may contain". */
-function resolveTrace(word: Word, earlierWords: readonly Word[]): void {
+/** Resolves the second word of "may sometimes contain" and of "weder Nüsse noch Ei". */
+function resolveSplitOperator(word: Word, earlierWords: readonly Word[]): void {
+  if (word.key === 'noch' && earlierWords.some(({ key }) => key.endsWith('weder')))
+    word.operator = 'or';
   if (
     ['contain', 'include'].includes(word.key) &&
     earlierWords.some(({ key }) => MODAL_KEYS.includes(key))
   )
     word.operator = 'trace';
+}
+
+/** Resolves the English words that are operators only beside certain others. */
+function resolveOperator(word: Word, previous?: Word, next?: Word, afterNext?: Word): void {
+  // "Go gluten free" is an offer.
+  if (word.key === 'go' && next?.claim) word.operator = 'also';
+  // "Water, not milk" negates the milk, but "rich, not dairy free" does not.
+  if (word.key === 'not' && previous?.key === ',' && next?.food && (afterNext?.key ?? '.') === '.')
+    word.operator = 'without';
+  // The "n" of "chick'n" is not "and".
+  if (word.key === 'n' && previous?.key === 'chick' && word.start === previous.end + 1) {
+    word.operator = undefined;
+    Object.assign(previous, { isSubstitute: true, mayBeLiteral: true });
+  }
 }
 
 /** In English, a soy burger is made of soy, but soy wings are seasoned with soy sauce. */
@@ -88,6 +105,16 @@ function resolveOverlap(term: Word | undefined, connector: Word | undefined, wor
     findFoodsByKey(lastKey + connector.key + key)
   );
   assignFood(word, foods.find(isAlternativeFood));
+}
+
+/** Before a dish or a meat, "Wiener" and "Hamburger" name the city. */
+function removeCityFoods(words: readonly Word[]): void {
+  for (const word of words.filter(({ key }) => CITY_ADJECTIVE_KEYS.includes(key))) {
+    const noun = words.findLast(({ start }) => start === word.end + 1)?.food;
+    const isDishNoun =
+      noun?.kind === 'dish' ? noun.course !== 'side' : noun && isKindOf(noun, 'offal', 'fish');
+    if (isDishNoun) Object.assign(word, { food: undefined, foods: [] });
+  }
 }
 
 /** Returns whether the approximate match `guess` would be a second dish or protein of its phrase. */
@@ -115,11 +142,13 @@ export function disambiguateWords(wordList: WordList, field: Field, section: Wor
   const { words } = wordList;
   const isName = field === 'name';
   removeImplausibleGuesses(words);
+  if (wordList.language === 'de') removeCityFoods(words);
   words.forEach((word, wordIndex) => {
     const [previous, next] = [words[wordIndex - 1], words[wordIndex + 1]];
     resolveClaim(word, previous, next, field);
     resolveSoy(word, next);
-    resolveTrace(word, words.slice(Math.max(0, wordIndex - MAX_MODAL_DISTANCE), wordIndex));
+    resolveOperator(word, previous, next, words[wordIndex + 2]);
+    resolveSplitOperator(word, words.slice(Math.max(0, wordIndex - MAX_MODAL_DISTANCE), wordIndex));
     if (
       word.key === 'no' &&
       [previous, next].every((other) => ROMAJI_PATTERN.test(other?.key ?? ''))

@@ -2,7 +2,6 @@ import headNounData from '../../data/lexicon/head-nouns.json' with { type: 'json
 import { containsFood } from '../knowledge/contents';
 import { getFood, isKindOf } from '../knowledge/foods';
 import type { HeadNounRecord } from '../lexicon/schema';
-import { hasConnector, type Phrase } from './phrases';
 import { assignFood, hasTerm, isHeadInitial, type WordList } from './words';
 
 const HEAD_NOUNS: HeadNounRecord[] = headNounData;
@@ -31,12 +30,4 @@ export function resolveHeadNoun({ words, language }: WordList, section: WordList
         ))
   );
   if (headNoun && record) assignFood(headNoun, getFood(record.foodId));
-}
-
-/** A roll that food is served on is bread: "on an Italian roll". */
-export function resolveBreadRoll(phrase: Phrase): void {
-  const rollWord = phrase.words.find((word) => !word.food && hasTerm([word], 'roll'));
-  const hasBread = phrase.words.some(({ food }) => food?.role === 'bread');
-  if (rollWord && !hasBread && hasConnector(phrase, 'on'))
-    assignFood(rollWord, getFood('bread_roll'));
 }

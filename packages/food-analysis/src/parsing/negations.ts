@@ -1,10 +1,11 @@
-import { hasRole } from '../knowledge/foods';
+import { getFood, hasRole } from '../knowledge/foods';
 import { createNegatedExclusion, MARK_PATTERN } from './exclusions';
 import { hasConnector, hasOperator, isFoodOrAllergen, type Phrase } from './phrases';
-import type { Word } from './words';
+import { assignFood, type Word } from './words';
 
 const MAX_LIST_LENGTH = 8;
 const ABSTRACT_FOOD_IDS = ['dairy', 'wheat', 'gluten_grain'];
+const FOOD_IDS_BY_DENIED_DIET = { vegetarian: 'animal_ingredient', vegan: 'animal_product' };
 
 function isListItem(phrase: Phrase | undefined): phrase is Phrase {
   return (
@@ -111,6 +112,15 @@ function findDeniedPhrases(phrases: Phrase[]): Set<Phrase> {
   );
 }
 
+/** A dish that is "not vegetarian" has an animal food, even where its recipe has none. */
+function resolveDeniedDiets({ words, field }: Phrase): void {
+  if (field === 'section') return;
+  for (const word of words) {
+    if (word.claim?.diet && !word.food && !word.claim.needsFood)
+      assignFood(word, getFood(FOOD_IDS_BY_DENIED_DIET[word.claim.diet]));
+  }
+}
+
 /** Returns whether `phrase` follows "with or without". */
 function isOptional(phrase: Phrase): boolean {
   return (
@@ -129,6 +139,7 @@ export function applyNegations(phrases: Phrase[]): void {
       const foodWords = phrase.words.filter(isFoodOrAllergen);
       const warnsOfAllergens = foodWords.length > 0 && foodWords.every((word) => word.allergenWord);
       if (warnsOfAllergens && (phraseIndex > 0 || phrase.field !== 'name')) phrase.status = 'trace';
+      resolveDeniedDiets(phrase);
     } else if (isOptional(phrase)) {
       phrase.exclusions = [];
       phrase.status = 'uncertain';

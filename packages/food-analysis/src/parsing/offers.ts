@@ -9,7 +9,8 @@ export interface Offer {
 const MAX_OFFER_PHRASE_COUNT = 8;
 /** A marker more words than this into a phrase belongs to a sentence, not to the foods. */
 const MAX_MARKER_DISTANCE = 5;
-const PRICE_PATTERN = /[$€£¥]|\d[.,]\d\d$|\d ?(?:p|c|円|元|원|extra|more)$/i;
+const PREMISES_KEYS = ['facility', 'factory', 'premises', 'environment', 'equipment'];
+const PRICE_PATTERN = /[$€£¥]|\d[.,]\d\d$|\d\s*(?:p|c|円|元|원|(?:[pc]\s*)?(?:extra|more))$/i;
 
 function isEmptyPhrase(phrase: Phrase): boolean {
   return !phrase.words.some(isFoodOrAllergen) && phrase.exclusions.length === 0;
@@ -29,13 +30,32 @@ function isPricedExtra(phrase: Phrase): boolean {
   return (
     isPriced(phrase) &&
     ((hasConnector(phrase, 'plus') && hasConnector(phrase, 'sentence', 'bracket')) ||
-      [phrase.words[0], phrase.words.at(-1)].some((word) => word?.key === 'extra'))
+      [phrase.words[0], phrase.words.findLast(({ kind }) => kind === 'word')].some(
+        (word) => word?.key === 'extra'
+      ))
+  );
+}
+
+/** Returns whether `phrase` is a clause such as "with chicken 4". */
+function endsWithBarePrice(phrase: Phrase): boolean {
+  const { field, words } = phrase;
+  return (
+    field === 'description' &&
+    hasConnector(phrase, 'with') &&
+    hasConnector(phrase, 'sentence', 'comma') &&
+    words.length === 2 &&
+    words[1]?.kind === 'number'
   );
 }
 
 /** Returns whether `phrase` names a free-from version of something: "vegan", "oat milk". */
 function isVariant({ exclusions, words }: Phrase): boolean {
   return exclusions.length > 0 || words.some(({ food }) => food && isAlternativeFood(food));
+}
+
+/** Returns whether `phrase` may be a plant milk without its noun: "oat, soy or almond milk". */
+function isMilkBase({ words }: Phrase): boolean {
+  return ['oat', 'soy', 'soya'].includes(words[0]?.key ?? '');
 }
 
 /** Returns the phrases from the one at `startIndex` to the end of its sentence or bracket. */
@@ -62,7 +82,7 @@ function takeOfferedPhrases(phrases: Phrase[], endIndex: number): Phrase[] {
       offeredPhrases.every(isEmptyPhrase) ||
       isBareClaim(phrase) ||
       (isListed && isVariant(phrase)) ||
-      (hasConnector(offeredPhrases[0], 'or', 'slash') &&
+      ((hasConnector(offeredPhrases[0], 'or', 'slash') || isMilkBase(phrase)) &&
         offeredPhrases.some(isVariant) &&
         phrase.field !== 'name' &&
         phrase.words.length === 1);
@@ -84,7 +104,9 @@ function findOfferedPhrases(phrases: Phrase[], phrase: Phrase, phraseIndex: numb
     (previous && isEmptyPhrase(previous) && hasOperator(previous, 'also'));
   if (isVariant(phrase) && (isConditional || isPriced(phrase)))
     return takeOfferedPhrases(phrases, phraseIndex);
-  if (isPricedExtra(phrase)) return [phrase];
+  // One such price may be that of the dish.
+  const isPricedVariant = endsWithBarePrice(phrase) && phrases.filter(endsWithBarePrice).length > 1;
+  if (isPricedExtra(phrase) || isPricedVariant) return [phrase];
   if (hasConnector(phrase, 'add_on', 'offer')) return takeRestOfSentence(phrases, phraseIndex);
   if (isSurcharge(phrase)) return takeOfferedPhrases(phrases, phraseIndex);
   const markerIndex = phrase.words.findIndex(({ operator }) => operator === 'offer_postfix');
@@ -123,11 +145,21 @@ export function applyOffers(phrases: Phrase[]): Offer[] {
   return offers;
 }
 
+/** Returns whether the allergens of `phrase` are those of a place: "a facility that uses soy". */
+function describesPremises({ words, field }: Phrase): boolean {
+  const foodIndex = words.findIndex(isFoodOrAllergen);
+  return (
+    field !== 'name' &&
+    words[foodIndex]?.allergenWord !== undefined &&
+    words.slice(0, foodIndex).some(({ key }) => PREMISES_KEYS.includes(key))
+  );
+}
+
 /** Marks the phrases in the scope of "may contain". */
 export function applyTraces(phrases: Phrase[]): void {
   phrases.forEach((phrase, phraseIndex) => {
     let tracePhrases: Phrase[] = [];
-    if (hasConnector(phrase, 'trace') && phrase.status !== 'trace') {
+    if ((hasConnector(phrase, 'trace') || describesPremises(phrase)) && phrase.status !== 'trace') {
       tracePhrases = takeRestOfSentence(phrases, phraseIndex);
     } else if (hasOperator(phrase, 'trace_postfix')) {
       const clause = phrases.slice(

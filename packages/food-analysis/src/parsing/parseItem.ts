@@ -11,11 +11,13 @@ import { tokenizeText } from '../matching/tokenize';
 import { removeAdvisory } from './advisories';
 import { applyChoices } from './choices';
 import { disambiguateWords } from './disambiguation';
-import { resolveBreadRoll } from './headNouns';
 import { applyHedges } from './hedges';
+import { markProbableImitations } from './imitations';
+import { resolveImpliedFoods } from './impliedFoods';
 import { applyNegations } from './negations';
 import { applyOffers, applyTraces, type Offer } from './offers';
 import { splitPhrases, type Field, type Phrase } from './phrases';
+import { listSplitWords } from './splitWords';
 import { applySubstitutes } from './substitutes';
 import { MAX_FIELD_LENGTH, readWords, type WordList } from './words';
 
@@ -24,8 +26,12 @@ export interface ParsedItem {
   language: LanguageCode;
   /** The words of the name before negations and substitutes changed them. */
   nameWords: WordList;
+  /** Every word of the heading, connectors included. */
+  sectionWords: WordList;
   phrases: Phrase[];
   offers: Offer[];
+  /** See `listSplitWords`. */
+  splitWords: string[];
   /** True when a field exceeded `MAX_FIELD_LENGTH`, or the item's text ends in mid-sentence. */
   isTruncated: boolean;
 }
@@ -88,12 +94,13 @@ export function parseItem(item: MenuItem, language: string | undefined): ParsedI
   const offers: Offer[] = [];
   const phrases = wordLists.flatMap(({ field, wordList }) => {
     const fieldPhrases = removeAdvisory(splitPhrases(wordList, field));
-    fieldPhrases.forEach(resolveBreadRoll);
+    resolveImpliedFoods(fieldPhrases, name.words);
     applyTraces(fieldPhrases);
     applyNegations(fieldPhrases);
     offers.push(...applyOffers(fieldPhrases));
     applyHedges(fieldPhrases, offers);
     applySubstitutes(fieldPhrases, isVeganDish);
+    fieldPhrases.forEach(markProbableImitations);
     if (field !== 'section') applyChoices(fieldPhrases);
     return fieldPhrases;
   });
@@ -101,5 +108,13 @@ export function parseItem(item: MenuItem, language: string | undefined): ParsedI
   const isTruncated =
     texts.some((text) => text.length > MAX_FIELD_LENGTH) ||
     endsWithConnector(lastField?.wordList ?? name);
-  return { language: getTopLanguage(priorVotes), nameWords, phrases, offers, isTruncated };
+  return {
+    language: getTopLanguage(priorVotes),
+    nameWords,
+    sectionWords: section,
+    phrases,
+    offers,
+    splitWords: wordLists.flatMap(({ wordList }) => listSplitWords(wordList)),
+    isTruncated,
+  };
 }

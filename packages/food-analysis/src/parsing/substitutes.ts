@@ -17,7 +17,7 @@ const ANIMAL_IDS = ['beef', 'pork', 'lamb', 'chicken'];
 const MEAT_REPLACER_IDS = ['jackfruit', 'seitan', 'meat_substitute', 'pea_protein', 'soy_protein'];
 /** On a dish that is marked vegan, these imitate the food after them: "chickpea tuna". */
 const IMITATION_BASE_IDS =
-  'legume nut mushroom jackfruit heart_of_palm banana_blossom carrot cauliflower watermelon'.split(
+  'legume nut mushroom jackfruit heart_of_palm banana_blossom carrot cauliflower watermelon zucchini eggplant beetroot coconut rice_paper'.split(
     ' '
   );
 const PLANT_CUT_BASE_IDS = ['cauliflower', 'celeriac', 'jackfruit', 'corn', 'cabbage', 'eggplant'];

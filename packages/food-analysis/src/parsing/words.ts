@@ -26,6 +26,8 @@ export interface Word extends Match<Term> {
   allergenWord: AllergenWordRecord | undefined;
   /** Set where a plant beside the word makes it a substitute, as in "soy chorizo". */
   isSubstitute?: boolean;
+  /** Set where a substitute may be the animal food after all, as in "zucchini bacon". */
+  mayBeLiteral?: boolean;
 }
 
 export interface WordList {
@@ -50,7 +52,7 @@ export function isHeadInitial(language: LanguageCode): boolean {
 /** Returns the claim inside the printed name of a free-from food, such as "vegan chicken". */
 function findEmbeddedClaim(foodId: string, key: string): ClaimRecord | undefined {
   if (foodId.startsWith('gluten_free_')) return CLAIMS.get('gluten_free');
-  if (!/^veg(?:an|gie|etarian)_/.test(foodId)) return undefined;
+  if (!/^veg(?:an|gie|etarian)_|_substitute$/.test(foodId)) return undefined;
   return [CLAIMS.get('vegan'), CLAIMS.get('vegetarian')].find((claim) =>
     Object.values(claim?.names ?? {}).some((names) =>
       names.some((name) => !/^[a-z]{1,3}$/.test(name) && key.includes(createKey(name)))

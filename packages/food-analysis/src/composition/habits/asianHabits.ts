@@ -4,7 +4,7 @@ import { hasRole, isKindOf } from '../../knowledge/foods';
 import { getFoodCourse } from '../course';
 import { SOUTHEAST_ASIAN_CUISINES, type KitchenHabit, type Preparation } from './kitchenHabit';
 
-const WOK_METHODS: CookingMethod[] = ['stir_fried', 'deep_fried'];
+const WOK_METHODS: CookingMethod[] = ['stir_fried', 'deep_fried', 'pan_fried', 'braised'];
 const PEANUT_DISH_IDS = [
   'curry',
   'thai_curry_paste',
@@ -12,6 +12,14 @@ const PEANUT_DISH_IDS = [
   'noodle',
   'rice_noodle',
   'glass_noodle',
+];
+/** Chinese kitchens make or finish these with peanut oil, paste or kernels. */
+const CHINESE_PEANUT_CARRIER_IDS = [
+  'vegetable_oil',
+  'chili_oil',
+  'hoisin_sauce',
+  'noodle',
+  'congee',
 ];
 const UNSEASONED_DISH_IDS = ['sushi', 'maki', 'sashimi', 'edamame', 'fries'];
 /** Plant foods besides vegetables that are not served without a sauce or broth. */
@@ -85,14 +93,14 @@ function isJapaneseWesternDish({ head, foods, methods, language }: Preparation):
   return language === 'ja' && (head.id === 'stew' || (head.kind === 'ingredient' && isGarlicGrill));
 }
 
-function isChineseWokDish({ head, language, methods, foods }: Preparation): boolean {
+function isChineseWokDish({ head, language, menuCuisine, methods, foods }: Preparation): boolean {
   const isUnsaidMethod =
     methods.length === 0 && head.kind === 'ingredient' && hasRole(head, 'protein', 'vegetable');
   return (
-    language === 'zh' &&
+    (language === 'zh' || menuCuisine === 'chinese') &&
     (isUnsaidMethod ||
       methods.some((method) => WOK_METHODS.includes(method)) ||
-      foods.some((food) => isKindOf(food, 'chili_oil')))
+      foods.some((food) => isKindOf(food, ...CHINESE_PEANUT_CARRIER_IDS)))
   );
 }
 
@@ -104,9 +112,28 @@ function isUnspecifiedFriedNoodles({ head, methods }: Preparation): boolean {
   );
 }
 
+/** The chili and sesame sauces of noodles are often thickened with peanut paste. */
+function isSpicyNoodleDish({ foods }: Preparation): boolean {
+  return (
+    foods.some((food) => isKindOf(food, 'noodle', 'rice_noodle')) &&
+    foods.some((food) => isKindOf(food, 'chili_oil', 'hot_sauce', 'sesame_dressing', 'tahini'))
+  );
+}
+
+/** Tofu with unnamed vegetables is a wok dish, whatever the menu's cuisine. */
+function isTofuWokDish({ head, foods, methods }: Preparation): boolean {
+  return (
+    isKindOf(head, 'tofu') &&
+    foods.some(({ id }) => id === 'vegetable') &&
+    methods.every((method) => WOK_METHODS.includes(method))
+  );
+}
+
 export const ASIAN_HABITS: KitchenHabit[] = [
   { foodIds: ['peanut', 'fish_sauce'], appliesTo: isSoutheastAsianWokDishOrSalad },
   { foodIds: ['peanut'], appliesTo: isUnspecifiedFriedNoodles },
+  { foodIds: ['peanut'], appliesTo: isSpicyNoodleDish },
+  { foodIds: ['oyster_sauce', 'peanut_oil'], appliesTo: isTofuWokDish },
   { foodIds: ['peanut_oil'], appliesTo: isChineseWokDish },
   { foodIds: ['peanut'], appliesTo: isChineseDressedDish },
   { foodIds: ['butter'], appliesTo: isSaltedEggDish },

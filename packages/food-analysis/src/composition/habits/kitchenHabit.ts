@@ -12,11 +12,13 @@ export interface Preparation {
   isFilling: boolean;
   /** True when the menu names a sauce only by its flavour: "herb sauce". */
   hasFlavouredSauce: boolean;
+  hasVegetablePuree: boolean;
   methods: CookingMethod[];
   /** Includes the methods of small parts and of choices. */
   printedMethods: CookingMethod[];
   /** The cuisines of the dish, of its menu and of its language, in that order. */
   cuisines: CuisineId[];
+  menuCuisine: CuisineId | undefined;
   language: LanguageCode;
 }
 

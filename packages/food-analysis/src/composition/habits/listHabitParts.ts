@@ -1,7 +1,8 @@
 import { isPresent } from '@dishvane/core';
 
 import { removeDuplicates } from '../../collections';
-import { getFood, hasRole } from '../../knowledge/foods';
+import { getFood, hasRole, isKindOf } from '../../knowledge/foods';
+import { hasTerm } from '../../parsing/words';
 import type { Mention } from '../mentions';
 import { createPart, flattenParts, type Part } from '../parts';
 import { ASIAN_HABITS } from './asianHabits';
@@ -14,7 +15,7 @@ const KITCHEN_HABITS = [...ASIAN_HABITS, ...WESTERN_HABITS];
 export function listHabitParts(
   head: Mention | undefined,
   parts: readonly Part[],
-  context: Pick<Preparation, 'methods' | 'printedMethods' | 'cuisines' | 'language'>
+  context: Pick<Preparation, 'methods' | 'printedMethods' | 'cuisines' | 'menuCuisine' | 'language'>
 ): Part[] {
   if (!head) return [];
   const allParts = flattenParts(parts);
@@ -31,6 +32,13 @@ export function listHabitParts(
     hasFlavouredSauce: allParts.some(
       ({ food, mention }) =>
         mention?.role === 'sauce' && hasRole(food, 'seasoning', 'vegetable', 'drink')
+    ),
+    hasVegetablePuree: allParts.some(
+      ({ food, mention }) =>
+        mention &&
+        hasRole(food, 'vegetable', 'starch') &&
+        !isKindOf(food, 'tomato', 'avocado', 'cucumber') &&
+        hasTerm(mention.phrase.words, 'puree', 'mashed', 'cream_form')
     ),
     isFilling: head.phrase.field === 'section',
   };
