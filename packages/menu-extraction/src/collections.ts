@@ -36,3 +36,12 @@ export function calculateMean<T>(
 export function calculateMedian(values: readonly number[]): number {
   return values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
 }
+
+/** Caches the results of `compute` without a limit, so its keys must come from a small set. */
+export function memoizeByKey<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return (key) => {
+    if (!values.has(key)) values.set(key, compute(key));
+    return values.get(key)!;
+  };
+}

@@ -18,8 +18,10 @@ export interface TextStyle {
   slant: number;
 }
 
-interface TextWord extends Omit<TextStyle, 'backgroundColor'>, Pick<Box, 'left' | 'right'> {
+export interface TextWord extends Omit<TextStyle, 'backgroundColor'>, Pick<Box, 'left' | 'right'> {
   text: string;
+  /** From 0 to 1. Absent for a PDF text layer. */
+  confidence?: number;
 }
 
 /** A run of text on one baseline with no column-sized gap inside. */

@@ -13,6 +13,7 @@ import {
   type TextRegion,
 } from './geometry/textRegion';
 import { isReadable, type Segment } from './readSegments';
+import { calculateConfidence } from './recognition/readRegion';
 import { calculateMedianStyle, type MeasuredWord } from './style/segmentReading';
 
 /** Bounds the midpoints of the edges, so that residual skew does not inflate the box. */
@@ -49,14 +50,23 @@ function createTextLine(segment: Segment, pageAngle: number, transform: PointTra
   const box = transformRegion(region, transform);
   const isVertical = !isParallel(region, pageAngle);
   const scale = (isVertical ? box.right - box.left : box.bottom - box.top) / region.thickness;
-  const words = (isReadable(segment) ? segment.words : []).map(({ text, extent, style }) => {
-    const { left, right } = transformRegion(
-      sliceRegion(parentRegion, extent.start, extent.end),
-      transform
-    );
-    const { backgroundColor, fontSize, ...wordStyle } = style;
-    return { text, left, right, fontSize: scale * fontSize, ...wordStyle };
-  });
+  const words = (isReadable(segment) ? segment.words : []).map(
+    ({ text, glyphs, extent, style }) => {
+      const { left, right } = transformRegion(
+        sliceRegion(parentRegion, extent.start, extent.end),
+        transform
+      );
+      const { backgroundColor, fontSize, ...wordStyle } = style;
+      return {
+        text,
+        confidence: calculateConfidence(glyphs),
+        left,
+        right,
+        fontSize: scale * fontSize,
+        ...wordStyle,
+      };
+    }
+  );
   return {
     text: words.map(({ text }) => text).join(' '),
     box,

@@ -1,12 +1,8 @@
 import type { RgbImage } from '../image/rgbImage';
 import { getAspectRatio, sliceRegion, type TextRegion } from './geometry/textRegion';
-import { applyVocabulary } from './recognition/applyVocabulary';
-import { splitWords } from './recognition/decodeGlyphs';
 import { calculateConfidence, type Reading, type RegionReader } from './recognition/readRegion';
-import { resolveLookalikes } from './recognition/resolveLookalikes';
-import { createScriptResolver } from './recognition/resolveScripts';
-import { respellWord } from './recognition/respellWord';
 import { retryReadings } from './recognition/retryReadings';
+import { createSpeller } from './spelling/createSpeller';
 import { type MeasuredWord, segmentReading } from './style/segmentReading';
 
 /** A line with a lower confidence is reported without text. */
@@ -42,12 +38,10 @@ export async function readSegments(
   readRegion: RegionReader
 ): Promise<Segment[]> {
   const pendingReadings = retryReadings(readings, readRegion);
-  const resolveScripts = createScriptResolver(readings);
+  const spellWords = createSpeller(readings);
   const groups = pendingReadings.map(async (pendingReading) => {
     const reading = await pendingReading;
-    const words = splitWords(reading.glyphs).map((word) =>
-      respellWord(applyVocabulary(resolveLookalikes(resolveScripts(word))), reading.output)
-    );
+    const words = spellWords(reading);
     return segmentReading(image, reading, words).map((run) => createSegment(run, reading.region));
   });
   return (await Promise.all(groups))

@@ -4,35 +4,10 @@ import alphabet from '../../../models/recognizer-alphabet.json' with { type: 'js
 import { decodeGlyphs, joinTexts } from '../recognition/decodeGlyphs';
 import { runCascade } from '../recognition/runCascade';
 import { scoreWords } from '../recognition/scoreWords';
+import { createOutput } from './createOutput';
 
 const STEP_WIDTH_PX = 4;
 const CERTAIN_PREFIX = '_s_o_u_p_ _w_i_t_h_ ';
-
-/**
- * Creates an output with one character of `steps` per step; "_" is the blank. `alternatives` maps
- * a step to its second candidate and that candidate's probability.
- */
-function createOutput(steps, alternatives = {}) {
-  const rows = Array.from(steps, (text, step) => [text, ...(alternatives[step] ?? ['_', 0])]);
-  const createMatrix = (getRow) => Float32Array.from(rows.flatMap(getRow));
-  const emptyMatrix = new Float32Array(0);
-  return {
-    baseClasses: createMatrix((row) =>
-      row.slice(0, 2).map((text) => alphabet.bases.indexOf(text) + 1)
-    ),
-    baseProbabilities: createMatrix(([, , probability]) => [1 - probability, probability]),
-    innerMarkClasses: createMatrix(() => 0),
-    innerMarkProbabilities: createMatrix(() => 1),
-    outerMarkClasses: createMatrix(() => 0),
-    outerMarkProbabilities: createMatrix(() => 1),
-    pretrainedClasses: new Float32Array(rows.length / 2),
-    pretrainedProbabilities: new Float32Array(rows.length / 2),
-    hanClasses: emptyMatrix,
-    hanProbabilities: emptyMatrix,
-    hanFrames: emptyMatrix,
-    orientations: Float32Array.of(1, 0, 0, 0),
-  };
-}
 
 /** Returns the decoded text, and the number of steps in each run of the multilingual model. */
 async function readLine(draft, ...revisions) {
@@ -64,8 +39,13 @@ describe('runCascade', () => {
     expect(await readLine(draft)).toEqual({ text: 'soup with nuts', stepCounts: [] });
   });
 
-  it('reads only the doubtful word again', async () => {
+  it('settles a doubtful word by the character model alone', async () => {
     const draft = createOutput(`${CERTAIN_PREFIX}_n_v_t_s`, { 23: ['u', 0.3] });
+    expect(await readLine(draft)).toEqual({ text: 'soup with nuts', stepCounts: [] });
+  });
+
+  it('reads only the doubtful word again', async () => {
+    const draft = createOutput(`${CERTAIN_PREFIX}_n_v_t_s`, { 23: ['y', 0.3] });
     expect(await readLine(draft, createOutput('t_h _n_u_t_s'))).toEqual({
       text: 'soup with nuts',
       stepCounts: [12],
@@ -73,7 +53,7 @@ describe('runCascade', () => {
   });
 
   it('reads the whole line when the revised word extends past its span', async () => {
-    const draft = createOutput(`${CERTAIN_PREFIX}_n_v_t_s`, { 23: ['u', 0.3] });
+    const draft = createOutput(`${CERTAIN_PREFIX}_n_v_t_s`, { 23: ['y', 0.3] });
     const revisions = [createOutput('h_ n___u_t_s'), createOutput(`${CERTAIN_PREFIX}_n_u_t_s`)];
     expect(await readLine(draft, ...revisions)).toEqual({
       text: 'soup with nuts',

@@ -83,3 +83,15 @@ export function sliceRegion(region: TextRegion, start: number, end: number): Tex
 export function isParallel(region: TextRegion, angle: number): boolean {
   return Math.abs(wrapAngle(region.angle - angle, Math.PI)) < QUARTER_TURN / 2;
 }
+
+/** Returns the box of `region` on a page whose x axis has the direction `pageAngle`. */
+export function getPageBox(region: TextRegion, pageAngle: number): Box {
+  const center = rotatePoint(region.center, -pageAngle);
+  return getBounds(getCorners({ ...alignRegion(region, pageAngle), center, angle: 0 }));
+}
+
+/** The inverse of `getPageBox`. */
+export function createPageRegion({ left, top, right, bottom }: Box, pageAngle: number): TextRegion {
+  const center = rotatePoint({ x: (left + right) / 2, y: (top + bottom) / 2 }, pageAngle);
+  return { center, length: right - left, thickness: bottom - top, angle: pageAngle };
+}

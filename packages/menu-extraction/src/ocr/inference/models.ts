@@ -115,10 +115,12 @@ async function loadModels(): Promise<OcrModels> {
   // be hoisted above the assignment.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const threadCount = getThreadCount();
-  return {
-    runDetector: await loadDetector(threadCount),
-    runRecognizer: await loadRecognizer(threadCount),
-  };
+  // The recognizer's threads create their sessions while this one creates the detector's.
+  const [runRecognizer, runDetector] = await Promise.all([
+    loadRecognizer(threadCount),
+    loadDetector(threadCount),
+  ]);
+  return { runDetector, runRecognizer };
 }
 
 let cachedModels: Promise<OcrModels> | undefined;

@@ -6,7 +6,7 @@ export const CJK_CHARACTER = /[\p{sc=Han}\p{sc=Hangul}\p{sc=Hiragana}\p{sc=Katak
 const MIN_CANDIDATE_PROBABILITY = 0.001;
 
 /** The text of each class. The empty base is the CTC blank. */
-const CLASS_TEXTS: Record<Factor, string[]> = {
+export const CLASS_TEXTS: Record<Factor, string[]> = {
   base: ['', ...alphabet.bases],
   innerMark: ['', ...alphabet.innerMarks],
   outerMark: ['', ...alphabet.outerMarks],

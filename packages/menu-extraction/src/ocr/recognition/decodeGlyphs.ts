@@ -1,18 +1,16 @@
 import alphabet from '../../../models/recognizer-alphabet.json' with { type: 'json' };
 import { calculateMedian, calculateSum } from '../../collections';
 import type { RecognizerOutput } from '../inference/recognizerPool';
-import { type Candidate, listCandidates, STEPS_PER_FRAME } from './candidates';
-import { findBasePeaks, findPretrainedPeaks } from './findPeaks';
+import { type Candidate, CJK_CHARACTER, listCandidates, STEPS_PER_FRAME } from './candidates';
+import { findBasePeaks } from './findPeaks';
 
 export const FRAME_WIDTH_PX = 8;
 const MAX_CANDIDATE_COUNT = 8;
 /** Glyphs that exceed both distances belong to different words, even without a decoded space. */
-const MAX_GLYPH_DISTANCE = { pitches: 2.4, units: 1.25 };
-/** The head's readings count for at most this share beside PP-OCRv4's own. */
-const OVERRULED_SHARE = 0.3;
-const MIN_KEPT_PROBABILITY = 0.7;
+const MAX_GLYPH_DISTANCE = { pitches: 2.4, units: 1.25, cjkUnits: 1.5 };
 
-const UNKNOWN_TO_PRETRAINED = /[ \p{Sc}ßœŒđĐı]/u;
+const SPACED_DECIMAL_PATTERN = /(?:\d|\bO)(?: [.,] ?|[.,] )\d[0359](?![\d.,])/g;
+const MAX_DECIMAL_PITCH_COUNT = 2.8;
 const THAI_CLUSTER = /^[ก-ฮ][\u0e31-\u0e4d]+$/;
 
 /** One printed character with its marks, or a space. */
@@ -79,56 +77,36 @@ export function decodeGlyph(output: RecognizerOutput, step: number): Glyph {
   };
 }
 
+/** In monospaced type, a decimal separator is as wide as a digit, and looks like one with a space. */
+function removeDecimalSpaces(glyphs: Glyph[]): Glyph[] {
+  const spaces = new Set<Glyph>();
+  const text = glyphs.map((glyph) => glyph.text.charAt(0) || '_').join('');
+  for (const { index, 0: number } of text.matchAll(SPACED_DECIMAL_PATTERN)) {
+    const run = glyphs.slice(index, index + number.length);
+    const [tens, ones] = [run.at(-2)!, run.at(-1)!];
+    if (tens.x - run[0]!.x > MAX_DECIMAL_PITCH_COUNT * (ones.x - tens.x)) continue;
+    for (const glyph of run) if (glyph.text === ' ') spaces.add(glyph);
+  }
+  return glyphs.filter((glyph) => !spaces.has(glyph));
+}
+
 /** Decodes a crop in which a square of the photo is `unitWidthPx` wide. */
 export function decodeGlyphs(output: RecognizerOutput, unitWidthPx: number): Glyph[] {
-  const glyphs = findBasePeaks(output).map((step) => decodeGlyph(output, step));
-  const distances = glyphs.slice(1).map(({ x }, index) => x - glyphs[index]!.x);
-  const maxDistance = Math.max(
-    MAX_GLYPH_DISTANCE.pitches * calculateMedian(distances),
-    MAX_GLYPH_DISTANCE.units * unitWidthPx
+  const glyphs = removeDecimalSpaces(
+    findBasePeaks(output).map((step) => decodeGlyph(output, step))
   );
+  const distances = glyphs.slice(1).map(({ x }, index) => x - glyphs[index]!.x);
+  const maxPitchDistance = MAX_GLYPH_DISTANCE.pitches * calculateMedian(distances);
+  // Spread-out CJK names have no typical pitch.
+  const endsWord = ({ text }: Glyph, distance = 0) =>
+    distance > MAX_GLYPH_DISTANCE.units * unitWidthPx &&
+    (distance > maxPitchDistance ||
+      (distance > MAX_GLYPH_DISTANCE.cjkUnits * unitWidthPx && CJK_CHARACTER.test(text)));
   return glyphs.flatMap((glyph, index) =>
-    (distances[index] ?? 0) > maxDistance
+    endsWord(glyph, distances[index])
       ? [glyph, { ...glyph, text: ' ', probability: 1, x: glyph.x + unitWidthPx / 2 }]
       : [glyph]
   );
-}
-
-/**
- * Decodes PP-OCRv4's own prediction, which is the better one for Latin handwriting. It lacks most
- * spaces, accents and currency signs, so those are taken from the head's `glyphs`.
- */
-export function decodePretrainedGlyphs(
-  output: RecognizerOutput,
-  glyphs: readonly Glyph[]
-): Glyph[] {
-  const keptGlyphs = glyphs.filter(
-    ({ text, probability }) =>
-      UNKNOWN_TO_PRETRAINED.test(text) && probability >= MIN_KEPT_PROBABILITY
-  );
-  const pretrainedGlyphs = findPretrainedPeaks(output).flatMap(({ row: frame, ...base }) => {
-    const x = (frame + 0.5) * FRAME_WIDTH_PX;
-    const nearGlyphs = glyphs.filter(
-      (glyph) => glyph.text !== ' ' && Math.abs(glyph.x - x) < FRAME_WIDTH_PX
-    );
-    const match = nearGlyphs.find((glyph) => hasBase(glyph, base.text));
-    const counterpart = match ?? nearGlyphs[0];
-    if (counterpart && keptGlyphs.includes(counterpart)) return [];
-    const candidate = { text: match?.text ?? base.text, probability: base.probability };
-    const otherCandidates = scaleCandidates(
-      counterpart?.candidates ?? [],
-      OVERRULED_SHARE * base.probability
-    );
-    return [
-      {
-        ...candidate,
-        candidates: [candidate, ...otherCandidates],
-        x,
-        isRaised: match?.isRaised ?? false,
-      },
-    ];
-  });
-  return [...keptGlyphs, ...pretrainedGlyphs].sort((left, right) => left.x - right.x);
 }
 
 /** Splits `glyphs` at spaces, and omits stray leader dots. */

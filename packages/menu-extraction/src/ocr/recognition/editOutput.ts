@@ -1,14 +1,36 @@
 import type { RecognizerOutput } from '../inference/recognizerPool';
+import type { Spelling } from '../spelling/searchSpellings';
 import type { Span } from '../style/inkMask';
-import { getColumnCount, STEPS_PER_FRAME } from './candidates';
+import { CLASS_TEXTS, getColumnCount, STEPS_PER_FRAME } from './candidates';
 
 const MATRIX_SUFFIXES = ['Classes', 'Probabilities'] as const;
+const STEP_FACTORS = ['base', 'innerMark', 'outerMark'] as const;
+
+/** Returns a copy of `output` that `confirmSteps` and `copySteps` can change. */
+export function copyOutput(output: RecognizerOutput): RecognizerOutput {
+  const copy = { ...output };
+  for (const factor of STEP_FACTORS) {
+    for (const suffix of MATRIX_SUFFIXES)
+      copy[`${factor}${suffix}`] = output[`${factor}${suffix}`].slice();
+  }
+  return copy;
+}
 
 /** Sets the probability of the best base of `steps` to 1, so that they need no further reading. */
 export function confirmSteps(output: RecognizerOutput, steps: Span): void {
   const columnCount = getColumnCount(output, 'base');
   for (let step = steps.start; step < steps.end; step++)
     output.baseProbabilities[columnCount * step] = 1;
+}
+
+/** Makes `spelling` the certain reading of `steps`. */
+export function writeSpelling(output: RecognizerOutput, steps: Span, spelling: Spelling): void {
+  const columnCount = getColumnCount(output, 'base');
+  for (const suffix of MATRIX_SUFFIXES)
+    output[`base${suffix}`].fill(0, columnCount * steps.start, columnCount * steps.end);
+  for (const [index, base] of [...spelling.text].entries())
+    output.baseClasses[columnCount * spelling.steps[index]!] = CLASS_TEXTS.base.indexOf(base);
+  confirmSteps(output, steps);
 }
 
 /** Overwrites the `steps` of `target` from `source`, whose crop begins at `startFrame` of it. */
@@ -18,7 +40,7 @@ export function copySteps(
   steps: Span,
   startFrame: number
 ): void {
-  for (const factor of ['base', 'innerMark', 'outerMark'] as const) {
+  for (const factor of STEP_FACTORS) {
     const columnCount = getColumnCount(target, factor);
     const getSourceIndex = (step: number): number =>
       columnCount * (step - STEPS_PER_FRAME * startFrame);

@@ -40,7 +40,7 @@ export function findGreedyPeaks(rows: readonly Candidate[][]): Peak[] {
 }
 
 /** Returns the glyphs of PP-OCRv4's own prediction; each `row` is a frame. */
-export function findPretrainedPeaks(output: RecognizerOutput): Peak[] {
+function findPretrainedPeaks(output: RecognizerOutput): Peak[] {
   return findGreedyPeaks(
     Array.from(output.pretrainedClasses, (_, frame) => listCandidates(output, 'pretrained', frame))
   );

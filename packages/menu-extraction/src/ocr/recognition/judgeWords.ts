@@ -1,28 +1,78 @@
-import { isKnownWord } from '@dishvane/food-analysis';
-
+import { calculateMean } from '../../collections';
+import { isKnownText } from '../../text/knownText';
 import type { RecognizerOutput } from '../inference/recognizerPool';
+import { SAME_SHAPE_LETTER } from '../spelling/resolveLookalikes';
+import { searchSpellings, type Spelling } from '../spelling/searchSpellings';
+import { createWordPrior, isWordLike } from '../spelling/wordPrior';
 import type { Span } from '../style/inkMask';
 import { countSteps, listBaseRows, listCandidates } from './candidates';
 import { confirmSteps, copySteps } from './editOutput';
 import { calculateTextProbability, type ScoredWord, scoreWord } from './scoreWords';
 
 /** From these probabilities, the multilingual model rarely improves a word of the Latin model. */
-const MIN_ACCEPTED_PROBABILITIES = { knownWord: 0.5, unknownWord: 0.9, other: 0.8 };
+const MIN_ACCEPTED_PROBABILITIES = { word: 0.9, other: 0.8 };
+const MIN_UNMARKED_PROBABILITY = 0.98;
+const MIN_CASE_AGREEMENT = 0.65;
+const MIN_SETTLED_PROBABILITY = 0.03;
+/** The lead of the best spelling's score over any other's. */
+const MIN_SETTLED_MARGIN = 2;
 const MIN_FORM_PROBABILITY = 0.9;
 /** A word on which both models agree with this product of probabilities needs no third reading. */
 const MIN_AGREEMENT_SCORE = 0.3;
 /** The Latin model reads every glyph of another script as the Han base class. */
 export const OTHER_SCRIPT = /[^\P{L}\p{sc=Latin}]/u;
-const LONG_WORD = /^\p{P}?(\p{L}{4,})\p{P}*$/u;
 
-/** Returns true if a word of the Latin model needs no second reading. */
-export function isAccepted({ text, probability, formProbability }: ScoredWord): boolean {
-  const { knownWord, unknownWord, other } = MIN_ACCEPTED_PROBABILITIES;
-  if (probability < knownWord || formProbability < MIN_FORM_PROBABILITY) return false;
-  if (OTHER_SCRIPT.test(text) || /\p{Ll}\p{Lu}/u.test(text)) return false;
-  if (probability >= unknownWord) return true;
-  const letters = LONG_WORD.exec(text)?.[1];
-  return letters ? isKnownWord(letters) : probability >= other;
+/** Returns whether the accents and the letter case of the word at `index` can be trusted. */
+function isFormSettled(words: readonly ScoredWord[], index: number): boolean {
+  const { text, formProbability, unmarkedProbability } = words[index]!;
+  const isCapitalized = (word: string) => /^\P{L}*\p{Lu}/u.test(word);
+  const peers = words.slice(1).filter((word) => word.text !== text && /\p{L}{4}/u.test(word.text));
+  const agreement = calculateMean(
+    peers,
+    (word) => isCapitalized(word.text) === isCapitalized(text)
+  );
+  return (
+    formProbability >= MIN_FORM_PROBABILITY ||
+    (unmarkedProbability >= MIN_UNMARKED_PROBABILITY &&
+      (index === 0 ? !SAME_SHAPE_LETTER.test(text.charAt(0)) : agreement >= MIN_CASE_AGREEMENT))
+  );
+}
+
+/** Returns the only spelling of `word` that the character model leaves, if it is a known one. */
+function findSettledSpelling(
+  word: ScoredWord,
+  draft: RecognizerOutput,
+  previous: ScoredWord | undefined
+): Spelling | undefined {
+  if (!isWordLike(word.text) || word.probability < MIN_SETTLED_PROBABILITY) return undefined;
+  const [best, ...others] = searchSpellings(
+    [draft],
+    word,
+    createWordPrior(`${previous?.text ?? ''} `)
+  );
+  if (!best || best.probability < MIN_SETTLED_PROBABILITY) return undefined;
+  const getKey = (text: string) => text.toLowerCase().replace(/[ .,]/g, '');
+  const isBest = (text: string) => getKey(text) === getKey(best.text);
+  const isSettled =
+    others.every(({ text, score }) => score < best.score - MIN_SETTLED_MARGIN || isBest(text)) &&
+    isWordLike(best.text) &&
+    isKnownText(best.text) &&
+    (isBest(word.text) || !isKnownText(word.text));
+  return isSettled ? best : undefined;
+}
+
+/**
+ * Judges the `words` of the Latin model's `draft`. An accepted word needs no second reading; its
+ * `spelling` replaces the greedy one.
+ */
+export function judgeWords(words: readonly ScoredWord[], draft: RecognizerOutput) {
+  return words.map((word, index): { isAccepted: boolean; spelling?: Spelling } => {
+    if (OTHER_SCRIPT.test(word.text) || !isFormSettled(words, index)) return { isAccepted: false };
+    if (word.probability >= MIN_ACCEPTED_PROBABILITIES[isWordLike(word.text) ? 'word' : 'other'])
+      return { isAccepted: true };
+    const spelling = findSettledSpelling(word, draft, words[index - 1]);
+    return { isAccepted: spelling !== undefined, spelling };
+  });
 }
 
 /** Returns false if `output` has a glyph directly before or after `span`. */

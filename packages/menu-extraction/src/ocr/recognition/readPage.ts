@@ -8,6 +8,8 @@ import {
   wrapAngle,
 } from '../geometry/textRegion';
 import { calculateWeightedQuantile, findMaximum } from '../statistics';
+import { addMissedPrices } from './addMissedPrices';
+import { readGridColumns } from './readGridColumns';
 import {
   MAX_PRICE_ASPECT_RATIO,
   type Reading,
@@ -117,6 +119,8 @@ export async function readPage(
           await detectTurnedRegions(Math.round((pageAngle - skewAngle) / QUARTER_TURN)),
           pageAngle
         );
-  const lineReadings = await splitStacks(readings, pageAngle, readRegion);
-  return { pageAngle, readings: await replaceLatinReadings(lineReadings, readRegion) };
+  let lines = readings;
+  for (const correctLines of [splitStacks, readGridColumns, addMissedPrices])
+    lines = await correctLines(lines, pageAngle, readRegion);
+  return { pageAngle, readings: await replaceLatinReadings(lines, readRegion) };
 }

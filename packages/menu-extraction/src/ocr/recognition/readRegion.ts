@@ -2,10 +2,10 @@ import { clampValue } from '@dishvane/core';
 
 import { calculateSum } from '../../collections';
 import { getAspectRatio, type TextRegion } from '../geometry/textRegion';
-import type { GrayCrop, Recognizer, RecognizerOutput } from '../inference/recognizerPool';
+import type { GrayCrop, Recognizer } from '../inference/recognizerPool';
 import { cropRegion, type GrayImage } from './cropRegion';
 import { decodeGlyphs, FRAME_WIDTH_PX, type Glyph } from './decodeGlyphs';
-import { runCascade } from './runCascade';
+import { type CascadeResult, createSingleResult, runCascade } from './runCascade';
 
 const CROP_HEIGHT_PX = 32;
 const TALL_CROP_HEIGHT_PX = 48;
@@ -18,20 +18,17 @@ const MIN_LONG_ASPECT_RATIO = 9;
 /** A glyph of this probability makes a reading neither better nor worse. */
 const NEUTRAL_PROBABILITY = 0.5;
 
-export interface Reading {
+export interface Reading extends CascadeResult {
   region: TextRegion;
   crop: GrayCrop;
-  output: RecognizerOutput;
   glyphs: Glyph[];
-  /** True if the Latin model read some of `glyphs`, which have no candidates of other scripts. */
-  assumesLatin: boolean;
 }
 
 /**
- * `fast` starts with the Latin model, and `multilingual` omits it. `precise` is `multilingual` at a
+ * `latin` runs only the Latin model, `fast` starts with it, and `multilingual` omits it. `precise` is `multilingual` at a
  * higher resolution, for almost four times its cost.
  */
-export type ReadingMode = 'fast' | 'multilingual' | 'precise';
+export type ReadingMode = 'latin' | 'fast' | 'multilingual' | 'precise';
 
 export type RegionReader = (region: TextRegion, mode: ReadingMode) => Promise<Reading>;
 
@@ -50,20 +47,13 @@ export function createRegionReader(image: GrayImage, runRecognizer: Recognizer):
     const crop = cropRegion(image, region, width, CROP_HEIGHT_PX);
     const tallCrop =
       mode === 'precise' ? cropRegion(image, region, width, TALL_CROP_HEIGHT_PX) : undefined;
-    const { output, assumesLatin } =
+    const result =
       mode === 'fast'
         ? await runCascade(crop, runRecognizer)
-        : {
-            output: await runRecognizer({ model: 'multilingual', crop, tallCrop }),
-            assumesLatin: false,
-          };
-    return {
-      region,
-      crop,
-      output,
-      assumesLatin,
-      glyphs: decodeGlyphs(output, width / aspectRatio),
-    };
+        : createSingleResult(
+            await runRecognizer({ model: mode === 'latin' ? mode : 'multilingual', crop, tallCrop })
+          );
+    return { ...result, region, crop, glyphs: decodeGlyphs(result.output, width / aspectRatio) };
   };
 }
 

@@ -1,6 +1,7 @@
 import { isKnownWord } from '@dishvane/food-analysis';
 
-import { calculateSum } from '../../collections';
+import { calculateSum, memoizeByKey } from '../../collections';
+import { getMainScript } from '../../text/characters';
 import { findMaximum } from '../statistics';
 import { type Glyph, joinTexts } from './decodeGlyphs';
 import type { Reading } from './readRegion';
@@ -35,12 +36,11 @@ const RARE_LETTER_GROUPS = [
   { pattern: /[À-ɏḀ-ỹ]/u, weight: 0.25 },
 ];
 const MIN_RARE_LETTER_COUNT = 3;
+const MIN_ICON_LINE_LENGTH = 4;
 
-type ScriptWeights = (script: Script, text: string) => number;
-
-function getScript(text: string): Script | undefined {
-  return SCRIPTS.find((script) => SCRIPT_PATTERNS[script].test(text));
-}
+const getScript = memoizeByKey((text: string) =>
+  SCRIPTS.find((script) => SCRIPT_PATTERNS[script].test(text))
+);
 
 function listCertainGlyphs(readings: readonly Reading[]): Glyph[] {
   return readings.flatMap(({ glyphs }) =>
@@ -85,36 +85,56 @@ function replaceHomoglyphs(word: Glyph[], scripts: ReadonlyMap<Script, number>):
   return word;
 }
 
-function weightGlyph(glyph: Glyph, getWeight: ScriptWeights): Glyph {
+function weightGlyph(glyph: Glyph, getWeight: (text: string) => number): Glyph {
+  if (glyph.candidates.every(({ text }) => getWeight(text) === 1)) return glyph;
   const candidates = glyph.candidates
-    .map(({ text, probability }) => {
-      const script = getScript(text);
-      return { text, probability: probability * (script ? getWeight(script, text) : 1) };
-    })
+    .map(({ text, probability }) => ({ text, probability: probability * getWeight(text) }))
     .sort((left, right) => right.probability - left.probability);
   return { ...glyph, ...candidates[0], candidates };
 }
 
-/** The returned function reads a word in one alphabet, and penalizes scripts that `readings` lack. */
-export function createScriptResolver(readings: readonly Reading[]): (word: Glyph[]) => Glyph[] {
+/** Judges glyphs by the scripts and accents that the page of `readings` has. */
+export function createScriptResolver(readings: readonly Reading[]) {
   const counts = listPageScripts(readings);
   const absentGroups = RARE_LETTER_GROUPS.filter(({ pattern }) => !hasLetters(readings, pattern));
-  const getPageWeight: ScriptWeights = (script, text) =>
-    counts.has(script)
-      ? (absentGroups.find(({ pattern }) => pattern.test(text))?.weight ?? 1)
-      : MIN_SCRIPT_WEIGHT;
-  return (word) => {
-    const variants = ALPHABETS.filter((alphabet) => counts.has(alphabet)).map((alphabet) => {
-      const getWeight: ScriptWeights = (script, text) =>
-        script !== alphabet && ALPHABETS.includes(script)
-          ? MIN_SCRIPT_WEIGHT ** 2
-          : getPageWeight(script, text);
-      const glyphs = word.map((glyph) => weightGlyph(glyph, getWeight));
-      const score =
-        Math.log(counts.get(alphabet)!) +
-        calculateSum(glyphs, ({ probability }) => Math.log(probability + Number.EPSILON));
-      return { glyphs, score };
-    });
-    return replaceHomoglyphs(findMaximum(variants, ({ score }) => score)!.glyphs, counts);
+  const calculateWeight = (text: string, alphabet: Script): number => {
+    const script = getScript(text);
+    if (!script) return 1;
+    if (script !== alphabet && ALPHABETS.includes(script)) return MIN_SCRIPT_WEIGHT ** 2;
+    if (!counts.has(script)) return MIN_SCRIPT_WEIGHT;
+    return absentGroups.find(({ pattern }) => pattern.test(text))?.weight ?? 1;
+  };
+  const weighers = new Map(
+    ALPHABETS.filter((alphabet) => counts.has(alphabet)).map((alphabet) => [
+      alphabet,
+      memoizeByKey((text: string) => calculateWeight(text, alphabet)),
+    ])
+  );
+  return {
+    /** Returns the weights of characters in a word that has the alphabet of `text`. */
+    getWeigher: (text: string) => weighers.get(getMainScript(text)) ?? weighers.get('latin'),
+    /** Omits lone glyphs of an absent script from a longer line. */
+    removeIcons: (glyphs: readonly Glyph[]): Glyph[] =>
+      glyphs.filter(({ text, candidates }, index) => {
+        const isAbsent = (option: string) => !counts.has(getScript(option) ?? 'latin');
+        return !(
+          isAbsent(text) &&
+          glyphs.length >= MIN_ICON_LINE_LENGTH &&
+          !candidates.some((option) => /[円元원\p{Sc}]/u.test(option.text)) &&
+          !ALPHABETS.includes(getScript(text)!) &&
+          [index - 1, index + 1].every((other) => !getScript(glyphs[other]?.text ?? ''))
+        );
+      }),
+    /** Reads `word` in one alphabet. */
+    resolveScripts: (word: Glyph[]): Glyph[] => {
+      const variants = Array.from(weighers, ([alphabet, getWeight]) => {
+        const glyphs = word.map((glyph) => weightGlyph(glyph, getWeight));
+        const score =
+          Math.log(counts.get(alphabet)!) +
+          calculateSum(glyphs, ({ probability }) => Math.log(probability + Number.EPSILON));
+        return { glyphs, score };
+      });
+      return replaceHomoglyphs(findMaximum(variants, ({ score }) => score)!.glyphs, counts);
+    },
   };
 }

@@ -1,9 +1,15 @@
 import { calculateMedian, calculateSum } from '../../collections';
 import { getAspectRatio } from '../geometry/textRegion';
+import { UNSPACED_SCRIPTS } from '../spelling/chooseGlyphs';
 import { findMaximum } from '../statistics';
-import { decodePretrainedGlyphs } from './decodeGlyphs';
-import { isAlphanumeric, type Reading, type RegionReader, scoreReading } from './readRegion';
-import { listPageScripts } from './resolveScripts';
+import { type Glyph, joinTexts } from './decodeGlyphs';
+import {
+  getColumnOffset,
+  isAlphanumeric,
+  type Reading,
+  type RegionReader,
+  scoreReading,
+} from './readRegion';
 
 /** A line with a less probable glyph is read again. */
 const MIN_SETTLED_PROBABILITY = 0.8;
@@ -11,6 +17,8 @@ const MIN_SETTLED_PROBABILITY = 0.8;
 const RETRY_BUDGET = { max: 100, min: 15, decrease: 0.2 };
 /** The head omits some Han characters of a line in which they are this close in the crop. */
 const MAX_CONDENSED_PITCH_PX = 16;
+/** The distance between two readings of one glyph, as a share of the line's thickness. */
+const MAX_GLYPH_SHIFT = 0.3;
 
 function hasCondensedHan({ glyphs }: Reading): boolean {
   const positions = glyphs.filter(({ text }) => /\p{sc=Han}/u.test(text)).map(({ x }) => x);
@@ -18,9 +26,16 @@ function hasCondensedHan({ glyphs }: Reading): boolean {
   return pitches.length > 1 && calculateMedian(pitches) <= MAX_CONDENSED_PITCH_PX;
 }
 
+/** The character model settles the letters of alphabetic words, but not their accents and case. */
 function isDoubtful({ glyphs }: Reading): boolean {
-  return glyphs.some(
+  const doubtfulGlyphs = glyphs.filter(
     (glyph) => isAlphanumeric(glyph) && glyph.probability < MIN_SETTLED_PROBABILITY
+  );
+  const mayHaveAccent = ({ candidates }: Glyph) =>
+    candidates.slice(0, 2).some(({ text }) => /[À-ɏḀ-ỹ]/.test(text));
+  return (
+    doubtfulGlyphs.length > 0 &&
+    (!/[\p{Lu}\p{Ll}]{3}/u.test(joinTexts(glyphs)) || doubtfulGlyphs.every(mayHaveAccent))
   );
 }
 
@@ -40,12 +55,31 @@ function selectRetries(readings: readonly Reading[]): Reading[] {
     });
 }
 
+/** Mixes the candidates of `glyph`, in `reading`, with those at its position in `other`. */
+function addCandidates(glyph: Glyph, reading: Reading, other: Reading): Glyph {
+  if (!UNSPACED_SCRIPTS.test(glyph.text)) return glyph;
+  const counterpart = findMaximum(other.glyphs, ({ text, x }) => {
+    const distance = Math.abs(getColumnOffset(other, x) - getColumnOffset(reading, glyph.x));
+    return text !== ' ' && distance < MAX_GLYPH_SHIFT * reading.region.thickness
+      ? -distance
+      : -Infinity;
+  });
+  if (!counterpart) return glyph;
+  const probabilities = new Map<string, number>();
+  for (const { text, probability } of [...glyph.candidates, ...counterpart.candidates])
+    probabilities.set(text, (probabilities.get(text) ?? 0) + probability / 2);
+  const candidates = Array.from(probabilities, ([text, probability]) => ({
+    text,
+    probability,
+  })).sort((first, second) => second.probability - first.probability);
+  return { ...glyph, ...candidates[0], candidates };
+}
+
 /** Reads doubtful lines again at a higher resolution. The other `readings` resolve at once. */
 export function retryReadings(
   readings: readonly Reading[],
   readRegion: RegionReader
 ): Promise<Reading>[] {
-  const isLatinPage = listPageScripts(readings).size === 1;
   const retries = new Set(selectRetries(readings));
   // Starting with the longest lines balances the recognizer's threads.
   return readings
@@ -53,9 +87,8 @@ export function retryReadings(
     .map(async (reading) => {
       if (!retries.has(reading)) return reading;
       const retry = await readRegion(reading.region, 'precise');
-      const options = [retry, reading];
-      if (isLatinPage)
-        options.push({ ...retry, glyphs: decodePretrainedGlyphs(retry.output, retry.glyphs) });
-      return findMaximum(options, scoreReading)!;
+      const [best, other] =
+        scoreReading(retry) >= scoreReading(reading) ? [retry, reading] : [reading, retry];
+      return { ...best, glyphs: best.glyphs.map((glyph) => addCandidates(glyph, best, other)) };
     });
 }

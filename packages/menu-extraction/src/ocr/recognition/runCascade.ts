@@ -4,8 +4,8 @@ import type { Span } from '../style/inkMask';
 import { countSteps, STEPS_PER_FRAME } from './candidates';
 import { sliceCrop } from './cropRegion';
 import { FRAME_WIDTH_PX, joinTexts } from './decodeGlyphs';
-import { confirmSteps, copySteps } from './editOutput';
-import { isAccepted, isDelimited, OTHER_SCRIPT, reconcileWord } from './judgeWords';
+import { confirmSteps, copyOutput, copySteps, writeSpelling } from './editOutput';
+import { isDelimited, judgeWords, OTHER_SCRIPT, reconcileWord } from './judgeWords';
 import { type ScoredWord, scoreWord, scoreWords } from './scoreWords';
 
 const MAX_SINGLE_LETTER_SHARE = 0.3;
@@ -17,16 +17,22 @@ const CONTEXT_STEP_COUNT = 3;
 /** The cost of one more run of the multilingual model, with its context, in steps. */
 const RUN_OVERHEAD_STEP_COUNT = 10;
 
-interface CascadeResult {
+export interface CascadeResult {
   output: RecognizerOutput;
-  /** True if some of `output` comes from the Latin model. */
+  /** The unchanged readings of the models, from which `output` is combined. */
+  sources: RecognizerOutput[];
+  /** True if some of `output` comes from the Latin model, which knows no other script. */
   assumesLatin: boolean;
 }
 
-/** Returns the steps of the `words` that are not accepted. Nearby words share one span. */
-function listDoubtfulSpans(words: readonly ScoredWord[]): Span[] {
+export function createSingleResult(output: RecognizerOutput): CascadeResult {
+  return { output, sources: [output], assumesLatin: false };
+}
+
+/** Returns the steps of `words`. Nearby words share one span. */
+function listSpans(words: readonly ScoredWord[]): Span[] {
   const spans: Span[] = [];
-  for (const { start, end } of words.filter((word) => !isAccepted(word))) {
+  for (const { start, end } of words) {
     const previous = spans.at(-1);
     if (previous && start - previous.end <= RUN_OVERHEAD_STEP_COUNT) previous.end = end;
     else spans.push({ start, end });
@@ -44,7 +50,7 @@ async function reviseSpans(
   crop: GrayCrop,
   runRecognizer: Recognizer
 ): Promise<RecognizerOutput | undefined> {
-  const output = structuredClone(draft);
+  const output = copyOutput(draft);
   const agreements = spans.map(async (span) => {
     const { start, end } = span;
     const startFrame = Math.max(0, Math.floor((start - CONTEXT_STEP_COUNT) / STEPS_PER_FRAME));
@@ -86,17 +92,21 @@ export async function runCascade(
   const readWholeLine = () => runRecognizer({ model: 'multilingual', crop });
   const draft = await runRecognizer({ model: 'latin', crop });
   const words = scoreWords(draft);
-  if (!isUsableDraft(draft, words)) return { output: await readWholeLine(), assumesLatin: false };
-  const spans = listDoubtfulSpans(words);
+  if (!isUsableDraft(draft, words)) return createSingleResult(await readWholeLine());
+  const verdicts = judgeWords(words, draft);
+  const spans = listSpans(words.filter((_, index) => !verdicts[index]!.isAccepted));
   const cost = calculateSum(spans, ({ start, end }) => end - start + RUN_OVERHEAD_STEP_COUNT);
   const partlyRevised =
     cost < countSteps(draft) ? await reviseSpans(draft, spans, crop, runRecognizer) : undefined;
-  const output = partlyRevised ?? (await readWholeLine());
-  for (const word of words) {
+  const revision = partlyRevised ?? (await readWholeLine());
+  const output = copyOutput(revision);
+  for (const [index, word] of words.entries()) {
+    const { spelling } = verdicts[index]!;
     const isRevised =
       !partlyRevised || spans.some(({ start, end }) => start <= word.start && word.end <= end);
     if (isRevised) reconcileWord(word, draft, output);
+    else if (spelling) writeSpelling(output, word, spelling);
     else confirmSteps(output, word);
   }
-  return { output, assumesLatin: true };
+  return { output, sources: spans.length > 0 ? [draft, revision] : [draft], assumesLatin: true };
 }

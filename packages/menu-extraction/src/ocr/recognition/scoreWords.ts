@@ -18,11 +18,13 @@ export interface ScoredWord extends Span {
   text: string;
   /** The probability of that reading with its most probable marks. */
   probability: number;
+  /** The probability that it has no accents. */
+  unmarkedProbability: number;
   /** The probability of its marks and letter case alone, which no vocabulary confirms. */
   formProbability: number;
 }
 
-function getProbability(row: readonly Candidate[], text: string): number {
+export function getProbability(row: readonly Candidate[], text: string): number {
   for (const candidate of row) if (candidate.text === text) return candidate.probability;
   return UNLISTED_PROBABILITY;
 }
@@ -72,10 +74,14 @@ export function scoreWord(output: RecognizerOutput, { start, end }: Span): Score
   const peaks = findGreedyPeaks(rows);
   const text = joinTexts(peaks).trim();
   let markProbability = 1;
+  let unmarkedProbability = 1;
   let caseProbability = 1;
   for (const { row, text: base } of peaks) {
-    for (const factor of ['innerMark', 'outerMark'] as const)
-      markProbability *= listCandidates(output, factor, start + row)[0]!.probability;
+    for (const factor of ['innerMark', 'outerMark'] as const) {
+      const mark = listCandidates(output, factor, start + row)[0]!;
+      markProbability *= mark.probability;
+      unmarkedProbability *= mark.text ? 0 : mark.probability;
+    }
     for (const other of rows[row]!.slice(1))
       if (other.text.toUpperCase() === base.toUpperCase()) caseProbability *= 1 - other.probability;
   }
@@ -85,6 +91,7 @@ export function scoreWord(output: RecognizerOutput, { start, end }: Span): Score
     end,
     text,
     probability,
+    unmarkedProbability,
     formProbability: markProbability * caseProbability ** CASE_EXPONENT,
   };
 }

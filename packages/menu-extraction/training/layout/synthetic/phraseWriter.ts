@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
 import { LANGUAGE_CODES, type LanguageCode } from '@dishvane/core';
 import { z } from 'zod';
 
+import { FOOD_DATA_DIRECTORY } from '../../spelling/corpus';
 import type { Random } from '../random';
 import phrases from './phrases.json' with { type: 'json' };
 
@@ -21,18 +21,14 @@ const foodFileSchema = z.record(
 );
 
 function readFoodNames(...directoryNames: string[]): Map<LanguageCode, string[]> {
-  const dataDirectory = join(
-    createRequire(import.meta.url).resolve('@dishvane/food-analysis'),
-    '../../data'
-  );
-  const foods = readdirSync(dataDirectory, { recursive: true, encoding: 'utf8' })
+  const foods = readdirSync(FOOD_DATA_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .filter(
       (path) => path.endsWith('.json') && directoryNames.some((name) => path.startsWith(name))
     )
     .sort()
     .flatMap((path) =>
       Object.values(
-        foodFileSchema.parse(JSON.parse(readFileSync(join(dataDirectory, path), 'utf8')))
+        foodFileSchema.parse(JSON.parse(readFileSync(join(FOOD_DATA_DIRECTORY, path), 'utf8')))
       )
     );
   return new Map(

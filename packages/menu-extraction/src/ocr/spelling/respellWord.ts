@@ -1,0 +1,112 @@
+import { findAllergensInText, isKnownWord } from '@dishvane/food-analysis';
+
+import { calculateMean } from '../../collections';
+import { isKnownText } from '../../text/knownText';
+import type { RecognizerOutput } from '../inference/recognizerPool';
+import { decodeGlyph, getStep, type Glyph, hasBase, joinTexts } from '../recognition/decodeGlyphs';
+import type { Reading } from '../recognition/readRegion';
+import { findMaximum } from '../statistics';
+import type { Span } from '../style/inkMask';
+import { UNSPACED_SCRIPTS } from './chooseGlyphs';
+import { isPrice } from './pricePrior';
+import { type Prior, searchSpellings, type Spelling } from './searchSpellings';
+import {
+  type CharacterWeigher,
+  createWordPrior,
+  isWordLike,
+  MIXED_CASE_PATTERN,
+} from './wordPrior';
+
+const MAX_GLYPH_SHIFT_STEP_COUNT = 2;
+const MIN_CERTAIN_PROBABILITY = 0.97;
+/** Greedy decoding also uses the line's pitch, so it stands unless the context prefers a change. */
+const MIN_PRIOR_GAIN = 0.5;
+
+function isCertain(word: readonly Glyph[]): boolean {
+  return word.every(({ probability }) => probability >= MIN_CERTAIN_PROBABILITY);
+}
+
+function scoreGlyphs(glyphs: readonly Glyph[], prior: Prior): number {
+  return glyphs
+    .reduce((parent, { text }) => parent.append(text.normalize('NFD').charAt(0)), prior)
+    .append('').score;
+}
+
+/** Returns the glyphs of `spelling`. They keep the accents and the confidence of `word`. */
+function decodeSpelling(
+  { text, steps, output }: Spelling,
+  word: readonly Glyph[],
+  getWeight: CharacterWeigher
+): Glyph[] {
+  const probability = calculateMean(word, (glyph) => glyph.probability);
+  return Array.from(text, (base, index) => {
+    const getDistance = (glyph: Glyph) => Math.abs(getStep(glyph) - steps[index]!);
+    const kept = findMaximum(word, (glyph) =>
+      getDistance(glyph) <= MAX_GLYPH_SHIFT_STEP_COUNT && hasBase(glyph, base)
+        ? -getDistance(glyph)
+        : -Infinity
+    );
+    if (kept) return { ...kept, probability };
+    const glyph = decodeGlyph(output, steps[index]!);
+    const candidate = findMaximum(
+      glyph.candidates.filter((option) => hasBase(option, base)),
+      (option) => option.probability * getWeight(option.text)
+    );
+    return { ...glyph, text: candidate?.text ?? base, probability, isRaised: false };
+  });
+}
+
+function findRevision(
+  word: Glyph[],
+  span: Span,
+  outputs: readonly RecognizerOutput[],
+  prior: Prior,
+  getWeight: CharacterWeigher = () => 1
+): Glyph[] {
+  if (word.some(({ isRaised }) => isRaised)) return word;
+  const [spelling] = searchSpellings(outputs, span, prior);
+  if (!spelling?.text || spelling.text === joinTexts(word)) return word;
+  const glyphs = decodeSpelling(spelling, word, getWeight);
+  return scoreGlyphs(glyphs, prior) > scoreGlyphs(word, prior) + MIN_PRIOR_GAIN ? glyphs : word;
+}
+
+/** Returns the best price that `outputs` allow in place of the doubtful `word`, or else `word`. */
+export function respellPrice(
+  word: Glyph[],
+  span: Span,
+  outputs: readonly RecognizerOutput[],
+  prior: Prior | undefined
+): Glyph[] {
+  if (!prior || isCertain(word)) return word;
+  const revision = findRevision(word, span, outputs, prior);
+  const losesSeparator = joinTexts(word).replace(/(?<=\d)[.,·-](?=\d)/, '') === joinTexts(revision);
+  return isPrice(joinTexts(revision)) && !losesSeparator ? revision : word;
+}
+
+/**
+ * Returns the best spelling of the alphabetic `word` that `sources` allow after `precedingText`.
+ * A known word neither becomes an unknown one nor loses an allergen.
+ */
+export function respellWord(
+  word: Glyph[],
+  span: Span,
+  { sources, assumesLatin }: Pick<Reading, 'sources' | 'assumesLatin'>,
+  precedingText: string,
+  getWeight?: CharacterWeigher
+): Glyph[] {
+  const text = joinTexts(word);
+  const isSettled = isCertain(word) && isKnownText(text) && !MIXED_CASE_PATTERN.test(text);
+  if (!isWordLike(text) || UNSPACED_SCRIPTS.test(text) || isSettled) return word;
+  const prior = createWordPrior(precedingText, getWeight);
+  const revision = findRevision(word, span, sources, prior, getWeight);
+  const revisedText = joinTexts(revision);
+  if (revision === word || UNSPACED_SCRIPTS.test(revisedText)) return word;
+  const knownText = (text.match(/\p{L}{3,}/gu) ?? []).filter(isKnownWord).join(' ');
+  const losesAllergen = findAllergensInText(knownText).some(
+    (allergen) => !findAllergensInText(revisedText).includes(allergen)
+  );
+  // Where the multilingual model is unsure of a glyph's position, a search can omit or repeat it.
+  const needsGain = !assumesLatin && revision.length !== word.length;
+  const knownGain = Number(isKnownText(revisedText)) - Number(isKnownText(text));
+  return losesAllergen || knownGain < Number(needsGain) ? word : revision;
+}
