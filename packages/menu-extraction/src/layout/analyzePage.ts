@@ -1,5 +1,6 @@
 import { findMinimum } from '../collections';
 import { assignPrices } from './assignPrices';
+import { findFalseNames } from './falseNames';
 import { findLinkCandidates } from './features/linkFeatures';
 import { findPriceCandidates } from './features/priceFeatures';
 import { describeSegments, type SegmentNode } from './features/segmentFeatures';
@@ -7,13 +8,8 @@ import { buildItemBlocks, type ItemBlock, type Link } from './itemBlocks';
 import type { LayoutModel } from './layoutModel';
 import { type Boundary, findNameBoundaries } from './nameBoundaries';
 import { type Classifier, predictClasses, scoreCandidates } from './inference/classifier';
-import { excludeRole, getRoleProbability, type Role, type RoleProbabilities } from './roles';
+import { excludeRole, type Role, type RoleProbabilities } from './roles';
 import type { Segment } from './segments';
-
-const MIN_PRICED_ITEM_COUNT = 5;
-const MIN_PRICED_SHARE = 0.7;
-/** On a page where most items have a price, a name without one needs this probability. */
-const MIN_UNPRICED_NAME_PROBABILITY = 0.85;
 
 export interface PageLayout {
   segments: readonly Segment[];
@@ -69,21 +65,6 @@ function findItems(
     findPriceCandidates(grouping.blocks, segments, probabilities)
   );
   return { segments, probabilities, prices, ...grouping };
-}
-
-/** Returns the names that are more likely headings, notes or fragments, because they lack a price. */
-function findFalseNames({
-  blocks,
-  prices,
-  probabilities,
-}: Omit<PageLayout, 'boundaries'>): Segment[] {
-  if (prices.size < Math.max(MIN_PRICED_ITEM_COUNT, MIN_PRICED_SHARE * blocks.length)) return [];
-  return blocks
-    .filter((block) => !prices.has(block))
-    .map(({ name }) => name)
-    .filter(
-      (name) => getRoleProbability(probabilities, name, 'name') < MIN_UNPRICED_NAME_PROBABILITY
-    );
 }
 
 /** Finds the items, prices and headings among the `segments` of one page. */

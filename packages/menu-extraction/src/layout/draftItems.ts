@@ -3,7 +3,7 @@ import { joinLines } from '../text/joinLines';
 import type { PageLayout } from './analyzePage';
 import type { DoubtfulLine } from './doubtfulLines';
 import type { ItemBlock } from './itemBlocks';
-import { isUnreadText } from './legibility';
+import { hasMisreadWord, isUnreadText } from './legibility';
 import type { Segment } from './segments';
 
 /** Returns the text of a description line. An add-on keeps its price, which marks it as optional. */
@@ -57,7 +57,7 @@ export function createDraftItems(
     annotations: annotationLines,
     price: price?.prices[0]?.text ?? null,
     hasUnreadText:
-      [block.name, ...block.members].some(isUnreadText) ||
+      [block.name, ...block.members].some((line) => isUnreadText(line) || hasMisreadWord(line)) ||
       doubtfulLines.some((line) => !line.isProbable),
   }));
 }

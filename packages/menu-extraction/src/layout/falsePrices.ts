@@ -1,4 +1,4 @@
-import { calculateMean } from '../collections';
+import { calculateMean, calculateMedian } from '../collections';
 import { isExplicitPrice, type PriceToken } from '../text/prices';
 import { createTextProfile } from '../text/textProfile';
 import type { Segment } from './segments';
@@ -7,6 +7,7 @@ import type { Segment } from './segments';
 const NAME_NUMBER_PATTERN =
   /^(?:(?:1[0-4]|[1-9]),(?:1[0-4]|[1-9])|\d{1,2}|0[.,]\d\d?|1[.,][05]0?)$/;
 const MIN_UNITLESS_QUANTITY = 100;
+const MIN_EXPLICIT_SHARE = 0.7;
 const MIN_COLUMN_LENGTH = 3;
 const MAX_SIZE_PRICE_FACTOR = 4;
 
@@ -55,6 +56,22 @@ function findUnitlessQuantities(segments: readonly Segment[]): Segment[] {
     : [];
 }
 
+/** Returns the lone numbers that OCR finds in icons and pictures, on a page of explicit prices. */
+function findStrayNumbers(segments: readonly Segment[]): Segment[] {
+  const pricedSegments = segments.filter(({ prices }) => prices.length > 0);
+  const isExplicit = ({ prices }: Segment) => prices.some(isExplicitPrice);
+  const explicitShare = calculateMean(pricedSegments, isExplicit);
+  const typicalValue = calculateMedian(pricedSegments.map(({ prices }) => prices[0]!.value));
+  return pricedSegments.filter(
+    ({ line, prices }) =>
+      /^\d$/.test(prices[0]!.text) &&
+      line.text.length <= 2 &&
+      line.sourceCorners &&
+      ((explicitShare >= MIN_EXPLICIT_SHARE && line.confidence < 0.97) ||
+        typicalValue >= MIN_UNITLESS_QUANTITY)
+  );
+}
+
 /** Removes from the `prices` of `segments` the numbers that precede the real price of their row. */
 export function removeFalsePrices(segments: readonly Segment[]): void {
   for (const segment of segments.filter(endsWithNameNumber)) {
@@ -62,5 +79,6 @@ export function removeFalsePrices(segments: readonly Segment[]): void {
     segment.profile = createTextProfile(segment.text);
     segment.prices = [];
   }
-  for (const segment of findUnitlessQuantities(segments)) segment.prices = [];
+  for (const segment of [...findUnitlessQuantities(segments), ...findStrayNumbers(segments)])
+    segment.prices = [];
 }

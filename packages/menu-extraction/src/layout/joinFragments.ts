@@ -85,6 +85,12 @@ function getJoinedSuffix(
   ) {
     return right.text.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)));
   }
+  if (
+    gapEm < MAX_JUSTIFIED_GAP_EM &&
+    /\b0[.,]\d\d?$/.test(left.text) &&
+    /^[1lI|]$/.test(right.text)
+  )
+    return ' l';
   const isAffix =
     (ITEM_NUMBER_PATTERN.test(left.text) && /^\p{L}/u.test(right.text)) ||
     (CURRENCY_PATTERN.test(left.text) && /^\d/.test(right.text)) ||

@@ -1,4 +1,8 @@
+import { getFoodTextFeatures } from '@dishvane/food-analysis';
+
 import { calculateMean, calculateSum } from '../collections';
+import { countLetters } from '../text/characters';
+import type { TextWord } from '../textPage';
 import type { PageLayout } from './analyzePage';
 import { getHeight, getWidth } from './geometry';
 import { getRowPrice, MAX_SEGMENT_COUNT, type Segment } from './segments';
@@ -9,6 +13,10 @@ const MIN_RELIABLE_CONFIDENCE = 0.8;
 const MIN_TEXT_ASPECT_RATIO = 3.5;
 /** A leader is much lower than the name to its left. */
 const MIN_TEXT_SIZE_SHARE = 0.45;
+/** The character model turns blurred print into known words, so those can be misread too. */
+const MIN_WORD_CONFIDENCES = { known: 0.65, unknown: 0.88 };
+const MIN_KNOWN_COVERAGE = 0.6;
+const MIN_WORD_LETTER_COUNT = 3;
 const MAX_UNREAD_SHARE = 0.15;
 
 /** Returns whether `segment` has the shape of a line of text but could not be recognized. */
@@ -22,6 +30,24 @@ export function isUnreadText({ line, box, profile, prices, left }: Segment): boo
     !isPrice &&
     line.fontSize >= MIN_TEXT_SIZE_SHARE * (left?.line.fontSize ?? 0) &&
     getWidth(box) > MIN_TEXT_ASPECT_RATIO * getHeight(box)
+  );
+}
+
+function isMisreadWord({ text, confidence = 1 }: Pick<TextWord, 'text' | 'confidence'>): boolean {
+  if (confidence >= MIN_WORD_CONFIDENCES.unknown || countLetters(text) < MIN_WORD_LETTER_COUNT)
+    return false;
+  return (
+    confidence < MIN_WORD_CONFIDENCES.known ||
+    getFoodTextFeatures(text).knownCoverage < MIN_KNOWN_COVERAGE
+  );
+}
+
+/** Returns whether a word of `segment` may be another one, which could name an allergen. */
+export function hasMisreadWord({ line, text }: Segment): boolean {
+  return (
+    (
+      line.words?.filter((word) => text.includes(word.text) || word.text.includes(text)) ?? [line]
+    ).some(isMisreadWord) && text !== ''
   );
 }
 

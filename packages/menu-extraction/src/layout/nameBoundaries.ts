@@ -8,6 +8,8 @@ import { getOwnPrice, type Segment } from './segments';
 const MIN_BOUNDARY_PROBABILITY = 0.38;
 /** A name in capitals before at least three words in lower case. */
 const CAPITALS_PATTERN = /^\P{Ll}{5,}\p{Lu}{3} (?=\p{L}\p{Ll}+(?:,? \p{L}\p{Ll}[\p{Ll}'’]*){2})/u;
+/** The first of two Korean dishes that share a row and a price, as in 감자전/김치전. */
+const DISH_PAIR_PATTERN = /^[가-힣]{2,} ?\/ ?(?=[가-힣]{2,}$)/;
 
 export interface Boundary {
   /** An offset in the segment's `text`. */
@@ -24,6 +26,8 @@ function selectBoundaries(
       BOUNDARY_KINDS[1 + kindProbabilities.indexOf(Math.max(...kindProbabilities))] ?? 'none';
     return { offset, kind, probability: 1 - noneProbability };
   });
+  const pairOffset = DISH_PAIR_PATTERN.exec(candidates[0]?.segment.text ?? '')?.[0].length;
+  if (pairOffset) return [{ offset: pairOffset, kind: 'item' }];
   const best = findMinimum(boundaries, ({ probability }) => -probability);
   // A line can clearly hold a description while its start is uncertain.
   const unsplitProbability = boundaries.reduce(

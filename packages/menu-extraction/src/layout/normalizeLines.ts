@@ -13,11 +13,14 @@ const DOUBLE_SEPARATOR_PATTERN = /(?<=\d)(?:\.,|,\.)(?=[2-9]\d(?!\d)|00(?!\d))/g
 const RAISED_DIGIT_PATTERN = /^[$€£]?(?:(?:1|\d{1,3}[.,])[⁰¹²³⁴-⁹]|\d{1,3}[⁰¹²³⁴-⁹]\d{1,3})$/;
 /** A lost separator: before the cents of "12 95" at the end of a line, or in "3 40 €" on its own. */
 const SPACED_CENTS_PATTERN =
-  /(?<=(?<![\d.,] ?)[1-3]?\d) (?=9[59]$)|(?<=^[$£]?1?\d) (?=\d[059] ?€$)/;
-/** The unit of "0,33 l 3,20", read as a first digit. Soft drinks and beer cost less than ten. */
-const JOINED_LITRE_PATTERN = /(?<=\b0,(?:33?|4) )1(?=[1-7],\d\d)/g;
+  /(?<=(?<![\d.,] ?)[1-3]?\d) (?=9[59]$)|(?<=^[$£]?1?\d) (?=\d[059] ?€$)|(?<=^[$£€] ?\d\d?) (?=\d[059]$)/;
+/** A space beside a lone letter of a CJK name that is spread out. */
+const LETTER_SPACE_PATTERN =
+  /(?<=(?<!\p{L})[\u3041-\ud7af]) (?=[\u3041-\ud7af])|(?<=[\u3041-\ud7af]) (?=[\u3041-\ud7af](?![\p{L}\d]))/gu;
 const MISREAD_ZERO_PATTERN = /(?<=\d[.,])[\doO][oO](?![\p{L}\d])/gu;
 const RAISED_LAST_DIGIT_PATTERN = /(?<=\d[.,]\d)[⁰⁵⁹](?= |$)/g;
+/** An icon before an item number, as in "d 41. Panang curry". */
+const LEADING_ICON_PATTERN = /^(?![#№]|\p{Lu} \d\.)\S (?=\d{1,3}\. \p{Lu})/u;
 const MISREAD_LEADER_PATTERN = /^(?:[0oce.·]{5,}|000+)$/;
 const MAX_STROKE_RATIO = 0.35;
 const MIN_GLYPH_SIZE_SHARE = 0.35;
@@ -27,12 +30,13 @@ function normalizeLine(line: TextLine): TextLine {
     .slice(0, MAX_LINE_LENGTH)
     .normalize('NFC')
     .replace(/\s+/g, ' ')
+    .replace(LETTER_SPACE_PATTERN, '')
     .replace(DOUBLE_SEPARATOR_PATTERN, (separators) => separators.charAt(0))
-    .replace(JOINED_LITRE_PATTERN, 'l ')
     .replace(MISREAD_ZERO_PATTERN, (cents) => cents.replace(/o/gi, '0'))
     .replace(RAISED_LAST_DIGIT_PATTERN, (digit) => digit.normalize('NFKC'))
     .replace(ADJOINING_PRICE_PATTERN, '$& ')
     .trim()
+    .replace(LEADING_ICON_PATTERN, '• ')
     .replace(SPACED_CENTS_PATTERN, '.')
     .replace(RAISED_DIGIT_PATTERN, (price) => price.normalize('NFKC'));
   // The ink of a few letters, or of stacked Hangul, can measure far smaller than their type.

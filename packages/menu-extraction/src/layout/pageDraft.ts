@@ -11,6 +11,7 @@ import { createDraftItems } from './draftItems';
 import { getGapEm, getStyleDistance } from './features/relations';
 import { getOverlapX, getUnionBox } from './geometry';
 import { findPagePrice, findSectionPrice } from './groupPrices';
+import { readHeading } from './headingText';
 import type { ItemBlock } from './itemBlocks';
 import { isMisreadName } from './legibility';
 import { collectNotes } from './pageNotes';
@@ -116,7 +117,7 @@ export function createPageDraft(layout: PageLayout): PageDraft {
         });
     } else {
       const continuesHeading = isHeadingContinuation(segment, previousSegment, layout);
-      section = joinLines([continuesHeading ? (section ?? '') : '', segment.text]);
+      section = joinLines([continuesHeading ? (section ?? '') : '', readHeading(segment)]);
       const laterRegions = sortedRegions.slice(regionIndex + 1);
       const blockCount = laterRegions.findIndex((region) => region.isHeading);
       const sectionBlocks = laterRegions

@@ -1,3 +1,4 @@
+import { startsWithCue } from '../text/cues';
 import { isExplicitPrice } from '../text/prices';
 import { getGapEm, getStyleDistance } from './features/relations';
 import { getAlignmentOffset } from './geometry';
@@ -96,6 +97,31 @@ export function isBareHeading(segment: Segment, roles: readonly Role[]): boolean
     below !== undefined &&
     (roles[below.index] === 'name' || getGapEm(segment, below) > MAX_LINE_GAP_EM)
   );
+}
+
+/** "Extra shrimp" is an add-on, and "Extra large pizza" is a dish. */
+const ADD_ON_NAME_PATTERN =
+  /^extra (?!large|small|big|long|thi[cn]|cris|crun|spicy|hot|dry|virgin|special|value|cheesy|brut|anejo|stout|grande|gross)|..(?:추가|追加)$/;
+
+/** Returns whether `segment` is an add-on, a size, or the first of several priced fillings. */
+export function isOption({ profile, right, line, prices }: Segment): boolean {
+  if (startsWithCue(profile.foldedText, 'addOnOnly')) return true;
+  if (
+    ADD_ON_NAME_PATTERN.test(profile.foldedText) &&
+    profile.food.dishTermCount + profile.food.ingredientTermCount < 2
+  )
+    return true;
+  const startsFillingList =
+    prices.length > 0 &&
+    [right, right?.right].every(
+      (next) =>
+        next?.line === line &&
+        line.text.startsWith(',', next.start) &&
+        next.prices.length > 0 &&
+        next.profile.wordCount === 1 &&
+        next.profile.food.dishTermCount === 0
+    );
+  return profile.food.dishTermCount === 0 && (profile.isSizeLabel || startsFillingList);
 }
 
 /** Returns the foods that are listed without prices below a line such as "Tacos, 4.00 each". */

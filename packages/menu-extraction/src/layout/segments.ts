@@ -7,6 +7,7 @@ import { joinFragments } from './joinFragments';
 import { linkNeighbors } from './neighbors';
 import { normalizeLines } from './normalizeLines';
 import { createPriceRepairer } from './repairPrices';
+import { restoreLitreSigns } from './restoreLitreSigns';
 import { measureSpan, type SpanStyle } from './spanStyle';
 import { splitAtGutters } from './splitAtGutters';
 import { rotateVerticalText } from './verticalText';
@@ -87,16 +88,17 @@ function createSegment(line: TextLine, part: LinePart, index: number, pageWidth:
 
 /** Splits the lines of `page` into segments, ordered from top to bottom, and links neighbours. */
 export function createSegments(page: TextPage): Segment[] {
-  const lines = normalizeLines(page.lines.slice(0, 2 * MAX_SEGMENT_COUNT));
+  const isTextLayer = page.lines.every(
+    ({ confidence, sourceCorners }) => confidence === 1 && !sourceCorners
+  );
+  const pageLines = page.lines.slice(0, 2 * MAX_SEGMENT_COUNT);
+  const lines = normalizeLines(isTextLayer ? pageLines : restoreLitreSigns(pageLines));
   const segments = joinFragments(splitAtGutters(rotateVerticalText({ ...page, lines })))
     .sort((first, second) => getCenterY(first.box) - getCenterY(second.box))
     .flatMap((line) => splitLine(line.text).map((part) => ({ line, part })))
     .slice(0, MAX_SEGMENT_COUNT)
     .map(({ line, part }, index) => createSegment(line, part, index, page.width));
   const repairPrice = createPriceRepairer(segments.flatMap(({ prices }) => prices));
-  const isTextLayer = lines.every(
-    ({ confidence, sourceCorners }) => confidence === 1 && !sourceCorners
-  );
   if (!isTextLayer)
     for (const segment of segments) segment.prices = segment.prices.map(repairPrice);
   linkNeighbors(segments);

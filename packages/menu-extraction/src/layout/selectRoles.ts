@@ -1,5 +1,5 @@
 import { calculateSum, findMinimum } from '../collections';
-import { ALTERNATIVE_PATTERN, hasOnlyCues, startsWithCue } from '../text/cues';
+import { ALTERNATIVE_PATTERN, hasOnlyCues } from '../text/cues';
 import { isExplicitPrice } from '../text/prices';
 import { describePriceCadence } from './features/priceCadence';
 import { getGapEm } from './features/relations';
@@ -11,6 +11,7 @@ import {
   findGroupEntries,
   isBareHeading,
   isCodedEntry,
+  isOption,
   isPricedEntry,
   MAX_LINE_GAP_EM,
   mustStartItem,
@@ -72,10 +73,7 @@ function selectProbableRole(
         candidates,
         (candidate) => -getRoleProbability(probabilities, segment, candidate)
       );
-  const isOption =
-    startsWithCue(profile.foldedText, 'addOnOnly') ||
-    (profile.isSizeLabel && profile.food.dishTermCount === 0);
-  return role === 'name' && isOption ? 'other' : (role ?? 'other');
+  return role === 'name' && isOption(segment) ? 'other' : (role ?? 'other');
 }
 
 /** Returns the most probable role of each segment, corrected where wording or prices settle it. */

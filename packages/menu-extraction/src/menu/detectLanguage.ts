@@ -5,12 +5,13 @@ import { calculateMean, calculateSum, findMinimum } from '../collections';
 import { countMatches, countScriptLetters, getMainScript, type Script } from '../text/characters';
 import type { DraftItem, MenuDraft } from './menuDraft';
 
-const SCRIPT_LANGUAGES: [Script, LanguageCode][] = [
-  ['cyrillic', 'ru'],
-  ['greek', 'el'],
-  ['thai', 'th'],
-  ['hangul', 'ko'],
-  ['han', 'zh'],
+/** Each script with its language and the prices of its countries. */
+const SCRIPT_LANGUAGES: [Script, LanguageCode, RegExp][] = [
+  ['cyrillic', 'ru', /[₽₸р]|^\d{3}/],
+  ['greek', 'el', /€|,\d\d$/],
+  ['thai', 'th', /฿|บาท|^\d+0(?:\.-)?$/],
+  ['hangul', 'ko', /[₩원]|\d,?\d00/],
+  ['han', 'zh', /[¥￥円元]|^\d{3}/],
 ];
 /** Spellings that are typical of each language, for words outside the food vocabulary. */
 const LATIN_SPELLINGS: [LanguageCode, RegExp][] = [
@@ -68,9 +69,16 @@ function selectLanguage(getVotes: (language: LanguageCode) => number): LanguageC
 }
 
 function detectScriptLanguage(items: readonly DraftItem[]): LanguageCode | undefined {
-  const scripts = items.map((item) => getMainScript(item.name));
+  // A translation can follow in the name, and brands and translations can pass for the names.
+  const hasScript = (item: DraftItem, script: Script, localPrice: RegExp) =>
+    getMainScript(item.name.replace(/(?<=\p{Lo}{2}).*/u, '')) === script ||
+    (localPrice.test(item.price ?? '') &&
+      [item.alternateName, item.description, item.section].some(
+        (text) => getMainScript(text ?? '') === script
+      ));
   const language = SCRIPT_LANGUAGES.find(
-    ([script]) => calculateMean(scripts, (other) => other === script) >= MIN_SCRIPT_SHARE
+    ([script, , localPrice]) =>
+      calculateMean(items, (item) => hasScript(item, script, localPrice)) >= MIN_SCRIPT_SHARE
   )?.[1];
   if (language !== 'zh') return language;
   const text = items.map((item) => [item.name, item.description, item.price].join('')).join('');
@@ -80,8 +88,8 @@ function detectScriptLanguage(items: readonly DraftItem[]): LanguageCode | undef
 
 /** Prices in Asia have no cents, so "芥蘭雞 Chicken with broccoli 9.75" is on an English menu. */
 function isEnglishWithOriginalNames(items: readonly DraftItem[], language: LanguageCode): boolean {
-  const getTranslation = ({ alternateName, description = '' }: DraftItem) =>
-    alternateName || description;
+  const getTranslation = ({ name, alternateName, description }: DraftItem) =>
+    alternateName || description || (/(?<=\p{Lo} ?)[a-z].*/iu.exec(name)?.[0] ?? '');
   const isForeignItem = (item: DraftItem) =>
     /[a-z]{4}/i.test(getTranslation(item)) && /^[$£]? ?\d{1,2}\.(?!00)\d\d$/.test(item.price ?? '');
   return (

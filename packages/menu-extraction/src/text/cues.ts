@@ -39,6 +39,10 @@ function getPatterns(cue: Cue) {
   return patterns;
 }
 
+export function listCueWords(cue: Cue): string[] {
+  return Object.values(cueWords[cue]).flatMap((wordList) => wordList.split(', '));
+}
+
 /** Returns the words of `cue` in `foldedText`, which is the output of `foldText`. */
 export function findCues(foldedText: string, cue: Cue): string[] {
   return foldedText.match(getPatterns(cue).anywhere) ?? [];

@@ -11,6 +11,7 @@ import {
   getUpperCaseShare,
 } from '../../text/characters';
 import { endsWithCue, hasCue, hasOnlyCues, startsWithCue } from '../../text/cues';
+import { QUANTITY_PATTERN } from '../../text/quantities';
 import type { ItemBlock } from '../itemBlocks';
 import {
   createEdges,
@@ -35,11 +36,13 @@ export interface BoundaryCandidate extends GraphNode {
 }
 
 export function findBoundaryOffsets(text: string): number[] {
+  const quantities = [...text.matchAll(QUANTITY_PATTERN)];
   return [...text.matchAll(BOUNDARY_PATTERN)]
     .map((match) => match.index)
     .slice(0, MAX_CANDIDATE_COUNT)
     .filter(
       (offset) =>
+        !quantities.some(({ index, 0: { length } }) => index < offset && offset < index + length) &&
         countLetters(text.slice(0, offset)) >= 2 &&
         countLetters(extractAnnotations(text.slice(offset)).text) >= 2
     );

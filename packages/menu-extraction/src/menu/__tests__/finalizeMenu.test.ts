@@ -98,6 +98,16 @@ describe('language', () => {
     expect(finalizeNames(names).language).toBe(expectedLanguage);
   });
 
+  it.each([
+    ['zh', { name: '宫保鸡丁 Kung pao chicken', price: '38' }],
+    ['en', { name: '宫保鸡丁 Kung pao chicken', price: '12.95' }],
+    ['ko', { name: 'Cafe latte', alternateName: '카페라떼', price: '4,500' }],
+    ['en', { name: 'Kimchi stew', alternateName: '김치찌개', price: '$14' }],
+    ['ru', { name: 'Coca-Cola', section: 'Напитки', price: '150' }],
+  ])('detects %s in the bilingual item %j', (expectedLanguage, item) => {
+    expect(finalizeItems([item]).language).toBe(expectedLanguage);
+  });
+
   it('takes Italian names with English descriptions for English', () => {
     const menu = finalizeItems([
       {

@@ -51,6 +51,44 @@ describe('scripts', () => {
   });
 });
 
+describe('grids and columns', () => {
+  it('reads an even grid of Han characters downwards to its prices', async () => {
+    const expectedItems = [
+      '叉燒飯',
+      '燒鴨飯',
+      '排骨麵',
+      '牛肉麵',
+      '油雞飯',
+      '魚丸湯',
+      '滷肉飯',
+      '酸辣湯',
+    ].map((name, column) => ({ name, price: String(60 + 5 * column) }));
+    const runs = expectedItems.flatMap(({ name, price }, column) =>
+      [...name, price].map((text, index) =>
+        createRun(text, 0.8 * index, 100 + 36 * column, text === price ? { fontSize: 22 } : {})
+      )
+    );
+    const { items } = parseTextPages([await recognizeRuns(runs, 'Noto Sans CJK TC')]);
+    expect(items).toMatchObject(expectedItems.toReversed());
+  });
+
+  it.each(['Liberation Sans', 'Liberation Serif'])(
+    'keeps a litre sign out of the price in %s',
+    async (fontFamily) => {
+      const expectedItems = [
+        { name: 'Weizenbier', quantityText: '0,5 l', price: '4,50' },
+        { name: 'Apfelschorle', quantityText: '0,2 l', price: '2,90' },
+        { name: 'Riesling', quantityText: '0,75 l', price: '24,00' },
+        { name: 'Mineralwasser', quantityText: '1,5 l', price: '6,20' },
+      ];
+      const runs = expectedItems.map((item, row) => createRun(Object.values(item).join(' '), row));
+      expect(parseTextPages([await recognizeRuns(runs, fontFamily)]).items).toMatchObject(
+        expectedItems
+      );
+    }
+  );
+});
+
 describe('lines', () => {
   it.each(['Noto Sans', 'Noto Serif', 'Liberation Sans', 'Liberation Serif'])(
     'splits a name from its price at leader dots in %s',
