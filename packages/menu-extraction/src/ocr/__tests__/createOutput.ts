@@ -19,6 +19,7 @@ export function createOutput(steps, alternatives = {}) {
     outerMarkProbabilities: createMatrix(() => 1),
     pretrainedClasses: new Float32Array(rows.length / 2),
     pretrainedProbabilities: new Float32Array(rows.length / 2),
+    frameCount: rows.length / 2,
     hanClasses: emptyMatrix,
     hanProbabilities: emptyMatrix,
     hanFrames: emptyMatrix,

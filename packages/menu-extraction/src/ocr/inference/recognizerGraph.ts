@@ -48,6 +48,14 @@ function moveClassifier(backbone: GraphProto, head: GraphProto, matMul: NodeProt
   head.input = head.input.filter(({ name }) => !(name in sources));
 }
 
+/** Makes `head` return as many candidates of PP-OCRv4's own prediction as of its bases. */
+function widenPretrainedOutput(head: GraphProto): void {
+  const selections = head.node.filter(({ opType }) => opType === 'TopK');
+  selections.at(-1)!.input[1] = selections[0]!.input[1]!;
+  head.output = createFloatValues(head.output.map(({ name }) => name));
+  pruneGraph(head);
+}
+
 /**
  * Turns PP-OCRv4's recognizer into a `backbone` whose outputs are the inputs of our multilingual
  * `head`. Both graphs are modified in place.
@@ -75,5 +83,6 @@ export function connectRecognizerGraphs(backbone: GraphProto, head: GraphProto):
   );
   backbone.output = createFloatValues(['early', 'middle', 'late', 'embedding']);
   moveClassifier(backbone, head, classifier);
+  widenPretrainedOutput(head);
   pruneGraph(backbone);
 }

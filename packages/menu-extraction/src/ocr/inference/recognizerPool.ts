@@ -34,6 +34,7 @@ export interface RecognizerOutput extends Record<
   `${Factor}${'Classes' | 'Probabilities'}`,
   Float32Array
 > {
+  frameCount: number;
   /** The frames that may hold a Han character. */
   hanFrames: Float32Array;
   /** The probabilities that the glyphs are rotated counterclockwise by 0, 1, 2 or 3 × 90°. */

@@ -22,8 +22,11 @@ async function runMultilingualModel(crop, tallCrop) {
 }
 
 for await (const [{ model, crop, tallCrop }] of on(parentPort, 'message')) {
-  const outputs = Object.entries(
-    await (model === 'latin' ? runSession(latin, crop) : runMultilingualModel(crop, tallCrop))
-  );
-  parentPort.postMessage(Object.fromEntries(outputs.map(([name, { data }]) => [name, data])));
+  const outputs = await (model === 'latin'
+    ? runSession(latin, crop)
+    : runMultilingualModel(crop, tallCrop));
+  parentPort.postMessage({
+    ...Object.fromEntries(Object.entries(outputs).map(([name, { data }]) => [name, data])),
+    frameCount: outputs.pretrainedClasses.dims[1],
+  });
 }

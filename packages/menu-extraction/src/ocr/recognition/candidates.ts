@@ -20,11 +20,11 @@ export interface Candidate {
 }
 
 export function countSteps(output: RecognizerOutput): number {
-  return STEPS_PER_FRAME * output.pretrainedClasses.length;
+  return STEPS_PER_FRAME * output.frameCount;
 }
 
 export function getColumnCount(output: RecognizerOutput, factor: Factor): number {
-  if (factor === 'pretrained') return 1;
+  if (factor === 'pretrained') return output.pretrainedClasses.length / output.frameCount;
   const rowCount = factor === 'han' ? output.hanFrames.length : countSteps(output);
   return output[`${factor}Classes`].length / rowCount;
 }

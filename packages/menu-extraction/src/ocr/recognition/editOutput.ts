@@ -1,9 +1,12 @@
 import type { RecognizerOutput } from '../inference/recognizerPool';
 import type { Spelling } from '../spelling/searchSpellings';
 import type { Span } from '../style/inkMask';
-import { CLASS_TEXTS, getColumnCount, STEPS_PER_FRAME } from './candidates';
+import { CLASS_TEXTS, getColumnCount, listCandidates, STEPS_PER_FRAME } from './candidates';
+import { getProbability } from './scoreWords';
 
 const MATRIX_SUFFIXES = ['Classes', 'Probabilities'] as const;
+/** PP-OCRv4 reads most spaces as blanks. */
+const PRETRAINED_SPACE_SHARE = 0.2;
 const STEP_FACTORS = ['base', 'innerMark', 'outerMark'] as const;
 
 /** Returns a copy of `output` that `confirmSteps` and `copySteps` can change. */
@@ -56,4 +59,23 @@ export function copySteps(
   };
   for (const key of ['hanFrames', 'hanClasses', 'hanProbabilities'] as const)
     target[key] = Float32Array.of(...target[key], ...shiftedSource[key]);
+}
+
+/** Returns `output` with PP-OCRv4's own prediction as the bases of each frame's first step. */
+export function convertPretrainedOutput(output: RecognizerOutput): RecognizerOutput {
+  const columnCount = getColumnCount(output, 'base');
+  const baseClasses = new Float32Array(output.baseClasses.length);
+  const baseProbabilities = new Float32Array(baseClasses.length);
+  for (let frame = 0; frame < output.frameCount; frame++) {
+    const row = listCandidates(output, 'pretrained', frame);
+    [...row, { text: ' ', probability: PRETRAINED_SPACE_SHARE * getProbability(row, '') }]
+      .sort((first, second) => second.probability - first.probability)
+      .slice(0, columnCount)
+      .forEach(({ text, probability }, column) => {
+        const index = columnCount * STEPS_PER_FRAME * frame + column;
+        baseClasses[index] = CLASS_TEXTS.base.indexOf(text);
+        baseProbabilities[index] = probability;
+      });
+  }
+  return { ...output, baseClasses, baseProbabilities };
 }

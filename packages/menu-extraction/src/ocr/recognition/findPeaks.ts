@@ -42,7 +42,9 @@ export function findGreedyPeaks(rows: readonly Candidate[][]): Peak[] {
 /** Returns the glyphs of PP-OCRv4's own prediction; each `row` is a frame. */
 function findPretrainedPeaks(output: RecognizerOutput): Peak[] {
   return findGreedyPeaks(
-    Array.from(output.pretrainedClasses, (_, frame) => listCandidates(output, 'pretrained', frame))
+    Array.from({ length: output.frameCount }, (_, frame) =>
+      listCandidates(output, 'pretrained', frame)
+    )
   );
 }
 

@@ -29,11 +29,12 @@ const MIN_HOMOGLYPH_WORD_LENGTH = 3;
 const MIN_EVIDENCE_PROBABILITY = 0.9;
 const MIN_EVIDENCE_GLYPH_COUNT = 6;
 const MIN_SCRIPT_WEIGHT = 0.01;
+export const ACCENTED_LETTER = /[À-ɏḀ-ỹ]/u;
 const VIETNAMESE_LETTER = /[ăđơưẠ-ỹ]/iu;
 /** The weights of Vietnamese and of other non-ASCII Latin letters on a page that has too few. */
 const RARE_LETTER_GROUPS = [
   { pattern: VIETNAMESE_LETTER, weight: 0.03 },
-  { pattern: /[À-ɏḀ-ỹ]/u, weight: 0.25 },
+  { pattern: ACCENTED_LETTER, weight: 0.25 },
 ];
 const MIN_RARE_LETTER_COUNT = 3;
 const MIN_ICON_LINE_LENGTH = 4;
@@ -59,7 +60,7 @@ export function listPageScripts(readings: readonly Reading[]): Map<Script, numbe
   return new Map([...counts].filter(([script, count]) => script === 'latin' || count >= minCount));
 }
 
-function hasLetters(readings: readonly Reading[], pattern: RegExp): boolean {
+export function hasLetters(readings: readonly Reading[], pattern: RegExp): boolean {
   const count = calculateSum(listCertainGlyphs(readings), ({ text }) => pattern.test(text));
   return count >= MIN_RARE_LETTER_COUNT;
 }

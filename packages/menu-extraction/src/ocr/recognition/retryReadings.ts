@@ -10,6 +10,7 @@ import {
   type RegionReader,
   scoreReading,
 } from './readRegion';
+import { ACCENTED_LETTER, hasLetters } from './resolveScripts';
 
 /** A line with a less probable glyph is read again. */
 const MIN_SETTLED_PROBABILITY = 0.8;
@@ -27,21 +28,23 @@ function hasCondensedHan({ glyphs }: Reading): boolean {
 }
 
 /** The character model settles the letters of alphabetic words, but not their accents and case. */
-function isDoubtful({ glyphs }: Reading): boolean {
+function isDoubtful({ glyphs }: Reading, hasAccents: boolean): boolean {
   const doubtfulGlyphs = glyphs.filter(
     (glyph) => isAlphanumeric(glyph) && glyph.probability < MIN_SETTLED_PROBABILITY
   );
   const mayHaveAccent = ({ candidates }: Glyph) =>
-    candidates.slice(0, 2).some(({ text }) => /[À-ɏḀ-ỹ]/.test(text));
+    candidates.slice(0, 2).some(({ text }) => ACCENTED_LETTER.test(text));
   return (
     doubtfulGlyphs.length > 0 &&
-    (!/[\p{Lu}\p{Ll}]{3}/u.test(joinTexts(glyphs)) || doubtfulGlyphs.every(mayHaveAccent))
+    (!/[\p{Lu}\p{Ll}]{3}/u.test(joinTexts(glyphs)) ||
+      (hasAccents && doubtfulGlyphs.every(mayHaveAccent)))
   );
 }
 
 /** Selects the shortest doubtful `readings`, as names and prices are short. */
 function selectRetries(readings: readonly Reading[]): Reading[] {
   const textLength = calculateSum(readings, ({ region }) => getAspectRatio(region));
+  const hasAccents = hasLetters(readings, ACCENTED_LETTER);
   let remainingBudget = Math.max(
     RETRY_BUDGET.min,
     RETRY_BUDGET.max - RETRY_BUDGET.decrease * textLength
@@ -49,7 +52,8 @@ function selectRetries(readings: readonly Reading[]): Reading[] {
   return readings
     .toSorted((left, right) => left.crop.width - right.crop.width)
     .filter((reading) => {
-      if (remainingBudget <= 0 || !(isDoubtful(reading) || hasCondensedHan(reading))) return false;
+      if (remainingBudget <= 0 || !(isDoubtful(reading, hasAccents) || hasCondensedHan(reading)))
+        return false;
       remainingBudget -= getAspectRatio(reading.region);
       return true;
     });

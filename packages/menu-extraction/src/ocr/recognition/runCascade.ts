@@ -1,14 +1,21 @@
-import { calculateSum } from '../../collections';
+import { calculateMean, calculateSum } from '../../collections';
 import type { GrayCrop, Recognizer, RecognizerOutput } from '../inference/recognizerPool';
 import type { Span } from '../style/inkMask';
 import { countSteps, STEPS_PER_FRAME } from './candidates';
 import { sliceCrop } from './cropRegion';
 import { FRAME_WIDTH_PX, joinTexts } from './decodeGlyphs';
-import { confirmSteps, copyOutput, copySteps, writeSpelling } from './editOutput';
+import {
+  confirmSteps,
+  convertPretrainedOutput,
+  copyOutput,
+  copySteps,
+  writeSpelling,
+} from './editOutput';
 import { isDelimited, judgeWords, OTHER_SCRIPT, reconcileWord } from './judgeWords';
 import { type ScoredWord, scoreWord, scoreWords } from './scoreWords';
 
 const MAX_SINGLE_LETTER_SHARE = 0.3;
+const MAX_FAILED_PROBABILITY = 0.4;
 const MIN_UPRIGHT_PROBABILITY = 0.9;
 /** Up to this share, the glyphs of another script are icons or blots in a Latin line. */
 const MAX_OTHER_SCRIPT_SHARE = 0.1;
@@ -21,6 +28,8 @@ export interface CascadeResult {
   output: RecognizerOutput;
   /** The unchanged readings of the models, from which `output` is combined. */
   sources: RecognizerOutput[];
+  /** PP-OCRv4's own reading of a line that the Latin model failed at. It learned handwriting. */
+  pretrainedOutput?: RecognizerOutput;
   /** True if some of `output` comes from the Latin model, which knows no other script. */
   assumesLatin: boolean;
 }
@@ -92,7 +101,10 @@ export async function runCascade(
   const readWholeLine = () => runRecognizer({ model: 'multilingual', crop });
   const draft = await runRecognizer({ model: 'latin', crop });
   const words = scoreWords(draft);
-  if (!isUsableDraft(draft, words)) return createSingleResult(await readWholeLine());
+  if (!isUsableDraft(draft, words)) {
+    const output = await readWholeLine();
+    return { ...createSingleResult(output), pretrainedOutput: convertPretrainedOutput(output) };
+  }
   const verdicts = judgeWords(words, draft);
   const spans = listSpans(words.filter((_, index) => !verdicts[index]!.isAccepted));
   const cost = calculateSum(spans, ({ start, end }) => end - start + RUN_OVERHEAD_STEP_COUNT);
@@ -108,5 +120,13 @@ export async function runCascade(
     else if (spelling) writeSpelling(output, word, spelling);
     else confirmSteps(output, word);
   }
-  return { output, sources: spans.length > 0 ? [draft, revision] : [draft], assumesLatin: true };
+  const hasFailed =
+    !partlyRevised &&
+    calculateMean(words, ({ probability }) => probability) < MAX_FAILED_PROBABILITY;
+  return {
+    output,
+    sources: spans.length > 0 ? [draft, revision] : [draft],
+    pretrainedOutput: hasFailed ? convertPretrainedOutput(revision) : undefined,
+    assumesLatin: true,
+  };
 }

@@ -43,6 +43,7 @@ export function calculateTextProbability(
   const endingInGlyph = [...endingInBlank];
   endingInBlank[0] = 1;
   for (const row of rows) {
+    if (row.length === 0) continue;
     const blank = getProbability(row, '');
     const space = getProbability(row, ' ');
     for (let count = text.length; count > 0; count--) {

@@ -7,6 +7,7 @@ import { MIXED_CASE_PATTERN } from './wordPrior';
 /** The factor by which each neighbor of the same category raises a candidate's probability. */
 const AGREEMENT_FACTOR = 4;
 const MAX_DOUBTFUL_PROBABILITY = 0.95;
+const MAX_DOUBTFUL_INITIAL_PROBABILITY = 0.8;
 const CATEGORY_PATTERNS = [
   /[\d\p{Sc}円元원]/u,
   /\p{Lu}/u,
@@ -66,7 +67,7 @@ export function unifyLetterCase(word: Glyph[]): Glyph[] {
 /** Gives a doubtful initial such as W lower case if all other later words of its line have it. */
 export function unifyInitials(words: Glyph[][]): Glyph[][] {
   const isDoubtful = ({ text, probability }: Glyph) =>
-    probability <= MAX_DOUBTFUL_PROBABILITY && SAME_SHAPE_LETTER.test(text);
+    probability <= MAX_DOUBTFUL_INITIAL_PROBABILITY && SAME_SHAPE_LETTER.test(text);
   const isLaterWord = (word: Glyph[]) =>
     word !== words[0] && /^\p{L}\p{Ll}{3}/u.test(joinTexts(word));
   const initials = joinTexts(

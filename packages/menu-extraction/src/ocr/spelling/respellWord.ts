@@ -1,6 +1,7 @@
 import { findAllergensInText, isKnownWord } from '@dishvane/food-analysis';
 
 import { calculateMean } from '../../collections';
+import { getMainScript } from '../../text/characters';
 import { isKnownText } from '../../text/knownText';
 import type { RecognizerOutput } from '../inference/recognizerPool';
 import { decodeGlyph, getStep, type Glyph, hasBase, joinTexts } from '../recognition/decodeGlyphs';
@@ -90,7 +91,7 @@ export function respellPrice(
 export function respellWord(
   word: Glyph[],
   span: Span,
-  { sources, assumesLatin }: Pick<Reading, 'sources' | 'assumesLatin'>,
+  { sources, pretrainedOutput }: Reading,
   precedingText: string,
   getWeight?: CharacterWeigher
 ): Glyph[] {
@@ -98,7 +99,9 @@ export function respellWord(
   const isSettled = isCertain(word) && isKnownText(text) && !MIXED_CASE_PATTERN.test(text);
   if (!isWordLike(text) || UNSPACED_SCRIPTS.test(text) || isSettled) return word;
   const prior = createWordPrior(precedingText, getWeight);
-  const revision = findRevision(word, span, sources, prior, getWeight);
+  const outputs =
+    pretrainedOutput && getMainScript(text) === 'latin' ? [...sources, pretrainedOutput] : sources;
+  const revision = findRevision(word, span, outputs, prior, getWeight);
   const revisedText = joinTexts(revision);
   if (revision === word || UNSPACED_SCRIPTS.test(revisedText)) return word;
   const knownText = (text.match(/\p{L}{3,}/gu) ?? []).filter(isKnownWord).join(' ');
@@ -106,7 +109,7 @@ export function respellWord(
     (allergen) => !findAllergensInText(revisedText).includes(allergen)
   );
   // Where the multilingual model is unsure of a glyph's position, a search can omit or repeat it.
-  const needsGain = !assumesLatin && revision.length !== word.length;
+  const needsGain = outputs.length === 1 && revision.length !== word.length;
   const knownGain = Number(isKnownText(revisedText)) - Number(isKnownText(text));
   return losesAllergen || knownGain < Number(needsGain) ? word : revision;
 }

@@ -47,7 +47,8 @@ function pruneBeam(hypotheses: Hypothesis[]): Hypothesis[] {
     .filter((hypothesis) => getScore(hypothesis) > getScore(hypotheses[0]!) - MAX_SCORE_DEFICIT);
 }
 
-function extendBeam(beam: readonly Hypothesis[], row: Candidate[], step: number): Hypothesis[] {
+function extendBeam(beam: Hypothesis[], row: Candidate[], step: number): Hypothesis[] {
+  if (row.length === 0) return beam;
   const hypotheses = new Map(
     beam.map((parent) => [parent.text, { ...parent, probability: 0, blankProbability: 0 }])
   );
