@@ -93,6 +93,15 @@ describe('a dish', () => {
     ]);
   });
 
+  it.each(['<h3 class="s">With prawns</h3>', '<div class="subsection-title">Large prawns</div>'])(
+    'keeps the food of its subsection: %s',
+    (heading) => {
+      const cards = renderRows(ROWS, renderCard).replaceAll('h3>', 'h4>');
+      const { items } = readMenu(`<h2 class="section-title">Mains</h2>${heading}${cards}`);
+      expect(items[0].section).toContain('prawns');
+    }
+  );
+
   it('keeps its name after a badge', () => {
     const renderRow = (name, price, description) =>
       `<li><div>${name.includes('Rice') ? '<span class="b">Signature</span>' : ''}<span class="x">${name}</span></div><div class="y">${description.replace(',', '')}</div><div>${price}</div>`;

@@ -1,5 +1,5 @@
 import { calculateMean, calculateMedian } from '../../collections';
-import { hasCue } from '../../text/cues';
+import { hasCue, startsWithCue } from '../../text/cues';
 import { isLegendText } from '../../text/legend';
 import { groupBy } from '../groupBy';
 import { type Field, getCohesion, startsLine } from './fields';
@@ -92,13 +92,11 @@ function isVariantRow(fields: readonly Field[], phrase: Phrase): boolean {
 /** Returns whether `phrase`, which follows `heading`, is a note on that section and no subsection. */
 function isSubtitle({ field, next }: Phrase, heading: Field): boolean {
   const { context, wording } = field;
+  const isInHeader = context.hint === 'section' && heading.context.parent === context;
   const isProse =
-    wording.nameScore < 0.2 || (next?.field.context === context && !startsLine(next.field));
-  return (
-    compareProminence(heading, field) > 0 &&
-    ((context.hint === 'section' && heading.context.hint === 'section' && context.rank === 0) ||
-      (isProse && wording.hasFood))
-  );
+    (wording.nameScore < 0.2 && startsWithCue(wording.foldedText, 'serving')) ||
+    (next?.field.context === context && !startsLine(next.field));
+  return compareProminence(heading, field) > 0 && (isInHeader || (isProse && wording.hasFood));
 }
 
 function findHeadings(
