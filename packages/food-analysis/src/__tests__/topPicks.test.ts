@@ -39,6 +39,7 @@ describe('a dish that is only partly understood', () => {
     ['en', 'Basil | onion, peppers and green beans in brown sauce | Mains'],
     ['en', 'Chicken duck'],
     ['en', 'Lemon chicken'],
+    ['en', 'Special | zxqorb tuna | Salads'],
     ['en', 'Carnitas dinner'],
     ['en', 'Blackened mahi | lettuce, tomato, remoulade'],
     ['en', 'Salmon & avocado'],
@@ -260,6 +261,21 @@ describe('portions', () => {
 
   it('counts the cream of a pasta as its sauce', () => {
     expect(scoreLine('it', 'Tagliatelle panna e funghi').fatG).toBeGreaterThan(45);
+  });
+
+  it('does not take the calories of an addition for those of the dish', () => {
+    const { analysis } = scoreLine('en', 'Caesar salad | Add grilled chicken 130 Cal');
+    expect(analysis.nutrition.isKcalPrinted).toBe(false);
+  });
+
+  it('reads calories whose unit starts the description', () => {
+    expect(scoreLine('en', 'Beef bowl 360 | Cal Add cheese 90 Cal').kcalMax).toBe(360);
+  });
+
+  it('gives a stew with its own recipe no potatoes from its heading', () => {
+    expect(scoreLine('en', 'Ghormeh sabzi | | Stews').analysis.mainIngredientIds).toEqual(
+      scoreLine('en', 'Ghormeh sabzi').analysis.mainIngredientIds
+    );
   });
 
   it('scales a sandwich by its length', () => {

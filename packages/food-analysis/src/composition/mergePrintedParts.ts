@@ -36,7 +36,8 @@ function getReplacedRole(printed: Part, isAttribute: boolean): Role | undefined 
   const isPlantFilling = mention.word.isSubstitute && isKindOf(food, 'chorizo');
   if (hasRole(food, 'protein'))
     return isMainProtein(food) || isPlantFilling ? 'protein' : undefined;
-  const isSide = hasRole(food, 'starch', 'vegetable') && !isAttribute && !isKindOf(food, 'grain');
+  const isSide =
+    hasRole(food, 'starch', 'vegetable') && !isAttribute && !isKindOf(food, 'grain', 'sushi_rice');
   return isSide ? undefined : food.role;
 }
 

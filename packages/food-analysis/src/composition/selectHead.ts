@@ -20,6 +20,7 @@ function isFillingOf({ food: filling, word }: Mention, container: Food): boolean
   if (isDrink(container) || isKindOf(container, 'ice_cream')) return filling.course === 'dessert';
   return (
     (hasBase(container) || isKindOf(container, 'salad')) &&
+    container.id !== 'stew' &&
     !hasBase(filling) &&
     ['main', 'starter'].includes(filling.course ?? '') &&
     !isKindOf(filling, 'soup') &&

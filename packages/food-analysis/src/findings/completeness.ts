@@ -74,7 +74,11 @@ function hasUnexplainedName(dish: ComposedDish, head: Mention): boolean {
 
 function isGarbled(dish: ComposedDish, head: Mention): boolean {
   const isOnlyDescribed = head.phrase.field === 'description' && head.food.kind !== 'dish';
-  const maxUnknownCount = isOnlyDescribed ? 0 : Math.max(1, countDescribedFoods(dish));
+  const hasOneFilling =
+    head.phrase.field === 'section' &&
+    countFoods(listWords(dish.parsed, 'name', 'description')) <= 1;
+  const maxUnknownCount =
+    isOnlyDescribed || hasOneFilling ? 0 : Math.max(1, countDescribedFoods(dish));
   return (
     REPEATED_HAN_PATTERN.test(dish.item.name) ||
     dish.parsed.phrases.some(

@@ -113,8 +113,9 @@ export function parseQuantity(
   const text = `${title} ; ${normalizeText(description ?? '')}`;
   if (!/\d/.test(text)) return { isVolume: false };
 
-  const kcalText = PER_WEIGHT_PATTERN.test(text) ? '' : text;
   const servedText = `${title} ; ${normalizeText(removeOffers(description ?? '', phrases))}`;
+  // The name can end in the number, and the description start with its unit.
+  const kcalText = PER_WEIGHT_PATTERN.test(text) ? '' : servedText.replace(' ; ', ' ');
   const weightG = findAmount(servedText, WEIGHT_UNITS, WEIGHT_LIMITS_G);
   const volumeMl = findAmount(title, VOLUME_UNITS, WEIGHT_LIMITS_G);
   const countUnits = COUNT_PATTERNS.map((pattern) => ({ pattern }));
