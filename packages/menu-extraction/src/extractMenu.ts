@@ -2,10 +2,12 @@ import { type ExtractedMenu, NO_MENU_MESSAGE, ScanError } from '@dishvane/core';
 
 import { detectFileKind } from './fileKind';
 import { readHtmlPage } from './html/readHtmlPage';
-import { parseTextPages } from './layout/parseTextPages';
+import { combinePages, type ParsedPage, parsePage, parseTextPages } from './layout/parseTextPages';
 import { createLinkError } from './linkLimits';
 import { loadOcrModels, recognizePage } from './ocr';
-import type { TextPage } from './textPage';
+
+/** The recognizer's threads read one page while the main thread works on another. */
+const CONCURRENT_PAGE_COUNT = 2;
 
 /** Photos of one menu, or one file that is a photo, a PDF or a web page. */
 type MenuSource = { kind: 'images'; images: Buffer[] } | { kind: 'file'; file: Buffer };
@@ -17,9 +19,13 @@ export async function loadMenuExtraction(): Promise<void> {
 
 /** Returns null when `images` show no menu. */
 export async function readImageMenu(images: readonly Buffer[]): Promise<ExtractedMenu | null> {
-  const pages: TextPage[] = [];
-  for (const image of images) pages.push(await recognizePage(image));
-  return parseTextPages(pages);
+  const pages: Promise<ParsedPage>[] = [];
+  const readPage = async (image: Buffer) => {
+    await pages.at(-CONCURRENT_PAGE_COUNT);
+    return parsePage(await recognizePage(image));
+  };
+  for (const image of images) pages.push(readPage(image));
+  return combinePages(await Promise.all(pages));
 }
 
 /** Returns null when the PDF shows no menu. */

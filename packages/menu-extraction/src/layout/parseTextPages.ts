@@ -12,7 +12,7 @@ import { isHardToRead } from './legibility';
 import { createPageDraft } from './pageDraft';
 import { createSegments, getRowPrice } from './segments';
 
-function parsePage(page: TextPage, model: LayoutModel) {
+export function parsePage(page: TextPage, model: LayoutModel = layoutWeights) {
   const layout = analyzePage(createSegments(page), model);
   const draft = createPageDraft(layout);
   const rows = layout.segments.map((segment) => ({
@@ -26,12 +26,10 @@ function parsePage(page: TextPage, model: LayoutModel) {
   };
 }
 
-/** Returns the menu that `pages` show, or null when they show none. */
-export function parseTextPages(
-  pages: readonly TextPage[],
-  model: LayoutModel = layoutWeights
-): ExtractedMenu | null {
-  const drafts = pages.map((page) => parsePage(page, model));
+export type ParsedPage = ReturnType<typeof parsePage>;
+
+/** Returns the menu that `drafts` make up, or null when they are none. */
+export function combinePages(drafts: readonly ParsedPage[]): ExtractedMenu | null {
   const items = mergePageItems(drafts.map((draft) => draft.items));
   if (!isMenu(items)) return null;
   const menu = finalizeMenu({
@@ -41,4 +39,9 @@ export function parseTextPages(
     hardToReadPages: drafts.flatMap((draft, index) => (draft.isHardToRead ? [index + 1] : [])),
   });
   return { ...menu, items: mergeSizes(menu.items) };
+}
+
+/** Returns the menu that `pages` show, or null when they show none. */
+export function parseTextPages(pages: readonly TextPage[], model?: LayoutModel): ExtractedMenu | null {
+  return combinePages(pages.map((page) => parsePage(page, model)));
 }
