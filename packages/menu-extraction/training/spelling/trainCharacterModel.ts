@@ -5,6 +5,7 @@ import { clampValue } from '@dishvane/core';
 import { program } from 'commander';
 
 import {
+  convertToAccentedText,
   convertToModelText,
   COST_SCALE,
   extendHash,
@@ -67,7 +68,7 @@ function createTable(counts: ReadonlyMap<string, number>): Uint32Array {
 
 function trainCharacterModel(directory: string | undefined): void {
   const phrases = [...readVocabularyPhrases(), ...(directory ? readMenuPhrases(directory) : [])];
-  const counts = countNgrams(new Set(phrases.map((text) => convertToModelText(` ${text} `))));
+  const counts = countNgrams(new Set(phrases.flatMap((text) => [convertToModelText(` ${text} `), convertToAccentedText(` ${text} `)])));
   writeFileSync(MODEL_PATH, createTable(counts));
   process.stdout.write(`${counts.size} n-grams from ${phrases.length} phrases\n`);
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { decodeGlyphs, joinTexts } from '../recognition/decodeGlyphs';
-import { chooseGlyphs } from '../spelling/chooseGlyphs';
+import { chooseAccents, chooseGlyphs } from '../spelling/chooseGlyphs';
 import { createSpeller } from '../spelling/createSpeller';
 import { createOutput } from './createOutput';
 
@@ -36,6 +36,7 @@ describe('createSpeller', () => {
   it.each([
     ['corrects several letters', 'sa[1l]m[ao]n f[li]llet', 0.9, 'salmon fillet'],
     ['restores an omitted letter', 'hazel[_n]ut', 0.95, 'hazelnut'],
+    ['corrects a Cyrillic word', 'сы[г_]ром', 0.7, 'сыром'],
     ['uses the preceding word', 'olive [ao]il', 0.6, 'olive oil'],
     ['removes a doubtful space', 'CASHE[ _]WS', 0.7, 'CASHEWS'],
     ['unifies the letter case', 'hoUsemade SOup', 1, 'housemade Soup'],
@@ -53,6 +54,16 @@ describe('createSpeller', () => {
     ['7[._]5', '7.5'],
   ])('reads the price %s by the notation of its page', (pattern, expectedText) => {
     expect(spellLine([pattern, '$8.95', '$6.95', '$9.50'], 0.7)).toBe(expectedText);
+  });
+});
+
+describe('chooseAccents', () => {
+  it.each([
+    ['S[ũữ]a', 'Sữa'],
+    ['ol[íi]ves', 'olives'],
+    ['Gem[uü]se', 'Gemüse'],
+  ])('reads %s as %s', (pattern, expectedText) => {
+    expect(joinTexts(chooseAccents([parseGlyphs(pattern, 0.6)])[0])).toBe(expectedText);
   });
 });
 

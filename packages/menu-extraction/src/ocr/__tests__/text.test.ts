@@ -122,6 +122,22 @@ describe('lines', () => {
     expect(groupRows(page)).toEqual(expectedRows);
   });
 
+  it('reports a line that is printed upside down as unread', async () => {
+    const expectedLines = [
+      'Tomato and basil soup',
+      'Bread with herb butter',
+      'Salmon and asparagus',
+    ];
+    const panel = await sharp(await renderRuns([createRun('Walnut cake with cream', 0)]))
+      .rotate(180)
+      .toBuffer();
+    const photo = sharp(await renderRuns(expectedLines.map((text, row) => createRun(text, row))));
+    const { lines } = await recognizePage(
+      await photo.composite([{ input: panel, blend: 'darken' }]).toBuffer()
+    );
+    expect([...new Set(lines.map(({ text }) => text))]).toEqual([...expectedLines, '']);
+  });
+
   it('writes raised cents as superscripts', async () => {
     const page = await recognizeRuns([
       createRun('Club sandwich', 1),

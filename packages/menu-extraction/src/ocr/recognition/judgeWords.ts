@@ -9,13 +9,13 @@ import { countSteps, listBaseRows, listCandidates } from './candidates';
 import { confirmSteps, copySteps } from './editOutput';
 import { calculateTextProbability, type ScoredWord, scoreWord } from './scoreWords';
 
-/** From these probabilities, the multilingual model rarely improves a word of the Latin model. */
-const MIN_ACCEPTED_PROBABILITIES = { word: 0.9, other: 0.8 };
+/** From this probability, the multilingual model rarely improves a word of the Latin model. */
+const MIN_ACCEPTED_PROBABILITY = 0.8;
 const MIN_UNMARKED_PROBABILITY = 0.98;
 const MIN_CASE_AGREEMENT = 0.65;
 const MIN_SETTLED_PROBABILITY = 0.03;
 /** The lead of the best spelling's score over any other's. */
-const MIN_SETTLED_MARGIN = 2;
+const MIN_SETTLED_MARGIN = 1.2;
 const MIN_FORM_PROBABILITY = 0.9;
 /** A word on which both models agree with this product of probabilities needs no third reading. */
 const MIN_AGREEMENT_SCORE = 0.3;
@@ -54,7 +54,10 @@ function findSettledSpelling(
   const getKey = (text: string) => text.toLowerCase().replace(/[ .,]/g, '');
   const isBest = (text: string) => getKey(text) === getKey(best.text);
   const isSettled =
-    others.every(({ text, score }) => score < best.score - MIN_SETTLED_MARGIN || isBest(text)) &&
+    others.every(
+      ({ text, score }) =>
+        score < best.score - MIN_SETTLED_MARGIN || isBest(text) || !isKnownText(text)
+    ) &&
     isWordLike(best.text) &&
     isKnownText(best.text) &&
     (isBest(word.text) || !isKnownText(word.text));
@@ -68,8 +71,7 @@ function findSettledSpelling(
 export function judgeWords(words: readonly ScoredWord[], draft: RecognizerOutput) {
   return words.map((word, index): { isAccepted: boolean; spelling?: Spelling } => {
     if (OTHER_SCRIPT.test(word.text) || !isFormSettled(words, index)) return { isAccepted: false };
-    if (word.probability >= MIN_ACCEPTED_PROBABILITIES[isWordLike(word.text) ? 'word' : 'other'])
-      return { isAccepted: true };
+    if (word.probability >= MIN_ACCEPTED_PROBABILITY) return { isAccepted: true };
     const spelling = findSettledSpelling(word, draft, words[index - 1]);
     return { isAccepted: spelling !== undefined, spelling };
   });

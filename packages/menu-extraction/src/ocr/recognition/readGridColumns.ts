@@ -25,6 +25,8 @@ const MIN_COLUMN_COUNT = 5;
 /** Distances between the prices of a row, and between the rows of a grid, in their heights. */
 const MAX_PITCH = 3;
 const MAX_ROW_GAP = 1.5;
+/** A row of prices is itself evidence of columns. */
+const COLUMN_COST_ALLOWANCE = 0.5;
 const MIN_HORIZONTAL_SHARE = 0.3;
 
 interface Placement {
@@ -45,7 +47,7 @@ function findPriceRows(readings: readonly Reading[], pageAngle: number): Placeme
     .filter(({ region }) => isParallel(region, pageAngle))
     .flatMap((reading) =>
       splitWords(reading.glyphs)
-        .filter((word) => isPrice(joinTexts(word)))
+        .filter((word) => word.length > 1 && isPrice(joinTexts(word)))
         .map((word) => {
           const getOffset = (index: number) => getColumnOffset(reading, word.at(index)!.x);
           const region = sliceRegion(reading.region, getOffset(0), getOffset(-1));
@@ -120,7 +122,7 @@ async function readGrid(
       })
     );
   const columns = await readCells((price) => ({ top, bottom: Math.min(bottom, price.top) }), 1);
-  if (getCostPerGlyph(columns) >= getCostPerGlyph(rows)) return readings;
+  if (getCostPerGlyph(columns) >= getCostPerGlyph(rows) + COLUMN_COST_ALLOWANCE) return readings;
   const replaced = new Set([...lines, ...prices].map(({ reading }) => reading));
   return [
     ...readings.filter((reading) => !replaced.has(reading)),

@@ -25,6 +25,7 @@ const MIN_SAMPLE_ASPECT_RATIO = 2;
 /** An upright region that is narrower than this holds vertical text or one narrow glyph. */
 const MAX_VERTICAL_ASPECT_RATIO = 0.7;
 const MIN_GLYPH_ASPECT_RATIO = 0.4;
+const MIN_UPSIDE_DOWN_PROBABILITY = 0.95;
 
 interface PageReading {
   /** The direction of the page's x axis in the image, in radians. */
@@ -75,6 +76,23 @@ function replaceLatinReadings(readings: Reading[], readRegion: RegionReader): Pr
   );
 }
 
+/** The recognizer reads a panel that is printed upside down as confident nonsense. */
+function discardUpsideDownText(reading: Reading): Reading {
+  const { output, region, glyphs } = reading;
+  const isUpsideDown =
+    output.orientations[2]! > MIN_UPSIDE_DOWN_PROBABILITY &&
+    getAspectRatio(region) > MAX_PRICE_ASPECT_RATIO;
+  if (!isUpsideDown) return reading;
+  return {
+    ...reading,
+    glyphs: glyphs.map((glyph) => ({
+      ...glyph,
+      probability: output.orientations[0]! + Number.EPSILON,
+      candidates: [],
+    })),
+  };
+}
+
 /** Returns up to `ORIENTATION_SAMPLE_COUNT` elongated regions from all over the page. */
 function selectSamples(regions: readonly TextRegion[]): TextRegion[] {
   const candidates = regions.filter((region) => getAspectRatio(region) >= MIN_SAMPLE_ASPECT_RATIO);
@@ -119,7 +137,7 @@ export async function readPage(
           await detectTurnedRegions(Math.round((pageAngle - skewAngle) / QUARTER_TURN)),
           pageAngle
         );
-  let lines = readings;
+  let lines = readings.map(discardUpsideDownText);
   for (const correctLines of [splitStacks, readGridColumns, addMissedPrices])
     lines = await correctLines(lines, pageAngle, readRegion);
   return { pageAngle, readings: await replaceLatinReadings(lines, readRegion) };

@@ -10,7 +10,7 @@ import {
   type RegionReader,
   scoreReading,
 } from './readRegion';
-import { ACCENTED_LETTER, hasLetters } from './resolveScripts';
+import { ACCENTED_LETTER, hasLetters, listPageScripts } from './resolveScripts';
 
 /** A line with a less probable glyph is read again. */
 const MIN_SETTLED_PROBABILITY = 0.8;
@@ -28,7 +28,7 @@ function hasCondensedHan({ glyphs }: Reading): boolean {
 }
 
 /** The character model settles the letters of alphabetic words, but not their accents and case. */
-function isDoubtful({ glyphs }: Reading, hasAccents: boolean): boolean {
+function isDoubtful({ glyphs }: Reading, hasOtherScript: boolean, hasAccents: boolean): boolean {
   const doubtfulGlyphs = glyphs.filter(
     (glyph) => isAlphanumeric(glyph) && glyph.probability < MIN_SETTLED_PROBABILITY
   );
@@ -36,7 +36,7 @@ function isDoubtful({ glyphs }: Reading, hasAccents: boolean): boolean {
     candidates.slice(0, 2).some(({ text }) => ACCENTED_LETTER.test(text));
   return (
     doubtfulGlyphs.length > 0 &&
-    (!/[\p{Lu}\p{Ll}]{3}/u.test(joinTexts(glyphs)) ||
+    ((hasOtherScript && !/[\p{Lu}\p{Ll}]{3}/u.test(joinTexts(glyphs))) ||
       (hasAccents && doubtfulGlyphs.every(mayHaveAccent)))
   );
 }
@@ -45,6 +45,7 @@ function isDoubtful({ glyphs }: Reading, hasAccents: boolean): boolean {
 function selectRetries(readings: readonly Reading[]): Reading[] {
   const textLength = calculateSum(readings, ({ region }) => getAspectRatio(region));
   const hasAccents = hasLetters(readings, ACCENTED_LETTER);
+  const hasOtherScript = listPageScripts(readings).size > 1;
   let remainingBudget = Math.max(
     RETRY_BUDGET.min,
     RETRY_BUDGET.max - RETRY_BUDGET.decrease * textLength
@@ -52,7 +53,7 @@ function selectRetries(readings: readonly Reading[]): Reading[] {
   return readings
     .toSorted((left, right) => left.crop.width - right.crop.width)
     .filter((reading) => {
-      if (remainingBudget <= 0 || !(isDoubtful(reading, hasAccents) || hasCondensedHan(reading)))
+      if (remainingBudget <= 0 || !(isDoubtful(reading, hasOtherScript, hasAccents) || hasCondensedHan(reading)))
         return false;
       remainingBudget -= getAspectRatio(reading.region);
       return true;

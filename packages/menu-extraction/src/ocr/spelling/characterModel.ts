@@ -38,7 +38,14 @@ export function findSlot(table: Uint32Array, hash: number): number {
 
 /** Returns `text` in the model's alphabet: folded letters, and a space for each run of other text. */
 export function convertToModelText(text: string): string {
-  return text.replace(/[^\p{L}\p{M}]+/gu, ' ').replace(/[^ ]+/g, foldText);
+  return convertToAccentedText(text).replace(/[^ ]+/g, foldText);
+}
+
+/** Like `convertToModelText`, but keeps accents. The model knows each phrase in both forms. */
+export function convertToAccentedText(text: string): string {
+  return text.replace(/[^\p{L}\p{M}]+/gu, ' ').replaceAll('İ', 'i')
+    .replace(/([\u0e48-\u0e4b]?)\u0e33/g, '\u0e4d$1\u0e32') // Thai SARA AM is read in two parts.
+    .toLowerCase().normalize();
 }
 
 function getCharacterCost(table: Uint32Array, text: string, index: number): number {

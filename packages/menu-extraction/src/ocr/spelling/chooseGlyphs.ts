@@ -1,10 +1,12 @@
+import { foldText } from '@dishvane/core';
 import { findAllergensInText, getFoodTextFeatures } from '@dishvane/food-analysis';
 
+import { memoizeByKey } from '../../collections';
 import { countMatches } from '../../text/characters';
 import type { Candidate } from '../recognition/candidates';
 import type { Glyph } from '../recognition/decodeGlyphs';
 import { findMaximum } from '../statistics';
-import { convertToModelText, createState, extendState, type ModelState } from './characterModel';
+import { convertToAccentedText, createState, extendState, type ModelState } from './characterModel';
 
 export const UNSPACED_SCRIPTS =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
@@ -23,6 +25,10 @@ const HOMOGLYPH_GROUPS =
 const HOMOGLYPH_SHARE = 0.02;
 /** The model knows no prices. */
 const PRICE_PATTERN = /[\d〇一二三四五六七八九十百千]+[\d〇円元]|\d/g;
+const MIN_ACCENT_PROBABILITY = 0.005;
+/** Offsets the unaccented copy that the model has of each phrase. */
+const ACCENT_WEIGHT = 3;
+const SPACE = { text: ' ', probability: 1 };
 
 interface Hypothesis {
   texts: string[];
@@ -43,7 +49,7 @@ function listOptions(glyph: Glyph): Candidate[] {
 }
 
 function appendOption({ texts, state, score }: Hypothesis, option: Candidate): Hypothesis {
-  const modelText = convertToModelText(option.text);
+  const modelText = convertToAccentedText(option.text);
   const next = extendState(state, modelText);
   const lengthCorrection =
     modelText === ' ' ? TYPICAL_COSTS.glyph : TYPICAL_COSTS.mark * (1 - modelText.length);
@@ -59,6 +65,27 @@ function countKnownGlyphs(text: string): number {
   return getFoodTextFeatures(text).knownCoverage * countMatches(text, /\p{L}/gu);
 }
 
+/** Returns the plausible choices of one of the `options` of each glyph of a line, from the best. */
+function searchOptions(options: readonly Candidate[][]): Hypothesis[] {
+  let beam: Hypothesis[] = [{ texts: [], state: createState(''), score: 0 }];
+  for (const candidates of [...options, [SPACE]]) {
+    beam = beam
+      .flatMap((parent) => candidates.map((candidate) => appendOption(parent, candidate)))
+      .sort((first, second) => second.score - first.score)
+      .slice(0, BEAM_WIDTH);
+  }
+  return beam.filter(({ score }) => score >= beam[0]!.score - MAX_SCORE_DEFICIT);
+}
+
+function replaceTexts(words: Glyph[][], { texts }: Pick<Hypothesis, 'texts'>): Glyph[][] {
+  let index = 0;
+  return words.map((word) => word.map((glyph) => ({ ...glyph, text: texts[index++]! })));
+}
+
+const getUnaccentedLetter = memoizeByKey((text: string) =>
+  text === text.toLowerCase() ? foldText(text) : foldText(text).toUpperCase()
+);
+
 /**
  * Chooses among the candidates of each glyph by the character model, in a line of `words` in a
  * script without spaces. A Han character that names an allergen by itself is kept.
@@ -70,25 +97,31 @@ export function chooseGlyphs(words: Glyph[][]): Glyph[][] {
     .map(({ text }) => text.charAt(0) || ' ')
     .join('')
     .replace(PRICE_PATTERN, (price) => '0'.repeat(price.length));
-  let beam: Hypothesis[] = [{ texts: [], state: createState(''), score: 0 }];
-  glyphs.forEach((glyph, index) => {
-    const options = priceMask[index] === '0' ? [] : listOptions(glyph);
-    const isKept =
-      options.length < 2 ||
-      (/\p{sc=Han}/u.test(glyph.text) && findAllergensInText(glyph.text).length > 0);
-    beam = beam
-      .flatMap((parent) => (isKept ? [glyph] : options).map((next) => appendOption(parent, next)))
-      .sort((first, second) => second.score - first.score)
-      .slice(0, BEAM_WIDTH);
-  });
-  const lineEnd = { text: ' ', probability: 1 };
-  const { texts } =
-    findMaximum(
-      beam.filter(({ score }) => score > beam[0]!.score - MAX_SCORE_DEFICIT),
-      (last) =>
-        appendOption(last, lineEnd).score +
-        KNOWN_GLYPH_REWARD * countKnownGlyphs(last.texts.join(''))
-    ) ?? beam[0]!;
-  let index = 0;
-  return words.map((word) => word.map((glyph) => ({ ...glyph, text: texts[index++]! })));
+  const beam = searchOptions(
+    glyphs.map((glyph, index) => {
+      const options = priceMask[index] === '0' ? [] : listOptions(glyph);
+      const isKept = options.length < 2 || (/\p{sc=Han}/u.test(glyph.text) && findAllergensInText(glyph.text).length > 0);
+      return isKept ? [glyph] : options;
+    })
+  );
+  const best = findMaximum(
+    beam.length > 1 ? beam : [],
+    ({ texts, score }) => score + KNOWN_GLYPH_REWARD * countKnownGlyphs(texts.join(''))
+  );
+  return replaceTexts(words, best ?? beam[0]!);
+}
+
+/** Chooses among the accents that each letter in a line of `words` may have. */
+export function chooseAccents(words: Glyph[][]): Glyph[][] {
+  const options = words.map((word) =>
+    word.map((glyph) => {
+      const variants = glyph.candidates.filter(
+        ({ text, probability }) => probability >= MIN_ACCENT_PROBABILITY && getUnaccentedLetter(text) === getUnaccentedLetter(glyph.text)
+      );
+      return variants.length > 1 && !UNSPACED_SCRIPTS.test(glyph.text) ? variants.map(({ text, probability }) => ({ text, probability: probability * (text === getUnaccentedLetter(text) ? 1 : ACCENT_WEIGHT) })) : [glyph];
+    })
+  );
+  if (options.flat().every(({ length }) => length === 1)) return words;
+  const { texts } = searchOptions(options.flatMap((word) => [...word, [SPACE]]))[0]!;
+  return replaceTexts(words, { texts: texts.filter((text) => text !== SPACE.text) });
 }

@@ -3,9 +3,9 @@ import { getStep, type Glyph, joinTexts, splitWords } from '../recognition/decod
 import type { Reading } from '../recognition/readRegion';
 import { createScriptResolver } from '../recognition/resolveScripts';
 import type { Span } from '../style/inkMask';
-import { chooseGlyphs } from './chooseGlyphs';
+import { chooseAccents, chooseGlyphs } from './chooseGlyphs';
 import { createPricePrior, isNumberLike } from './pricePrior';
-import { resolveLookalikes, unifyInitials, unifyLetterCase } from './resolveLookalikes';
+import { lowerConnectors, resolveLookalikes, unifyLetterCase } from './resolveLookalikes';
 import { respellPrice, respellWord } from './respellWord';
 
 /** How many steps before and after a word may hold a glyph that greedy decoding omitted. */
@@ -60,6 +60,6 @@ export function createSpeller(readings: readonly Reading[]): (reading: Reading) 
       precedingText += `${joinTexts(glyphs)} `;
       return splitWords(glyphs).map(unifyLetterCase);
     });
-    return unifyInitials(respelledWords);
+    return lowerConnectors(chooseAccents(respelledWords));
   };
 }

@@ -4,7 +4,7 @@ import { QUANTITY_PATTERN } from '../../text/quantities';
 import { type Glyph, joinTexts } from '../recognition/decodeGlyphs';
 import type { Prior } from './searchSpellings';
 
-const PRICE_PATTERN = /^\p{Sc}?\d+(?:[.,]\d+)*[\p{Sc}円元원đkK]?$/u;
+const PRICE_PATTERN = /^\p{Sc}?\d+(?:[.,]\d+)*(?:[\p{Sc}円元원đkK]|[.,][=-])?$/u;
 /** Words, other scripts, item numbers, marks after a price, and lists of codes. */
 const OTHER_NUMBER_PATTERN = /\p{L}{3}|[^\P{L}\p{sc=Latin}円元원]|[#%():V]|^\d\d?,\d$|,.*,/u;
 const MIN_REFERENCE_PROBABILITY = 0.75;
@@ -12,7 +12,7 @@ const MIN_REFERENCE_COUNT = 3;
 /** The weights of a price in a notation that the page lacks, and of text that is no price. */
 const UNSEEN_WEIGHTS = { notation: 0.06, ending: 0.06, roundEnding: 0.3, other: 0.012 };
 
-const getNotation = (text: string): string => text.replace(/\d/g, '0').replace(/[円元원]/, '円');
+const getNotation = (text: string): string => text.replace(/[1-9]|(?<=[\d.,])0/g, '9').replace(/[円元원]/, '円');
 /** Base classes do not tell a currency from other Han characters and Hangul syllables. */
 const CURRENCY_BASE_PATTERN = new RegExp(`[${alphabet.hanBase}\\u110b]$`);
 /** Returns the last two digits of a number that has more. */

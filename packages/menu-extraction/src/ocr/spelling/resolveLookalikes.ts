@@ -1,4 +1,7 @@
+import { foldText } from '@dishvane/core';
+
 import { getUpperCaseShare } from '../../text/characters';
+import { hasOnlyCues } from '../../text/cues';
 import { isKnownText } from '../../text/knownText';
 import { type Glyph, joinTexts } from '../recognition/decodeGlyphs';
 import { findMaximum } from '../statistics';
@@ -7,7 +10,6 @@ import { MIXED_CASE_PATTERN } from './wordPrior';
 /** The factor by which each neighbor of the same category raises a candidate's probability. */
 const AGREEMENT_FACTOR = 4;
 const MAX_DOUBTFUL_PROBABILITY = 0.95;
-const MAX_DOUBTFUL_INITIAL_PROBABILITY = 0.8;
 const CATEGORY_PATTERNS = [
   /[\d\p{Sc}円元원]/u,
   /\p{Lu}/u,
@@ -64,17 +66,16 @@ export function unifyLetterCase(word: Glyph[]): Glyph[] {
   });
 }
 
-/** Gives a doubtful initial such as W lower case if all other later words of its line have it. */
-export function unifyInitials(words: Glyph[][]): Glyph[][] {
-  const isDoubtful = ({ text, probability }: Glyph) =>
-    probability <= MAX_DOUBTFUL_INITIAL_PROBABILITY && SAME_SHAPE_LETTER.test(text);
-  const isLaterWord = (word: Glyph[]) =>
-    word !== words[0] && /^\p{L}\p{Ll}{3}/u.test(joinTexts(word));
-  const initials = joinTexts(
-    words.filter((word) => isLaterWord(word) && !isDoubtful(word[0]!)).map((word) => word[0]!)
-  );
-  if (!/^\p{Ll}+$/u.test(initials)) return words;
-  return words.map((word) =>
-    isLaterWord(word) ? word.with(0, { ...word[0]!, text: word[0]!.text.toLowerCase() }) : word
-  );
+/** Lowers a doubtful capital of a connector such as "With" before a word in lower case. */
+export function lowerConnectors(words: Glyph[][]): Glyph[][] {
+  return words.map((word, index) => {
+    const initial = word[0]!;
+    const isLowerCase =
+      index > 0 &&
+      initial.probability <= MAX_DOUBTFUL_PROBABILITY &&
+      SAME_SHAPE_LETTER.test(initial.text) &&
+      /\p{Ll}/u.test(words[index + 1]?.[0]?.text ?? '') &&
+      hasOnlyCues(foldText(joinTexts(word)), 'connector');
+    return isLowerCase ? word.with(0, { ...initial, text: initial.text.toLowerCase() }) : word;
+  });
 }

@@ -5,7 +5,7 @@ import { getMainScript } from '../../text/characters';
 import { isKnownText } from '../../text/knownText';
 import type { RecognizerOutput } from '../inference/recognizerPool';
 import { decodeGlyph, getStep, type Glyph, hasBase, joinTexts } from '../recognition/decodeGlyphs';
-import type { Reading } from '../recognition/readRegion';
+import { calculateConfidence, type Reading } from '../recognition/readRegion';
 import { findMaximum } from '../statistics';
 import type { Span } from '../style/inkMask';
 import { UNSPACED_SCRIPTS } from './chooseGlyphs';
@@ -20,8 +20,18 @@ import {
 
 const MAX_GLYPH_SHIFT_STEP_COUNT = 2;
 const MIN_CERTAIN_PROBABILITY = 0.97;
+const MIN_PROPER_NAME_CONFIDENCE = 0.94;
 /** Greedy decoding also uses the line's pitch, so it stands unless the context prefers a change. */
 const MIN_PRIOR_GAIN = 0.5;
+/** The multilingual model can emit a glyph twice when it is unsure of its position. */
+const MIN_INSERTION_GAIN = 1.5;
+/** The vocabulary knows inflections that the character model lacks, above all Russian ones. */
+const KNOWN_WORD_REWARDS = { latin: 1.5, other: 4 };
+
+function getKnownWordReward(text: string): number {
+  if (!isWordLike(text) || !isKnownText(text)) return 0;
+  return KNOWN_WORD_REWARDS[getMainScript(text) === 'latin' ? 'latin' : 'other'];
+}
 
 function isCertain(word: readonly Glyph[]): boolean {
   return word.every(({ probability }) => probability >= MIN_CERTAIN_PROBABILITY);
@@ -65,10 +75,12 @@ function findRevision(
   getWeight: CharacterWeigher = () => 1
 ): Glyph[] {
   if (word.some(({ isRaised }) => isRaised)) return word;
-  const [spelling] = searchSpellings(outputs, span, prior);
+  const spelling = findMaximum(searchSpellings(outputs, span, prior), ({ text, score }) => score + getKnownWordReward(text));
   if (!spelling?.text || spelling.text === joinTexts(word)) return word;
   const glyphs = decodeSpelling(spelling, word, getWeight);
-  return scoreGlyphs(glyphs, prior) > scoreGlyphs(word, prior) + MIN_PRIOR_GAIN ? glyphs : word;
+  const minGain = outputs.length === 1 && glyphs.length > word.length ? MIN_INSERTION_GAIN : MIN_PRIOR_GAIN;
+  const getScore = (option: Glyph[]) => scoreGlyphs(option, prior) + getKnownWordReward(joinTexts(option));
+  return getScore(glyphs) > getScore(word) + minGain ? glyphs : word;
 }
 
 /** Returns the best price that `outputs` allow in place of the doubtful `word`, or else `word`. */
@@ -86,7 +98,7 @@ export function respellPrice(
 
 /**
  * Returns the best spelling of the alphabetic `word` that `sources` allow after `precedingText`.
- * A known word neither becomes an unknown one nor loses an allergen.
+ * A known or confident word does not become an unknown one, and none loses an allergen.
  */
 export function respellWord(
   word: Glyph[],
@@ -108,8 +120,6 @@ export function respellWord(
   const losesAllergen = findAllergensInText(knownText).some(
     (allergen) => !findAllergensInText(revisedText).includes(allergen)
   );
-  // Where the multilingual model is unsure of a glyph's position, a search can omit or repeat it.
-  const needsGain = outputs.length === 1 && revision.length !== word.length;
-  const knownGain = Number(isKnownText(revisedText)) - Number(isKnownText(text));
-  return losesAllergen || knownGain < Number(needsGain) ? word : revision;
+  const isPlausible = isKnownText(text) || calculateConfidence(word) >= MIN_PROPER_NAME_CONFIDENCE;
+  return losesAllergen || (isPlausible && !isKnownText(revisedText)) ? word : revision;
 }

@@ -7,7 +7,6 @@ import type { Span } from '../style/inkMask';
 const BEAM_WIDTH = 12;
 /** Hypotheses whose score is this far below the best one's are dropped. */
 const MAX_SCORE_DEFICIT = 8;
-const RESCORED_COUNT = 6;
 /** The share of a run of one letter that counts as a double letter with an omitted blank. */
 const MERGED_PAIR_WEIGHT = 0.05;
 
@@ -116,7 +115,7 @@ export function searchSpellings(
   const sources = outputs.map((output) => ({ output, rows: listBaseRows(output, start, end) }));
   const spellings = new Map<string, Spelling>();
   for (const { output, rows } of sources) {
-    for (const hypothesis of searchRows(rows, initialPrior).slice(0, RESCORED_COUNT)) {
+    for (const hypothesis of searchRows(rows, initialPrior).slice(0, BEAM_WIDTH / sources.length)) {
       const { probability, prior } = hypothesis;
       const text = hypothesis.text.trimEnd();
       if (probability <= (spellings.get(text)?.probability ?? 0)) continue;

@@ -38,7 +38,7 @@ export function createWordPrior(
 }
 
 /** Allergen codes and diet marks, as in "A,C,G", "ACG" and "GF", follow no language. */
-const CODE_PATTERN = /\p{L},\p{L}(?!\p{L})|^\W*A?B?C?D?E?F?G?H?L?M?N?O?P?R?\W*$/u;
+const CODE_PATTERN = /\p{L},\p{L}(?!\p{L})|^\P{L}*A?B?C?D?E?F?G?H?L?M?N?O?P?R?\P{L}*$/u;
 
 export function isWordLike(text: string): boolean {
   return /\p{L}{3}|\p{Ll}{2}/u.test(text) && !/\d\P{L}*\d/u.test(text) && !CODE_PATTERN.test(text);
