@@ -8,6 +8,9 @@ const MIN_PRICED_ITEM_COUNT = 5;
 const MIN_PRICED_SHARE = 0.7;
 /** On a page where most items have a price, a name without one needs this probability. */
 const MIN_UNPRICED_NAME_PROBABILITY = 0.85;
+/** For a name with more space above than below it, as a heading has. */
+const MIN_LIST_OPENER_PROBABILITY = 0.95;
+const MIN_HEADING_GAP_EM = 0.3;
 const MIN_MEMBER_PROBABILITY = 0.15;
 const MAX_LINE_GAP_EM = 0.8;
 
@@ -38,6 +41,8 @@ export function findFalseNames({
       getNameProbability(next.name) < getNameProbability(name)
     )
       return [next.name];
-    return !price && getNameProbability(name) < MIN_UNPRICED_NAME_PROBABILITY ? [name] : [];
+    const opensList = next && members.length === 0 && getGapEm(name, name.above) > getGapEm(name, next.name) + MIN_HEADING_GAP_EM;
+    const minProbability = opensList ? MIN_LIST_OPENER_PROBABILITY : MIN_UNPRICED_NAME_PROBABILITY;
+    return !price && getNameProbability(name) < minProbability ? [name] : [];
   });
 }

@@ -8,6 +8,8 @@ const NAME_NUMBER_PATTERN =
   /^(?:(?:1[0-4]|[1-9]),(?:1[0-4]|[1-9])|\d{1,2}|0[.,]\d\d?|1[.,][05]0?)$/;
 const MIN_UNITLESS_QUANTITY = 100;
 const MIN_EXPLICIT_SHARE = 0.7;
+const MIN_CERTAIN_CONFIDENCE = 0.97;
+const MAX_PRICE_FACTOR = 60;
 const MIN_COLUMN_LENGTH = 3;
 const MAX_SIZE_PRICE_FACTOR = 4;
 
@@ -56,19 +58,20 @@ function findUnitlessQuantities(segments: readonly Segment[]): Segment[] {
     : [];
 }
 
-/** Returns the lone numbers that OCR finds in icons and pictures, on a page of explicit prices. */
+/** Returns the numbers that OCR finds in icons, pictures and leaders. */
 function findStrayNumbers(segments: readonly Segment[]): Segment[] {
   const pricedSegments = segments.filter(({ prices }) => prices.length > 0);
   const isExplicit = ({ prices }: Segment) => prices.some(isExplicitPrice);
   const explicitShare = calculateMean(pricedSegments, isExplicit);
   const typicalValue = calculateMedian(pricedSegments.map(({ prices }) => prices[0]!.value));
+  const isIcon = ({ line }: Segment) =>
+    /^\D?\d\D?$/.test(line.text) &&
+    (typicalValue >= MIN_UNITLESS_QUANTITY ||
+      (explicitShare >= MIN_EXPLICIT_SHARE && line.confidence < MIN_CERTAIN_CONFIDENCE));
+  const isNoise = ({ line, prices }: Segment) =>
+    line.confidence < MIN_CERTAIN_CONFIDENCE && prices[0]!.value > MAX_PRICE_FACTOR * typicalValue;
   return pricedSegments.filter(
-    ({ line, prices }) =>
-      /^\d$/.test(prices[0]!.text) &&
-      line.text.length <= 2 &&
-      line.sourceCorners &&
-      ((explicitShare >= MIN_EXPLICIT_SHARE && line.confidence < 0.97) ||
-        typicalValue >= MIN_UNITLESS_QUANTITY)
+    (segment) => segment.line.sourceCorners && (isNoise(segment) || (isIcon(segment) && !isExplicit(segment)))
   );
 }
 

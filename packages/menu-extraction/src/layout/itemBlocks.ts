@@ -3,6 +3,7 @@ import { findAllergensInText } from '@dishvane/food-analysis';
 import type { Box } from '../textPage';
 import { getGapEm } from './features/relations';
 import { getAlignmentOffset, getOverlapX, getUnionBox, isSameRow } from './geometry';
+import { isMisreadName } from './legibility';
 import { isLegendLine, isStatementLine, isWarningLine } from './noteLines';
 import { findRowPartners } from './pairedColumns';
 import { completesHyphenatedWord } from './roleRules';
@@ -173,7 +174,12 @@ export function buildItemBlocks(
       // "With cheese 3.95" below a priced name is a variant.
       const hasTwoPrices =
         segment.profile.startsWithConnector && getOwnPrice(segment) && getOwnPrice(parent);
-      if (role === 'continuation' && block.nameLines.includes(parent) && !hasTwoPrices)
+      if (
+        role === 'continuation' &&
+        block.nameLines.includes(parent) &&
+        !hasTwoPrices &&
+        !isMisreadName(segment)
+      )
         block.nameLines.push(segment);
       else if (role === 'continuation' && roles[parent.index] === 'alternate')
         roles[segment.index] = 'alternate';

@@ -16,7 +16,7 @@ const SPACED_CENTS_PATTERN =
   /(?<=(?<![\d.,] ?)[1-3]?\d) (?=9[59]$)|(?<=^[$£]?1?\d) (?=\d[059] ?€$)|(?<=^[$£€] ?\d\d?) (?=\d[059]$)/;
 /** A space beside a lone letter of a CJK name that is spread out. */
 const LETTER_SPACE_PATTERN =
-  /(?<=(?<!\p{L})[\u3041-\ud7af]) (?=[\u3041-\ud7af])|(?<=[\u3041-\ud7af]) (?=[\u3041-\ud7af](?![\p{L}\d]))/gu;
+  /(?<=(?<!\p{L})[\u3041-\ud7af]) (?=[\u3041-\ud7af])|(?<=[\u3041-\ud7af]) (?=[\u3041-\ud7af](?![\p{L}\d]))|(?<=^\p{sc=Han}{2}) (?=\p{sc=Han}{2}$)/gu;
 const MISREAD_ZERO_PATTERN = /(?<=\d[.,])[\doO][oO](?![\p{L}\d])/gu;
 const RAISED_LAST_DIGIT_PATTERN = /(?<=\d[.,]\d)[⁰⁵⁹](?= |$)/g;
 /** An icon before an item number, as in "d 41. Panang curry". */

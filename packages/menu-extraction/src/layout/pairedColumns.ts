@@ -34,10 +34,9 @@ export function findRowPartners(names: readonly Segment[]): Map<Segment, Segment
     const rowCount = pairs.filter(
       (pair) => isAligned(pair.left, left) && isAligned(pair.right, right)
     ).length;
-    const columnLengths = [left, right].map(
-      (segment) => names.filter((name) => isAligned(name, segment)).length
-    );
-    return rowCount >= Math.max(MIN_ROW_COUNT, MIN_PAIRED_SHARE * Math.max(...columnLengths));
+    const unpricedSegment = getOwnPrice(left) ? right : left;
+    const columnLength = names.filter((name) => isAligned(name, unpricedSegment)).length;
+    return rowCount >= Math.max(MIN_ROW_COUNT, MIN_PAIRED_SHARE * columnLength);
   });
   return new Map(tablePairs.map(({ left, right }) => [right, left]));
 }

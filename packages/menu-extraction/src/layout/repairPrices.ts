@@ -5,6 +5,8 @@ const MIN_REFERENCE_COUNT = 3;
 const MIN_NOTATION_SHARE = 0.35;
 const MIN_INTEGER_SHARE = 0.75;
 const MAX_PLAUSIBLE_FACTOR = 4;
+/** Higher prices are whole amounts. */
+const MAX_HALVED_VALUE = 30;
 const DECIMALS_PATTERN = /\d([.,])(\d{1,2})(?!\d)/;
 const REPEATED_DECIMAL_PATTERN = /(?<=\d[.,]\d)(\d)\1(?!\d)/;
 /** Raised cents that OCR read as plain digits: whole amounts seldom end like "1295" and "$799". */
@@ -41,14 +43,22 @@ function createDecimalRepairer(
   };
 }
 
-/** Removes the point that OCR sees between widely spaced digits: "1.4" among 12, 16 and 21. */
+/**
+ * Removes the point that OCR sees between widely spaced digits: "1.4" among 12, 16 and 21.
+ * Restores that of "215" among 12, 16 and 9.5.
+ */
 function createIntegerRepairer(prices: readonly PriceToken[]): Repairer {
   const integers = prices.filter(({ hasSeparator }) => !hasSeparator);
   const usesIntegers =
     integers.length >= Math.max(MIN_REFERENCE_COUNT, MIN_INTEGER_SHARE * prices.length);
-  const minValue = calculateMedian(integers.map(({ value }) => value)) / (MAX_PLAUSIBLE_FACTOR - 1);
-  return ({ text, value }) =>
-    text.replace(usesIntegers && value < minValue ? /^\.|(?<=^[1-9])\.(?=[1-46-9]$)/ : /^\./, '');
+  const typicalValue = calculateMedian(integers.map(({ value }) => value));
+  const halfSeparator = prices.map(({ text }) => /\d([.,])5$/.exec(text)?.[1]).find(Boolean);
+  return ({ text, value }) => {
+    if (halfSeparator && typicalValue < MAX_HALVED_VALUE && value > (MAX_PLAUSIBLE_FACTOR + 1) * typicalValue)
+      return text.replace(/(?<=^\d{1,2})5$/, `${halfSeparator}5`);
+    const isTooLow = usesIntegers && value < typicalValue / (MAX_PLAUSIBLE_FACTOR - 1);
+    return text.replace(isTooLow ? /^\.|(?<=^[1-9]\d?)\.(?=[0-46-9]$)/ : /^\./, '');
+  };
 }
 
 /** Returns a function that corrects a misread price by the notation of the page's `prices`. */

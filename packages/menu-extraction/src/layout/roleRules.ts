@@ -8,6 +8,7 @@ import { getOwnPrice, getRowPrice, type Segment } from './segments';
 const ITEM_ROLES = new Set<Role | undefined>(['name', ...MEMBER_ROLES]);
 export const MAX_LINE_GAP_EM = 2;
 const MAX_WRAPPED_LINE_GAP_EM = 0.8;
+const MAX_WORD_GAP_EM = 1.6;
 const MAX_LIST_ENTRY_WORD_COUNT = 4;
 const MAX_SAME_STYLE_DISTANCE = 9;
 
@@ -88,6 +89,23 @@ export function completesOpenName(segment: Segment, roles: readonly Role[]): boo
   );
 }
 
+/** Returns whether `segment` holds the price of an unpriced name that only a wide space separates. */
+export function completesRowName(segment: Segment, roles: readonly Role[]): boolean {
+  const { left, above, below, box, line } = segment;
+  if (!left || roles[left.index] !== 'name' || left.prices.length > 0 || left.priceBelow)
+    return false;
+  return (
+    box.left - left.box.right < MAX_WORD_GAP_EM * line.fontSize &&
+    getOwnPrice(segment) !== undefined &&
+    !segment.hasBullet &&
+    !segment.hasItemNumber &&
+    [left, segment].every(({ profile }) => profile.script === 'latin') &&
+    ![above, below].every(
+      (other) => other && Math.abs(other.box.left - box.left) < line.fontSize / 2
+    )
+  );
+}
+
 /** Returns whether `segment` is a word such as "Desserts", without a price or a description. */
 export function isBareHeading(segment: Segment, roles: readonly Role[]): boolean {
   const { below, profile } = segment;
@@ -101,11 +119,16 @@ export function isBareHeading(segment: Segment, roles: readonly Role[]): boolean
 
 /** "Extra shrimp" is an add-on, and "Extra large pizza" is a dish. */
 const ADD_ON_NAME_PATTERN =
-  /^extra (?!large|small|big|long|thi[cn]|cris|crun|spicy|hot|dry|virgin|special|value|cheesy|brut|anejo|stout|grande|gross)|..(?:추가|追加)$/;
+  /^extra (?!large|small|big|long|thi[cn]|cris|crun|spicy|hot|dry|virgin|special|value|cheesy|brut|anejo|stout|grande|gross)/;
+const ADD_ON_SUFFIX_PATTERN = /^[^(]{2,}(?:추가|追加)$/;
 
 /** Returns whether `segment` is an add-on, a size, or the first of several priced fillings. */
 export function isOption({ profile, right, line, prices }: Segment): boolean {
-  if (startsWithCue(profile.foldedText, 'addOnOnly')) return true;
+  if (
+    startsWithCue(profile.foldedText, 'addOnOnly') ||
+    ADD_ON_SUFFIX_PATTERN.test(profile.foldedText)
+  )
+    return true;
   if (
     ADD_ON_NAME_PATTERN.test(profile.foldedText) &&
     profile.food.dishTermCount + profile.food.ingredientTermCount < 2

@@ -7,6 +7,7 @@ import { isLegendLine, isStatementLine, isWarningLine } from './noteLines';
 import {
   completesHyphenatedWord,
   completesOpenName,
+  completesRowName,
   describesLeftName,
   findGroupEntries,
   isBareHeading,
@@ -101,7 +102,8 @@ export function selectRoles(
   for (const segment of segments) {
     if (roles[segment.index] !== 'name') continue;
     if (describesLeftName(segment, roles)) roles[segment.index] = 'description';
-    else if (completesOpenName(segment, roles)) roles[segment.index] = 'continuation';
+    else if (completesOpenName(segment, roles) || completesRowName(segment, roles))
+      roles[segment.index] = 'continuation';
     else if (isBareHeading(segment, roles)) roles[segment.index] = 'heading';
   }
   for (const { name, translation } of findTranslatedNames(segments, roles)) {

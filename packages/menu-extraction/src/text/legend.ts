@@ -33,7 +33,7 @@ export function parseLegendEntries(text: string): LegendEntry[] {
     const [meaning = ''] = plainText
       .slice(start, end)
       .replace(/[ ,;|•·/.–-]+$/, '')
-      .split(/\. (?=\p{Lu})/u);
+      .split(/\. (?=\p{Lu})|(?<=\p{Ll}) (?=\p{Lu}{3,} \p{Lu}{2,} \p{Lu}{2})/u);
     const isDiet = hasCue(foldText(meaning), 'diet');
     return {
       code: match.slice(1).join('').toUpperCase(),

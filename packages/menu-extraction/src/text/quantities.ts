@@ -10,6 +10,6 @@ const MISREAD_LITRES = String.raw`(?<![\d.,])0[.,]\d\d? [1I|](?= |$)`;
 
 /** A weight, volume, size, count or calorie figure, such as "300 g", "6 x 20 gr" or "250/50 г". */
 export const QUANTITY_PATTERN = new RegExp(
-  String.raw`${MISREAD_LITRES}|/[本個个份串]$|(?<![\d$€£¥]|\d[.,])${NUMBER}(?:\s?[x×]\s?${NUMBER}|[/-]${NUMBER}){0,3}\s?(?:(?:${SPACED_UNITS})(?![\p{L}'’])\.?|${UNSPACED_UNITS})`,
+  String.raw`${MISREAD_LITRES}|/[本個个份串]$|(?<![\d$€£¥]|\d[.,])${NUMBER}(?:\s?[x×]\s?${NUMBER}|[/-]${NUMBER}){0,3}\s?(?:(?:${SPACED_UNITS})(?![\p{L}'’])\.?|(?:${UNSPACED_UNITS})(?![盛セ]))`,
   'giu'
 );

@@ -27,6 +27,23 @@ const parseRows = (...pageRows) => parseTextPages(pageRows.map((rows) => buildTe
 const listValues = (menu, key) => menu.items.map((item) => item[key]);
 
 describe('layout', () => {
+  it('lists no item for an extra, unlike for an extra large dish', () => {
+    const menu = parseRows([
+      ...CURRY_ROWS,
+      '* Extra large pad thai\t16.90',
+      '* Extra shrimp\t4.00',
+    ]);
+    expect(listValues(menu, 'name').slice(2)).toEqual(['Extra large pad thai']);
+  });
+
+  it('lists both Korean dishes that share a row and a price', () => {
+    const { items } = parseRows(['감자전/김치전\t10,000', '제육볶음\t9,000', '된장찌개\t8,000']);
+    expect(items.slice(0, 2)).toMatchObject([
+      { name: '감자전', price: '10,000' },
+      { name: '김치전', price: '10,000' },
+    ]);
+  });
+
   it('finds the restaurant name, sections, descriptions and prices', () => {
     const menu = parseRows(['! Baan Thai', ...STARTER_ROWS, ...CURRY_ROWS]);
     expect(menu).toMatchObject({

@@ -24,6 +24,8 @@ import { measureSpan } from '../spanStyle';
 import { compareStyles, getChromaDistance, getLanguageSimilarity } from './relations';
 
 const MAX_CANDIDATE_COUNT = 10;
+const PLAIN_NAME_PATTERN = /^(?:[A-Z]+(?: [A-Z]+){0,3}|[A-Z][a-z]+(?: [A-Z][a-z]+){0,2})$/;
+const MAX_STROKE_DIFFERENCE = 0.08;
 /** A word start, an opening bracket, or a change of case or script where OCR lost the space. */
 const BOUNDARY_PATTERN =
   /[(（[【]|(?<=[ ,.:：/|•·–—)）、，-])[\p{L}\p{N}&"“]|(?<=\p{Lu}{3})\p{Lu}?\p{Ll}|(?<=[\u0e00-\ud7af])(?<![\u1e00-\u1eff])[A-Za-z]|(?<=[a-z])[\u0e00-\u0e7f\u3041-\ud7af]/gu;
@@ -133,11 +135,20 @@ function describeBoundary(block: ItemBlock, segment: Segment, offset: number) {
   };
 }
 
+/** Returns whether `segment` is a few words in one case and weight, which hold no description. */
+function isPlainName({ text, profile, style, leadingStyle }: Segment): boolean {
+  return (
+    PLAIN_NAME_PATTERN.test(text) &&
+    !profile.hasConnector &&
+    Math.abs(leadingStyle.logStrokeWidth - style.logStrokeWidth) < MAX_STROKE_DIFFERENCE
+  );
+}
+
 /** Returns the positions in the name lines of `blocks` at which a description or second name may start. */
 export function findBoundaryCandidates(blocks: readonly ItemBlock[]): BoundaryCandidate[] {
   const lines = blocks.flatMap((block) =>
     block.nameLines.map((segment) =>
-      findBoundaryOffsets(segment.text).map((offset) => describeBoundary(block, segment, offset))
+      (isPlainName(segment) ? [] : findBoundaryOffsets(segment.text)).map((offset) => describeBoundary(block, segment, offset))
     )
   );
   const signalShares = (lines.flat()[0]?.signals ?? []).map((_, index) =>
