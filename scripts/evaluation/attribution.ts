@@ -6,10 +6,9 @@ import { parseTextPages } from '../../packages/menu-extraction/src/layout/parseT
 import { recognizePage } from '../../packages/menu-extraction/src/ocr';
 import { findImpliedAllergens } from '../../packages/menu-extraction/src/text/impliedAllergens';
 import { createRandom } from '../../packages/menu-extraction/training/layout/random';
-import { matchDishes, scoreMenu } from '../../packages/menu-extraction/training/layout/scoreMenu';
+import { matchDishes, type MenuScore, scoreMenu } from '../../packages/menu-extraction/training/layout/scoreMenu';
 import {
   composeMenu,
-  type SyntheticMenu,
 } from '../../packages/menu-extraction/training/layout/synthetic/composeMenu';
 import { renderMenu } from '../../packages/menu-extraction/training/layout/synthetic/renderPage';
 import { formatShare, printLanguageReport } from './report';
@@ -31,9 +30,9 @@ function listAllergens(
 }
 
 /** Counts the allergens that are printed for the matched dishes, and what became of them. */
-function countAllergens(
+export function countAllergens(
   menu: ExtractedMenu | null,
-  { dishes }: SyntheticMenu,
+  dishes: readonly MenuItem[],
   findAllergens: AllergenFinder
 ) {
   const counts = { printed: 0, kept: 0, markedUnread: 0, foreign: 0 };
@@ -49,6 +48,20 @@ function countAllergens(
   return counts;
 }
 
+type AttributionCounts = MenuScore & ReturnType<typeof countAllergens>;
+
+export function measureAttribution(menus: AttributionCounts[]) {
+  const getTotal = (key: keyof AttributionCounts) => calculateSum(menus, (counts) => counts[key]);
+  return {
+    'dish F1': formatShare(getTotal('f1'), menus.length),
+    prices: formatShare(getTotal('correctPriceCount'), getTotal('pricedCount')),
+    language: formatShare(getTotal('isLanguageCorrect'), menus.length),
+    allergens: getTotal('printed'),
+    'on own dish': formatShare(getTotal('kept'), getTotal('printed')),
+    'marked unread': formatShare(getTotal('markedUnread'), getTotal('printed')),
+  };
+}
+
 /** Renders menus with known text, reads them, and prints how many allergens stay on their dish. */
 export async function evaluateAttribution(): Promise<void> {
   const results = [];
@@ -58,12 +71,12 @@ export async function evaluateAttribution(): Promise<void> {
     const menu = parseTextPages([
       await recognizePage(await renderMenu(expectedMenu, random.pickElement(FONT_FAMILIES))),
     ]);
-    const implied = countAllergens(menu, expectedMenu, findImpliedAllergens);
+    const implied = countAllergens(menu, expectedMenu.dishes, findImpliedAllergens);
     results.push({
       language: expectedMenu.language,
       counts: {
         ...scoreMenu(menu, expectedMenu),
-        ...countAllergens(menu, expectedMenu, findAllergensInText),
+        ...countAllergens(menu, expectedMenu.dishes, findAllergensInText),
         implied: implied.printed,
         keptImplied: implied.kept,
       },
@@ -77,12 +90,7 @@ export async function evaluateAttribution(): Promise<void> {
       const getTotal = (key: keyof (typeof selected)[number]['counts']) =>
         calculateSum(selected, ({ counts }) => counts[key]);
       return {
-        'dish F1': formatShare(getTotal('f1'), selected.length),
-        prices: formatShare(getTotal('correctPriceCount'), getTotal('pricedCount')),
-        language: formatShare(getTotal('isLanguageCorrect'), selected.length),
-        allergens: getTotal('printed'),
-        'on own dish': formatShare(getTotal('kept'), getTotal('printed')),
-        'marked unread': formatShare(getTotal('markedUnread'), getTotal('printed')),
+        ...measureAttribution(selected.map(({ counts }) => counts)),
         'from other text': getTotal('foreign'),
         'implied, on own dish': formatShare(getTotal('keptImplied'), getTotal('implied')),
       };

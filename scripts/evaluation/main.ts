@@ -5,6 +5,7 @@ import { Command, Option } from 'commander';
 
 import { IMAGE_FILE_PATTERN } from '../../packages/menu-extraction/training/layout/dataset';
 import { evaluateAttribution } from './attribution';
+import { evaluateDegradedPhotos } from './degradedPhotos';
 import { evaluateFood } from './food';
 import { evaluateMenus, type MenuEvaluationOptions } from './menus';
 
@@ -29,6 +30,7 @@ async function evaluateDirectory(path: string, options: Options, command: Comman
   if (only.includes('links'))
     await evaluateSets(['.', 'links', 'links-validation'], LINK_FILE_PATTERN);
   if (only.includes('food')) evaluateFood(directory);
+  if (only.includes('degraded')) await evaluateDegradedPhotos(join(directory, 'photos'), options);
   if (only.includes('generated')) await evaluateAttribution();
 }
 
@@ -37,7 +39,7 @@ await new Command('npm run eval --')
   .argument('<directory>', 'a directory of data sets, or one set')
   .addOption(
     new Option('--only <sets...>', 'sets to measure')
-      .choices([...DEFAULT_SETS, 'generated'])
+      .choices([...DEFAULT_SETS, 'degraded', 'generated'])
       .default(DEFAULT_SETS)
   )
   .option('--match <text>', 'measure only the menus whose file name contains this text')

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { recognizePage } from '../../src/ocr';
 import type { TextPage } from '../../src/textPage';
+import { degradePhoto } from './degradePhoto';
 
 const menuLabelsSchema = z.object({
   language: z.string(),
@@ -56,17 +57,25 @@ export async function listLabelledInputs(
   return [...inputs, ...negatives.map((file) => ({ ...file, labels: null }))];
 }
 
-/** Recognizes the photo `input`, or reads the result from `cacheDirectory`/ID.json if it is there. */
-export async function loadTextPage(
-  input: LabelledInput,
-  cacheDirectory?: string
-): Promise<TextPage> {
-  if (!cacheDirectory) return recognizePage(await readFile(input.path));
-  const cachePath = join(cacheDirectory, `${input.id}.json`);
+/** Recognizes the result of `readPhoto`, unless `cacheDirectory`/`id`.json holds its page. */
+async function recognizeWithCache(id: string, cacheDirectory: string | undefined, readPhoto: () => Promise<Buffer>): Promise<TextPage> {
+  if (!cacheDirectory) return recognizePage(await readPhoto());
+  const cachePath = join(cacheDirectory, `${id}.json`);
   // The cache holds only what this function wrote.
   if (existsSync(cachePath)) return JSON.parse(await readFile(cachePath, 'utf8')) as TextPage;
-  const page = await loadTextPage(input);
+  const page = await recognizePage(await readPhoto());
   await mkdir(cacheDirectory, { recursive: true });
   await writeFile(cachePath, JSON.stringify(page));
   return page;
+}
+
+export function loadTextPage({ id, path }: LabelledInput, cacheDirectory?: string): Promise<TextPage> {
+  return recognizeWithCache(id, cacheDirectory, () => readFile(path));
+}
+
+/** Returns the page of a worse photo of the menu `input`. */
+export function loadDegradedPage(input: LabelledInput, cacheDirectory?: string): Promise<TextPage> {
+  return recognizeWithCache(`${input.id}.degraded`, cacheDirectory, async () =>
+    degradePhoto(await readFile(input.path), await loadTextPage(input, cacheDirectory))
+  );
 }
