@@ -7,17 +7,16 @@ import { calculateMean, calculateSum } from '../../src/collections';
 import { parseTextPages } from '../../src/layout/parseTextPages';
 import { alignLabels } from './alignLabels';
 import { augmentPage } from './augmentPage';
-import { IMAGE_FILE_PATTERN, listLabelledInputs, loadDegradedPage, loadTextPage } from './dataset';
+import { IMAGE_FILE_PATTERN, listLabelledInputs, loadTextPage } from './dataset';
 import { fitLayoutModels, type FoldedPage } from './fitLayoutModel';
 import { FOLD_COUNT } from './network/trainClassifiers';
 import { createRandom } from './random';
 import { scoreMenu } from './scoreMenu';
 import { createSyntheticPage } from './synthetic/syntheticPage';
-import type { TrainingPage } from './trainingPage';
 
 const WEIGHTS_PATH = join(import.meta.dirname, '../../src/layout/layout.weights.json');
-const SYNTHETIC_PAGE_COUNT = 6000;
-const AUGMENTED_COPY_COUNTS = { original: 9, degraded: 4 };
+const SYNTHETIC_PAGE_COUNT = 4000;
+const AUGMENTED_COPY_COUNT = 9;
 
 const printLine = (text: string) => void process.stdout.write(`${text}\n`);
 
@@ -28,20 +27,17 @@ async function trainLayout(
   const photos = [];
   for (const input of await listLabelledInputs(directory, IMAGE_FILE_PATTERN)) {
     if (input.labels)
-      photos.push({ labels: input.labels, page: await loadTextPage(input, ocrCache), degradedPage: await loadDegradedPage(input, ocrCache) });
+      photos.push({ labels: input.labels, page: await loadTextPage(input, ocrCache) });
   }
   if (photos.length === 0) program.error(`${directory} has no labelled photos.`);
   const random = createRandom(0);
-  const listVersions = (page: TrainingPage, copyCount: number) => [
-    page,
-    ...Array.from({ length: copyCount }, () => augmentPage(page, random)),
-  ];
-  const pages: FoldedPage[] = photos.flatMap(({ page, degradedPage, labels }, index) =>
-    [
-      ...listVersions(alignLabels(page, labels), AUGMENTED_COPY_COUNTS.original),
-      ...listVersions(alignLabels(degradedPage, labels), AUGMENTED_COPY_COUNTS.degraded),
-    ].map((version) => ({ ...version, fold: index % FOLD_COUNT }))
-  );
+  const pages: FoldedPage[] = photos.flatMap(({ page, labels }, index) => {
+    const original = alignLabels(page, labels);
+    const copies = Array.from({ length: AUGMENTED_COPY_COUNT }, () =>
+      augmentPage(original, random)
+    );
+    return [original, ...copies].map((version) => ({ ...version, fold: index % FOLD_COUNT }));
+  });
   for (let seed = 0; seed < SYNTHETIC_PAGE_COUNT; seed += 1)
     pages.push({ ...createSyntheticPage(seed), fold: null });
 

@@ -31,11 +31,6 @@ export interface LabelledGraph {
   fold: number | null;
 }
 
-/** Accuracy is averaged over menus, so a node of a long menu counts less. */
-export function getNodeWeight(nodes: readonly GraphNode[]): number {
-  return 1 / Math.sqrt(nodes.length + SMALL_PAGE_NODE_COUNT);
-}
-
 /** Returns each of `graphs` with a getter of its rows in a matrix that has a row per node of all. */
 function listGraphRows(graphs: readonly LabelledGraph[], rowCount: number) {
   let nextRow = 0;
@@ -55,7 +50,8 @@ function calculateLogitGradients(
 ): Float32Array {
   const gradients = new Float32Array(logits.length);
   for (const { nodes, classes, getRows } of pages) {
-    const weight = getNodeWeight(nodes);
+    // Accuracy is averaged over menus, so a node of a long menu counts less.
+    const weight = 1 / Math.sqrt(nodes.length + SMALL_PAGE_NODE_COUNT);
     const [pageLogits, pageGradients] = [getRows(logits), getRows(gradients)];
     classes.forEach((allowedClasses, row) => {
       if (!allowedClasses) return;

@@ -9,20 +9,20 @@ import {
 import { createRandom, type Random } from '../random';
 import { trainTrees } from '../trees/trainTrees';
 import { createBatchSampler, type ScaledGraph } from './batchSampler';
-import { getNodeWeight, type LabelledGraph, learnBatch, type TrainableNetwork } from './learnBatch';
+import { type LabelledGraph, learnBatch, type TrainableNetwork } from './learnBatch';
 import { createLayer, quantizeLayer } from './trainableLayer';
 
 export const FOLD_COUNT = 4;
 const MIN_DEVIATION = 0.02;
 const SCALING_SAMPLE_SIZE = 5000;
 const MESSAGE_WIDTH_SHARE = 0.25;
-const PRETRAINING_RATE = 8e-3;
-const TUNING_RATE = 2e-3;
+const PRETRAINING_RATE = 4e-3;
+const TUNING_RATE = 1.2e-3;
 const WARM_UP_STEP_COUNT = 30;
 /** Trees learn from the photos and this many generated pages. */
 const TREE_PAGE_COUNT = 1400;
 const TREE_OPTIONS = { maxDepth: 6, learningRate: 0.1 };
-const TREE_WEIGHT_FACTOR = 1.6;
+const TREE_EXAMPLE_WEIGHT = 0.22;
 
 export interface TrainingOptions {
   classCount: number;
@@ -60,7 +60,7 @@ function fitTrees(graphs: readonly LabelledGraph[], { classCount, treeCount }: T
   if (!treeCount) return undefined;
   const examples = graphs.flatMap(({ nodes, classes }) =>
     nodes.flatMap(({ features }, row) =>
-      classes[row] ? { features, classes: classes[row], weight: TREE_WEIGHT_FACTOR * getNodeWeight(nodes) } : []
+      classes[row] ? { features, classes: classes[row], weight: TREE_EXAMPLE_WEIGHT } : []
     )
   );
   return trainTrees(examples, { classCount, treeCount, ...TREE_OPTIONS });
