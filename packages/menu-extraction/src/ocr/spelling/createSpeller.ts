@@ -1,19 +1,26 @@
+import { isKnownText } from '../../text/knownText';
 import { countSteps } from '../recognition/candidates';
 import { getStep, type Glyph, joinTexts, splitWords } from '../recognition/decodeGlyphs';
 import type { Reading } from '../recognition/readRegion';
 import { createScriptResolver } from '../recognition/resolveScripts';
 import type { Span } from '../style/inkMask';
 import { chooseAccents, chooseGlyphs } from './chooseGlyphs';
-import { createPricePrior, isNumberLike } from './pricePrior';
+import { createPricePrior, isNumberLike, isPrice } from './pricePrior';
 import { lowerConnectors, resolveLookalikes, unifyLetterCase } from './resolveLookalikes';
 import { respellPrice, respellWord } from './respellWord';
 
 /** How many steps before and after a word may hold a glyph that greedy decoding omitted. */
 const MARGIN_STEP_COUNT = 3;
+/** Handwriting has gaps inside words, so unknown neighbours of up to this length may be one. */
+const MAX_FRAGMENT_LENGTH = 10;
 const MIN_CERTAIN_SPACE_PROBABILITY = 0.97;
 
 /** Joins the `words` of `glyphs` that only a doubtful space separates. The space stays a glyph. */
-function joinDoubtfulWords(words: readonly Glyph[][], glyphs: readonly Glyph[]): Glyph[][] {
+function joinDoubtfulWords(
+  words: readonly Glyph[][],
+  { glyphs, pretrainedOutput }: Reading
+): Glyph[][] {
+  const isFragment = (word: Glyph[]) => word.length < 3 || !isKnownText(joinTexts(word));
   const phrases: Glyph[][] = [];
   for (const word of words) {
     const previous = phrases.at(-1);
@@ -22,7 +29,10 @@ function joinDoubtfulWords(words: readonly Glyph[][], glyphs: readonly Glyph[]):
       glyphs.find(({ text, x }) => text === ' ' && x >= previous.at(-1)!.x && x <= word[0]!.x);
     if (
       space &&
-      space.probability < MIN_CERTAIN_SPACE_PROBABILITY &&
+      (space.probability < MIN_CERTAIN_SPACE_PROBABILITY ||
+        (pretrainedOutput &&
+          previous.length + word.length <= MAX_FRAGMENT_LENGTH &&
+          [previous, word].every(isFragment))) &&
       /^[^\d]*\p{L} \p{L}[^\d]*$/u.test(joinTexts([...previous, space, ...word]))
     )
       previous.push(space, ...word);
@@ -49,13 +59,16 @@ export function createSpeller(readings: readonly Reading[]): (reading: Reading) 
     const words = splitWords(removeIcons(reading.glyphs)).map((word) =>
       resolveLookalikes(resolveScripts(word))
     );
-    const phrases = joinDoubtfulWords(chooseGlyphs(words), reading.glyphs);
+    const phrases = joinDoubtfulWords(chooseGlyphs(words), reading);
     let precedingText = '';
     const respelledWords = phrases.flatMap((phrase, index) => {
       const text = joinTexts(phrase);
       const span = getSpan(phrases, index, countSteps(reading.output));
-      const glyphs = isNumberLike(text)
+      const price = isNumberLike(text)
         ? respellPrice(phrase, span, reading.sources, pricePrior)
+        : phrase;
+      const glyphs = isPrice(joinTexts(price))
+        ? price
         : respellWord(phrase, span, reading, precedingText, getWeigher(text));
       precedingText += `${joinTexts(glyphs)} `;
       return splitWords(glyphs).map(unifyLetterCase);

@@ -20,6 +20,8 @@ import {
 
 const MAX_GLYPH_SHIFT_STEP_COUNT = 2;
 const MIN_CERTAIN_PROBABILITY = 0.97;
+const MIN_GARBLED_LENGTH = 4;
+const MAX_GARBLED_CONFIDENCE = 0.75;
 const MIN_PROPER_NAME_CONFIDENCE = 0.94;
 /** Greedy decoding also uses the line's pitch, so it stands unless the context prefers a change. */
 const MIN_PRIOR_GAIN = 0.5;
@@ -75,11 +77,16 @@ function findRevision(
   getWeight: CharacterWeigher = () => 1
 ): Glyph[] {
   if (word.some(({ isRaised }) => isRaised)) return word;
-  const spelling = findMaximum(searchSpellings(outputs, span, prior), ({ text, score }) => score + getKnownWordReward(text));
+  const spelling = findMaximum(
+    searchSpellings(outputs, span, prior),
+    ({ text, score }) => score + getKnownWordReward(text)
+  );
   if (!spelling?.text || spelling.text === joinTexts(word)) return word;
   const glyphs = decodeSpelling(spelling, word, getWeight);
-  const minGain = outputs.length === 1 && glyphs.length > word.length ? MIN_INSERTION_GAIN : MIN_PRIOR_GAIN;
-  const getScore = (option: Glyph[]) => scoreGlyphs(option, prior) + getKnownWordReward(joinTexts(option));
+  const minGain =
+    outputs.length === 1 && glyphs.length > word.length ? MIN_INSERTION_GAIN : MIN_PRIOR_GAIN;
+  const getScore = (option: Glyph[]) =>
+    scoreGlyphs(option, prior) + getKnownWordReward(joinTexts(option));
   return getScore(glyphs) > getScore(word) + minGain ? glyphs : word;
 }
 
@@ -109,7 +116,16 @@ export function respellWord(
 ): Glyph[] {
   const text = joinTexts(word);
   const isSettled = isCertain(word) && isKnownText(text) && !MIXED_CASE_PATTERN.test(text);
-  if (!isWordLike(text) || UNSPACED_SCRIPTS.test(text) || isSettled) return word;
+  const isAlphabetic = isWordLike(text) && !UNSPACED_SCRIPTS.test(text);
+  // The head reads some handwritten letters as digits or as glyphs of other scripts.
+  const isGarbled =
+    !isAlphabetic &&
+    pretrainedOutput &&
+    word.length >= MIN_GARBLED_LENGTH &&
+    !/^\W?\d\d/.test(text) &&
+    getMainScript(text) === 'latin' &&
+    calculateConfidence(word) < MAX_GARBLED_CONFIDENCE;
+  if (isSettled || !(isAlphabetic || isGarbled)) return word;
   const prior = createWordPrior(precedingText, getWeight);
   const outputs =
     pretrainedOutput && getMainScript(text) === 'latin' ? [...sources, pretrainedOutput] : sources;
@@ -121,5 +137,9 @@ export function respellWord(
     (allergen) => !findAllergensInText(revisedText).includes(allergen)
   );
   const isPlausible = isKnownText(text) || calculateConfidence(word) >= MIN_PROPER_NAME_CONFIDENCE;
-  return losesAllergen || (isPlausible && !isKnownText(revisedText)) ? word : revision;
+  return losesAllergen ||
+    (isGarbled && getKnownWordReward(revisedText) === 0) ||
+    (isPlausible && !isKnownText(revisedText))
+    ? word
+    : revision;
 }
