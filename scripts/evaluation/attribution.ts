@@ -6,10 +6,12 @@ import { parseTextPages } from '../../packages/menu-extraction/src/layout/parseT
 import { recognizePage } from '../../packages/menu-extraction/src/ocr';
 import { findImpliedAllergens } from '../../packages/menu-extraction/src/text/impliedAllergens';
 import { createRandom } from '../../packages/menu-extraction/training/layout/random';
-import { matchDishes, type MenuScore, scoreMenu } from '../../packages/menu-extraction/training/layout/scoreMenu';
 import {
-  composeMenu,
-} from '../../packages/menu-extraction/training/layout/synthetic/composeMenu';
+  matchDishes,
+  type MenuScore,
+  scoreMenu,
+} from '../../packages/menu-extraction/training/layout/scoreMenu';
+import { composeMenu } from '../../packages/menu-extraction/training/layout/synthetic/composeMenu';
 import { renderMenu } from '../../packages/menu-extraction/training/layout/synthetic/renderPage';
 import { formatShare, printLanguageReport } from './report';
 

@@ -3,7 +3,12 @@ import { basename, join } from 'node:path';
 import { findAllergensInText } from '@dishvane/food-analysis';
 
 import { parseTextPages } from '../../packages/menu-extraction/src/layout/parseTextPages';
-import { IMAGE_FILE_PATTERN, listLabelledInputs, loadDegradedPage, loadTextPage } from '../../packages/menu-extraction/training/layout/dataset';
+import {
+  IMAGE_FILE_PATTERN,
+  listLabelledInputs,
+  loadDegradedPage,
+  loadTextPage,
+} from '../../packages/menu-extraction/training/layout/dataset';
 import { scoreMenu } from '../../packages/menu-extraction/training/layout/scoreMenu';
 import { countAllergens, measureAttribution } from './attribution';
 import type { MenuEvaluationOptions } from './menus';
@@ -13,7 +18,10 @@ import { printLanguageReport } from './report';
  * Reads a blurred copy of each photo in `directory`, and prints its accuracy and what became of the
  * allergens that the original's reading has.
  */
-export async function evaluateDegradedPhotos(directory: string, { ocrCache }: MenuEvaluationOptions): Promise<void> {
+export async function evaluateDegradedPhotos(
+  directory: string,
+  { ocrCache }: MenuEvaluationOptions
+): Promise<void> {
   const cacheDirectory = ocrCache && join(ocrCache, basename(directory));
   const results = [];
   for (const input of await listLabelledInputs(directory, IMAGE_FILE_PATTERN)) {
@@ -25,11 +33,7 @@ export async function evaluateDegradedPhotos(directory: string, { ocrCache }: Me
       ...countAllergens(menu, expectedMenu?.items ?? [], findAllergensInText),
     });
   }
-  printLanguageReport(
-    'degraded',
-    results,
-    () => undefined,
-    measureAttribution,
-    ['Allergens are counted on the dishes that both readings have.']
-  );
+  printLanguageReport('degraded', results, () => undefined, measureAttribution, [
+    'Allergens are counted on the dishes that both readings have.',
+  ]);
 }

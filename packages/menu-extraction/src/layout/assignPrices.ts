@@ -17,7 +17,11 @@ function isOnNameRow({ block, segment }: PriceCandidate): boolean {
 /** Returns whether `segment` directly follows one of `usedSegments` in a row of prices. */
 function isFurtherSize(segment: Segment, usedSegments: ReadonlySet<Segment>): boolean {
   const { left, box, line } = segment;
-  return left !== undefined && usedSegments.has(left) && box.left - left.box.right < MAX_SIZE_GAP_EM * line.fontSize;
+  return (
+    left !== undefined &&
+    usedSegments.has(left) &&
+    box.left - left.box.right < MAX_SIZE_GAP_EM * line.fontSize
+  );
 }
 
 /** Assigns the most probable pairs first. Two items share a price only on strong evidence. */
@@ -46,7 +50,12 @@ export function assignPrices(
         segment.prices.some(isExplicitPrice) &&
         !usedSegments.has(segment));
     if (segment !== block.name && names.has(segment)) continue;
-    if (probability < MIN_SHARED_PRICE_PROBABILITY && isPriceOnly(segment) && isFurtherSize(segment, usedSegments)) continue;
+    if (
+      probability < MIN_SHARED_PRICE_PROBABILITY &&
+      isPriceOnly(segment) &&
+      isFurtherSize(segment, usedSegments)
+    )
+      continue;
     if (
       segment.prices[0]?.isSurcharge ||
       (segment !== block.name && segment.profile.startsWithAddOn)

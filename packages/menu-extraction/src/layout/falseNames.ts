@@ -41,7 +41,10 @@ export function findFalseNames({
       getNameProbability(next.name) < getNameProbability(name)
     )
       return [next.name];
-    const opensList = next && members.length === 0 && getGapEm(name, name.above) > getGapEm(name, next.name) + MIN_HEADING_GAP_EM;
+    const opensList =
+      next &&
+      members.length === 0 &&
+      getGapEm(name, name.above) > getGapEm(name, next.name) + MIN_HEADING_GAP_EM;
     const minProbability = opensList ? MIN_LIST_OPENER_PROBABILITY : MIN_UNPRICED_NAME_PROBABILITY;
     return !price && getNameProbability(name) < minProbability ? [name] : [];
   });

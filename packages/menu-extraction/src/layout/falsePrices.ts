@@ -71,7 +71,8 @@ function findStrayNumbers(segments: readonly Segment[]): Segment[] {
   const isNoise = ({ line, prices }: Segment) =>
     line.confidence < MIN_CERTAIN_CONFIDENCE && prices[0]!.value > MAX_PRICE_FACTOR * typicalValue;
   return pricedSegments.filter(
-    (segment) => segment.line.sourceCorners && (isNoise(segment) || (isIcon(segment) && !isExplicit(segment)))
+    (segment) =>
+      segment.line.sourceCorners && (isNoise(segment) || (isIcon(segment) && !isExplicit(segment)))
   );
 }
 

@@ -42,6 +42,9 @@ export function combinePages(drafts: readonly ParsedPage[]): ExtractedMenu | nul
 }
 
 /** Returns the menu that `pages` show, or null when they show none. */
-export function parseTextPages(pages: readonly TextPage[], model?: LayoutModel): ExtractedMenu | null {
+export function parseTextPages(
+  pages: readonly TextPage[],
+  model?: LayoutModel
+): ExtractedMenu | null {
   return combinePages(pages.map((page) => parsePage(page, model)));
 }

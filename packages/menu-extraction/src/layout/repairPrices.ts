@@ -54,7 +54,11 @@ function createIntegerRepairer(prices: readonly PriceToken[]): Repairer {
   const typicalValue = calculateMedian(integers.map(({ value }) => value));
   const halfSeparator = prices.map(({ text }) => /\d([.,])5$/.exec(text)?.[1]).find(Boolean);
   return ({ text, value }) => {
-    if (halfSeparator && typicalValue < MAX_HALVED_VALUE && value > (MAX_PLAUSIBLE_FACTOR + 1) * typicalValue)
+    if (
+      halfSeparator &&
+      typicalValue < MAX_HALVED_VALUE &&
+      value > (MAX_PLAUSIBLE_FACTOR + 1) * typicalValue
+    )
       return text.replace(/(?<=^\d{1,2})5$/, `${halfSeparator}5`);
     const isTooLow = usesIntegers && value < typicalValue / (MAX_PLAUSIBLE_FACTOR - 1);
     return text.replace(isTooLow ? /^\.|(?<=^[1-9]\d?)\.(?=[0-46-9]$)/ : /^\./, '');

@@ -58,7 +58,11 @@ export async function listLabelledInputs(
 }
 
 /** Recognizes the result of `readPhoto`, unless `cacheDirectory`/`id`.json holds its page. */
-async function recognizeWithCache(id: string, cacheDirectory: string | undefined, readPhoto: () => Promise<Buffer>): Promise<TextPage> {
+async function recognizeWithCache(
+  id: string,
+  cacheDirectory: string | undefined,
+  readPhoto: () => Promise<Buffer>
+): Promise<TextPage> {
   if (!cacheDirectory) return recognizePage(await readPhoto());
   const cachePath = join(cacheDirectory, `${id}.json`);
   // The cache holds only what this function wrote.
@@ -69,7 +73,10 @@ async function recognizeWithCache(id: string, cacheDirectory: string | undefined
   return page;
 }
 
-export function loadTextPage({ id, path }: LabelledInput, cacheDirectory?: string): Promise<TextPage> {
+export function loadTextPage(
+  { id, path }: LabelledInput,
+  cacheDirectory?: string
+): Promise<TextPage> {
   return recognizeWithCache(id, cacheDirectory, () => readFile(path));
 }
 

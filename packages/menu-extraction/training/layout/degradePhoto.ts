@@ -12,12 +12,16 @@ const MAX_SHEAR = 0.06;
 /** Returns the photo `file`, whose text is `page`, smaller, sheared, blurred and in low contrast. */
 export async function degradePhoto(file: Buffer, page: TextPage): Promise<Buffer> {
   const { getNumber, getInteger } = createRandom(file.length);
-  const fontSize = calculateMedian(page.lines.filter(({ text }) => text.length > 2).map((line) => line.fontSize));
+  const fontSize = calculateMedian(
+    page.lines.filter(({ text }) => text.length > 2).map((line) => line.fontSize)
+  );
   const scale = clampValue(getNumber(...FONT_SIZE_RANGE_PX) / fontSize, ...SCALE_RANGE);
   const getShear = () => scale * getNumber(-MAX_SHEAR, MAX_SHEAR);
   const { data, info } = await sharp(file)
     .autoOrient()
-    .affine([scale * getNumber(0.88, 1.05), getShear(), getShear(), scale], { background: '#776655' })
+    .affine([scale * getNumber(0.88, 1.05), getShear(), getShear(), scale], {
+      background: '#776655',
+    })
     .raw()
     .toBuffer({ resolveWithObject: true });
   return sharp(data, { raw: info })

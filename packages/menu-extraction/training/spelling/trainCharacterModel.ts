@@ -68,7 +68,14 @@ function createTable(counts: ReadonlyMap<string, number>): Uint32Array {
 
 function trainCharacterModel(directory: string | undefined): void {
   const phrases = [...readVocabularyPhrases(), ...(directory ? readMenuPhrases(directory) : [])];
-  const counts = countNgrams(new Set(phrases.flatMap((text) => [convertToModelText(` ${text} `), convertToAccentedText(` ${text} `)])));
+  const counts = countNgrams(
+    new Set(
+      phrases.flatMap((text) => [
+        convertToModelText(` ${text} `),
+        convertToAccentedText(` ${text} `),
+      ])
+    )
+  );
   writeFileSync(MODEL_PATH, createTable(counts));
   process.stdout.write(`${counts.size} n-grams from ${phrases.length} phrases\n`);
 }

@@ -148,7 +148,9 @@ function isPlainName({ text, profile, style, leadingStyle }: Segment): boolean {
 export function findBoundaryCandidates(blocks: readonly ItemBlock[]): BoundaryCandidate[] {
   const lines = blocks.flatMap((block) =>
     block.nameLines.map((segment) =>
-      (isPlainName(segment) ? [] : findBoundaryOffsets(segment.text)).map((offset) => describeBoundary(block, segment, offset))
+      (isPlainName(segment) ? [] : findBoundaryOffsets(segment.text)).map((offset) =>
+        describeBoundary(block, segment, offset)
+      )
     )
   );
   const signalShares = (lines.flat()[0]?.signals ?? []).map((_, index) =>

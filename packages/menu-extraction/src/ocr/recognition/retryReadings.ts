@@ -27,7 +27,7 @@ function hasCondensedHan({ glyphs }: Reading): boolean {
   return pitches.length > 1 && calculateMedian(pitches) <= MAX_CONDENSED_PITCH_PX;
 }
 
-/** The character model settles the letters of alphabetic words, but not their accents and case. */
+/** The spelling search settles alphabetic words and numbers, but less so accents. */
 function isDoubtful({ glyphs }: Reading, hasOtherScript: boolean, hasAccents: boolean): boolean {
   const doubtfulGlyphs = glyphs.filter(
     (glyph) => isAlphanumeric(glyph) && glyph.probability < MIN_SETTLED_PROBABILITY
@@ -53,7 +53,10 @@ function selectRetries(readings: readonly Reading[]): Reading[] {
   return readings
     .toSorted((left, right) => left.crop.width - right.crop.width)
     .filter((reading) => {
-      if (remainingBudget <= 0 || !(isDoubtful(reading, hasOtherScript, hasAccents) || hasCondensedHan(reading)))
+      if (
+        remainingBudget <= 0 ||
+        !(isDoubtful(reading, hasOtherScript, hasAccents) || hasCondensedHan(reading))
+      )
         return false;
       remainingBudget -= getAspectRatio(reading.region);
       return true;

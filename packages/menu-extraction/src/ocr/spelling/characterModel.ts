@@ -43,9 +43,12 @@ export function convertToModelText(text: string): string {
 
 /** Like `convertToModelText`, but keeps accents. The model knows each phrase in both forms. */
 export function convertToAccentedText(text: string): string {
-  return text.replace(/[^\p{L}\p{M}]+/gu, ' ').replaceAll('İ', 'i')
+  return text
+    .replace(/[^\p{L}\p{M}]+/gu, ' ')
+    .replaceAll('İ', 'i')
     .replace(/([\u0e48-\u0e4b]?)\u0e33/g, '\u0e4d$1\u0e32') // Thai SARA AM is read in two parts.
-    .toLowerCase().normalize();
+    .toLowerCase()
+    .normalize();
 }
 
 function getCharacterCost(table: Uint32Array, text: string, index: number): number {

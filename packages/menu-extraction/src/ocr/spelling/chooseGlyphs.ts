@@ -100,7 +100,9 @@ export function chooseGlyphs(words: Glyph[][]): Glyph[][] {
   const beam = searchOptions(
     glyphs.map((glyph, index) => {
       const options = priceMask[index] === '0' ? [] : listOptions(glyph);
-      const isKept = options.length < 2 || (/\p{sc=Han}/u.test(glyph.text) && findAllergensInText(glyph.text).length > 0);
+      const isKept =
+        options.length < 2 ||
+        (/\p{sc=Han}/u.test(glyph.text) && findAllergensInText(glyph.text).length > 0);
       return isKept ? [glyph] : options;
     })
   );
@@ -116,9 +118,16 @@ export function chooseAccents(words: Glyph[][]): Glyph[][] {
   const options = words.map((word) =>
     word.map((glyph) => {
       const variants = glyph.candidates.filter(
-        ({ text, probability }) => probability >= MIN_ACCENT_PROBABILITY && getUnaccentedLetter(text) === getUnaccentedLetter(glyph.text)
+        ({ text, probability }) =>
+          probability >= MIN_ACCENT_PROBABILITY &&
+          getUnaccentedLetter(text) === getUnaccentedLetter(glyph.text)
       );
-      return variants.length > 1 && !UNSPACED_SCRIPTS.test(glyph.text) ? variants.map(({ text, probability }) => ({ text, probability: probability * (text === getUnaccentedLetter(text) ? 1 : ACCENT_WEIGHT) })) : [glyph];
+      return variants.length > 1 && !UNSPACED_SCRIPTS.test(glyph.text)
+        ? variants.map(({ text, probability }) => ({
+            text,
+            probability: probability * (text === getUnaccentedLetter(text) ? 1 : ACCENT_WEIGHT),
+          }))
+        : [glyph];
     })
   );
   if (options.flat().every(({ length }) => length === 1)) return words;

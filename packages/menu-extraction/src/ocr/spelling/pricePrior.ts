@@ -12,7 +12,8 @@ const MIN_REFERENCE_COUNT = 3;
 /** The weights of a price in a notation that the page lacks, and of text that is no price. */
 const UNSEEN_WEIGHTS = { notation: 0.06, ending: 0.06, roundEnding: 0.3, other: 0.012 };
 
-const getNotation = (text: string): string => text.replace(/[1-9]|(?<=[\d.,])0/g, '9').replace(/[円元원]/, '円');
+const getNotation = (text: string): string =>
+  text.replace(/[1-9]|(?<=[\d.,])0/g, '9').replace(/[円元원]/, '円');
 /** Base classes do not tell a currency from other Han characters and Hangul syllables. */
 const CURRENCY_BASE_PATTERN = new RegExp(`[${alphabet.hanBase}\\u110b]$`);
 /** Returns the last two digits of a number that has more. */

@@ -22,6 +22,7 @@ const MAX_GLYPH_SHIFT_STEP_COUNT = 2;
 const MIN_CERTAIN_PROBABILITY = 0.97;
 const MIN_GARBLED_LENGTH = 4;
 const MAX_GARBLED_CONFIDENCE = 0.75;
+const NUMBER_OR_CODES_PATTERN = /^\W?\d\d|\w,\w|^\W?[A-R]+\W?$/;
 const MIN_PROPER_NAME_CONFIDENCE = 0.94;
 /** Greedy decoding also uses the line's pitch, so it stands unless the context prefers a change. */
 const MIN_PRIOR_GAIN = 0.5;
@@ -37,6 +38,17 @@ function getKnownWordReward(text: string): number {
 
 function isCertain(word: readonly Glyph[]): boolean {
   return word.every(({ probability }) => probability >= MIN_CERTAIN_PROBABILITY);
+}
+
+/** The head reads some handwritten letters as digits or as glyphs of other scripts. */
+function isGarbled(word: readonly Glyph[]): boolean {
+  const text = joinTexts(word);
+  return (
+    word.length >= MIN_GARBLED_LENGTH &&
+    !NUMBER_OR_CODES_PATTERN.test(text) &&
+    getMainScript(text) === 'latin' &&
+    calculateConfidence(word) < MAX_GARBLED_CONFIDENCE
+  );
 }
 
 function scoreGlyphs(glyphs: readonly Glyph[], prior: Prior): number {
@@ -117,15 +129,7 @@ export function respellWord(
   const text = joinTexts(word);
   const isSettled = isCertain(word) && isKnownText(text) && !MIXED_CASE_PATTERN.test(text);
   const isAlphabetic = isWordLike(text) && !UNSPACED_SCRIPTS.test(text);
-  // The head reads some handwritten letters as digits or as glyphs of other scripts.
-  const isGarbled =
-    !isAlphabetic &&
-    pretrainedOutput &&
-    word.length >= MIN_GARBLED_LENGTH &&
-    !/^\W?\d\d/.test(text) &&
-    getMainScript(text) === 'latin' &&
-    calculateConfidence(word) < MAX_GARBLED_CONFIDENCE;
-  if (isSettled || !(isAlphabetic || isGarbled)) return word;
+  if (isSettled || !(isAlphabetic || (pretrainedOutput && isGarbled(word)))) return word;
   const prior = createWordPrior(precedingText, getWeight);
   const outputs =
     pretrainedOutput && getMainScript(text) === 'latin' ? [...sources, pretrainedOutput] : sources;
@@ -138,7 +142,7 @@ export function respellWord(
   );
   const isPlausible = isKnownText(text) || calculateConfidence(word) >= MIN_PROPER_NAME_CONFIDENCE;
   return losesAllergen ||
-    (isGarbled && getKnownWordReward(revisedText) === 0) ||
+    (!isAlphabetic && getKnownWordReward(revisedText) === 0) ||
     (isPlausible && !isKnownText(revisedText))
     ? word
     : revision;
