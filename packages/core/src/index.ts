@@ -10,6 +10,8 @@ export * from './model/saved';
 export * from './model/scan';
 export * from './model/user';
 export * from './text/foldText';
+export * from './text/halfWidth';
+export * from './text/priceValue';
 export * from './text/sentences';
 export * from './text/userText';
 export * from './api';

@@ -10,11 +10,11 @@ import { describe, expect, it } from 'vitest';
 import { analyzeMenu } from '..';
 import { resolveProfile } from '../profile';
 
-/** Scores a menu whose items are lines of "name | description | section". */
+/** Scores a menu whose items are lines of "name | description | section | price". */
 function scoreMenu(language, lines, profileFields = {}) {
   const items = lines.map((line) => {
-    const [name, description, section] = line.split('|').map((field) => field.trim());
-    return { name, description, section };
+    const [name, description, section, price] = line.split('|').map((field) => field.trim());
+    return { name, description, section, price };
   });
   const profile = resolveProfile({ ...DEFAULT_PROFILE, ...profileFields });
   const options = { scanId: 'scan', createId: () => crypto.randomUUID() };
@@ -46,6 +46,8 @@ describe('a dish that is only partly understood', () => {
     ['en', 'Baked stuffed flounder'],
     ['en', 'Smoked chicken | with your choice of two sides'],
     ['en', 'Salmon zxqorb | asparagus, fennel, lemon'],
+    ['en', 'Smoked brisket by the pound'],
+    ['zh', '白切雞每斤'],
     ['zh', '麵麵麵'],
     ['zh', '牛肉鴨雞豬肉叉燒香腸'],
   ])('is no top pick: %s %s', (language, line) => {
@@ -95,6 +97,22 @@ describe('an item that is no meal', () => {
       expect(scoreLine('en', line).analysis.course).toBe('main');
     }
   );
+});
+
+describe('the price of a main beside mains of about 18', () => {
+  const mains = ['16', '17,50 €', '18', '21.00'].map((price) => `Fish and chips | | | ${price}`);
+
+  it.each([
+    ['2,50 €', false],
+    ['9', true],
+    ['$42', true],
+    ['$95', false],
+    ['', true],
+    ['market price', true],
+  ])('decides whether it is one meal: "%s"', (price, isExpected) => {
+    const dishes = scoreMenu('en', [`Grilled salmon | | | ${price}`, ...mains], KETO);
+    expect(selectTopPicks(dishes).includes(dishes[0])).toBe(isExpected);
+  });
 });
 
 describe('a diner with a peanut allergy', () => {

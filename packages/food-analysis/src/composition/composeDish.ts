@@ -63,6 +63,8 @@ interface MenuContext {
   hasStarchSides?: boolean;
   /** True when the menu marks its vegan dishes, so that an unmarked one is probably not vegan. */
   needsVeganMark?: boolean;
+  /** A low price suggests a small plate, and a high one a dish for the whole table. */
+  priceOutlier?: 'low' | 'high';
 }
 
 /** Returns the modifiers that describe the whole dish, those of the name first. */

@@ -8,6 +8,7 @@ import { isBareClaim } from '../parsing/phrases';
 import { hasTerm } from '../parsing/words';
 import { composeDish, composeParsedItem, type ComposedDish } from './composeDish';
 import { SOUTHEAST_ASIAN_CUISINES } from './habits/kitchenHabit';
+import { markPriceOutliers } from './priceOutliers';
 import { lacksOwnDish, listWords } from './recognition';
 
 /** Dishes that menus list by a title and toppings alone. */
@@ -157,7 +158,7 @@ export function composeMenu(
   const getSection = memoizeByKey((heading: string) =>
     readSection(dishes.filter(({ item }) => (item.section ?? '') === heading))
   );
-  return dishes.map((dish) => {
+  const dishesInContext = dishes.map((dish) => {
     const { item, head, course, unknownWords } = dish;
     if (course === 'drink' || course === 'dessert') return dish;
     const { base, hasStarchSides, isMixed: hasMixedSection } = getSection(item.section ?? '');
@@ -186,4 +187,5 @@ export function composeMenu(
       ? composeParsedItem(item, dish.parsed, menu)
       : { ...dish, menu };
   });
+  return markPriceOutliers(dishesInContext);
 }

@@ -213,6 +213,10 @@ function isTooSmall({ course, parts }: ComposedDish): boolean {
   return portionG < MIN_MAIN.portionG || kcal < MIN_MAIN.kcal;
 }
 
+function hasUnknownPortion({ menu, parsed }: ComposedDish): boolean {
+  return menu.priceOutlier === 'high' || hasTerm(listWords(parsed, 'name'), 'by_weight');
+}
+
 /** Returns whether the foods that were found may omit a large part of what is served. */
 export function isIncompleteDish(dish: ComposedDish): boolean {
   const { head, parsed } = dish;
@@ -230,6 +234,7 @@ export function isIncompleteDish(dish: ComposedDish): boolean {
     hasUnnamedPart(dish, head) ||
     lacksChosenProtein(dish, head) ||
     mayBeBanner(dish) ||
-    isTooSmall(dish)
+    isTooSmall(dish) ||
+    hasUnknownPortion(dish)
   );
 }

@@ -45,5 +45,5 @@ function isChildPortion({ parsed: { nameWords, sectionWords } }: ComposedDish): 
 export function getMealCourse(dish: ComposedDish): Course {
   if (dish.course !== 'main') return dish.course;
   if (isOption(dish)) return 'side';
-  return isChildPortion(dish) ? 'starter' : 'main';
+  return isChildPortion(dish) || dish.menu.priceOutlier === 'low' ? 'starter' : 'main';
 }

@@ -1,4 +1,4 @@
-import { foldText } from '@dishvane/core';
+import { foldText, parsePriceValue } from '@dishvane/core';
 import { getFoodTextFeatures } from '@dishvane/food-analysis';
 
 import { calculateMean } from '../collections';
@@ -8,7 +8,6 @@ import { extractAnnotations } from '../text/annotations';
 import { createNameKey } from '../text/characters';
 import { hasOnlyCues } from '../text/cues';
 import { addsAllergen } from '../text/impliedAllergens';
-import { parsePriceValue } from '../text/prices';
 import { groupBy } from './groupBy';
 
 /** Markup that shows this share of the data's items is the whole menu, as the diner sees it. */

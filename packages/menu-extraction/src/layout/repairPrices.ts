@@ -1,5 +1,7 @@
+import { parsePriceValue } from '@dishvane/core';
+
 import { calculateMean, calculateMedian } from '../collections';
-import { parsePriceValue, type PriceToken } from '../text/prices';
+import type { PriceToken } from '../text/prices';
 
 const MIN_REFERENCE_COUNT = 3;
 const MIN_NOTATION_SHARE = 0.35;

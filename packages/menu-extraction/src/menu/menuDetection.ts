@@ -1,10 +1,9 @@
-import { foldText } from '@dishvane/core';
+import { foldText, parsePriceValue } from '@dishvane/core';
 import { getFoodTextFeatures, isKnownWord } from '@dishvane/food-analysis';
 
 import { calculateMedian } from '../collections';
 import { extractAnnotations } from '../text/annotations';
 import { type Cue, findCues, hasCue, hasOnlyCues, startsWithCue } from '../text/cues';
-import { parsePriceValue } from '../text/prices';
 import type { DraftItem } from './menuDraft';
 
 const MANY_CUES_COUNT = 4;

@@ -1,10 +1,9 @@
-import { foldText } from '@dishvane/core';
+import { foldText, parsePriceValue } from '@dishvane/core';
 import { findAllergensInText } from '@dishvane/food-analysis';
 
 import { createNameKey } from '../text/characters';
 import { addsAllergen } from '../text/impliedAllergens';
 import { hasCue } from '../text/cues';
-import { parsePriceValue } from '../text/prices';
 import { getEditSimilarity } from '../text/similarity';
 import type { DraftItem } from './menuDraft';
 

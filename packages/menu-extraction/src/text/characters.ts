@@ -1,6 +1,5 @@
 import { foldText } from '@dishvane/core';
 
-const FULL_WIDTH_OFFSET = 0xfee0;
 const FIRST_WIDE_CODE_POINT = 0x2e80;
 /** A Han, kana or Hangul character carries about as much as this many Latin letters. */
 const WIDE_LETTER_WEIGHT = 2.5;
@@ -37,15 +36,6 @@ export function getMainScript(text: string): Script {
 export function countLetters(text: string): number {
   const wideCount = countMatches(text, /[\u3041-\u30fa\u3400-\u9fff\uac00-\ud7af]/g);
   return countMatches(text, /\p{L}/gu) + wideCount * (WIDE_LETTER_WEIGHT - 1);
-}
-
-/** Replaces full-width ASCII forms. Unlike NFKC, it preserves every offset in `text`. */
-export function convertToHalfWidth(text: string): string {
-  return text
-    .replace(/[\uff01-\uff5e]/g, (form) =>
-      String.fromCharCode(form.charCodeAt(0) - FULL_WIDTH_OFFSET)
-    )
-    .replace(/\s/g, ' ');
 }
 
 /** Returns the letters and digits of `text` in folded form, for comparing names. */

@@ -1,6 +1,5 @@
-import { foldText } from '@dishvane/core';
+import { convertToHalfWidth, foldText, parsePriceValue } from '@dishvane/core';
 
-import { convertToHalfWidth } from './characters';
 import { hasCue } from './cues';
 import { QUANTITY_PATTERN } from './quantities';
 
@@ -93,13 +92,6 @@ function parseKanjiNumber(numerals: string): number {
     pendingValue = multiplier ? 0 : pendingValue * 10 + Math.max(0, KANJI_DIGITS.indexOf(numeral));
   }
   return total + pendingValue;
-}
-
-/** Returns the first number in `price`. A separator before exactly three digits marks thousands. */
-export function parsePriceValue(price: string): number {
-  const [number = ''] =
-    /\d+(?:[.,]\d+|[ ']\d{3}(?!\d))*|[.,]\d+/.exec(convertToHalfWidth(price)) ?? [];
-  return Number.parseFloat(number.replace(/[., '](?=\d{3}(?!\d))/g, '').replace(',', '.'));
 }
 
 /** Rewrites the notations of `amount` that do not read as a decimal number. */

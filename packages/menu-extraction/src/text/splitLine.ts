@@ -1,7 +1,7 @@
-import { foldText } from '@dishvane/core';
+import { convertToHalfWidth, foldText } from '@dishvane/core';
 
 import { extractAnnotations } from './annotations';
-import { convertToHalfWidth, countLetters, getBracketDepth } from './characters';
+import { countLetters, getBracketDepth } from './characters';
 import { endsWithCue, hasOnlyCues, removeFinalCue } from './cues';
 import { isLegendText } from './legend';
 import { findPriceTokens, isExplicitPrice, type PriceToken } from './prices';

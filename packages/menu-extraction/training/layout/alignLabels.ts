@@ -1,3 +1,5 @@
+import { parsePriceValue } from '@dishvane/core';
+
 import { findBoundaryOffsets } from '../../src/layout/features/boundaryFeatures';
 import { getGapEm } from '../../src/layout/features/relations';
 import { getCenterY, getOverlapX } from '../../src/layout/geometry';
@@ -5,7 +7,6 @@ import { ROLES } from '../../src/layout/roles';
 import { createSegments, getRowPrice, type Segment } from '../../src/layout/segments';
 import { extractAnnotations } from '../../src/text/annotations';
 import { createNameKey } from '../../src/text/characters';
-import { parsePriceValue } from '../../src/text/prices';
 import { getEditSimilarity } from '../../src/text/similarity';
 import type { TextPage } from '../../src/textPage';
 import type { DishLabel, MenuLabels } from './dataset';

@@ -1,6 +1,5 @@
-import type { ExtractedMenu, MenuItem } from '@dishvane/core';
+import { parsePriceValue, type ExtractedMenu, type MenuItem } from '@dishvane/core';
 
-import { parsePriceValue } from '../../src/text/prices';
 import { getEditSimilarity } from '../../src/text/similarity';
 import type { DishLabel, MenuLabels } from './dataset';
 

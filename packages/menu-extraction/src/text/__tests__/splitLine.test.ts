@@ -1,7 +1,7 @@
+import { parsePriceValue } from '@dishvane/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { parsePriceValue } from '../prices';
 import { splitLine } from '../splitLine';
 
 const listParts = (line) =>
