@@ -19,6 +19,8 @@ interface LegendEntry {
 export type Legend = ReadonlyMap<string, LegendEntry>;
 
 const MAX_MEANING_LENGTH = 90;
+/** The start of a notice that follows a diet mark: "GF Gluten free PLEASE ORDER AT THE BAR". */
+const UPPER_CASE_NOTICE_PATTERN = /(?<=\p{Ll}) (?=\p{Lu}{3,} \p{Lu}{2,} \p{Lu}{2})/u;
 /** "(A) ", "A = ", "a: ", "1) ", "A-" or "A " before a word. */
 const ENTRY_START_PATTERN =
   /(?:[([]([A-Za-z]{1,3}\d?|\d{1,2})[)\]] ?[=:–-]?|(?<=^|[ ,;|•·/.:])(?:([A-Za-z]{1,3}\d?) ?=|([A-Z]{1,3}|[A-Za-z]\d?|\d{1,2}[a-f]?|[*†‡]{1,3}) ?[=:)–-]|([A-Z]\d?|V[GE]|[GDN]F|\d{1,2}|(?<=^|[,;|•·:] ?)[a-z]\d?|[*†‡]{1,3})(?:\.? |\.|(?=\p{Lu}\p{Ll})))) ?(?=\p{L}{2}|[\u3041-\ud7af])/gu;
@@ -30,10 +32,12 @@ export function parseLegendEntries(text: string): LegendEntry[] {
   return matches.map((match, index) => {
     const start = match.index + match[0].length;
     const end = Math.min(matches[index + 1]?.index ?? Infinity, start + MAX_MEANING_LENGTH);
-    const [meaning = ''] = plainText
+    const [sentence = ''] = plainText
       .slice(start, end)
       .replace(/[ ,;|•·/.–-]+$/, '')
-      .split(/\. (?=\p{Lu})|(?<=\p{Ll}) (?=\p{Lu}{3,} \p{Lu}{2,} \p{Lu}{2})/u);
+      .split(/\. (?=\p{Lu})/u);
+    const [claim = ''] = sentence.split(UPPER_CASE_NOTICE_PATTERN);
+    const meaning = hasCue(foldText(claim), 'diet') ? claim : sentence;
     const isDiet = hasCue(foldText(meaning), 'diet');
     return {
       code: match.slice(1).join('').toUpperCase(),

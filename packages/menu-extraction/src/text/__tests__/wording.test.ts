@@ -69,6 +69,15 @@ describe('parseLegend', () => {
     expect(isLegendText(text)).toBe(true);
   });
 
+  it('ends a diet mark, but no list of allergens, where upper case starts', () => {
+    const legend = parseLegend([
+      'G = contains MILK AND LACTOSE',
+      'GF = Gluten free PLEASE ORDER NAAN SEPARATELY',
+    ]);
+    expect(legend.get('G').allergens).toEqual(['milk']);
+    expect(legend.get('GF').meaning).toBe('Gluten free');
+  });
+
   it('does not take counts for codes', () => {
     expect(parseLegend(['2 eggs, 3 pancakes and 1 sausage']).size).toBe(0);
   });
