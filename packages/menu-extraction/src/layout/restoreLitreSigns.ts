@@ -23,6 +23,8 @@ const ONE_LITRE_PATTERN = new RegExp(
 );
 const LOST_SIGN_PATTERN = new RegExp(`(${LARGE_VOLUME}) (?=${DECIMAL_PRICE})`, 'g');
 const UNITLESS_VOLUME_PATTERN = new RegExp(`${SMALL_VOLUME} (?:[2-9]|1[.,0])`);
+/** The 1 of "0,5 14,50" is either the sign or a digit of the price. */
+const AMBIGUOUS_SIGN_PATTERN = new RegExp(String.raw`${SMALL_VOLUME} 1[1-9](?!\d)`);
 
 /**
  * Restores the litre sign where OCR read it as a digit, as in "0,51 4,50" and "0,514,50". On a page
@@ -31,8 +33,8 @@ const UNITLESS_VOLUME_PATTERN = new RegExp(`${SMALL_VOLUME} (?:[2-9]|1[.,0])`);
 export function restoreLitreSigns(lines: readonly TextLine[]): TextLine[] {
   const countLines = (pattern: RegExp) =>
     calculateSum(lines, ({ text }) => text.search(pattern) >= 0);
-  const signCount = countLines(SMALL_VOLUME_PATTERN);
-  const isUnitless = 2 * countLines(UNITLESS_VOLUME_PATTERN) > signCount;
+  const signCount = countLines(SMALL_VOLUME_PATTERN) - countLines(AMBIGUOUS_SIGN_PATTERN);
+  const isUnitless = signCount === 0 || 2 * countLines(UNITLESS_VOLUME_PATTERN) > signCount;
   const patterns = [
     SMALL_VOLUME_PATTERN,
     LARGE_VOLUME_PATTERN,

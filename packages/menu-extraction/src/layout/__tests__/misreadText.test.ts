@@ -42,8 +42,11 @@ describe('litre signs', () => {
     expect(items[0]).toMatchObject({ name: row.split(' ')[0], quantityText, price });
   });
 
-  it('keeps a price from 10 to 19 on a page without units', () => {
-    const { items } = parsePhoto(['Riesling 0,75 14,50', 'Apfelsaft 0,2 2,90', 'Pils 0,5 4,20']);
+  it.each([
+    ['Apfelsaft 0,2 2,90', 'Pils 0,5 4,20'],
+    ['Merlot 0,75 18,90', 'Prosecco 0,75 19,50'],
+  ])('keeps a price from 10 to 19 on a page without units: %s', (...rows) => {
+    const { items } = parsePhoto(['Riesling 0,75 14,50', ...rows]);
     expect(items[0].price).toBe('14,50');
   });
 });
