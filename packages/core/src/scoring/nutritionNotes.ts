@@ -79,9 +79,10 @@ export function listMainIngredientNames({
   mainIngredientIds,
 }: DishAnalysis): string[] {
   const presentIngredients = ingredients.filter(isPresent);
-  return mainIngredientIds.flatMap(
+  const names = mainIngredientIds.flatMap(
     (foodId) => presentIngredients.find((ingredient) => isKindOf(ingredient, foodId))?.name ?? []
   );
+  return [...new Set(names)];
 }
 
 export function describeMacroFit(
