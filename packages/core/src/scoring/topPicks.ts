@@ -1,6 +1,7 @@
 import type { Course } from '../model/analysis';
 import type { Dish } from '../model/dish';
 import type { DietStyle } from '../model/profile';
+import { isEnergyDense } from './nutritionFigures';
 import { isRecommendable, isReliableDish } from './reliability';
 import { hasHelpfulChange } from './tips';
 
@@ -37,6 +38,11 @@ export function selectTopPicks(
   return sortByRank(candidates.filter(isEligible)).slice(0, MAX_TOP_PICK_COUNT);
 }
 
+/** Only its size keeps such a dish within the diet's limit. */
+function isRichSmallPlate({ isBorderline = false, analysis }: Dish): boolean {
+  return isBorderline && analysis.course !== 'main' && isEnergyDense(analysis.nutrition);
+}
+
 /**
  * Returns what to show when there is no top pick: the best mains and small plates that have no
  * possible allergen or restriction of the diner's, and that are acceptable or can be changed.
@@ -50,6 +56,7 @@ export function selectNearestDishes(
   const candidates = dishes.filter(
     (dish) =>
       isReliableDish(dish) &&
+      !isRichSmallPlate(dish) &&
       dish.exclusions.length === 0 &&
       courses.includes(dish.analysis.course) &&
       (dish.verdict !== 'avoid' || hasHelpfulChange(dish, dietStyle))

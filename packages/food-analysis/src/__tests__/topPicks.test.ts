@@ -115,6 +115,27 @@ describe('the price of a main beside mains of about 18', () => {
   });
 });
 
+it.each([
+  ['$3.50', 0],
+  ['$9.50', 1],
+])('takes meat for a filling only at the price of a taco: %s', (price, expectedCount) => {
+  const lines = [
+    `Carnitas | braised pork | | ${price}`,
+    'Fish taco | | | $3.50',
+    'Bean burrito',
+    'Torta',
+  ];
+  expect(selectTopPicks(scoreMenu('en', lines, KETO))).toHaveLength(expectedCount);
+});
+
+it('offers no rich small plate as a nearest dish for losing weight', () => {
+  const lines = ['Meat lovers pizza', 'Breadsticks | | Appetizers', 'Minestrone | | Appetizers'];
+  const dishes = selectNearestDishes(scoreMenu('en', lines, { goal: 'lose_weight' }), 'balanced');
+  const names = dishes.map(({ name }) => name);
+  expect(names).toContain('Minestrone');
+  expect(names).not.toContain('Breadsticks');
+});
+
 describe('a diner with a peanut allergy', () => {
   it('has to ask where OCR split the word', () => {
     const scoreSide = (side) =>

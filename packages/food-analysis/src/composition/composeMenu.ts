@@ -150,6 +150,9 @@ export function composeMenu(
   const dishes = items.map((item) => composeDish(item, language));
   const cuisine = findMenuCuisine(dishes);
   const hasHotDogs = dishes.some(({ head }) => head && isKindOf(head.food, 'hot_dog'));
+  const tacoPrices = dishes.flatMap(({ head, item }) =>
+    head && isKindOf(head.food, 'taco') ? (item.price ?? []) : []
+  );
   const marksVeganDishes = dishes.filter(hasVeganMark).length >= MIN_EVIDENCE_COUNT;
   const menuBase = findCommonBase(
     dishes.filter(({ course }) => course === 'main'),
@@ -173,12 +176,21 @@ export function composeMenu(
     // Where hot dogs are sold, a sausage may come in a bun too.
     const bun =
       hasHotDogs && head && isKindOf(head.food, ...SAUSAGE_IDS) ? getFood('hot_dog') : undefined;
+    // A taqueria lists the fillings of its tacos at the price of one.
+    const taco =
+      course === 'main' &&
+      head &&
+      !hasBase(head.food) &&
+      item.price &&
+      tacoPrices.includes(item.price)
+        ? getFood('taco')
+        : undefined;
     const mayShareMenuBase =
       course === 'main' && lacksOwnDish(head) && !hasInformativeHeading(dish);
     const needsVeganMark = marksVeganDishes && isPlantDish(dish);
     const menu = {
       cuisine,
-      possibleBase: possibleBase ?? bun ?? (mayShareMenuBase ? menuBase : undefined),
+      possibleBase: possibleBase ?? bun ?? taco ?? (mayShareMenuBase ? menuBase : undefined),
       hasMixedSection,
       hasStarchSides,
       needsVeganMark,
