@@ -66,6 +66,6 @@ export function findUncertainties(
     const words = analysis.unknownWords.slice(0, MAX_QUOTED_WORD_COUNT).map((word) => `“${word}”`);
     sentences.push(`We didn't understand ${formatList(words, 'or')}.`);
   }
-  if (analysis.hasUnreadText) sentences.push('Part of its description was too hard to read.');
+  if (analysis.hasUnreadText) sentences.push('Part of its text was too hard to read.');
   return sentences;
 }

@@ -3,7 +3,7 @@ import { getFoodTextFeatures, isKnownWord } from '@dishvane/food-analysis';
 import { distance } from 'fastest-levenshtein';
 
 import { countLetters, getUpperCaseShare } from '../text/characters';
-import { listCueWords } from '../text/cues';
+import { hasCue, listCueWords } from '../text/cues';
 import type { Segment } from './segments';
 
 /** Headings are often in display type, which OCR misreads at a high confidence. */
@@ -34,8 +34,8 @@ function findCommonHeading(word: string): string | undefined {
 }
 
 /** Returns the text of `heading` with its misread words repaired or omitted. It can be empty. */
-export function readHeading({ text, line }: Segment): string {
-  if (!line.sourceCorners) return text;
+export function readHeading({ text, line }: Segment): { text: string; isPartial: boolean } {
+  if (!line.sourceCorners) return { text, isPartial: false };
   const isKnownPhrase = getFoodTextFeatures(text).knownCoverage === 1;
   const words = text.split(' ').flatMap((word) => {
     const repairedWord = word.replace(/\p{L}+/gu, (run) => findCommonHeading(run) ?? run);
@@ -52,5 +52,9 @@ export function readHeading({ text, line }: Segment): string {
   });
   const heading = words.join(' ').replace(/^& | &$/g, '');
   const isMostlyRead = countLetters(heading) > countLetters(text) / 2;
-  return isMostlyRead || getFoodTextFeatures(heading).foodCoverage > 0 ? heading : '';
+  const isPartial = words.length < text.split(' ').length;
+  // The omitted word may limit a claim, as in "Vegan options".
+  const isDoubtfulClaim = isPartial && hasCue(foldText(heading), 'diet');
+  const isInformative = isMostlyRead || getFoodTextFeatures(heading).foodCoverage > 0;
+  return { text: isInformative && !isDoubtfulClaim ? heading : '', isPartial };
 }

@@ -1,4 +1,5 @@
 import { foldText } from '@dishvane/core';
+import { getFoodTextFeatures } from '@dishvane/food-analysis';
 
 import { calculateMedian } from '../collections';
 import type { DraftItem, DraftNote } from '../menu/menuDraft';
@@ -84,6 +85,7 @@ export function createPageDraft(layout: PageLayout): PageDraft {
   const items: DraftItem[] = [];
   const sections = new Map<Segment, string | null>();
   let section: string | null = null;
+  let isSectionPartial = false;
   let groupPrice: string | null = null;
   let previousSegment: Segment | undefined;
   const sortedRegions = sortRegions(regions, tolerance);
@@ -109,6 +111,10 @@ export function createPageDraft(layout: PageLayout): PageDraft {
         items.push({
           ...item,
           section,
+          // The unread word of a heading may be the dish of which the item is a filling.
+          hasUnreadText:
+            item.hasUnreadText === true ||
+            (isSectionPartial && getFoodTextFeatures(item.name).dishTermCount === 0),
           price:
             (hasOwnPrice ? item.price : null) ??
             groupPrice ??
@@ -117,7 +123,9 @@ export function createPageDraft(layout: PageLayout): PageDraft {
         });
     } else {
       const continuesHeading = isHeadingContinuation(segment, previousSegment, layout);
-      section = joinLines([continuesHeading ? (section ?? '') : '', readHeading(segment)]);
+      const heading = readHeading(segment);
+      section = joinLines([continuesHeading ? (section ?? '') : '', heading.text]);
+      isSectionPartial = heading.isPartial || (continuesHeading && isSectionPartial);
       const laterRegions = sortedRegions.slice(regionIndex + 1);
       const blockCount = laterRegions.findIndex((region) => region.isHeading);
       const sectionBlocks = laterRegions

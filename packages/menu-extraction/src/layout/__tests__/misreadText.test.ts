@@ -57,6 +57,8 @@ describe('headings', () => {
     ['DESSEBTS', 0.8, 'DESSERTS'],
     ['Qzmlp Salads', 0.7, 'Salads'],
     ['Lrrzps', 0.9, null],
+    ['Vegan Qzmlp', 0.7, null],
+    ['Nqn Vegetarian', 0.7, null],
     ['Zorbanik', 0.99, 'Zorbanik'],
   ])('reads %s at a confidence of %d as %s', (text, confidence, expectedSection) => {
     const { items } = parsePhoto(
@@ -64,6 +66,14 @@ describe('headings', () => {
       { [text]: confidence }
     );
     expect(items.at(-1).section).toBe(expectedSection);
+  });
+
+  it('marks the items that name no dish below a misread heading', () => {
+    const { items } = parsePhoto(
+      ['# Starters', ...DISH_ROWS, '', '# Lrrzps', '* Grilled chicken\t9.50', '* Pad thai\t9.00'],
+      { Lrrzps: 0.9 }
+    );
+    expect(items.filter((item) => item.hasUnreadText)).toMatchObject([{ name: 'Grilled chicken' }]);
   });
 });
 
