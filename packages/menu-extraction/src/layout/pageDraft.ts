@@ -15,6 +15,7 @@ import { findPagePrice, findSectionPrice } from './groupPrices';
 import { readHeading } from './headingText';
 import type { ItemBlock } from './itemBlocks';
 import { isMisreadName } from './legibility';
+import { findPageClaims } from './pageClaim';
 import { collectNotes } from './pageNotes';
 import { sortRegions } from './readingOrder';
 import { findRestaurantName } from './restaurantName';
@@ -82,6 +83,7 @@ export function createPageDraft(layout: PageLayout): PageDraft {
   ];
   const tolerance = CUT_TOLERANCE_EM * calculateMedian(segments.map(({ line }) => line.fontSize));
   const doubtfulLines = findDoubtfulLines(layout);
+  const pageClaims = findPageClaims(layout);
   const items: DraftItem[] = [];
   const sections = new Map<Segment, string | null>();
   let section: string | null = null;
@@ -111,6 +113,7 @@ export function createPageDraft(layout: PageLayout): PageDraft {
         items.push({
           ...item,
           section,
+          dietClaim: pageClaims.get(block),
           // The unread word of a heading may be the dish of which the item is a filling.
           hasUnreadText:
             item.hasUnreadText === true ||

@@ -1,4 +1,5 @@
 import {
+  capitalize,
   type ExtractedMenu,
   foldText,
   type MenuItem,
@@ -56,6 +57,12 @@ function findNumberedItems(items: readonly DraftItem[]): Set<DraftItem> {
   );
 }
 
+/** In the section, a claim is visible to the diner and counts like a heading's own. */
+function formatSection(heading: string, { dietClaim }: DraftItem): string {
+  if (!dietClaim) return heading;
+  return heading ? `${heading} (${dietClaim})` : capitalize(dietClaim);
+}
+
 function finalizeItem(item: DraftItem, context: MarkContext): MenuItem {
   const isLegendCode = (code: string) => context.legend.has(code.toUpperCase());
   const name = extractAnnotations(removeStraySymbols(item.name), isLegendCode);
@@ -77,7 +84,7 @@ function finalizeItem(item: DraftItem, context: MarkContext): MenuItem {
     ),
     alternateName: cleanText(alternateName.text.slice(0, MAX_NAME_LENGTH)) || null,
     description: cleanText(description.text),
-    section: cleanText(section.text.slice(0, MAX_NAME_LENGTH)) || null,
+    section: formatSection(cleanText(section.text.slice(0, MAX_NAME_LENGTH)), item) || null,
     price: item.price ?? null,
     quantityText:
       [...new Set([...annotations.flatMap((part) => part.quantities), ...quantities])].join(', ') ||

@@ -2,7 +2,7 @@ import { foldText } from '@dishvane/core';
 import { findAllergensInText, getFoodTextFeatures } from '@dishvane/food-analysis';
 
 import { countLetters } from '../text/characters';
-import { findCues, hasCue, hasOnlyCues, startsWithCue } from '../text/cues';
+import { type Cue, findCues, hasCue, hasOnlyCues, startsWithCue } from '../text/cues';
 import { isLegendText, parseLegend } from '../text/legend';
 import type { DraftItem, DraftNote } from './menuDraft';
 
@@ -11,6 +11,7 @@ const MAX_STATEMENT_COUNT = 40;
 const MAX_SENTENCE_LENGTH = 400;
 const MIN_NOTICE_LETTER_COUNT = 14;
 const STEM_LENGTH = 4;
+const NON_SUBJECT_CUES: Cue[] = ['universal', 'anyDish', 'choice', 'prose'];
 
 /** A statement of ingredients, such as "All curries are served with naan". */
 interface SharedStatement {
@@ -30,7 +31,7 @@ function findSubjectItems(foldedText: string, items: readonly DraftItem[]): Set<
   const stems = (
     foldedText.slice(0, verb ? foldedText.indexOf(verb) : 0).match(/\p{L}{4,}/gu) ?? []
   )
-    .filter((word) => !hasOnlyCues(word, 'universal') && !hasOnlyCues(word, 'anyDish'))
+    .filter((word) => !NON_SUBJECT_CUES.some((cue) => hasOnlyCues(word, cue)))
     .map((word) => word.slice(0, Math.max(STEM_LENGTH, word.length - 3)));
   if (stems.length === 0) return new Set();
   return new Set(

@@ -1,3 +1,5 @@
+import type { DietClaim } from '../text/dietClaim';
+
 /** One item as a source presents it. Its text may still hold numbers, codes, marks and quantities. */
 export interface DraftItem {
   name: string;
@@ -6,6 +8,8 @@ export interface DraftItem {
   /** Codes, marks and quantities that stand apart from the name and the description. */
   annotations?: string[];
   section?: string | null;
+  /** What the title of the item's page says of all its dishes. */
+  dietClaim?: DietClaim;
   price?: string | null;
   hasUnreadText?: boolean;
 }

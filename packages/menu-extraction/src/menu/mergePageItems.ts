@@ -26,6 +26,7 @@ function isSameItem(first: DraftItem, second: DraftItem): boolean {
       !second.price ||
       parsePriceValue(first.price) === parsePriceValue(second.price)) &&
     first.name.replace(/\D/g, '') === second.name.replace(/\D/g, '') &&
+    first.dietClaim === second.dietClaim &&
     isCompatibleText(first.section, second.section) &&
     isCompatibleText(first.description, second.description) &&
     findAllergensInText(first.name).join() === findAllergensInText(second.name).join()

@@ -10,6 +10,7 @@ import { interleavePriceColumns } from './priceColumns';
 import { createRecords } from './records';
 import { SectionTracker } from './sections';
 import { collectTextRuns, type TextRun } from './textRuns';
+import { findTitleClaim } from './titleClaim';
 
 const MAX_NOTE_LENGTH = 2000;
 /** "We use cookies" would read as an ingredient of every dish. */
@@ -39,6 +40,7 @@ export function readMarkup(document: HtmlDocument): MarkupContent {
   const { records, headings, ownedFields } = createRecords(fields, phrases, names);
   const recordsByName = new Map(records.map((record) => [record.name.field, record]));
   const sections = new SectionTracker(document);
+  const dietClaim = findTitleClaim(fields, headings, records[0]?.name.field);
   const items: DraftItem[] = [];
   const notes: DraftNote[] = [];
 
@@ -50,6 +52,7 @@ export function readMarkup(document: HtmlDocument): MarkupContent {
       items.push({
         ...item,
         section: sections.getSection(field),
+        dietClaim,
         price: item.price ?? sections.groupPrice,
       });
     }
