@@ -1,5 +1,6 @@
 import { isPresent } from '@dishvane/core';
 
+import { getTypicalDietRank } from '../knowledge/contents';
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import { isAlternativeTo } from '../lexicon/substitutes';
 import { CLAIMS } from '../lexicon/terms';
@@ -7,6 +8,7 @@ import { createClaimExclusion, type Exclusion } from '../parsing/exclusions';
 import { hasConnector, type Phrase } from '../parsing/phrases';
 import { isHeadInitial } from '../parsing/words';
 import { applyExclusion, isContradicted } from './applyExclusions';
+import { createLiteralSensePart } from './contextParts';
 import type { Mention } from './mentions';
 import type { Part } from './parts';
 
@@ -58,14 +60,36 @@ function listOwnExclusions(
   ];
 }
 
+/** Returns whether `exclusion` may be about a sauce before the meat: "vegan pesto chicken". */
+function isBehindSauce({ food, word, phrase }: Mention, exclusion: Exclusion): boolean {
+  if (!exclusion.diet || !isKindOf(food, 'meat', 'seafood')) return false;
+  const [start, end] = [
+    Math.min(word.start, exclusion.start),
+    Math.max(word.start, exclusion.start),
+  ];
+  return phrase.words.some(
+    ({ food: sauce, start: sauceStart, claim }) =>
+      sauce &&
+      sauceStart >= start &&
+      sauceStart <= end &&
+      hasRole(sauce, 'sauce', 'dairy', 'cheese') &&
+      (claim ?? getTypicalDietRank(sauce) > 0)
+  );
+}
+
 function applyOwnExclusions(parts: Part[], phrases: readonly Phrase[]): Part[] {
   return parts.flatMap((part) => {
     part.parts = applyOwnExclusions(part.parts, phrases);
-    const exclusions = part.mention ? listOwnExclusions(part.mention, phrases) : [];
-    return exclusions.reduce(
+    const { mention } = part;
+    const exclusions = mention ? listOwnExclusions(mention, phrases) : [];
+    if (!mention || exclusions.length === 0) return part;
+    const remainingParts = exclusions.reduce(
       (rest, exclusion) => applyExclusion(rest, exclusion, 'override'),
       [part]
     );
+    return exclusions.every((exclusion) => isBehindSauce(mention, exclusion))
+      ? [...remainingParts, { ...createLiteralSensePart(mention), mention }]
+      : remainingParts;
   });
 }
 

@@ -3,8 +3,10 @@ import { isPresent } from '@dishvane/core';
 import { getDietRank } from '../knowledge/contents';
 import { getFood, isKindOf, isRecipe } from '../knowledge/foods';
 import type { Ingredient } from '../knowledge/ingredients';
+import { isNamedIn } from '../knowledge/naming';
 import { findSubstituteRecord } from '../lexicon/substitutes';
 import type { Exclusion } from '../parsing/exclusions';
+import { hasConnector } from '../parsing/phrases';
 import { createPart, flattenParts, markPossible, type Part } from './parts';
 
 /** Printed, these name gluten itself; a bread or a pasta only usually has it. */
@@ -56,8 +58,25 @@ function createSubstitutes(part: Part, exclusion: Exclusion): Part[] {
   return [substitute];
 }
 
+/** Returns whether the printed name of `part` has a grain with gluten: "wheat flour". */
+function namesGlutenSource({ food, mention }: Part): boolean {
+  const sense = mention?.word.senses[0];
+  return GLUTEN_SOURCE_IDS.flatMap((id) => getFood(id) ?? []).some(
+    (source) => source === food || (sense && isNamedIn(source, sense.name, sense.language))
+  );
+}
+
+/** Returns whether `part` may be a side that a claim on the dish omits: "Soup (GF), with toast". */
+function isGlutenSide({ food, mention }: Part): boolean {
+  return isKindOf(food, 'wheat') && hasConnector(mention?.phrase, 'with', 'on', 'in');
+}
+
 function clearAllergens(part: Part, exclusion: Exclusion, isKept: boolean): void {
-  const keepsGluten = isKept && GLUTEN_SOURCE_IDS.includes(part.food.id);
+  const hasGlutenSource = isKept && namesGlutenSource(part);
+  const mayHaveGluten = isKept && !hasGlutenSource && isGlutenSide(part);
+  if (mayHaveGluten && exclusion.allergens.includes('gluten'))
+    part.uncertainAllergens.push('gluten');
+  const keepsGluten = hasGlutenSource || mayHaveGluten;
   const isImplied = isKindOf(part.food, 'bread', 'pasta', 'noodle', 'chocolate');
   const ownAllergens = isKept && !isRecipe(part.food) && !isImplied ? part.food.allergens : [];
   part.excludedAllergens = [

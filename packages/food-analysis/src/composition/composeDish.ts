@@ -10,12 +10,12 @@ import { applyModifiers } from './applyModifiers';
 import { applySize } from './applySize';
 import { assembleParts } from './assembleParts';
 import {
+  createLiteralSensePart,
   createPossibleBase,
   CUISINES_BY_LANGUAGE,
   getImpliedCuisine,
   listCompanionParts,
   listCuisineParts,
-  listLiteralSenseParts,
   listOtherSenseParts,
   listSectionParts,
   listUnmarkedDishParts,
@@ -127,7 +127,7 @@ export function composeParsedItem(
     ...listCuisineParts(impliedCuisine, item.name),
     ...listCompanionParts(head),
     ...listOtherSenseParts(mentions),
-    ...listLiteralSenseParts(mentions),
+    ...mentions.filter(({ word }) => word.mayBeLiteral).map(createLiteralSensePart),
     ...listSectionParts(parsed, phrases, head),
     ...(menu.possibleBase ? [createPossibleBase(menu.possibleBase, 'sibling', item.name)] : []),
     ...(menu.needsVeganMark ? listUnmarkedDishParts(item.name) : []),

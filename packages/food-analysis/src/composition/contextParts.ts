@@ -78,20 +78,12 @@ export function listOtherSenseParts(mentions: readonly Mention[]): Part[] {
   );
 }
 
-/** Returns the animal foods that probable imitations name, as possible parts. */
-export function listLiteralSenseParts(mentions: readonly Mention[]): Part[] {
-  return mentions
-    .filter(({ word }) => word.mayBeLiteral)
-    .map(({ food, word }) => {
-      // A part that is created as possible would omit the foods of its variants.
-      const part = createPart(food, 0, {
-        level: 'stated',
-        source: 'uncertain',
-        menuText: word.text,
-      });
-      markPossible(part);
-      return part;
-    });
+/** Returns the animal food that a probable imitation names, as a possible part. */
+export function createLiteralSensePart({ food, word }: Mention): Part {
+  // A part that is created as possible would omit the foods of its variants.
+  const part = createPart(food, 0, { level: 'stated', source: 'uncertain', menuText: word.text });
+  markPossible(part);
+  return part;
 }
 
 /** Returns the unnamed animal product of a dish, which a vegan claim on the dish removes. */

@@ -1,5 +1,5 @@
 import substituteData from '../../data/lexicon/substitutes.json' with { type: 'json' };
-import { isKindOf, type Food } from '../knowledge/foods';
+import { getFood, isKindOf, type Food } from '../knowledge/foods';
 import type { SubstituteRecord } from './schema';
 
 const SUBSTITUTES: SubstituteRecord[] = substituteData;
@@ -9,8 +9,16 @@ export function findSubstituteRecord(food: Food): SubstituteRecord | undefined {
   return SUBSTITUTES.find(({ foodIds }) => isKindOf(food, ...foodIds));
 }
 
+/** Returns the food that `alternative` is a free-from version of: dairy for oat milk. */
+export function findReplacedFood(alternative: Food): Food | undefined {
+  const record = SUBSTITUTES.findLast(({ alternativeIds }) =>
+    isKindOf(alternative, ...alternativeIds)
+  );
+  return getFood(record?.foodIds[0] ?? '');
+}
+
 export function isAlternativeFood(food: Food): boolean {
-  return SUBSTITUTES.some(({ alternativeIds }) => isKindOf(food, ...alternativeIds));
+  return findReplacedFood(food) !== undefined;
 }
 
 /** Returns whether `alternative` is a free-from version of `food`, as oat milk is of milk. */

@@ -8,17 +8,22 @@ import { createKey } from '../matching/tokenize';
 import { MARK_PATTERN } from './exclusions';
 import { resolveHeadNoun } from './headNouns';
 import type { Field } from './phrases';
-import { assignFood, type Word, type WordList } from './words';
+import { assignFood, getPrintedFood, type Word, type WordList } from './words';
 
 /** Between romanized Japanese words, "no" means "of": "ebi no tempura". */
 const ROMAJI_PATTERN = /^(?:(?:[kgsztdnhbpmyrw]|sh|ch|ts|n[kgdz]|mp)?[aiueo])+n?$/;
 const MODAL_KEYS = ['may', 'might', 'can', 'could'];
 const MAX_MODAL_DISTANCE = 3;
 const CITY_ADJECTIVE_KEYS = 'wiener hamburger berliner frankfurter nurnberger thuringer'.split(' ');
+const PROCESSED_MEAT_IDS =
+  'burger hot_dog chicken_nugget cutlet sausage cured_pork minced_meat beef_patty'.split(' ');
+const MARINADE_IDS = ['ginger', 'garlic', 'honey', 'sesame', 'citrus'];
 
 function findFoodsByKey(key: string): Food[] {
   const senses = getMenuTermIndex().senses.get(key) ?? [];
-  return senses.flatMap(({ value }) => (value.kind === 'food' ? (getFood(value.id) ?? []) : []));
+  return senses.flatMap(({ value }) =>
+    value.kind === 'food' ? (getPrintedFood(value.id) ?? []) : []
+  );
 }
 
 /** Returns the dish that `word` names together with its heading: "Greek" under "Salads". */
@@ -34,7 +39,7 @@ function findSectionVariant(word: Word, sectionWord: Word): Food | undefined {
   return [...word.foods, ...variants].find((food) => isKindOf(food, sectionWord.food?.id ?? ''));
 }
 
-/** Drops what only looks like a claim: the "ve" of "we've", or "veggie" in a list of foods. */
+/** Drops what only looks like a claim: "we've", "vegetarian-fed", "veggie" in a list of foods. */
 function resolveClaim(
   word: Word,
   previous: Word | undefined,
@@ -42,6 +47,7 @@ function resolveClaim(
   field: Field
 ): void {
   if (!word.claim) return;
+  if (next?.key === 'fed') word.claim = undefined;
   if (field === 'section' && word.key.length === 1 && previous?.key !== '(') word.claim = undefined;
   const isDelimiter = (other: Word | undefined) =>
     !other || other.kind === 'punctuation' || other.claim !== undefined;
@@ -85,26 +91,27 @@ function resolveOperator(word: Word, previous?: Word, next?: Word, afterNext?: W
   }
 }
 
-/** In English, a soy burger is made of soy, but soy wings are seasoned with soy sauce. */
-function resolveSoy(word: Word, next: Word | undefined): void {
-  const dish = next?.food;
-  if (word.key !== 'soy' || !word.food || dish?.kind !== 'dish' || !containsFood(dish, 'meat'))
-    return;
-  const isMinced =
-    isKindOf(dish, 'burger', 'hot_dog', 'chicken_nugget', 'cutlet') ||
-    containsFood(dish, 'ground_beef');
-  if (!isMinced) assignFood(word, getFood('soy_sauce'));
+/** In English, a soy burger is made of soy. Soy wings and a ginger soy burger have soy sauce. */
+function resolveSoy(word: Word, previous: Word | undefined, next: Word | undefined): void {
+  const meat = next?.food;
+  if (word.key !== 'soy' || !word.food || !meat || !containsFood(meat, 'meat')) return;
+  const isProcessed =
+    meat.id === 'meat' ||
+    isKindOf(meat, ...PROCESSED_MEAT_IDS) ||
+    containsFood(meat, 'ground_beef');
+  const isMarinade = previous?.food && isKindOf(previous.food, ...MARINADE_IDS);
+  if (isMarinade || !isProcessed) assignFood(word, getFood('soy_sauce'));
 }
 
-/** Finds a term that starts inside the one before it: "lait de coco" in "riz au lait de coco". */
+/** Finds a term that starts inside the one before it: "riz au lait de coco", "jus de fruits de mer". */
 function resolveOverlap(term: Word | undefined, connector: Word | undefined, word: Word): void {
-  if (!term?.food || connector?.operator !== 'of' || !word.food || !term.text.includes(' ')) return;
+  if (!term?.food || connector?.operator !== 'of' || !term.text.includes(' ')) return;
   const lastKey = createKey(term.text).replace(/.* /, '');
   // The printed word may be an inflection of the one in the term: "leche de almendra(s)".
   const foods = getWordFormFinder(getMenuTermIndex())(word.key).flatMap(({ key }) =>
     findFoodsByKey(lastKey + connector.key + key)
   );
-  assignFood(word, foods.find(isAlternativeFood));
+  assignFood(word, word.food ? foods.find(isAlternativeFood) : foods[0]);
 }
 
 /** Before a dish or a meat, "Wiener" and "Hamburger" name the city. */
@@ -146,7 +153,7 @@ export function disambiguateWords(wordList: WordList, field: Field, section: Wor
   words.forEach((word, wordIndex) => {
     const [previous, next] = [words[wordIndex - 1], words[wordIndex + 1]];
     resolveClaim(word, previous, next, field);
-    resolveSoy(word, next);
+    resolveSoy(word, previous, next);
     resolveOperator(word, previous, next, words[wordIndex + 2]);
     resolveSplitOperator(word, words.slice(Math.max(0, wordIndex - MAX_MODAL_DISTANCE), wordIndex));
     if (

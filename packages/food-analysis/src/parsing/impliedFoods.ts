@@ -1,6 +1,7 @@
 import type { LanguageCode } from '@dishvane/core';
 
 import { getFood, hasRole, isKindOf, type Food } from '../knowledge/foods';
+import { findReplacedFood } from '../lexicon/substitutes';
 import { MODIFIERS } from '../lexicon/terms';
 import { hasConnector, type Phrase } from './phrases';
 import { assignFood, hasTerm, type Word } from './words';
@@ -10,6 +11,7 @@ const UNCOATED_IDS = ['salmon', 'tuna', 'chicken_wing', 'chicken_skin', 'half_ch
 const COATED_CUT_IDS = ['pork_chop', 'gizzard', 'chicken_breast', 'chicken_thigh', 'frog_leg'];
 /** Languages besides English in which "fried" means deep-fried. */
 const DEEP_FRYING_LANGUAGES: LanguageCode[] = ['es', 'it', 'pt', 'el'];
+const MAX_OPTION_DISTANCE = 3;
 
 /** A roll that food is served on is bread: "on an Italian roll". */
 function resolveBreadRoll(phrase: Phrase): void {
@@ -43,6 +45,28 @@ function resolveMilkAnimal({ words }: Phrase): void {
   if (!cheese?.food || !animal?.food || !hasRole(cheese.food, 'cheese')) return;
   const isSource = words[words.indexOf(animal) - 1]?.operator === 'of';
   if (isSource && ['mutton', 'goat'].includes(animal.food.id)) animal.food = undefined;
+}
+
+/** A dish "of the sea" has seafood: "lasagna di mare". "Sal de mar" has none. */
+function resolveSeafood({ words }: Phrase): void {
+  const wordIndex = words.findIndex((word) => hasTerm([word], 'sea'));
+  const earlierWords = words.slice(0, Math.max(0, wordIndex));
+  const isSource =
+    earlierWords.findLast(({ operator }) => operator !== 'article')?.operator === 'of';
+  const isDish = earlierWords.every(
+    ({ food }) => !food || food.kind === 'dish' || hasRole(food, 'starch')
+  );
+  if (isSource && isDish && !words[wordIndex + 1]?.food)
+    assignFood(words[wordIndex], getFood('mixed_seafood'));
+}
+
+/** An option before a free-from food omits the usual food: "whole, soy or oat milk". */
+function resolveElidedOption(phrase: Phrase, earlierPhrases: readonly Phrase[]): void {
+  const alternative = phrase.words.find(({ food }) => food)?.food;
+  if (!alternative || !hasConnector(phrase, 'or', 'slash')) return;
+  const option = earlierPhrases.findLast(({ words }) => words.length > 1 || !words[0]?.food);
+  if (option?.words.every(({ food, claim }) => !food && !claim))
+    assignFood(option.words.at(-1), findReplacedFood(alternative));
 }
 
 /** Returns whether `food` has a coating where `word` says how it is cooked. */
@@ -94,8 +118,13 @@ export function resolveImpliedFoods(phrases: readonly Phrase[], nameWords: reado
   phrases.forEach((phrase, phraseIndex) => {
     resolveTartare(phrase);
     resolveMilkAnimal(phrase);
+    resolveElidedOption(
+      phrase,
+      phrases.slice(Math.max(0, phraseIndex - MAX_OPTION_DISTANCE), phraseIndex)
+    );
     if (!phrase.words.some(({ modifier }) => modifier)) return;
     resolveBreadRoll(phrase);
+    resolveSeafood(phrase);
     resolvePuree(phrase, phrases[phraseIndex + 1]);
     resolveCoating(phrase, nameWords);
   });

@@ -20,6 +20,8 @@ const IMITATION_BASE_IDS =
   'legume nut mushroom jackfruit heart_of_palm banana_blossom carrot cauliflower watermelon zucchini eggplant beetroot coconut rice_paper'.split(
     ' '
   );
+/** Plants that flavour a cheese or yogurt as often as they replace its milk: "yaourt coco". */
+const DAIRY_FLAVOUR_IDS = ['almond', 'macadamia', 'mixed_nut', 'coconut'];
 const PLANT_CUT_BASE_IDS = ['cauliflower', 'celeriac', 'jackfruit', 'corn', 'cabbage', 'eggplant'];
 
 /** Words that do not separate two nouns: "jackfruit pulled pork". */
@@ -74,6 +76,8 @@ function resolveNounPair(attribute: Word, noun: Word, isVeganDish: boolean): voi
   // In unspaced scripts, adjacent foods are a list: 玉米排骨 is corn with ribs.
   if (noun.kind === 'word' && isMadeFrom(noun.food, sense, attribute.food, isVeganDish)) {
     noun.isSubstitute = getTypicalDietRank(noun.food) > 0;
+    noun.mayBeLiteral =
+      isKindOf(attribute.food, ...DAIRY_FLAVOUR_IDS) && isKindOf(noun.food, 'cheese', 'yogurt');
   } else if (attribute.food.ancestorIds.includes(noun.food.id) || isBareCut(noun, attribute.food)) {
     noun.food = undefined;
     noun.allergenWord = undefined;

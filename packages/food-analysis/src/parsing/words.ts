@@ -61,7 +61,7 @@ function findEmbeddedClaim(foodId: string, key: string): ClaimRecord | undefined
 }
 
 /** A group such as `nut` carries no allergens itself; printed on a menu, it means a mixture. */
-const getPrintedFood = memoizeByKey((id: string) => getFood(`mixed_${id}`) ?? getFood(id));
+export const getPrintedFood = memoizeByKey((id: string) => getFood(`mixed_${id}`) ?? getFood(id));
 
 function createWord(match: Match<Term>): Word {
   // A guess must not remove an allergen: "Megan" is not "vegan".
@@ -97,8 +97,8 @@ export function readWords(fullText: string, priorVotes?: LanguageVotes): WordLis
   return { text, language, words: matches.map(createWord) };
 }
 
-export function assignFood(word: Word, food: Food | undefined): void {
-  if (!food) return;
+export function assignFood(word: Word | undefined, food: Food | undefined): void {
+  if (!word || !food) return;
   word.food = food;
   word.modifier = undefined;
 }
