@@ -1,5 +1,3 @@
-import { isPresent } from '@dishvane/core';
-
 import { getTypicalDietRank } from '../knowledge/contents';
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import { isAlternativeTo } from '../lexicon/substitutes';
@@ -7,6 +5,7 @@ import { CLAIMS } from '../lexicon/terms';
 import { createClaimExclusion, type Exclusion } from '../parsing/exclusions';
 import { hasConnector, type Phrase } from '../parsing/phrases';
 import { isHeadInitial } from '../parsing/words';
+import { applyComponentClaims } from './applyComponentClaims';
 import { applyExclusion, isContradicted } from './applyExclusions';
 import { createLiteralSensePart } from './contextParts';
 import type { Mention } from './mentions';
@@ -93,22 +92,6 @@ function applyOwnExclusions(parts: Part[], phrases: readonly Phrase[]): Part[] {
   });
 }
 
-/** An "anchovy-free dressing" is probably the dish's own, whose anchovy becomes merely possible. */
-function applySauceExclusions(parts: Part[], phrases: readonly Phrase[]): void {
-  const exclusions = phrases
-    .filter(({ field, exclusions }) => field === 'description' && exclusions.length > 0)
-    .filter(({ words }) => words.some(({ food, modifier }) => (food ?? modifier)?.role === 'sauce'))
-    .flatMap((phrase) => phrase.exclusions.filter(({ isMark }) => !isMark));
-  if (exclusions.length === 0) return;
-  const sauces = [...parts, ...(parts[0]?.parts ?? [])].filter(
-    (part) =>
-      hasRole(part.food, 'sauce') && isPresent(part) && part.mention?.phrase.field !== 'description'
-  );
-  const [sauce] = sauces;
-  if (!sauce || sauces.length > 1) return;
-  for (const exclusion of exclusions) sauce.parts = applyExclusion(sauce.parts, exclusion, 'doubt');
-}
-
 /** Returns the exclusions that stand alone, in the heading, or beside the name of the dish. */
 export function listDishExclusions(
   phrases: readonly Phrase[],
@@ -154,7 +137,7 @@ export function applyClaims(
   phrases: readonly Phrase[],
   dishExclusions: readonly Exclusion[]
 ): Part[] {
-  applySauceExclusions(parts, phrases);
+  applyComponentClaims(parts, phrases);
   return dishExclusions.reduce(
     (rest, exclusion) =>
       applyExclusion(rest, exclusion, isContradicted(rest, exclusion) ? 'doubt' : 'remove'),

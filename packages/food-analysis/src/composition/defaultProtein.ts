@@ -16,6 +16,9 @@ const MEAT_DISH_IDS = ['burger', 'hot_dog', 'steak', 'meatball', 'mixed_grill', 
 /** Vegetables that are cut and cooked like meat: "Sellerieschnitzel". */
 export const MEAT_LIKE_VEGETABLE_IDS =
   'cauliflower celeriac celery kohlrabi eggplant beetroot'.split(' ');
+/** Before the name of a meat dish, these may replace the meat or top it: "portobello burger". */
+const OCCASIONAL_ALTERNATIVE_IDS =
+  'sweet_potato squash zucchini carrot portobello watermelon spelt millet'.split(' ');
 const AROMATIC_IDS = ['allium', 'tomato', 'bell_pepper', 'pickle', 'olive'];
 /** In these cuisines, a dish that is named after a vegetable often still has some meat. */
 const UNNAMED_MEAT_CUISINES: CuisineId[] = ['chinese', 'japanese', 'korean', 'thai', 'vietnamese'];
@@ -65,7 +68,7 @@ function getDefaultOutcome(recipe: Recipe, printedParts: Part[], attributes: Par
     const hasAttribute = (foodIds: string[]) =>
       attributes.some(({ food }) => isKindOf(food, ...foodIds));
     if (hasAttribute(MEAT_LIKE_VEGETABLE_IDS)) return 'removed';
-    return hasAttribute(['sweet_potato', 'squash']) ? 'possible' : 'kept';
+    return hasAttribute(OCCASIONAL_ALTERNATIVE_IDS) ? 'possible' : 'kept';
   }
   const fillings = printedParts.filter((part) => isFilling(part, recipe));
   const mainFillings = fillings.filter(({ food }) => !isKindOf(food, ...AROMATIC_IDS));
@@ -105,6 +108,14 @@ function getRequiredMeatOutcome(recipe: Recipe, newAttributes: Part[]): Outcome 
   return hasOtherMeat ? 'possible' : 'kept';
 }
 
+/** Returns whether the name says that the dish is made of the vegetable: "tinga de zanahoria". */
+function isVegetableSource({ food, mention }: Part): boolean {
+  if (mention?.role !== 'vegetable' || isKindOf(food, 'allium')) return false;
+  const { words } = mention.phrase;
+  const connector = words[words.indexOf(mention.word) - 1];
+  return connector?.operator === 'of' && connector.kind === 'word';
+}
+
 function applyOutcome(parent: Part, part: Part, outcome: Outcome): void {
   if (outcome === 'possible') markPossible(part);
   if (outcome === 'removed') parent.parts = parent.parts.filter((other) => other !== part);
@@ -140,11 +151,14 @@ export function resolveDefaultProteins(
     isReplaced && !newAttributes.some(isMeatAlternative)
       ? 'kept'
       : getRequiredMeatOutcome(recipe, newAttributes);
+  const mayBeMeatless =
+    attributes.some(isVegetableSource) &&
+    !printedParts.some(({ food }) => isKindOf(food, 'meat', 'seafood'));
   const filling = attributes.find((part) => isFilling(part, recipe));
   const isMeatless = defaultOutcome === 'removed' || requiredOutcome === 'removed';
 
   // The meatless version of a meat dish may or may not keep its meat stock.
-  if (requiredOutcome === 'removed' && !mayHaveUnnamedMeat(recipe)) {
+  if ((requiredOutcome === 'removed' || mayBeMeatless) && !mayHaveUnnamedMeat(recipe)) {
     recipeParts
       .filter(({ food }) => hasRole(food, 'stock') && containsFood(food, 'meat'))
       .forEach(markPossible);
@@ -166,6 +180,8 @@ export function resolveDefaultProteins(
       else if (part.isReplaceable && parent === dish && outcome !== 'removed') {
         outcome = isReplaced && hasAllergens ? 'possible' : defaultOutcome;
       }
+      if (outcome === 'kept' && mayBeMeatless && isKindOf(food, 'meat', 'seafood'))
+        outcome = 'possible';
       if (filling && !isReplaced && outcome !== 'kept') {
         setWeightG(filling, Math.max(getWeightG(filling), getWeightG(part) / 2));
       }

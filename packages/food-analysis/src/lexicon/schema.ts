@@ -34,6 +34,7 @@ export const operatorIdSchema = z.enum([
   'contains',
   'trace',
   'trace_postfix',
+  'warning',
   'made_from',
   'made_from_postfix',
 ]);

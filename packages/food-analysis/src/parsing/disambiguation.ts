@@ -78,12 +78,18 @@ function resolveSplitOperator(word: Word, earlierWords: readonly Word[]): void {
 }
 
 /** Resolves the English words that are operators only beside certain others. */
-function resolveOperator(word: Word, previous?: Word, next?: Word, afterNext?: Word): void {
+function resolveOperator(word: Word, wordIndex: number, { words, text }: WordList): void {
+  const [previous, next, afterNext] = [-1, 1, 2].map((offset) => words[wordIndex + offset]);
   // "Go gluten free" is an offer.
   if (word.key === 'go' && next?.claim) word.operator = 'also';
   // "Water, not milk" negates the milk, but "rich, not dairy free" does not.
   if (word.key === 'not' && previous?.key === ',' && next?.food && (afterNext?.key ?? '.') === '.')
     word.operator = 'without';
+  // "Cheese-less" negates the cheese, but "milk tea less sugar" does not negate the tea.
+  if (word.key === 'less' && !word.isCompoundPart && text[word.start - 1] !== '-')
+    word.operator = undefined;
+  // "Sugar substitute, hazelnuts" offers nothing.
+  if (word.key === 'substitute' && previous?.food && !next?.food) word.operator = undefined;
   // The "n" of "chick'n" is not "and".
   if (word.key === 'n' && previous?.key === 'chick' && word.start === previous.end + 1) {
     word.operator = undefined;
@@ -154,7 +160,7 @@ export function disambiguateWords(wordList: WordList, field: Field, section: Wor
     const [previous, next] = [words[wordIndex - 1], words[wordIndex + 1]];
     resolveClaim(word, previous, next, field);
     resolveSoy(word, previous, next);
-    resolveOperator(word, previous, next, words[wordIndex + 2]);
+    resolveOperator(word, wordIndex, wordList);
     resolveSplitOperator(word, words.slice(Math.max(0, wordIndex - MAX_MODAL_DISTANCE), wordIndex));
     if (
       word.key === 'no' &&

@@ -4,6 +4,8 @@ import { hasConnector, hasOperator, isFoodOrAllergen, type Phrase } from './phra
 import { assignFood, type Word } from './words';
 
 const MAX_LIST_LENGTH = 8;
+/** Japanese and Korean particles of topic, subject and object. */
+const CASE_PARTICLE_PATTERN = /^[はをがも은는이가을를]$/;
 const ABSTRACT_FOOD_IDS = ['dairy', 'wheat', 'gluten_grain'];
 const FOOD_IDS_BY_DENIED_DIET = { vegetarian: 'animal_ingredient', vegan: 'animal_product' };
 
@@ -19,6 +21,11 @@ function negateWord(word: Word, phrase: Phrase): void {
   word.food = undefined;
   word.foods = [];
   word.allergenWord = undefined;
+}
+
+/** In Japanese and Korean, an interpunct means "and": "卵・乳不使用". */
+function followsInterpunct({ words, fieldText, start }: Phrase): boolean {
+  return words[0]?.kind === 'character' && /[・·]/.test(fieldText.charAt(start - 1));
 }
 
 /** Negates the list that ends in the "free" of `phrase`: "gluten, egg and dairy free". */
@@ -38,7 +45,7 @@ function negatePrecedingList(phrases: Phrase[], phrase: Phrase, phraseIndex: num
   );
   const isWholeSentence =
     !phrase.words.some((word) => word.food) &&
-    hasConnector(phrase, 'and', 'slash') &&
+    (hasConnector(phrase, 'and', 'slash') || followsInterpunct(phrase)) &&
     hasConnector(
       phrases[phraseIndex - listedWords.length],
       ...(phrase.field === 'name' ? [] : ['sentence' as const]),
@@ -53,8 +60,9 @@ function applyPostfixNegation(phrases: Phrase[], phrase: Phrase, phraseIndex: nu
   const startsWithFree =
     (firstWord?.claim && !firstWord.claim.diet && !MARK_PATTERN.test(firstWord.key)) ||
     (isFoodOrAllergen(firstWord) && secondWord?.operator === 'without_postfix');
-  phrase.words.forEach((word, wordIndex) => {
-    const negatedWord = phrase.words[wordIndex - 1];
+  const words = phrase.words.filter(({ text }) => !CASE_PARTICLE_PATTERN.test(text.normalize()));
+  words.forEach((word, wordIndex) => {
+    const negatedWord = words[wordIndex - 1];
     if (word.operator === 'without_postfix' && isFoodOrAllergen(negatedWord))
       negateWord(negatedWord, phrase);
   });
@@ -75,20 +83,32 @@ function findListedPhrases(phrases: Phrase[], phraseIndex: number): Phrase[] {
 }
 
 function applyPrefixNegation(phrases: Phrase[], phrase: Phrase, phraseIndex: number): void {
-  // "No. 1 chicken" and "no ordinary burger" negate nothing.
-  const firstWord = phrase.words.find((word) => !word.operator && !word.modifier);
+  // "No. 1 chicken", "no ordinary burger" and "no skin salmon" negate no food.
+  const firstWord = phrase.words.find(
+    ({ operator, modifier }) => !operator && (!modifier || modifier.isNoun)
+  );
   if (!isFoodOrAllergen(firstWord)) return;
+  // "No fried onions" has no onions, but "no-fry chicken" has chicken.
+  if (phrase.words.some(({ modifier, start }) => modifier && start < firstWord.start)) {
+    phrase.status = 'uncertain';
+    return;
+  }
   const previous = phrases[phraseIndex - 1];
   const isAttribute = phrase.connectors.length === 1 && firstWord.allergenWord !== undefined;
   const scope = previous && isAttribute && previous.status !== 'negated' ? previous : phrase;
   const listedPhrases = findListedPhrases(phrases, phraseIndex);
-  for (const item of [phrase, ...listedPhrases]) {
+  const items = [phrase, ...listedPhrases];
+  // "With no croutons and egg" may or may not have egg. So may "pan sin gluten, huevo y sésamo".
+  const isAmbiguousList =
+    hasConnector(listedPhrases.at(-1), 'and') &&
+    (items.some(({ words }) => words.some(({ food, allergenWord }) => food && !allergenWord)) ||
+      (phrase.field !== 'name' &&
+        listedPhrases.length > 1 &&
+        scope !== phrase &&
+        scope.words.some(isFoodOrAllergen)));
+  for (const item of items) {
     const foodWords = item.words.filter(isFoodOrAllergen);
-    // "With no croutons and parmesan" may or may not have parmesan.
-    const isAmbiguous =
-      item !== phrase &&
-      hasConnector(listedPhrases.at(-1), 'and') &&
-      foodWords.some((word) => !word.allergenWord);
+    const isAmbiguous = item !== phrase && isAmbiguousList;
     item.status = isAmbiguous ? 'uncertain' : 'negated';
     if (isAmbiguous) continue;
     // "No peanut dressing" excludes the dressing, not the peanuts elsewhere in the dish.

@@ -9,8 +9,9 @@ export interface Offer {
 const MAX_OFFER_PHRASE_COUNT = 8;
 /** A marker more words than this into a phrase belongs to a sentence, not to the foods. */
 const MAX_MARKER_DISTANCE = 5;
-const PREMISES_KEYS = ['facility', 'factory', 'premises', 'environment', 'equipment'];
-const PRICE_PATTERN = /[$€£¥]|\d[.,]\d\d$|\d\s*(?:p|c|円|元|원|(?:[pc]\s*)?(?:extra|more))$/i;
+const PRICE_PATTERN =
+  /[$€£¥₽₺฿]|\d[.,]\d\d$|\d\s*(?:[pckđ円元원]|tl|руб|บาท|(?:[pc]\s*)?(?:extra|more))$/i;
+const EXTRA_PATTERN = /^(?:e(?:x|ks)tra\b|thêm|έξτρα|加)|\bextra[^\p{L}]*$/iu;
 
 function isEmptyPhrase(phrase: Phrase): boolean {
   return !phrase.words.some(isFoodOrAllergen) && phrase.exclusions.length === 0;
@@ -27,13 +28,10 @@ function isPriced({ field, fieldText, start, end }: Phrase): boolean {
 }
 
 function isPricedExtra(phrase: Phrase): boolean {
-  return (
-    isPriced(phrase) &&
-    ((hasConnector(phrase, 'plus') && hasConnector(phrase, 'sentence', 'bracket')) ||
-      [phrase.words[0], phrase.words.findLast(({ kind }) => kind === 'word')].some(
-        (word) => word?.key === 'extra'
-      ))
-  );
+  const { field, fieldText, start, end, words } = phrase;
+  if (hasConnector(phrase, 'plus') && hasConnector(phrase, 'sentence', 'bracket'))
+    return isPriced(phrase) || (field === 'description' && words.at(-1)?.kind === 'number');
+  return isPriced(phrase) && EXTRA_PATTERN.test(fieldText.slice(start, end).normalize());
 }
 
 /** Returns whether `phrase` is a clause such as "with chicken 4". */
@@ -145,13 +143,20 @@ export function applyOffers(phrases: Phrase[]): Offer[] {
   return offers;
 }
 
-/** Returns whether the allergens of `phrase` are those of a place: "a facility that uses soy". */
-function describesPremises({ words, field }: Phrase): boolean {
-  const foodIndex = words.findIndex(isFoodOrAllergen);
+/** Returns whether `sentence` only warns of allergens: "a facility that uses soy", "nut allergy". */
+function isWarning(sentence: readonly Phrase[]): boolean {
+  const [first] = sentence;
+  const foodPhrases = sentence.filter(({ words }) => words.some(isFoodOrAllergen));
+  const [listStart] = foodPhrases;
+  if (!first || !listStart || first.field === 'name') return false;
+  // "Allergy advice: milk" and "made in our factory with egg" name ingredients.
+  const isDeclaration =
+    listStart !== first &&
+    (hasConnector(listStart, 'with', 'made_from') ||
+      /[:：–—-]/.test(first.fieldText.slice(first.end, listStart.start)));
   return (
-    field !== 'name' &&
-    words[foodIndex]?.allergenWord !== undefined &&
-    words.slice(0, foodIndex).some(({ key }) => PREMISES_KEYS.includes(key))
+    !isDeclaration &&
+    foodPhrases.every(({ words }) => words.every(({ food, allergenWord }) => !food || allergenWord))
   );
 }
 
@@ -159,7 +164,10 @@ function describesPremises({ words, field }: Phrase): boolean {
 export function applyTraces(phrases: Phrase[]): void {
   phrases.forEach((phrase, phraseIndex) => {
     let tracePhrases: Phrase[] = [];
-    if ((hasConnector(phrase, 'trace') || describesPremises(phrase)) && phrase.status !== 'trace') {
+    const opensTrace =
+      hasConnector(phrase, 'trace') ||
+      (hasOperator(phrase, 'warning') && isWarning(takeRestOfSentence(phrases, phraseIndex)));
+    if (opensTrace && phrase.status !== 'trace') {
       tracePhrases = takeRestOfSentence(phrases, phraseIndex);
     } else if (hasOperator(phrase, 'trace_postfix')) {
       const clause = phrases.slice(

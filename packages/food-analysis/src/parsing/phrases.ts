@@ -41,7 +41,9 @@ const PUNCTUATION_CONNECTORS: [RegExp, Connector][] = [
   [/\+/, 'plus'],
 ];
 /** Operators that stay inside a phrase. */
-const INNER_OPERATORS: OperatorId[] = ['of', 'a_la', 'article', 'not', 'hedge', 'also'];
+const INNER_OPERATORS: OperatorId[] = ['of', 'a_la', 'article', 'not', 'hedge', 'also', 'warning'];
+/** Negated, these describe the food that follows: "no salt butter", "sin azúcar de almendras". */
+const ADDITIVE_IDS = ['sugar', 'salt', 'oil'];
 
 export function hasConnector(phrase: Phrase | undefined, ...connectors: Connector[]): boolean {
   return phrase?.connectors.some((connector) => connectors.includes(connector)) ?? false;
@@ -75,6 +77,7 @@ function getConnector({ kind, key, operator }: Word): Connector | undefined {
 function isAfterNegation(phrase: Phrase, word: Word): boolean {
   const negatedWord = phrase.words.find(isFoodOrAllergen);
   if (!negatedWord) return false;
+  if (negatedWord.food && ADDITIVE_IDS.includes(negatedWord.food.id)) return true;
   if (word.operator) return word.operator === 'a_la' || negatedWord.allergenWord !== undefined;
   if (!word.food || phrase.words.at(-1)?.start === word.start) return false;
   return (
