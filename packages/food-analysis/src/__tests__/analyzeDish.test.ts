@@ -213,6 +213,11 @@ describe('languages', () => {
     ['es', 'Pan sin gluten', 'Gluten-free bread'],
     ['zh', '猪肉白菜水饺', 'Pork and napa cabbage dumplings'],
     ['de', 'Reis mit Zorblax', 'Rice with Zorblax'],
+    ['es', 'Lomo de bacalao', 'Cod loin'],
+    ['es', 'Lomo con gambas', 'Pork loin with prawns'],
+    ['pt', 'Estrogonofe de frango', 'Chicken stroganoff'],
+    ['en', 'Insalata mista Red Door', 'Mixed salad Red Door'],
+    ['it', 'Pizza tonno 2', 'Tuna pizza'],
     ['en', 'Grilled salmon', null],
   ])('translates the %s name %s', (language, name, expectedName) => {
     expect(analyzeItem(name, {}, language).englishName).toBe(expectedName);

@@ -120,7 +120,9 @@ export function applySubstitutes(phrases: Phrase[], isVeganDish: boolean): void 
         const connector = phrase.words[phrase.words.indexOf(word) + 1];
         const isReversed =
           isHeadInitial(phrase.language) ||
-          (connector?.operator === 'of' && connector.kind === 'word');
+          (connector?.operator === 'of' && connector.kind === 'word') ||
+          // A Russian genitive has no preposition: "рёбра ягнёнка".
+          (phrase.language === 'ru' && next.food !== undefined && isBareCut(word, next.food));
         resolveNounPair(isReversed ? next : word, isReversed ? word : next, isVeganDish);
       } else if (word.food && getTypicalDietRank(word.food) === 0) markSubstitute(afterNext);
     });

@@ -3,6 +3,7 @@ import { capitalize, foldText } from '@dishvane/core';
 import type { ComposedDish } from '../composition/composeDish';
 import type { OperatorId } from '../lexicon/schema';
 import { isHeadInitial, isUnknownWord, type Word, type WordList } from '../parsing/words';
+import { findProperNameIndex, isStrayWord, removeReplacedAnimal } from './nameWords';
 import { translatePhrase } from './translatePhrase';
 
 /** A longer name is running text, which a word-for-word translation would garble. */
@@ -65,7 +66,7 @@ function isEnglish({ words, language }: WordList): boolean {
 }
 
 /** Returns the English name of the dish, or null where the printed name is English or unknown. */
-export function translateName({ item, parsed, head }: ComposedDish): string | null {
+export function translateName({ item, parsed, head, leaves }: ComposedDish): string | null {
   const { nameWords, phrases } = parsed;
   const hasEnglishAlternate = phrases.some(
     ({ field, language, words }) =>
@@ -84,11 +85,19 @@ export function translateName({ item, parsed, head }: ComposedDish): string | nu
     head.food.kind === 'dish' &&
     words.every(({ food, operator }) => food ?? operator === 'of');
   const sectionWords = isFilling ? [head.word] : [];
-  const englishName = translateWords({
+  const properNameIndex = findProperNameIndex(words);
+  const dishWords = words
+    .filter(
+      (word, wordIndex) => wordIndex < properNameIndex && !isStrayWord(word, wordIndex, words)
+    )
+    .map((word) => removeReplacedAnimal(word, leaves));
+  const translation = translateWords({
     ...nameWords,
     words: isHeadInitial(nameWords.language)
-      ? [...sectionWords, ...words]
-      : [...words, ...sectionWords],
+      ? [...sectionWords, ...dishWords]
+      : [...dishWords, ...sectionWords],
   });
+  const properName = words.slice(properNameIndex).map(({ text }) => capitalize(text.toLowerCase()));
+  const englishName = [translation, ...properName].join(' ');
   return englishName && foldText(englishName) !== foldText(item.name) ? englishName : null;
 }
