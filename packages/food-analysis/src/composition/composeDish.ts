@@ -25,6 +25,7 @@ import { getServedCourse, getUsualCourse } from './course';
 import { listHabitParts } from './habits/listHabitParts';
 import { listLeaves, type Leaf } from './leaves';
 import { listMentions, type Mention } from './mentions';
+import { applyOtherFlours } from './otherFlours';
 import type { Part } from './parts';
 import { findUnknownWords, isRecognizedDish } from './recognition';
 import { removeRestatedWeights } from './restatements';
@@ -117,6 +118,7 @@ export function composeParsedItem(
   const printedParts = assembleParts(head, mentions);
   const { additions, methods } = applyModifiers(printedParts, phrases);
   removeRestatedWeights(printedParts);
+  applyOtherFlours(printedParts, phrases);
   const exclusions = listDishExclusions(claimPhrases, head);
   const impliedCuisine = getImpliedCuisine(parsed, head);
   const cuisine = findCuisine(printedParts, statedPhrases) ?? impliedCuisine;

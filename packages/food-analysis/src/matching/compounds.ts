@@ -25,6 +25,7 @@ const TWO_LETTER_PARTS: Partial<Record<LanguageCode, string[]>> = {
   it: ['di', 'al', 'ai'],
   pt: ['de', 'ao', 'da', 'do'],
 };
+const GREEK_NOUN_ENDINGS = ['ο', 'ι', 'α', 'η', 'οσ', 'εσ', 'ια'];
 const MAX_PART_LENGTH = 22;
 const MIN_LOANWORD_LENGTH = 4;
 /** A shorter part beside an unknown one is more often a coincidence than a word. */
@@ -63,6 +64,17 @@ function getPartCost(index: TermIndex, key: string, language: LanguageCode): num
   return isLoanword ? 1 + LOANWORD_COST : undefined;
 }
 
+/** Returns the words that `text` can stand for before another part of a compound. */
+function listLeadingPartKeys(text: string, language: LanguageCode): string[] {
+  if (text.length <= 3) return [text];
+  // German drops a final -e: Kirsche, Kirschtorte.
+  if (language === 'de') return [text, `${text}e`];
+  // Greek replaces the ending with -ο-: ταχίνι, ταχινόπιτα.
+  if (language === 'el' && text.endsWith('ο'))
+    return GREEK_NOUN_ENDINGS.map((ending) => text.slice(0, -1) + ending);
+  return [text];
+}
+
 /** Returns the cheapest split of each suffix of `word`, by the suffix's offset. */
 function splitSuffixes(index: TermIndex, word: string, language: LanguageCode) {
   const links = LINKING_ELEMENTS[language] ?? DEFAULT_LINKING_ELEMENTS;
@@ -81,9 +93,7 @@ function splitSuffixes(index: TermIndex, word: string, language: LanguageCode) {
   for (let offset = word.length - 2; offset >= 0; offset--) {
     for (let end = Math.min(word.length, offset + MAX_PART_LENGTH); end >= offset + 2; end--) {
       const text = word.slice(offset, end);
-      // German drops a final -e before the next part: Kirsche, Kirschtorte.
-      const canElide = language === 'de' && end < word.length && text.length > 3;
-      for (const key of canElide ? [text, `${text}e`] : [text]) {
+      for (const key of end < word.length ? listLeadingPartKeys(text, language) : [text]) {
         const cost = getPartCost(index, key, language);
         if (cost === undefined) continue;
         for (const link of links.filter((element) => word.startsWith(element, end))) {

@@ -7,6 +7,7 @@ import { getWordFormFinder } from '../matching/resolveWord';
 import { createKey } from '../matching/tokenize';
 import { MARK_PATTERN } from './exclusions';
 import { resolveHeadNoun } from './headNouns';
+import { markProbableImitation } from './imitations';
 import type { Field } from './phrases';
 import { assignFood, getPrintedFood, type Word, type WordList } from './words';
 
@@ -93,7 +94,7 @@ function resolveOperator(word: Word, wordIndex: number, { words, text }: WordLis
   // The "n" of "chick'n" is not "and".
   if (word.key === 'n' && previous?.key === 'chick' && word.start === previous.end + 1) {
     word.operator = undefined;
-    Object.assign(previous, { isSubstitute: true, mayBeLiteral: true });
+    markProbableImitation(previous);
   }
 }
 

@@ -1,5 +1,10 @@
+import { foldText } from '@dishvane/core';
+
 import type { Offer } from './offers';
 import { hasConnector, hasOperator, isBareClaim, type Connector, type Phrase } from './phrases';
+
+/** Conjunctions that continue a negation: "no nuts or additives", "sin leche ni derivados". */
+const NOR_PATTERN = /^(?:or|nor|ni|ne|nem|noch) /;
 
 function splitAtConnectors(phrases: readonly Phrase[], ...connectors: Connector[]): Phrase[][] {
   const groups: Phrase[][] = [[]];
@@ -25,6 +30,9 @@ function isVariantClaim(previous: Phrase | undefined, phrase: Phrase): boolean {
     const omitsPart = phrase.exclusions.some(({ allergens }) => allergens.length === 0);
     return omitsPart && previous.words.every(({ claim }) => claim);
   }
+  const { fieldText, start, end } = phrase;
+  if (previous.status === 'negated' && NOR_PATTERN.test(foldText(fieldText.slice(start, end))))
+    return false;
   return (
     hasConnector(phrase, 'or') &&
     [previous, phrase].some(isBareClaim) &&
@@ -39,7 +47,8 @@ function isHedged(phrase: Phrase, phraseIndex: number, clause: readonly Phrase[]
   return (
     hasOperator(phrase, 'hedge') ||
     isAddress ||
-    /^ ?[?？]/.test(fieldText.slice(end, end + 2)) ||
+    // An asterisk refers to a footnote, such as "on request".
+    /^(?: ?[?？]|\*)/.test(fieldText.slice(end, end + 2)) ||
     isVariantClaim(clause[phraseIndex - 1], phrase)
   );
 }

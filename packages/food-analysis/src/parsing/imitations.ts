@@ -1,6 +1,7 @@
-import { containsFood } from '../knowledge/contents';
+import { containsFood, getTypicalDietRank } from '../knowledge/contents';
 import { isKindOf, type Food } from '../knowledge/foods';
 import type { Phrase } from './phrases';
+import { hasTerm, type Word } from './words';
 
 interface Imitation {
   baseIds: string[];
@@ -53,6 +54,10 @@ function findImitation(base: Food, food: Food): Imitation | undefined {
   );
 }
 
+export function markProbableImitation(word: Word | undefined): void {
+  if (word) Object.assign(word, { isSubstitute: true, mayBeLiteral: true });
+}
+
 /**
  * Marks the animal foods that the plant before them probably imitates: "zucchini bacon". The words
  * can also be a list that lacks its comma, so the animal food stays possible.
@@ -61,10 +66,18 @@ export function markProbableImitations({ words, language }: Phrase): void {
   if (!['en', 'de', 'nl'].includes(language)) return;
   const baseIndex = words.findIndex(({ food }) => food);
   const [base, noun] = [words[baseIndex]?.food, words[baseIndex + 1]];
+  // "Chicken-style soy pieces" puts the plant last.
+  const plant = noun && hasTerm([noun], 'style') ? words[baseIndex + 2]?.food : undefined;
+  if (
+    base &&
+    plant &&
+    isKindOf(base, 'meat', 'seafood', 'cheese') &&
+    getTypicalDietRank(plant) === 0
+  )
+    markProbableImitation(words[baseIndex]);
   if (!base || !noun?.food || noun.isSubstitute) return;
   const imitation = findImitation(base, noun.food);
   if (!imitation || (imitation.isCommonPair && words.slice(baseIndex + 2).some(({ food }) => food)))
     return;
-  noun.isSubstitute = true;
-  noun.mayBeLiteral = true;
+  markProbableImitation(noun);
 }

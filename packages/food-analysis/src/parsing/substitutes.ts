@@ -128,6 +128,11 @@ export function applySubstitutes(phrases: Phrase[], isVeganDish: boolean): void 
     });
     const isSource =
       hasConnector(phrase, 'made_from') ||
+      (hasConnector(phrase, 'bracket') &&
+        phrase.connectors.length === 1 &&
+        phrase.status === 'stated' &&
+        phrase.fieldText[phrase.end] === ')' &&
+        phrase.words.every(({ food }) => food && MEAT_REPLACER_IDS.includes(food.id))) ||
       (hasOperator(phrase, 'made_from_postfix') && phrase.words.at(-1)?.operator !== undefined);
     if (isSource && isPlantPhrase(phrase)) {
       markSubstitute(phrases[phraseIndex - 1]?.words.findLast((word) => word.food));

@@ -90,7 +90,7 @@ export function translateName({ item, parsed, head, leaves }: ComposedDish): str
     .filter(
       (word, wordIndex) => wordIndex < properNameIndex && !isStrayWord(word, wordIndex, words)
     )
-    .map((word) => removeReplacedAnimal(word, leaves));
+    .map((word) => (knownCount > 1 ? removeReplacedAnimal(word, leaves) : word));
   const translation = translateWords({
     ...nameWords,
     words: isHeadInitial(nameWords.language)
