@@ -140,7 +140,11 @@ export function applyClaims(
   applyComponentClaims(parts, phrases);
   return dishExclusions.reduce(
     (rest, exclusion) =>
-      applyExclusion(rest, exclusion, isContradicted(rest, exclusion) ? 'doubt' : 'remove'),
+      applyExclusion(
+        rest,
+        exclusion,
+        exclusion.isDoubtful || isContradicted(rest, exclusion) ? 'doubt' : 'remove'
+      ),
     applyOwnExclusions(parts, phrases)
   );
 }

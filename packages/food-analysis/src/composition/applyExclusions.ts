@@ -102,7 +102,7 @@ export function applyExclusion(parts: Part[], exclusion: Exclusion, mode: Exclus
     if (part.source === 'trace') return [part];
     const isKept = mode !== 'override' && part.source !== 'substitute' && isProtected(part);
     if (!isKept && mustBeReplaced(part, exclusion)) {
-      if (mode !== 'doubt' || !isPresent(part)) return createSubstitutes(part, exclusion);
+      if (mode !== 'doubt') return createSubstitutes(part, exclusion);
       markPossible(part);
     } else if (mode === 'doubt') {
       if (!isKept) part.uncertainAllergens = [...part.uncertainAllergens, ...exclusion.allergens];

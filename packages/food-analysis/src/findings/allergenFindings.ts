@@ -67,7 +67,9 @@ function listCodeFindings({ item }: ComposedDish): AllergenFinding[] {
 }
 
 export function isExcludedAllergen({ exclusions }: ComposedDish, allergen: AllergenId): boolean {
-  return exclusions.some((exclusion) => exclusion.allergens.includes(allergen));
+  return exclusions.some(
+    ({ allergens, isDoubtful }) => !isDoubtful && allergens.includes(allergen)
+  );
 }
 
 function listFryerFindings(dish: ComposedDish): AllergenFinding[] {

@@ -18,6 +18,8 @@ export interface Exclusion {
   isMark: boolean;
   /** True for wording that says nothing of the rest of the dish, such as "mock". */
   needsFood: boolean;
+  /** True where the words around the claim may restrict it: "vegan on Fridays". */
+  isDoubtful?: boolean;
 }
 
 export const MARK_PATTERN = /^(?:[a-z]{1,3}|ngci|[a-z]{2}oa)$/;

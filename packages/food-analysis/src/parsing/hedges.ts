@@ -2,9 +2,18 @@ import { foldText } from '@dishvane/core';
 
 import type { Offer } from './offers';
 import { hasConnector, hasOperator, isBareClaim, type Connector, type Phrase } from './phrases';
+import { isCaseParticle, isUnknownWord } from './words';
 
 /** Conjunctions that continue a negation: "no nuts or additives", "sin leche ni derivados". */
 const NOR_PATTERN = /^(?:or|nor|ni|ne|nem|noch) /;
+/** Neutral words that leave a claim as it is: "this recipe is naturally vegan". */
+const AFFIRMING_KEYS = new Set(
+  (
+    'is are it this these all both always naturally completely totally fully entirely certified ' +
+    'made prepared recipe suitable for friendly ist sind wird komplett rein zubereitet est ' +
+    'naturellement es totalmente naturalmente completamente apto para volledig bereid'
+  ).split(' ')
+);
 
 function splitAtConnectors(phrases: readonly Phrase[], ...connectors: Connector[]): Phrase[][] {
   const groups: Phrase[][] = [[]];
@@ -46,6 +55,7 @@ function isHedged(phrase: Phrase, phraseIndex: number, clause: readonly Phrase[]
   const isAddress = words[0]?.key === 'for' && words.length === 2 && fieldText[end] === ',';
   return (
     hasOperator(phrase, 'hedge') ||
+    (hasConnector(phrase, 'choice') && isBareClaim(phrase)) ||
     isAddress ||
     // An asterisk refers to a footnote, such as "on request".
     /^(?: ?[?？]|\*)/.test(fieldText.slice(end, end + 2)) ||
@@ -53,17 +63,32 @@ function isHedged(phrase: Phrase, phraseIndex: number, clause: readonly Phrase[]
   );
 }
 
+/** Returns whether `clause` has no food, and words that may restrict its claim in any way. */
+function hasUnexplainedWords(clause: readonly Phrase[]): boolean {
+  const words = clause.flatMap((phrase) => (phrase.field === 'description' ? phrase.words : []));
+  return (
+    !words.some(({ food }) => food) &&
+    words.some(
+      (word) =>
+        (isUnknownWord(word) || word.senses[0]?.value.kind === 'neutral') &&
+        !isCaseParticle(word) &&
+        !AFFIRMING_KEYS.has(word.key)
+    )
+  );
+}
+
 /**
  * Drops the exclusions of each clause that is a condition, a question or a disclaimer, and of each
- * sentence that has an exception.
+ * sentence that has an exception. Marks those of a clause that is not understood as doubtful.
  */
 export function applyHedges(phrases: readonly Phrase[], offers: readonly Offer[]): void {
   if (phrases.every(({ exclusions }) => exclusions.length === 0)) return;
   const offeredPhrases = new Set(offers.flatMap((offer) => offer.phrases));
+  const clauses = splitAtConnectors(phrases, 'sentence', 'comma', 'bracket');
+  for (const { exclusions } of clauses.filter(hasUnexplainedWords).flat())
+    for (const exclusion of exclusions) exclusion.isDoubtful = true;
   const hedgedPhrases = [
-    ...splitAtConnectors(phrases, 'sentence', 'comma', 'bracket').filter((clause) =>
-      clause.some(isHedged)
-    ),
+    ...clauses.filter((clause) => clause.some(isHedged)),
     ...splitAtConnectors(phrases, 'sentence').filter((sentence) => sentence.some(isException)),
   ].flat();
   for (const phrase of hedgedPhrases) if (!offeredPhrases.has(phrase)) phrase.exclusions = [];

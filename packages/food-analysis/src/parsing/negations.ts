@@ -1,11 +1,9 @@
 import { getFood, hasRole } from '../knowledge/foods';
 import { createNegatedExclusion, MARK_PATTERN } from './exclusions';
 import { hasConnector, hasOperator, isFoodOrAllergen, type Phrase } from './phrases';
-import { assignFood, type Word } from './words';
+import { assignFood, isCaseParticle, type Word } from './words';
 
 const MAX_LIST_LENGTH = 8;
-/** Japanese and Korean particles of topic, subject and object. */
-const CASE_PARTICLE_PATTERN = /^[はをがも은는이가을를]$/;
 const ABSTRACT_FOOD_IDS = ['dairy', 'wheat', 'gluten_grain'];
 const FOOD_IDS_BY_DENIED_DIET = { vegetarian: 'animal_ingredient', vegan: 'animal_product' };
 
@@ -60,7 +58,7 @@ function applyPostfixNegation(phrases: Phrase[], phrase: Phrase, phraseIndex: nu
   const startsWithFree =
     (firstWord?.claim && !firstWord.claim.diet && !MARK_PATTERN.test(firstWord.key)) ||
     (isFoodOrAllergen(firstWord) && secondWord?.operator === 'without_postfix');
-  const words = phrase.words.filter(({ text }) => !CASE_PARTICLE_PATTERN.test(text.normalize()));
+  const words = phrase.words.filter((word) => !isCaseParticle(word));
   words.forEach((word, wordIndex) => {
     const negatedWord = words[wordIndex - 1];
     if (word.operator === 'without_postfix' && isFoodOrAllergen(negatedWord))

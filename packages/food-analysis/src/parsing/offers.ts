@@ -27,22 +27,24 @@ function isPriced({ field, fieldText, start, end }: Phrase): boolean {
   return field !== 'name' && PRICE_PATTERN.test(fieldText.slice(start, end));
 }
 
+function endsWithNumber({ field, words }: Phrase): boolean {
+  return field === 'description' && words.at(-1)?.kind === 'number';
+}
+
 function isPricedExtra(phrase: Phrase): boolean {
-  const { field, fieldText, start, end, words } = phrase;
+  const { fieldText, start, end } = phrase;
   if (hasConnector(phrase, 'plus') && hasConnector(phrase, 'sentence', 'bracket'))
-    return isPriced(phrase) || (field === 'description' && words.at(-1)?.kind === 'number');
+    return isPriced(phrase) || endsWithNumber(phrase);
   return isPriced(phrase) && EXTRA_PATTERN.test(fieldText.slice(start, end).normalize());
 }
 
 /** Returns whether `phrase` is a clause such as "with chicken 4". */
 function endsWithBarePrice(phrase: Phrase): boolean {
-  const { field, words } = phrase;
   return (
-    field === 'description' &&
+    endsWithNumber(phrase) &&
     hasConnector(phrase, 'with') &&
     hasConnector(phrase, 'sentence', 'comma') &&
-    words.length === 2 &&
-    words[1]?.kind === 'number'
+    phrase.words.length === 2
   );
 }
 
@@ -100,7 +102,10 @@ function findOfferedPhrases(phrases: Phrase[], phrase: Phrase, phraseIndex: numb
   const isConditional =
     hasOperator(phrase, 'also') ||
     (previous && isEmptyPhrase(previous) && hasOperator(previous, 'also'));
-  if (isVariant(phrase) && (isConditional || isPriced(phrase)))
+  // "Gluten-free base 2".
+  const isPricedPart =
+    endsWithNumber(phrase) && phrase.words.some(({ food, modifier }) => food ?? modifier?.role);
+  if (isVariant(phrase) && (isConditional || isPriced(phrase) || isPricedPart))
     return takeOfferedPhrases(phrases, phraseIndex);
   // One such price may be that of the dish.
   const isPricedVariant = endsWithBarePrice(phrase) && phrases.filter(endsWithBarePrice).length > 1;

@@ -108,6 +108,11 @@ export function hasTerm(words: readonly Word[], ...termIds: string[]): boolean {
   return words.some(({ senses }) => termIds.includes(senses[0]?.value.id ?? ''));
 }
 
+/** Returns whether `word` is a Japanese or Korean particle of topic, subject or object. */
+export function isCaseParticle({ kind, text }: Word): boolean {
+  return kind === 'character' && /^[はをが은는이가을를]$/.test(text.normalize());
+}
+
 /** Returns whether `word` has no meaning and is long enough to be the name of a food. */
 export function isUnknownWord(word: Word): boolean {
   if (word.senses.length > 0 || word.food) return false;
