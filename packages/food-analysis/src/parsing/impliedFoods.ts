@@ -4,7 +4,7 @@ import { getFood, hasRole, isKindOf, type Food } from '../knowledge/foods';
 import { findReplacedFood } from '../lexicon/substitutes';
 import { MODIFIERS } from '../lexicon/terms';
 import { hasConnector, type Phrase } from './phrases';
-import { assignFood, hasTerm, type Word } from './words';
+import { assignFood, hasTerm, isUnknownWord, type Word } from './words';
 
 /** Proteins that are fried without flour. */
 const UNCOATED_IDS = ['salmon', 'tuna', 'chicken_wing', 'chicken_skin', 'half_chicken'];
@@ -54,10 +54,13 @@ function resolveSeafood({ words }: Phrase): void {
   const isSource =
     earlierWords.findLast(({ operator }) => operator !== 'article')?.operator === 'of';
   const isDish = earlierWords.every(
-    ({ food }) => !food || food.kind === 'dish' || hasRole(food, 'starch')
+    ({ food }) =>
+      !food || (food.kind === 'dish' && food.id !== 'seaweed_salad') || hasRole(food, 'starch')
   );
-  if (isSource && isDish && !words[wordIndex + 1]?.food)
-    assignFood(words[wordIndex], getFood('mixed_seafood'));
+  const isAttribute = words
+    .slice(wordIndex + 1, wordIndex + 2)
+    .some((word) => word.food ?? isUnknownWord(word));
+  if (isSource && isDish && !isAttribute) assignFood(words[wordIndex], getFood('mixed_seafood'));
 }
 
 /** An option before a free-from food omits the usual food: "whole, soy or oat milk". */

@@ -1,9 +1,11 @@
 import { getFood, hasRole } from '../knowledge/foods';
 import { createNegatedExclusion, MARK_PATTERN } from './exclusions';
 import { hasConnector, hasOperator, isFoodOrAllergen, type Phrase } from './phrases';
-import { assignFood, isCaseParticle, type Word } from './words';
+import { assignFood, hasTerm, isCaseParticle, type Word } from './words';
 
 const MAX_LIST_LENGTH = 8;
+/** Forms that a food can be served without. The names of `base` include "shell". */
+const REMOVABLE_PART_IDS = ['skin', 'on_the_bone', 'base', 'head', 'tail'];
 const ABSTRACT_FOOD_IDS = ['dairy', 'wheat', 'gluten_grain'];
 const FOOD_IDS_BY_DENIED_DIET = { vegetarian: 'animal_ingredient', vegan: 'animal_product' };
 
@@ -83,7 +85,7 @@ function findListedPhrases(phrases: Phrase[], phraseIndex: number): Phrase[] {
 function applyPrefixNegation(phrases: Phrase[], phrase: Phrase, phraseIndex: number): void {
   // "No. 1 chicken", "no ordinary burger" and "no skin salmon" negate no food.
   const firstWord = phrase.words.find(
-    ({ operator, modifier }) => !operator && (!modifier || modifier.isNoun)
+    (word) => !word.operator && (!word.modifier || hasTerm([word], ...REMOVABLE_PART_IDS))
   );
   if (!isFoodOrAllergen(firstWord)) return;
   // "No fried onions" has no onions, but "no-fry chicken" has chicken.

@@ -158,6 +158,7 @@ function isWarning(sentence: readonly Phrase[]): boolean {
   const isDeclaration =
     listStart !== first &&
     (hasConnector(listStart, 'with', 'made_from') ||
+      isFoodOrAllergen(listStart.words[0]) ||
       /[:：–—-]/.test(first.fieldText.slice(first.end, listStart.start)));
   return (
     !isDeclaration &&
