@@ -15,6 +15,17 @@ export function sortByRank(dishes: readonly Dish[]): Dish[] {
   return [...dishes].sort((left, right) => left.rank - right.rank);
 }
 
+/** Returns the best `count` of `dishes`. One that a takeaway section repeats counts once. */
+function selectBestDishes(dishes: readonly Dish[], count: number): Dish[] {
+  const bestDishes = new Map<string, Dish>();
+  for (const dish of sortByRank(dishes)) {
+    const key = JSON.stringify([dish.name, dish.description, dish.analysis.recipeIds]);
+    if (!bestDishes.has(key)) bestDishes.set(key, dish);
+    if (bestDishes.size === count) break;
+  }
+  return [...bestDishes.values()];
+}
+
 /** Returns the courses of the most substantial group that the menu has. */
 function findMealCourses(dishes: readonly Dish[]): Course[] {
   const courses = new Set(
@@ -35,7 +46,7 @@ export function selectTopPicks(
   const candidates = dishes.filter(
     (dish) => isRecommendable(dish) && courses.includes(dish.analysis.course)
   );
-  return sortByRank(candidates.filter(isEligible)).slice(0, MAX_TOP_PICK_COUNT);
+  return selectBestDishes(candidates.filter(isEligible), MAX_TOP_PICK_COUNT);
 }
 
 /** Only its size keeps such a dish within the diet's limit. */
@@ -61,5 +72,5 @@ export function selectNearestDishes(
       courses.includes(dish.analysis.course) &&
       (dish.verdict !== 'avoid' || hasHelpfulChange(dish, dietStyle))
   );
-  return sortByRank(candidates.filter(isEligible)).slice(0, MAX_NEAREST_DISH_COUNT);
+  return selectBestDishes(candidates.filter(isEligible), MAX_NEAREST_DISH_COUNT);
 }

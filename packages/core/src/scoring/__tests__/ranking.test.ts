@@ -103,6 +103,14 @@ describe('top picks', () => {
     expect(listNames(selectTopPicks(scoreMenu([...dishes, olives])))).toEqual(['Zxq salad']);
   });
 
+  it('lists a repeated dish once, unlike one name for two dishes', () => {
+    const dishes = ['taco', 'taco', 'burrito'].map((id) =>
+      buildMenuDish('Chicken', { recipeIds: [id] })
+    );
+    const picks = selectTopPicks(scoreMenu(dishes));
+    expect(picks.map(({ analysis }) => analysis.recipeIds)).toEqual([['taco'], ['burrito']]);
+  });
+
   it('lists small plates and drinks only where nothing is more substantial', () => {
     expect(listNames(selectTopPicks(scoreMenu([cola, salsa, olives])))).toEqual(['Olives']);
     expect(listNames(selectTopPicks(scoreMenu([cola, salsa])))).toEqual(['Diet cola']);
