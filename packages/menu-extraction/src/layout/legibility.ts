@@ -17,7 +17,11 @@ const MIN_TEXT_SIZE_SHARE = 0.45;
 const MIN_WORD_CONFIDENCES = { known: 0.65, unknown: 0.88 };
 const MIN_KNOWN_COVERAGE = 0.6;
 const MIN_WORD_LETTER_COUNT = 3;
+/** Matches "69gs" and "€999", which OCR makes of "eggs", but no price with decimals. */
+const WORD_SHAPE_PATTERN = /^[^.,]{4}/;
 const MAX_UNREAD_SHARE = 0.15;
+
+type ReadWord = Pick<TextWord, 'text' | 'confidence'>;
 
 /** Returns whether `segment` has the shape of a line of text but could not be recognized. */
 export function isUnreadText({ line, box, profile, prices, left }: Segment): boolean {
@@ -33,7 +37,7 @@ export function isUnreadText({ line, box, profile, prices, left }: Segment): boo
   );
 }
 
-function isMisreadWord({ text, confidence = 1 }: Pick<TextWord, 'text' | 'confidence'>): boolean {
+function isMisreadWord({ text, confidence = 1 }: ReadWord): boolean {
   if (confidence >= MIN_WORD_CONFIDENCES.unknown || countLetters(text) < MIN_WORD_LETTER_COUNT)
     return false;
   return (
@@ -42,13 +46,22 @@ function isMisreadWord({ text, confidence = 1 }: Pick<TextWord, 'text' | 'confid
   );
 }
 
+function isMisreadAsNumber({ text, confidence = 1 }: ReadWord): boolean {
+  return (
+    confidence < MIN_WORD_CONFIDENCES.unknown &&
+    countLetters(text) < MIN_WORD_LETTER_COUNT &&
+    WORD_SHAPE_PATTERN.test(text)
+  );
+}
+
 /** Returns whether a word of `segment` may be another one, which could name an allergen. */
 export function hasMisreadWord({ line, text }: Segment): boolean {
-  return (
-    (
-      line.words?.filter((word) => text.includes(word.text) || word.text.includes(text)) ?? [line]
-    ).some(isMisreadWord) && text !== ''
-  );
+  const words: ReadWord[] = line.words?.filter(
+    (word) => text.includes(word.text) || word.text.includes(text)
+  ) ?? [line];
+  // Item numbers, prices and icons stand at the ends of a line.
+  const innerWords = line.words?.slice(1, -1) ?? [];
+  return text !== '' && (words.some(isMisreadWord) || innerWords.some(isMisreadAsNumber));
 }
 
 /** Returns whether `name` is so uncertain that listing it would only show the diner noise. */

@@ -86,6 +86,23 @@ describe('descriptions', () => {
     const { items } = parsePhoto([...DISH_ROWS, `> ${text}`], { [text]: confidence });
     expect(items.map((item) => item.hasUnreadText)).toEqual([false, false, expected]);
   });
+
+  it.each([
+    ['€999', true],
+    ['3.99', false],
+  ])('sets hasUnreadText for a doubtful "%s" between words to %s', (doubtfulText, expected) => {
+    const page = buildTextPage([...DISH_ROWS, `> beef with ${doubtfulText} and rice`]);
+    const line = page.lines.at(-1);
+    const wordWidth = (line.box.right - line.box.left) / 5;
+    line.words = line.text.split(' ').map((text, index) => ({
+      ...line,
+      text,
+      left: line.box.left + index * wordWidth,
+      right: line.box.left + (index + 0.9) * wordWidth,
+      confidence: text === doubtfulText ? 0.7 : 0.98,
+    }));
+    expect(parseTextPages([page]).items.some((item) => item.hasUnreadText)).toBe(expected);
+  });
 });
 
 describe('restaurant names', () => {
