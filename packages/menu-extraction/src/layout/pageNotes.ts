@@ -1,4 +1,4 @@
-import type { DraftNote } from '../menu/menuDraft';
+import type { DraftNote, NoteScope } from '../menu/menuDraft';
 import { joinLines } from '../text/joinLines';
 import type { PageLayout } from './analyzePage';
 import { getGapEm, getStyleDistance } from './features/relations';
@@ -19,11 +19,18 @@ function findMenuSegment(segment: Segment, direction: 'above' | 'below', section
 }
 
 /** A note in the header or footer addresses the whole menu; any other, the section above it. */
-function findNoteSection(segment: Segment, sections: SectionMap): string | null {
+function findNoteScope(
+  segment: Segment,
+  { roles, blocks }: PageLayout,
+  sections: SectionMap
+): NoteScope {
   const above = findMenuSegment(segment, 'above', sections);
-  return above && findMenuSegment(segment, 'below', sections)
-    ? (sections.get(above) ?? null)
-    : null;
+  if (!above) return { section: null };
+  // A centred line need not overlap the items below it.
+  const isIntroduction =
+    roles[above.index] === 'heading' && blocks.some(({ box }) => box.top > segment.box.top);
+  const isInSection = isIntroduction || findMenuSegment(segment, 'below', sections);
+  return { section: isInSection ? (sections.get(above) ?? null) : null, isIntroduction };
 }
 
 /** Returns the segment that `segment` continues: a legend's code to its left, or the line above. */
@@ -54,22 +61,23 @@ function findPredecessor(segment: Segment): Segment | undefined {
 }
 
 /** Joins the segments that are outside `sections` into paragraphs. */
-export function collectNotes({ segments, prices }: PageLayout, sections: SectionMap): DraftNote[] {
+export function collectNotes(layout: PageLayout, sections: SectionMap): DraftNote[] {
+  const { segments, prices } = layout;
   const assignedPrices = new Set(prices.values());
   const noteSegments = segments.filter(
     (segment) => !sections.has(segment) && !assignedPrices.has(segment)
   );
-  const paragraphs = new Map<Segment | undefined, { lines: string[]; section: string | null }>();
+  const paragraphs = new Map<Segment | undefined, { lines: string[]; scope: NoteScope }>();
   for (const segment of sortByReadingOrder(noteSegments)) {
     const paragraph = paragraphs.get(findPredecessor(segment)) ?? {
       lines: [],
-      section: findNoteSection(segment, sections),
+      scope: findNoteScope(segment, layout, sections),
     };
     paragraph.lines.push(segment.line.text.slice(segment.start, segment.end));
     paragraphs.set(segment, paragraph);
   }
-  return [...new Set(paragraphs.values())].map(({ lines, section }) => ({
+  return [...new Set(paragraphs.values())].map(({ lines, scope }) => ({
     text: joinLines(lines),
-    section,
+    ...scope,
   }));
 }

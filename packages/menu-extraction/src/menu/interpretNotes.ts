@@ -1,10 +1,11 @@
 import { foldText } from '@dishvane/core';
-import { findAllergensInText, getFoodTextFeatures } from '@dishvane/food-analysis';
+import { findAllergensInText } from '@dishvane/food-analysis';
 
 import { countLetters } from '../text/characters';
-import { type Cue, findCues, hasCue, hasOnlyCues, startsWithCue } from '../text/cues';
+import { type Cue, findCues, hasCue, hasOnlyCues } from '../text/cues';
 import { isLegendText, parseLegend } from '../text/legend';
 import type { DraftItem, DraftNote } from './menuDraft';
+import { readStatement } from './readStatement';
 
 const MAX_NOTICE_COUNT = 8;
 const MAX_STATEMENT_COUNT = 40;
@@ -21,7 +22,7 @@ interface SharedStatement {
 
 function splitSentences(text: string): string[] {
   return text
-    .split(/(?<=\p{L}{3}[.!]) (?=\p{Lu})|(?<=。)| (?=\*)/u)
+    .split(/(?<=(?:\p{L}{3}|\d[ap]m)[.!]) (?=\p{Lu})|(?<=。)| (?=\*)/u)
     .map((sentence) => sentence.slice(0, MAX_SENTENCE_LENGTH).trim());
 }
 
@@ -54,27 +55,6 @@ function createStatement(
   };
 }
 
-function isStatement({ text, section }: DraftNote): boolean {
-  const foldedText = foldText(text);
-  const { dishTermCount, ingredientTermCount, foodCoverage } = getFoodTextFeatures(text);
-  if (
-    dishTermCount + ingredientTermCount === 0 ||
-    hasCue(foldedText, 'addOn') ||
-    hasCue(foldedText, 'hours')
-  )
-    return false;
-  if (section !== null)
-    return (
-      hasCue(foldedText, 'serving') ||
-      startsWithCue(foldedText, 'connector') ||
-      (foodCoverage > 0.5 && /[,、，]/.test(text))
-    );
-  return (
-    startsWithCue(foldedText, 'serving') ||
-    (hasCue(foldedText, 'universal') && hasCue(foldedText, 'serving'))
-  );
-}
-
 /** Sorts the sentences of `notes` into warnings for the whole menu and statements about items. */
 export function interpretNotes(notes: readonly DraftNote[], items: readonly DraftItem[]) {
   const notices = new Set<string>();
@@ -96,12 +76,14 @@ export function interpretNotes(notes: readonly DraftNote[], items: readonly Draf
     )) {
       const foldedText = foldText(text);
       const mentionsTraces = hasCue(foldedText, 'traces');
-      if (hasCue(foldedText, 'warning') || (mentionsTraces && note.section === null))
-        warnings.push(text);
-      else if (mentionsTraces || isStatement({ ...note, text })) {
-        if (statements.length < MAX_STATEMENT_COUNT)
-          statements.push(createStatement({ ...note, text }, items));
-      } else if (
+      const isWarning = hasCue(foldedText, 'warning') || (mentionsTraces && note.section === null);
+      const statement =
+        mentionsTraces && !isWarning ? text : readStatement({ ...note, text }, isWarning);
+      if (statement && statements.length < MAX_STATEMENT_COUNT)
+        statements.push(createStatement({ ...note, text: statement }, items));
+      if (isWarning) warnings.push(text);
+      else if (
+        !statement &&
         hasCue(foldedText, 'serving') &&
         hasCue(foldedText, 'allergenName') &&
         findAllergensInText(text).length > 0

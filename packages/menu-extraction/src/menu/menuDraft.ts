@@ -14,11 +14,16 @@ export interface DraftItem {
   hasUnreadText?: boolean;
 }
 
-/** A paragraph that belongs to no item: a notice, a legend, a serving statement or an address. */
-export interface DraftNote {
-  text: string;
+export interface NoteScope {
   /** The heading that the note stands under, or null when it addresses the whole menu. */
   section: string | null;
+  /** True between a heading and its first item. */
+  isIntroduction?: boolean;
+}
+
+/** A paragraph that belongs to no item: a notice, a legend, a serving statement or an address. */
+export interface DraftNote extends NoteScope {
+  text: string;
 }
 
 /** The output of a source's structure analysis and the input of `finalizeMenu`. */

@@ -39,3 +39,9 @@ export function isLimitedClaim(
     )
   );
 }
+
+/** Returns whether `text` reads like "Try it with vegan cheese", which replaces nothing. */
+export function isOfferedClaim(text: string): boolean {
+  const hasAnyCue = (cues: Cue[]) => cues.some((cue) => hasCue(foldText(text), cue));
+  return hasAnyCue(['diet']) && hasAnyCue(['offer', 'choice', 'prose']);
+}

@@ -1,9 +1,13 @@
 import { type AllergenId, isPresent } from '@dishvane/core';
 import { analyzeDish, findAllergensInText } from '@dishvane/food-analysis';
 
+function analyzeText(text: string) {
+  return analyzeDish({ name: '', description: text });
+}
+
 /** Returns the allergens of the foods in `text`, including the typical ones of sauces and dishes. */
 export function findImpliedAllergens(text: string): AllergenId[] {
-  return analyzeDish({ name: '', description: text })
+  return analyzeText(text)
     .allergens.filter(isPresent)
     .map(({ allergen }) => allergen);
 }
@@ -15,4 +19,10 @@ export function addsAllergen(text: string, knownText: string): boolean {
     const knownAllergens = allergens.length > 0 ? findAllergens(knownText) : [];
     return allergens.some((allergen) => !knownAllergens.includes(allergen));
   });
+}
+
+export function impliesMeatOrFish(text: string): boolean {
+  return analyzeText(text).ingredients.some(
+    (ingredient) => isPresent(ingredient) && ingredient.dietClass === 'omnivore'
+  );
 }

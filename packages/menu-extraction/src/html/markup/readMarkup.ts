@@ -1,4 +1,4 @@
-import type { DraftItem, DraftNote } from '../../menu/menuDraft';
+import type { DraftItem, DraftNote, NoteScope } from '../../menu/menuDraft';
 import type { HtmlDocument } from '../htmlDocument';
 import { createDraftItem } from './draftItem';
 import { createFields, type Field, startsLine } from './fields';
@@ -23,11 +23,11 @@ interface MarkupContent {
   fields: Field[];
 }
 
-function addNote(notes: DraftNote[], run: TextRun, section: string | null): void {
+function addNote(notes: DraftNote[], run: TextRun, scope: NoteScope): void {
   const note = notes.at(-1);
   const text = run.text.slice(0, MAX_NOTE_LENGTH);
   if (note && note.text.length < MAX_NOTE_LENGTH && !startsLine(run)) note.text += ` ${text}`;
-  else notes.push({ text, section });
+  else notes.push({ text, ...scope });
 }
 
 /** Reads the items that the visible markup of `document` lists. */
@@ -58,15 +58,10 @@ export function readMarkup(document: HtmlDocument): MarkupContent {
     }
     if (ownedFields.has(field)) continue;
     if (headings.has(field)) sections.enterSection(field);
-    else
-      addNote(
-        notes,
-        { ...field, text: field.printedText },
-        sections.isPastSection ? null : sections.getSection(field)
-      );
+    else addNote(notes, { ...field, text: field.printedText }, sections.getNoteScope(field));
     sections.readGroupPrice(field);
   }
-  for (const run of [...legendRuns, ...boilerplate]) addNote(notes, run, null);
+  for (const run of [...legendRuns, ...boilerplate]) addNote(notes, run, { section: null });
   const itemSections = new Set(items.map(({ section }) => section));
   return {
     items,

@@ -1,5 +1,6 @@
 import { foldText } from '@dishvane/core';
 
+import type { NoteScope } from '../../menu/menuDraft';
 import { hasCue } from '../../text/cues';
 import { type Element, getAttribute, getText, type HtmlDocument } from '../htmlDocument';
 import { type ElementContext, PAGE_TITLE_RANK } from './elementContext';
@@ -72,7 +73,7 @@ export class SectionTracker {
   private scopeCohesion = Infinity;
   private hasItems = false;
   /** True once the element that holds the heading and its first item has ended. */
-  isPastSection = false;
+  private isPastSection = false;
 
   constructor(document: HtmlDocument) {
     this.tabLabels = collectTabLabels(document);
@@ -131,6 +132,13 @@ export class SectionTracker {
       outerHeading.wording.food.dishTermCount > 0 &&
       outerHeading.context.rank < PAGE_TITLE_RANK;
     return needsContext ? `${outerHeading.text}: ${heading.text}` : heading.text;
+  }
+
+  getNoteScope(field: Field): NoteScope {
+    return {
+      section: this.isPastSection ? null : this.getSection(field),
+      isIntroduction: !this.hasItems,
+    };
   }
 
   private findPanel({ element, parent }: ElementContext): TabPanel | undefined {
