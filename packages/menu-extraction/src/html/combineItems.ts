@@ -4,7 +4,7 @@ import { getFoodTextFeatures } from '@dishvane/food-analysis';
 import { calculateMean } from '../collections';
 import { isMenu } from '../menu/menuDetection';
 import type { DraftItem } from '../menu/menuDraft';
-import { extractAnnotations } from '../text/annotations';
+import { extractAnnotations, isDietMark } from '../text/annotations';
 import { createNameKey } from '../text/characters';
 import { hasOnlyCues } from '../text/cues';
 import { addsAllergen } from '../text/impliedAllergens';
@@ -15,6 +15,12 @@ const MIN_SHOWN_SHARE = 0.8;
 
 function getNameKey({ name }: DraftItem): string {
   return createNameKey(extractAnnotations(name.slice(0, 200)).text);
+}
+
+function hasSameDietMarks(first: DraftItem, second: DraftItem): boolean {
+  const joinMarks = ({ annotations = [] }: DraftItem) =>
+    annotations.filter((text) => isDietMark(text.slice(1, -1))).join();
+  return joinMarks(first) === joinMarks(second);
 }
 
 function isCopy(first: DraftItem, second: DraftItem): boolean {
@@ -28,6 +34,7 @@ function isCopy(first: DraftItem, second: DraftItem): boolean {
   if (first.section !== second.section && namesOtherDish(first) && namesOtherDish(second))
     return false;
   return (
+    hasSameDietMarks(first, second) &&
     (!first.price ||
       !second.price ||
       parsePriceValue(first.price) === parsePriceValue(second.price)) &&

@@ -6,13 +6,13 @@ import {
   removeControlCharacters,
 } from '@dishvane/core';
 
-import { extractAnnotations, extractMarks } from '../text/annotations';
+import { extractAnnotations, extractDescriptionMarks, extractMarks } from '../text/annotations';
 import { getBracketDepth } from '../text/characters';
 import { removeFinalCue, startsWithCue } from '../text/cues';
 import { parseLegend } from '../text/legend';
 import { removeStraySymbols } from '../text/straySymbols';
 import { detectLanguage } from './detectLanguage';
-import { interpretNotes } from './interpretNotes';
+import { findSectionClaims, interpretNotes } from './interpretNotes';
 import type { DraftItem, MenuDraft } from './menuDraft';
 import { type MarkContext, resolveMarks } from './resolveMarks';
 
@@ -64,10 +64,12 @@ function formatSection(heading: string, { dietClaim }: DraftItem): string {
 }
 
 function finalizeItem(item: DraftItem, context: MarkContext): MenuItem {
-  const isLegendCode = (code: string) => context.legend.has(code.toUpperCase());
+  // The legend of the usual mark for nuts may be on another page.
+  const isLegendCode = (code: string) =>
+    context.legend.has(code.toUpperCase()) || (code === 'N' && context.language === 'en');
   const name = extractAnnotations(removeStraySymbols(item.name), isLegendCode);
   const alternateName = extractAnnotations(item.alternateName ?? '', isLegendCode);
-  const description = extractMarks(item.description ?? '', isLegendCode);
+  const description = extractDescriptionMarks(item.description ?? '', isLegendCode);
   const section = extractMarks(item.section ?? '', () => false);
   const annotations = [
     name,
@@ -99,6 +101,7 @@ export function finalizeMenu(draft: MenuDraft): ExtractedMenu {
   const language = detectLanguage(draft);
   const { notices, statements } = interpretNotes(draft.notes, draft.items);
   const numberedItems = findNumberedItems(draft.items);
+  const sectionClaims = findSectionClaims(draft.notes);
   const context: MarkContext = {
     language,
     legend: parseLegend(draft.notes.map((note) => note.text)),
@@ -116,13 +119,15 @@ export function finalizeMenu(draft: MenuDraft): ExtractedMenu {
   };
   const items = draft.items.map((item) => ({
     ...finalizeItem(
-      numberedItems.has(item)
-        ? { ...item, name: item.name.replace(LEADING_NUMBER_PATTERN, '') }
-        : item,
+      {
+        ...item,
+        name: numberedItems.has(item) ? item.name.replace(LEADING_NUMBER_PATTERN, '') : item.name,
+        dietClaim: item.dietClaim ?? sectionClaims.get(item.section),
+      },
       context
     ),
     sharedStatements: statements
-      .filter((statement) => statement.appliesTo(item))
+      .filter((statement) => statement.items.has(item))
       .map((statement) => cleanText(statement.text)),
   }));
   return {

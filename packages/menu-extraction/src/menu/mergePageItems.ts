@@ -1,6 +1,7 @@
 import { foldText, parsePriceValue } from '@dishvane/core';
 import { findAllergensInText } from '@dishvane/food-analysis';
 
+import { isDietMark } from '../text/annotations';
 import { createNameKey } from '../text/characters';
 import { addsAllergen } from '../text/impliedAllergens';
 import { hasCue } from '../text/cues';
@@ -37,12 +38,17 @@ function mergeReadings(first: DraftItem, second: DraftItem): DraftItem {
   const getLength = ({ name, alternateName = '', description = '' }: DraftItem) =>
     name.length + alternateName.length + description.length;
   const [fuller, other] = getLength(second) > getLength(first) ? [second, first] : [first, second];
+  // The edge of one photo may have cut "GF on request" short.
+  const isConfirmed = (text: string) =>
+    !isDietMark(text) || [first, second].every((item) => item.annotations?.includes(text));
   return {
     ...fuller,
     description: addsAllergen(other.description ?? '', fuller.description ?? '')
       ? [fuller.description, other.description].filter(Boolean).join('; ')
       : fuller.description,
-    annotations: [...new Set([...(first.annotations ?? []), ...(second.annotations ?? [])])],
+    annotations: [...new Set([...(first.annotations ?? []), ...(second.annotations ?? [])])].filter(
+      isConfirmed
+    ),
     section: first.section ?? second.section,
     price: first.price ?? second.price,
   };

@@ -1,13 +1,16 @@
 import { foldText } from '@dishvane/core';
-import { findAllergensInText, getFoodTextFeatures } from '@dishvane/food-analysis';
+import { getFoodTextFeatures } from '@dishvane/food-analysis';
 
-import { hasCue, startsWithCue } from '../text/cues';
-import { isOfferedClaim, readDietClaim } from '../text/dietClaim';
-import { addsAllergen, impliesMeatOrFish } from '../text/impliedAllergens';
+import { type Cue, hasCue, startsWithCue } from '../text/cues';
+import { mentionsClaim } from '../text/dietClaim';
+import { listExcludedFoods } from '../text/impliedAllergens';
+import { isGeneralWarning, removeWarningLabel } from '../text/warnings';
 import type { DraftNote } from './menuDraft';
 
 const SEVERAL_WORDS_PATTERN = / |\p{Lo}{8}/u;
 const LOWER_CASE_WORD_PATTERN = / \p{Ll}/u;
+const UNSUITABILITY_PATTERN = /^(?:not |un)suitable for/i;
+const INVITATION_CUES: Cue[] = ['offer', 'choice', 'prose'];
 
 /** Removes "Breakfast" from "Breakfast served until 11 with toast", since it is also a dish. */
 function removeOpeningHours(text: string): string {
@@ -17,41 +20,49 @@ function removeOpeningHours(text: string): string {
   return verbIndex < 0 ? '' : words.slice(verbIndex).join(' ');
 }
 
-/** Returns whether `text` has a food that diners exclude, beyond what `heading` already says. */
-function addsExcludedFood(text: string, heading: string): boolean {
-  return addsAllergen(text, heading) || (impliesMeatOrFish(text) && !impliesMeatOrFish(heading));
+/** Matches "All served with rice", and in a section "with rice" or a list of foods. */
+function hasServingForm({ text, section }: DraftNote): boolean {
+  const foldedText = foldText(text);
+  if (hasCue(foldedText, 'addOn')) return false;
+  const hasVerb = hasCue(foldedText, 'serving');
+  if (section === null)
+    return startsWithCue(foldedText, 'serving') || (hasVerb && hasCue(foldedText, 'universal'));
+  return (
+    hasVerb ||
+    startsWithCue(foldedText, 'connector') ||
+    (getFoodTextFeatures(text).foodCoverage > 0.5 && /[,、，]/.test(text))
+  );
 }
 
-function isStatement({ text, section, isIntroduction }: DraftNote): boolean {
+/** Matches any wording that adds an allergen or a meat to the heading: "Tossed in sesame oil". */
+function addsExcludedFood({ text, section, isIntroduction }: DraftNote): boolean {
   const foldedText = foldText(text);
-  const { dishTermCount, ingredientTermCount, foodCoverage } = getFoodTextFeatures(text);
-  if (dishTermCount + ingredientTermCount === 0 || startsWithCue(foldedText, 'addOn')) return false;
-  const isUniversal = hasCue(foldedText, 'universal');
-  const hasServingForm =
-    section === null
-      ? startsWithCue(foldedText, 'serving') || (isUniversal && hasCue(foldedText, 'serving'))
-      : hasCue(foldedText, 'serving') ||
-        startsWithCue(foldedText, 'connector') ||
-        (foodCoverage > 0.5 && /[,、，]/.test(text));
-  if (hasServingForm && !hasCue(foldedText, 'addOn')) return true;
-  const hasClearScope = section !== null || startsWithCue(foldedText, 'universal');
+  if (section === null && !startsWithCue(foldedText, 'universal')) return false;
+  // "Try it with vegan cheese" is an offer.
+  if (mentionsClaim(text) && INVITATION_CUES.some((cue) => hasCue(foldedText, cue))) return false;
   // Bare foods are more often links, or the name of an item that was missed.
   const isProse =
     hasCue(foldedText, 'connector') ||
     (isIntroduction ? SEVERAL_WORDS_PATTERN : LOWER_CASE_WORD_PATTERN).test(text);
-  return hasClearScope && isProse && !isOfferedClaim(text) && addsExcludedFood(text, section ?? '');
+  if (!isProse) return false;
+  const headingFoods = listExcludedFoods(section ?? '');
+  return listExcludedFoods(text).some((food) => !headingFoods.includes(food));
 }
 
 /** Returns what the one-sentence `note` says of the ingredients of the dishes in its scope. */
-export function readStatement(note: DraftNote, isWarning: boolean): string | undefined {
-  const isAboutSection = note.isIntroduction === true && note.section !== null;
-  if (isWarning) {
-    // Unlike "Our kitchen handles nuts", "Allergens: peanuts" below a heading is about its dishes.
-    const isSpecific =
-      !hasCue(foldText(note.text), 'venue') && findAllergensInText(note.text).length > 0;
-    return isAboutSection && isSpecific && !isOfferedClaim(note.text) ? note.text : undefined;
-  }
-  if (isAboutSection && readDietClaim(note.text)) return note.text;
-  const text = removeOpeningHours(note.text);
-  return isStatement({ ...note, text }) ? text : undefined;
+export function readStatement(note: DraftNote): string | undefined {
+  if (hasCue(foldText(note.text), 'traces')) return note.section === null ? undefined : note.text;
+  const sentence = removeWarningLabel(note.text);
+  const introducesSection = note.isIntroduction === true && note.section !== null;
+  if (isGeneralWarning(sentence))
+    return introducesSection && UNSUITABILITY_PATTERN.test(sentence) ? sentence : undefined;
+  if (introducesSection && sentence !== note.text) return sentence;
+
+  const statement = { ...note, text: removeOpeningHours(sentence) };
+  const { dishTermCount, ingredientTermCount } = getFoodTextFeatures(statement.text);
+  const isStatement =
+    dishTermCount + ingredientTermCount > 0 &&
+    !startsWithCue(foldText(statement.text), 'addOn') &&
+    (hasServingForm(statement) || addsExcludedFood(statement));
+  return isStatement ? statement.text : undefined;
 }

@@ -1,6 +1,8 @@
-import type { AllergenId, LanguageCode, PrintedAllergen } from '@dishvane/core';
+import { type AllergenId, foldText, type LanguageCode, type PrintedAllergen } from '@dishvane/core';
 
 import { isDietMark, type MarkGroup } from '../text/annotations';
+import { hasCue } from '../text/cues';
+import { findDietClaim } from '../text/dietClaim';
 import type { Legend } from '../text/legend';
 
 /** The order of Annex II of EU Regulation 1169/2011, which menus number from 1 or letter from A. */
@@ -68,11 +70,28 @@ function getConventionalAllergens(code: string, { legend, language }: MarkContex
   return [...annexAllergens, ...((language === 'en' && ENGLISH_INITIALS[letter]) || [])];
 }
 
+/** Returns the weakest reading of the diet mark `code`, which is a part of `printedText`. */
+function readDietMark(code: string, printedText: string, meaning = code): string {
+  const foldedMeaning = foldText(meaning);
+  const claim =
+    hasCue(foldedMeaning, 'vegetarian') && hasCue(foldedMeaning, 'vegan') ? 'vegetarian' : meaning;
+  // "GF*" usually refers to a footnote such as "can be made gluten-free".
+  const isOffer =
+    [`*${code}`, `${code}*`, `${code}/O`].some((mark) => printedText.includes(mark)) ||
+    hasCue(foldedMeaning, 'offer') ||
+    /\+ ?\p{Sc}?\d/u.test(meaning);
+  return isOffer ? `${findDietClaim(claim) ?? code} on request` : claim;
+}
+
 /** Interprets the codes of one item: by the legend where it has them, otherwise by convention. */
 export function resolveMarks(groups: readonly MarkGroup[], context: MarkContext): ResolvedMarks {
   const allergens = new Map<AllergenId, PrintedAllergen>();
   const dietMarks = new Set<string>();
   const quantities: string[] = [];
+  // A legend with one code for "nuts" may count peanuts among them.
+  const hasPeanutCode = [...context.legend.values()].some((entry) =>
+    entry.allergens.includes('peanuts')
+  );
   for (const { codes, printedText } of groups) {
     const addAllergens = (ids: AllergenId[], level: PrintedAllergen['level']) => {
       for (const allergen of ids) {
@@ -87,10 +106,13 @@ export function resolveMarks(groups: readonly MarkGroup[], context: MarkContext)
         context.legend.get(code) ??
         context.legend.get(code.replace(/(?<=^[A-Z])\d$|(?<=\d)[A-F]$/, ''));
       const isAlone = codes.length === 1 && /[a-z\d]/i.test(printedText);
-      if (entry?.isDiet) dietMarks.add(entry.meaning);
-      else if (entry) addAllergens(entry.allergens, 'stated');
-      else if (isDietMark(code)) dietMarks.add(printedCode);
-      else if (isAlone && /^\d+$/.test(code) && !context.hasNumberCodes)
+      if (entry ? entry.isDiet : isDietMark(code))
+        dietMarks.add(readDietMark(printedCode, printedText, entry?.meaning));
+      else if (entry) {
+        addAllergens(entry.allergens, 'stated');
+        if (entry.allergens.includes('tree_nuts') && !hasPeanutCode && !/tree/i.test(entry.meaning))
+          addAllergens(['peanuts'], 'possible');
+      } else if (isAlone && /^\d+$/.test(code) && !context.hasNumberCodes)
         quantities.push(`${code} pcs`);
       else if (!isAlone || !/^[SML]$/.test(code) || context.language === 'de') {
         addAllergens(getConventionalAllergens(code, context), 'possible');

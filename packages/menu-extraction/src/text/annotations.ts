@@ -1,3 +1,7 @@
+import { foldText } from '@dishvane/core';
+
+import { FOOTNOTE_SIGNS } from './characters';
+import { endsWithCue, startsWithCue } from './cues';
 import { QUANTITY_PATTERN } from './quantities';
 
 /** A list of allergen codes or diet marks, such as "(A,C,G)" or "GF". */
@@ -13,6 +17,7 @@ interface Annotations {
   quantities: string[];
 }
 
+const MAX_CLAUSE_LENGTH = 60;
 const DIET_ABBREVIATIONS = 'VGO|VEO|GFO|DFO|GFA|VGN|VG|VE|VO|GF|DF|NF|LF|PB|V';
 const DIET_WORDS =
   'vegan[oa]?|vegetarian[oa]?|vegetarisch|veg|halal|(?:gluten|dairy|nut)[- ]free|glutenfrei';
@@ -29,16 +34,22 @@ const SUPERSCRIPT_PATTERN = new RegExp(
   `[(⁽]?${SUPERSCRIPT}{1,2}(?:[,.˒’' ]{1,2}${SUPERSCRIPT}{1,2}){0,15}[)⁾]?`,
   'g'
 );
-const DIET_CODE = `${DIET_ABBREVIATIONS}|${DIET_ABBREVIATIONS.toLowerCase().replace('ve|', '')}`;
+const DIET_CODE = String.raw`\*?(?:${DIET_ABBREVIATIONS}|${DIET_ABBREVIATIONS.toLowerCase().replace('ve|', '')})\*?`;
 const TRAILING_PATTERNS = [
-  String.raw`(?<=^| )(?:${DIET_CODE})(?:[,./| ]{1,3}(?:${DIET_CODE})){0,5}`,
+  String.raw`(?<=^| )${DIET_CODE}(?:[,./| ]{1,3}${DIET_CODE}){0,5}`,
   String.raw`(?<=^| |\p{Ll}(?=[A-Z\d]))(?:${SHORT_CODE})(?:(?:, ?|(?<=[A-Z])[/|](?=[A-Z]))(?:${SHORT_CODE})){1,15}`,
   String.raw`(?<=^|\p{Ll} ?)A(?:[,. ] ?[B-R]){1,8}`,
 ].map((source) => new RegExp(`${source}$`, 'u'));
 /** Ascending letters such as "ACG". DOP and AOP are designations of origin. */
 const UNSEPARATED_CODES_PATTERN =
   /(?<=\p{Ll} ?)(?![AD]OP$)(?=[A-R]{2})A?B?C?D?E?F?G?H?L?M?N?O?P?R?$/u;
-const SINGLE_CODE_PATTERN = /(?<=^| )(?:[A-Z]{1,2}|[a-z]|\d{1,2})$|[*†‡]{1,3}/g;
+const SINGLE_CODE_PATTERN = new RegExp(
+  String.raw`(?<=^| )(?:[A-Z]{1,2}|[a-z]|\d{1,2})$|[${FOOTNOTE_SIGNS}]{1,3}`,
+  'g'
+);
+/** Codes that only a legend defines, such as "(PN, GF)". */
+const BRACKETED_INITIALS_PATTERN = /[([][A-Z]{1,3}(?:[,/ ]{1,2}[A-Z]{1,3}){0,15}[)\]]/g;
+const CODE_PATTERN = new RegExp(String.raw`[a-z]+[- ]free|[a-z\d]+|^[${FOOTNOTE_SIGNS}]+$`, 'gi');
 /** "2 x", "x 2" and litres without a unit. */
 const UNITLESS_QUANTITY_PATTERN = /^\d{1,2} ?[x×] |(?<= )(?:[x×] ?\d{1,2}|0[.,]\d{1,2})$/g;
 
@@ -47,7 +58,19 @@ export function isDietMark(code: string): boolean {
 }
 
 function splitCodes(printedText: string): string[] {
-  return printedText.normalize('NFKC').match(/[a-z]+[- ]free|[a-z\d]+|^[*†‡]+$/gi) ?? [];
+  return printedText.normalize('NFKC').match(CODE_PATTERN) ?? [];
+}
+
+/** Returns whether the words around a diet mark limit it: "can be made GF", "(VG) on request". */
+export function isQualifiedMark(textBefore: string, textAfter: string): boolean {
+  const foldWords = (text: string) => foldText(text.replace(BRACKETED_PATTERN, ' ')).trim();
+  const clause = foldWords(textBefore.slice(-MAX_CLAUSE_LENGTH)).replace(/^.*[.;] /, '');
+  return (
+    endsWithCue(clause, 'beforeOffer') ||
+    startsWithCue(clause, 'addOn') ||
+    startsWithCue(foldWords(textAfter.slice(0, MAX_CLAUSE_LENGTH)), 'afterOffer') ||
+    /^ ?\+/.test(textAfter)
+  );
 }
 
 /**
@@ -78,31 +101,59 @@ export function extractMarks(
   isLegendCode: (code: string) => boolean
 ): Omit<Annotations, 'quantities'> {
   const marks: MarkGroup[] = [];
-  const removeMarks = (match: string) => {
-    marks.push({ printedText: match, codes: splitCodes(match) });
-    return ' ';
-  };
   // OCR splits small capitals, and "G F" must not read as the codes G and F.
-  let text = printedText
-    .replace(/(?<!\b[A-E] )\b([GD]) F\b(?!,? ?[A-Z]\b(?! F))/g, '$1F')
-    .replace(BRACKETED_PATTERN, removeMarks)
-    .replace(SUPERSCRIPT_PATTERN, removeMarks)
-    .trim();
-  for (const pattern of TRAILING_PATTERNS) {
-    // "0,33" and "4,50" are decimal numbers.
-    text = text
-      .replace(pattern, (match) =>
-        /^0,|^\d+,(?:[02-9]\d|0)$/.test(match) ? match : removeMarks(match)
-      )
+  let text = printedText.replace(/(?<!\b[A-E] )\b([GD]) F\b(?!,? ?[A-Z]\b(?! F))/g, '$1F');
+  const removeMarks = (pattern: RegExp, isMark: (match: string) => boolean = () => true) => {
+    const fullText = text;
+    text = fullText
+      .replace(pattern, (match: string, offset: number) => {
+        const codes = splitCodes(match);
+        // Such a mark stays in the text, where the food analysis reads it as an offer.
+        const isQualified =
+          codes.some(isDietMark) &&
+          (/\+ ?\d/.test(match) ||
+            (codes.every(isDietMark) &&
+              isQualifiedMark(fullText.slice(0, offset), fullText.slice(offset + match.length))));
+        if (isQualified || !isMark(match)) return match;
+        marks.push({ printedText: match, codes });
+        return ' ';
+      })
       .trim();
-  }
+  };
+  removeMarks(BRACKETED_PATTERN);
+  removeMarks(BRACKETED_INITIALS_PATTERN, (match) => splitCodes(match).some(isLegendCode));
+  removeMarks(SUPERSCRIPT_PATTERN);
+  // "0,33" and "4,50" are decimal numbers.
+  for (const pattern of TRAILING_PATTERNS)
+    removeMarks(pattern, (match) => !/^0,|^\d+,(?:[02-9]\d|0)$/.test(match));
   text = text.replace(UNSEPARATED_CODES_PATTERN, (letters) => {
     if (!/^A[CG]/.test(letters) && ![...letters].every(isLegendCode)) return letters;
     marks.push({ printedText: letters, codes: [...letters] });
     return '';
   });
-  text = text.replace(SINGLE_CODE_PATTERN, (code) =>
-    isLegendCode(code) ? removeMarks(code) : code
-  );
+  removeMarks(SINGLE_CODE_PATTERN, isLegendCode);
   return { text: text.replace(/\s+/g, ' ').trim(), marks };
+}
+
+/** Like `extractMarks`, but omits the diet marks of single foods: "with fries (VG) or slaw (GF)". */
+export function extractDescriptionMarks(
+  printedText: string,
+  isLegendCode: (code: string) => boolean
+): Omit<Annotations, 'quantities'> {
+  const { text, marks } = extractMarks(printedText, isLegendCode);
+  const isInList = (mark: MarkGroup) =>
+    printedText
+      .split(mark.printedText)
+      .slice(1)
+      .some(
+        (rest) => /^ ?[,&/] ?\p{L}{3}/u.test(rest) || startsWithCue(foldText(rest), 'connector')
+      );
+  if (!marks.some((mark) => mark.codes.some(isDietMark) && isInList(mark))) return { text, marks };
+  return {
+    text,
+    marks: marks.map((mark) => ({
+      ...mark,
+      codes: mark.codes.filter((code) => !isDietMark(code)),
+    })),
+  };
 }

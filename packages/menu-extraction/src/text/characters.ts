@@ -73,3 +73,6 @@ export function getUpperCaseShare(text: string): number {
 export function getBracketDepth(text: string): number {
   return countMatches(text, /[(（[]/g) - countMatches(text, /[)）\]]/g);
 }
+
+/** The signs that refer to a footnote, for use in a character class. */
+export const FOOTNOTE_SIGNS = '*†‡§◆◇♦▲△★☆';

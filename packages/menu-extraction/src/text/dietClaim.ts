@@ -9,9 +9,14 @@ const CLAIM_CUES: [DietClaim, Cue][] = [
   ['vegetarian', 'vegetarian'],
   ['gluten-free', 'glutenFree'],
 ];
-const LIMITING_CUES: Cue[] = ['offer', 'diet', ...CLAIM_CUES.map(([, cue]) => cue)];
+const VARIANT_CUES: Cue[] = ['freeFrom', ...CLAIM_CUES.map(([, cue]) => cue)];
+const LIMITING_CUES: Cue[] = ['offer', 'diet', ...VARIANT_CUES];
 /** A footnote, a question or a share, as in "90% vegan". */
 const RESERVATION_PATTERN = /[*†?\d]/;
+
+export function findDietClaim(text: string): DietClaim | undefined {
+  return CLAIM_CUES.find(([, cue]) => hasCue(foldText(text), cue))?.[0];
+}
 
 /** Returns the claim of a `text` that says nothing else: "Vegan menu", "All our food is vegan". */
 export function readDietClaim(text: string): DietClaim | undefined {
@@ -40,8 +45,7 @@ export function isLimitedClaim(
   );
 }
 
-/** Returns whether `text` reads like "Try it with vegan cheese", which replaces nothing. */
-export function isOfferedClaim(text: string): boolean {
-  const hasAnyCue = (cues: Cue[]) => cues.some((cue) => hasCue(foldText(text), cue));
-  return hasAnyCue(['diet']) && hasAnyCue(['offer', 'choice', 'prose']);
+/** Returns whether `text` names a vegan, vegetarian or free-from version of something. */
+export function mentionsClaim(text: string): boolean {
+  return VARIANT_CUES.some((cue) => hasCue(foldText(text), cue));
 }

@@ -21,8 +21,10 @@ export function addsAllergen(text: string, knownText: string): boolean {
   });
 }
 
-export function impliesMeatOrFish(text: string): boolean {
-  return analyzeText(text).ingredients.some(
-    (ingredient) => isPresent(ingredient) && ingredient.dietClass === 'omnivore'
-  );
+/** Returns the ids of the allergens, meats and fish that `text` names or implies. */
+export function listExcludedFoods(text: string): string[] {
+  const { allergens, ingredients } = analyzeText(text);
+  return [...allergens, ...ingredients.filter(({ dietClass }) => dietClass === 'omnivore')]
+    .filter(isPresent)
+    .map((finding) => ('allergen' in finding ? finding.allergen : finding.id));
 }

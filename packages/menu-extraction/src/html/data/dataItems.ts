@@ -2,25 +2,21 @@ import { getFoodTextFeatures } from '@dishvane/food-analysis';
 
 import { calculateMedian } from '../../collections';
 import type { DraftItem } from '../../menu/menuDraft';
-import { isDietMark } from '../../text/annotations';
 import { findPriceTokens } from '../../text/prices';
-import { convertHtmlToText } from '../htmlDocument';
 import { splitIdentifiers } from '../markup/elementContext';
+import { readDataMarks } from './dataMarks';
 import { type DataNode, getSchemaType } from './dataNodes';
 import { type DataObject, isDataObject } from './dataObject';
+import {
+  createKeyPattern,
+  MAX_VALUE_DEPTH,
+  NAME_KEY,
+  readProperties,
+  readTexts,
+} from './dataTexts';
 
-const MAX_VALUE_DEPTH = 4;
-const MAX_TEXT_LENGTH = 2000;
 const MIN_MEDIAN_CENTS = 200;
 const CENT_CURRENCIES = new Set<unknown>(['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'NZD', 'CHF']);
-const createKeyPattern = (words: string) =>
-  new RegExp(
-    `^(?:item|dish|product|food|menu|display|base|short)?_?(?:${words})(?:_?(?!id)[a-z]{2})?$`,
-    'i'
-  );
-const NAME_KEY = createKeyPattern(
-  'name|title|nom|nombre|nome|naam|titel|titre|titulo|dish|item|n$'
-);
 const DESCRIPTION_KEY = createKeyPattern(
   'desc\\w*|ingred\\w+|details?|beschreibung|zutaten|omschrijving|subtitle|d$'
 );
@@ -33,33 +29,8 @@ const VARIANT_KEY = /^(?:price)?(?:sizes|variants|variations)$/i;
 const AMOUNT_KEY = /^(?:formatted\w*|amount|value|cents)$/i;
 const LIST_KEY =
   /^(?:menu_?)?(?:items|dishes|products|entries|sections|groups|categories|plats|platos|piatti|gerichte)$/i;
-const ALLERGEN_KEY = /^al+erg/i;
-const DIET_KEY = /^(?:suitableForDiet|diet\w*|tags|labels|badges)$/i;
 const OPTION_KEY =
   /modifi|option|add_?on|extras|topping|varia|sizes|choices|offers|review|gift_?card|voucher/i;
-
-/** Returns the strings in `value`. Of a text in several languages, that in `language` or the first. */
-function readTexts(value: unknown, language: string, depth = 0): string[] {
-  if (typeof value === 'string' || typeof value === 'number')
-    return [convertHtmlToText(String(value).slice(0, MAX_TEXT_LENGTH))].filter(
-      (text) => text !== '' && text !== '$undefined'
-    );
-  if (depth >= MAX_VALUE_DEPTH) return [];
-  if (Array.isArray(value))
-    return value.flatMap((element) => readTexts(element, language, depth + 1));
-  if (!isDataObject(value)) return [];
-  const keys = Object.keys(value).filter(
-    (key) => /^(?!id)[a-z]{2}(?:[-_][A-Z]{2})?$|^text$/.test(key) || NAME_KEY.test(key)
-  );
-  const key = keys.find((candidate) => candidate.slice(0, 2) === language) ?? keys[0];
-  return key ? readTexts(value[key], language, depth + 1) : [];
-}
-
-function readProperties(object: DataObject, keyPattern: RegExp, language: string): string[] {
-  return Object.keys(object).flatMap((key) =>
-    keyPattern.test(key) ? readTexts(object[key], language) : []
-  );
-}
 
 function readAmount(value: unknown, key: string, depth: number): string | undefined {
   if (typeof value === 'number' && value > 0) {
@@ -170,22 +141,12 @@ export function readDataItems(nodes: readonly DataNode[], language: string): Dra
     if (!price && !isMenuItem && !isUnpricedItem && !isInCourse) continue;
     // Ordering systems list the options of dishes as items that belong to no section.
     if (hasSectionIds && !section && optionIds.has(object.id)) continue;
-    const allergens = readProperties(object, ALLERGEN_KEY, language);
-    const codes = allergens.filter((text) => /^(?:(?:[A-Za-z]\d?|\d{1,2})(?:, ?|$))+$/.test(text));
-    const diets = readProperties(object, DIET_KEY, language).map((text) =>
-      splitIdentifiers(text.replace(/^.*\/|Diet$/g, ''))
-        .replaceAll(',', '')
-        .trim()
-    );
+    const { allergenTexts, annotations } = readDataMarks(object, language);
     itemParts.add(node);
     items.push({
       name,
-      description: [
-        ...new Set([...descriptions, ...allergens.filter((text) => !codes.includes(text))]),
-      ].join(', '),
-      annotations: [codes.join(), ...diets.filter(isDietMark)]
-        .filter(Boolean)
-        .map((mark) => `(${mark})`),
+      description: [...new Set([...descriptions, ...allergenTexts])].join(', '),
+      annotations,
       section,
       price,
     });

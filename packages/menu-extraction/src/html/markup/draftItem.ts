@@ -4,6 +4,7 @@ import { findMinimum } from '../../collections';
 import type { DraftItem } from '../../menu/menuDraft';
 import { isDietMark } from '../../text/annotations';
 import { getMainScript } from '../../text/characters';
+import { removeFalseBadges } from './falseBadges';
 import { type Field, startsLine } from './fields';
 import type { ItemRecord } from './records';
 import { splitNameLine } from './wording';
@@ -73,7 +74,9 @@ function joinDescription(fields: readonly Field[], priceField?: Field): string {
   return description.replace(/^[ )\]:]+/, '').trim();
 }
 
-export function createDraftItem({ name: { field: nameField }, members }: ItemRecord): DraftItem {
+export function createDraftItem(record: ItemRecord): DraftItem {
+  const nameField = record.name.field;
+  const members = removeFalseBadges(record.members, nameField);
   const priceField = findPriceField(
     [nameField, ...members].sort((first, second) => first.index - second.index),
     nameField

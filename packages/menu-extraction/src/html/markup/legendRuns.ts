@@ -9,10 +9,15 @@ const CODE_PATTERN = /^\(?([A-Za-z]{1,2}\d?|\d{1,2})[ ).:=–-]*$/;
 
 /** Returns the pairs of a code and its meaning that start at `startIndex`. */
 function readEntries(runs: readonly TextRun[], startIndex: number): TextRun[] {
+  const [first, second, third] = runs.slice(startIndex, startIndex + 3);
+  // A meaning that comes first is closer to its code than a title is to the first code.
+  const codeOffset = Number(
+    !CODE_PATTERN.test(first?.text ?? '') && (second?.cohesion ?? 0) > (third?.cohesion ?? 0)
+  );
   const entries: TextRun[] = [];
   for (let index = startIndex; ; index += 2) {
-    const code = CODE_PATTERN.exec(runs[index]?.text ?? '')?.[1];
-    const meaning = runs[index + 1];
+    const code = CODE_PATTERN.exec(runs[index + codeOffset]?.text ?? '')?.[1];
+    const meaning = runs[index + 1 - codeOffset];
     if (!code || !meaning || meaning.isIcon || !/\p{L}{2}/u.test(meaning.text)) return entries;
     entries.push({
       ...meaning,

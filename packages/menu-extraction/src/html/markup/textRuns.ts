@@ -8,7 +8,7 @@ import {
   normalizeText,
 } from '../htmlDocument';
 import { createElementContext, type ElementContext, ROOT_CONTEXT } from './elementContext';
-import { isHiddenDietBadge, readIconLabel } from './icons';
+import { isHiddenDietBadge, readExtraLabel, readIconLabel } from './icons';
 
 const MAX_RUN_COUNT = 50_000;
 /** A line break or emphasis in a heading up to this length does not start a description. */
@@ -161,6 +161,8 @@ class RunCollector {
     for (const child of element.childNodes)
       if (!isBreakpointCopy(child, siblingTexts)) this.visit(child, context);
     const isEmpty = this.runs.length === firstRunIndex;
+    const extraLabel = readExtraLabel(element);
+    if (extraLabel) this.addRun(extraLabel, context, true);
     if (
       element.tagName === 'meta' &&
       context.hint === 'price' &&
