@@ -149,3 +149,45 @@ describe('text that is not the dish', () => {
     expect(analysis.unknownWords).toEqual(['platja']);
   });
 });
+
+describe('a heading', () => {
+  it.each([
+    ['es', 'Tortilla de patatas', 'Bocadillos', 'gluten', 'possible'],
+    ['es', 'Setas', 'Revueltos', 'eggs', 'possible'],
+    ['en', 'Ratatouille', 'Crêpes', 'eggs', 'possible'],
+    ['en', 'Mushroom', 'Cashew nut dishes', 'tree_nuts', 'possible'],
+    ['de', 'Ente', 'Erdnuss-Soße', 'peanuts', 'possible'],
+    ['en', 'Risotto', 'Fish & shellfish', 'crustaceans', 'possible'],
+    ['en', 'Ribeye', 'Fish & shellfish', 'crustaceans', undefined],
+    ['en', 'Olives', 'Olives & nuts', 'peanuts', undefined],
+  ])('in %s: %s under %s has %s at the level %s', (language, name, section, allergen, level) => {
+    expect(getLevel(analyzeDish({ name, section }, language), allergen)).toBe(level);
+  });
+});
+
+describe('unsaid contents', () => {
+  it.each([
+    ['Garlic chop with rice', ['chop']],
+    ['Lamb chop with rice', []],
+    ['Tofu fillet', []],
+    ['Assorted sandwiches', ['Assorted sandwiches']],
+  ])('of %s are reported as %j', (name, expectedWords) => {
+    expect(analyzeDish({ name }, 'en').unknownWords).toEqual(expectedWords);
+  });
+});
+
+it('lets a shared statement add an allergen, but remove none', () => {
+  const sharedStatements = ['Cauliflower crust contains egg'];
+  const analysis = analyzeDish({ name: 'Margherita pizza', sharedStatements }, 'en');
+  expect(['eggs', 'gluten'].map((id) => getLevel(analysis, id))).toEqual(['stated', 'typical']);
+});
+
+it.each([
+  ['Halloumi salad', true],
+  ['Lentil salad', false],
+])('reads VG beside "%s (VG)" as vegetarian: %s', (name, expected) => {
+  const { allergens } = analyzeLastItem(
+    [name, 'Lasagna'].map((text) => ({ name: text, dietMarks: ['VG'] }))
+  );
+  expect(allergens.some(({ allergen }) => allergen === 'milk')).toBe(expected);
+});

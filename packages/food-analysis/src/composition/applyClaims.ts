@@ -3,7 +3,7 @@ import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import { isAlternativeTo } from '../lexicon/substitutes';
 import { CLAIMS } from '../lexicon/terms';
 import { createClaimExclusion, type Exclusion } from '../parsing/exclusions';
-import { hasConnector, type Phrase } from '../parsing/phrases';
+import { hasConnector, isBareClaim, type Phrase } from '../parsing/phrases';
 import { isHeadInitial } from '../parsing/words';
 import { applyComponentClaims } from './applyComponentClaims';
 import { applyExclusion, isContradicted } from './applyExclusions';
@@ -99,6 +99,11 @@ export function listDishExclusions(
 ): Exclusion[] {
   return phrases.flatMap((phrase, phraseIndex) => {
     const owner = findBracketOwner(phrases, phraseIndex) ?? phrase;
+    // The claim of "dragon roll or vegan roll" is about one option.
+    if (owner.status !== 'negated' && hasConnector(owner, 'or') && !isBareClaim(owner))
+      return phrase.exclusions
+        .filter(({ isMark }) => isMark)
+        .map((mark) => ({ ...mark, isDoubtful: true }));
     // The claim of "gluten-free tomato and basil pizza" is about the pizza.
     const opensTitle =
       owner === phrases[0] && (head?.isInTitle === true || head?.phrase.field === 'section');

@@ -17,13 +17,13 @@ import {
   listCompanionParts,
   listCuisineParts,
   listOtherSenseParts,
-  listSectionParts,
   listUnmarkedDishParts,
 } from './contextParts';
 import { listCookingFatParts } from './cookingFat';
 import { getServedCourse, getUsualCourse } from './course';
 import { listHabitParts } from './habits/listHabitParts';
-import { listLeaves, type Leaf } from './leaves';
+import { listHeadingParts } from './headingParts';
+import { listLeaves, listLostLeaves, type Leaf } from './leaves';
 import { listMentions, type Mention } from './mentions';
 import { applyOtherFlours } from './otherFlours';
 import type { Part } from './parts';
@@ -98,11 +98,20 @@ export function composeDish(
   return composeParsedItem(item, parseItem(item, language), menu);
 }
 
+/** The scope of a shared statement is a guess, so it adds foods to `item` but removes none. */
 export function composeParsedItem(
   item: MenuItem,
   parsed: ParsedItem,
   menu: MenuContext
 ): ComposedDish {
+  const dish = composePhrases(item, parsed, menu);
+  if (!item.sharedStatements?.length) return dish;
+  const ownDish = composeDish({ ...item, sharedStatements: [] }, parsed.language, menu);
+  const leaves = [...dish.leaves, ...listLostLeaves(ownDish.leaves, dish.leaves)];
+  return { ...dish, leaves, exclusions: ownDish.exclusions };
+}
+
+function composePhrases(item: MenuItem, parsed: ParsedItem, menu: MenuContext): ComposedDish {
   const offeredPhrases = new Set(parsed.offers.flatMap((offer) => offer.phrases));
   const phrases = [
     ...parsed.phrases.filter(({ field }) => field !== 'section'),
@@ -130,7 +139,7 @@ export function composeParsedItem(
     ...listCompanionParts(head),
     ...listOtherSenseParts(mentions),
     ...mentions.filter(({ word }) => word.mayBeLiteral).map(createLiteralSensePart),
-    ...listSectionParts(parsed, phrases, head),
+    ...listHeadingParts(parsed, phrases, head),
     ...(menu.possibleBase ? [createPossibleBase(menu.possibleBase, 'sibling', item.name)] : []),
     ...(menu.needsVeganMark ? listUnmarkedDishParts(item.name) : []),
     ...listHabitParts(head, [...printedParts, ...additions], {

@@ -6,6 +6,7 @@ import { getFood, hasRole, isKindOf, type Food } from '../knowledge/foods';
 import { memoizeByKey } from '../memoize';
 import { isBareClaim } from '../parsing/phrases';
 import { hasTerm } from '../parsing/words';
+import { resolveAmbiguousMarks } from './ambiguousMarks';
 import { composeDish, composeParsedItem, type ComposedDish } from './composeDish';
 import { SOUTHEAST_ASIAN_CUISINES } from './habits/kitchenHabit';
 import { markPriceOutliers } from './priceOutliers';
@@ -147,7 +148,7 @@ export function composeMenu(
   items: readonly MenuItem[],
   language: string | undefined
 ): ComposedDish[] {
-  const dishes = items.map((item) => composeDish(item, language));
+  const dishes = resolveAmbiguousMarks(items.map((item) => composeDish(item, language)));
   const cuisine = findMenuCuisine(dishes);
   const hasHotDogs = dishes.some(({ head }) => head && isKindOf(head.food, 'hot_dog'));
   const tacoPrices = dishes.flatMap(({ head, item }) =>

@@ -1,10 +1,8 @@
 import type { CuisineId, LanguageCode } from '@dishvane/core';
 
-import { hasBase } from '../knowledge/contents';
 import { getFood, hasRole, isKindOf, isRecipe, type Food } from '../knowledge/foods';
 import { MODIFIERS } from '../lexicon/terms';
 import type { ParsedItem } from '../parsing/parseItem';
-import type { Phrase } from '../parsing/phrases';
 import type { Mention } from './mentions';
 import { createPart, markPossible, type Part } from './parts';
 
@@ -98,21 +96,4 @@ export function createPossibleBase(food: Food, source: Part['source'], menuText:
   const isFilling = (child: Part) =>
     isRecipe(food) && food.replaceableIds.includes(child.food.id) && !hasRole(child.food, 'bread');
   return { ...part, parts: part.parts.filter((child) => !isFilling(child)) };
-}
-
-/** Returns the dishes of a mixed heading as possible parts: "Tuna" under "Sandwiches & wraps". */
-export function listSectionParts(
-  { phrases }: ParsedItem,
-  appliedPhrases: readonly Phrase[],
-  head: Mention | undefined
-): Part[] {
-  if (head && (hasBase(head.food) || hasRole(head.food, 'drink'))) return [];
-  const words = phrases
-    .filter((phrase) => phrase.status === 'stated' && !appliedPhrases.includes(phrase))
-    .flatMap((phrase) => phrase.words);
-  if (words.some(({ food }) => head && food && isKindOf(head.food, food.id))) return [];
-  return words.flatMap(({ food, text: menuText }) => {
-    const isBase = food && (hasBase(food) || (food.kind === 'dish' && head?.food.kind !== 'dish'));
-    return isBase ? createPossibleBase(food, 'section', menuText) : [];
-  });
 }

@@ -1,4 +1,4 @@
-import type { AllergenId, FindingLevel } from '@dishvane/core';
+import { isPresent, type AllergenId, type FindingLevel } from '@dishvane/core';
 
 import { isRecipe } from '../knowledge/foods';
 import type { Ingredient } from '../knowledge/ingredients';
@@ -41,4 +41,13 @@ export function listLeaves(
     else leaves.push(createLeaf(part, part.food, path));
   }
   return leaves;
+}
+
+/** Returns the `leaves` that `laterLeaves` lack. A choice of proteins may make one only possible. */
+export function listLostLeaves(leaves: readonly Leaf[], laterLeaves: readonly Leaf[]): Leaf[] {
+  const isKeptAs = (leaf: Leaf, later: Leaf) =>
+    later.ingredient === leaf.ingredient &&
+    later.allergens.length === leaf.allergens.length &&
+    (isPresent(later) || !isPresent(leaf) || later.part.source === 'alternative');
+  return leaves.filter((leaf) => !laterLeaves.some((later) => isKeptAs(leaf, later)));
 }

@@ -1,5 +1,5 @@
 import { removeDuplicates } from '../collections';
-import { hasBase } from '../knowledge/contents';
+import { getTypicalDietRank, hasBase } from '../knowledge/contents';
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import type { ParsedItem } from '../parsing/parseItem';
 import { hasConnector, type Field } from '../parsing/phrases';
@@ -42,6 +42,25 @@ function listUnspecifiedSauces({ phrases }: ParsedItem): string[] {
     .map(({ fieldText, words, end }) => fieldText.slice(words[0]?.start, end));
 }
 
+/** Returns the cuts of an item that names no animal or other protein: "Grilled fillet, rice". */
+function listUnattributedCuts(parsed: ParsedItem): Word[] {
+  const words = listWords(parsed, 'name', 'alternateName', 'description', 'section');
+  if (
+    words.some(
+      ({ food }) =>
+        food && (food.kind === 'dish' || hasRole(food, 'protein')) && getTypicalDietRank(food) > 1
+    )
+  )
+    return [];
+  return parsed.phrases
+    .filter(
+      (phrase) => !phrase.words.some(({ food }) => food && hasRole(food, 'protein', 'vegetable'))
+    )
+    .flatMap((phrase) =>
+      phrase.words.filter((word) => word.modifier?.isCut && words.includes(word))
+    );
+}
+
 /** Returns whether the dish changes or its contents are unsaid: "Pie of the day". */
 export function isUnspecifiedDish(parsed: ParsedItem, head: Mention | undefined): boolean {
   const words = listWords(parsed, 'name', 'alternateName', 'description');
@@ -60,7 +79,9 @@ export function isUnspecifiedDish(parsed: ParsedItem, head: Mention | undefined)
   const isSetMeal = hasTerm(words, 'set_meal') || (head && isKindOf(head.food, ...SET_MEAL_IDS));
   if (isSetMeal && countFoods(words) < MIN_LISTED_FOOD_COUNT) return true;
   if (!head || !isRecipe(head.food) || countFoods(words) > 1) return false;
-  const isChanging = hasTerm(words, 'daily', 'special', 'chefs');
+  const isChanging =
+    hasTerm(words, 'daily', 'special', 'chefs', 'selection') ||
+    words.some(({ key }) => key.startsWith('assort'));
   return (
     countFoods(words) === 0 ||
     ASSORTMENT_IDS.includes(head.food.id) ||
@@ -112,6 +133,7 @@ export function findUnknownWords(parsed: ParsedItem, head: Mention | undefined):
   );
   const words = [
     ...(isNameUnderstood || isTitle ? [] : names.flat().filter(isDoubtfulWord)),
+    ...listUnattributedCuts(parsed),
     ...[...otherWords.filter(isDoubtfulWord), ...listUnresolvedBaseWords(parsed, head)].filter(
       (word) => !proseWords.has(word)
     ),

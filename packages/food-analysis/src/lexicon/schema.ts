@@ -83,6 +83,8 @@ export const modifierSchema = z.strictObject({
   role: roleSchema.optional(),
   /** True for a word that follows the food in an English name, such as "fillet". */
   isNoun: z.boolean().optional(),
+  /** True for a part of an animal that the word does not name, such as "chop". */
+  isCut: z.boolean().optional(),
   names: namesSchema,
 });
 export type ModifierRecord = z.infer<typeof modifierSchema>;

@@ -2,10 +2,15 @@ import { foldText } from '@dishvane/core';
 
 import type { Offer } from './offers';
 import { hasConnector, hasOperator, isBareClaim, type Connector, type Phrase } from './phrases';
-import { isCaseParticle, isUnknownWord } from './words';
+import { isCaseParticle, isUnknownWord, type Word } from './words';
 
 /** Conjunctions that continue a negation: "no nuts or additives", "sin leche ni derivados". */
 const NOR_PATTERN = /^(?:or|nor|ni|ne|nem|noch) /;
+const MAX_LIMIT_LENGTH = 24;
+/** An asterisk refers to a footnote, such as "on request". OCR also reads it as ° or ". */
+const LEADING_LIMIT_PATTERN = /(?:(?:^|[ (])\*|\b(?:sub|some) )$/i;
+const TRAILING_LIMIT_PATTERN =
+  /^(?:[*°]|"\)|\+(?!\p{L})|[\p{Pd} /]o(?:pt)?(?=$|[).,])| add \p{Sc}?\d| ?: (?:no(?=$|[.,;])|ask\b))/iu;
 /** Neutral words that leave a claim as it is: "this recipe is naturally vegan". */
 const AFFIRMING_KEYS = new Set(
   (
@@ -49,6 +54,19 @@ function isVariantClaim(previous: Phrase | undefined, phrase: Phrase): boolean {
   );
 }
 
+function isLimitedClaim({ claim, operator, start, end }: Word, phrase: Phrase): boolean {
+  if (!claim && operator !== 'without_postfix') return false;
+  const { field, fieldText } = phrase;
+  const readText = (from: number, to: number) =>
+    fieldText.slice(Math.max(0, from), to).replace(/\s+/g, ' ');
+  const textAfter = readText(end, end + MAX_LIMIT_LENGTH).trimEnd();
+  return (
+    LEADING_LIMIT_PATTERN.test(readText(start - MAX_LIMIT_LENGTH, start)) ||
+    TRAILING_LIMIT_PATTERN.test(textAfter) ||
+    (field === 'description' && isBareClaim(phrase) && /^ \d+(?:\.\d+)?(?:$|[.,;])/.test(textAfter))
+  );
+}
+
 function isHedged(phrase: Phrase, phraseIndex: number, clause: readonly Phrase[]): boolean {
   const { words, fieldText, end } = phrase;
   // "For gluten free, ask your server".
@@ -57,8 +75,8 @@ function isHedged(phrase: Phrase, phraseIndex: number, clause: readonly Phrase[]
     hasOperator(phrase, 'hedge') ||
     (hasConnector(phrase, 'choice') && isBareClaim(phrase)) ||
     isAddress ||
-    // An asterisk refers to a footnote, such as "on request".
-    /^(?: ?[?？]|\*)/.test(fieldText.slice(end, end + 2)) ||
+    /^ ?[?？]/.test(fieldText.slice(end, end + 2)) ||
+    words.some((word) => isLimitedClaim(word, phrase)) ||
     isVariantClaim(clause[phraseIndex - 1], phrase)
   );
 }
@@ -77,6 +95,15 @@ function hasUnexplainedWords(clause: readonly Phrase[]): boolean {
   );
 }
 
+/** Returns the last claims of "bread (V) or salad (VG)", which may be about the last food alone. */
+function listPerFoodClaims(phrases: readonly Phrase[]): Phrase[] {
+  const foodIndex = phrases.findLastIndex(({ words }) => words.some(({ food }) => food));
+  const hasEarlierClaim = phrases
+    .slice(0, Math.max(0, foodIndex))
+    .some((phrase) => hasConnector(phrase, 'bracket') && isBareClaim(phrase));
+  return hasEarlierClaim ? phrases.slice(foodIndex + 1) : [];
+}
+
 /**
  * Drops the exclusions of each clause that is a condition, a question or a disclaimer, and of each
  * sentence that has an exception. Marks those of a clause that is not understood as doubtful.
@@ -85,7 +112,10 @@ export function applyHedges(phrases: readonly Phrase[], offers: readonly Offer[]
   if (phrases.every(({ exclusions }) => exclusions.length === 0)) return;
   const offeredPhrases = new Set(offers.flatMap((offer) => offer.phrases));
   const clauses = splitAtConnectors(phrases, 'sentence', 'comma', 'bracket');
-  for (const { exclusions } of clauses.filter(hasUnexplainedWords).flat())
+  for (const { exclusions } of [
+    ...clauses.filter(hasUnexplainedWords),
+    listPerFoodClaims(phrases),
+  ].flat())
     for (const exclusion of exclusions) exclusion.isDoubtful = true;
   const hedgedPhrases = [
     ...clauses.filter((clause) => clause.some(isHedged)),

@@ -53,6 +53,21 @@ function isVariant({ exclusions, words }: Phrase): boolean {
   return exclusions.length > 0 || words.some(({ food }) => food && isAlternativeFood(food));
 }
 
+/** Returns whether `phrase` prices a food beside a free-from version: "prawns 14 vegan 10". */
+function isPriceList({ words }: Phrase): boolean {
+  const claimIndex = words.findIndex(({ claim }) => claim);
+  return (
+    claimIndex >= 0 &&
+    words.some(
+      ({ food }, foodIndex) =>
+        food &&
+        words
+          .slice(Math.min(foodIndex, claimIndex), Math.max(foodIndex, claimIndex))
+          .some(({ kind }) => kind === 'number')
+    )
+  );
+}
+
 /** Returns whether `phrase` may be a plant milk without its noun: "oat, soy or almond milk". */
 function isMilkBase({ words }: Phrase): boolean {
   return ['oat', 'soy', 'soya'].includes(words[0]?.key ?? '');
@@ -141,7 +156,7 @@ export function applyOffers(phrases: Phrase[]): Offer[] {
     for (const item of offeredPhrases) {
       const isDishName = item === phrases[0] && item.field === 'name';
       if (isDishName || item.words.some((word) => word.claim?.isOffer)) continue;
-      item.status = isAddition || isVariant(item) ? 'offered' : 'uncertain';
+      item.status = (isAddition || isVariant(item)) && !isPriceList(item) ? 'offered' : 'uncertain';
     }
     offers.push({ phrases: offeredPhrases });
   });

@@ -6,7 +6,7 @@ import { findPriceTokens } from '../../text/prices';
 import { splitIdentifiers } from '../markup/elementContext';
 import { readDataMarks } from './dataMarks';
 import { type DataNode, getSchemaType } from './dataNodes';
-import { type DataObject, isDataObject } from './dataObject';
+import type { DataObject } from './dataObject';
 import {
   createKeyPattern,
   MAX_VALUE_DEPTH,
