@@ -170,6 +170,8 @@ describe('unsaid contents', () => {
     ['Garlic chop with rice', ['chop']],
     ['Lamb chop with rice', []],
     ['Tofu fillet', []],
+    ['Rice with e9g', ['e9g']],
+    ['Rice with ma yo', ['ma yo']],
     ['Assorted sandwiches', ['Assorted sandwiches']],
   ])('of %s are reported as %j', (name, expectedWords) => {
     expect(analyzeDish({ name }, 'en').unknownWords).toEqual(expectedWords);
