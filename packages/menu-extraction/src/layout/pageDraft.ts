@@ -4,6 +4,7 @@ import { getFoodTextFeatures } from '@dishvane/food-analysis';
 import { calculateMedian } from '../collections';
 import type { DraftItem, DraftNote } from '../menu/menuDraft';
 import { startsWithCue } from '../text/cues';
+import { mentionsClaim } from '../text/dietClaim';
 import { joinLines } from '../text/joinLines';
 import type { Box } from '../textPage';
 import type { PageLayout } from './analyzePage';
@@ -15,7 +16,7 @@ import { findPagePrice, findSectionPrice } from './groupPrices';
 import { readHeading } from './headingText';
 import type { ItemBlock } from './itemBlocks';
 import { isMisreadName } from './legibility';
-import { findPageClaims } from './pageClaim';
+import { continuesList, findPageClaims } from './claimScope';
 import { collectNotes } from './pageNotes';
 import { sortRegions } from './readingOrder';
 import { findRestaurantName } from './restaurantName';
@@ -90,6 +91,7 @@ export function createPageDraft(layout: PageLayout): PageDraft {
   let isSectionPartial = false;
   let groupPrice: string | null = null;
   let previousSegment: Segment | undefined;
+  let sectionBlocks: ItemBlock[] = [];
   const sortedRegions = sortRegions(regions, tolerance);
   for (const [regionIndex, { block, segment }] of sortedRegions.entries()) {
     if (block) {
@@ -99,6 +101,12 @@ export function createPageDraft(layout: PageLayout): PageDraft {
         !continuesPlainList(block, previousSegment, layout)
       )
         section = '';
+      // A claim must not reach the dishes below a heading that was missed.
+      if (section && mentionsClaim(section) && !continuesList(block, sectionBlocks)) {
+        isSectionPartial ||= getFoodTextFeatures(section).dishTermCount > 0;
+        section = '';
+      }
+      sectionBlocks.push(block);
       const blockItems = isMisreadName(block.name)
         ? []
         : createDraftItems(
@@ -131,11 +139,12 @@ export function createPageDraft(layout: PageLayout): PageDraft {
       isSectionPartial = heading.isPartial || (continuesHeading && isSectionPartial);
       const laterRegions = sortedRegions.slice(regionIndex + 1);
       const blockCount = laterRegions.findIndex((region) => region.isHeading);
-      const sectionBlocks = laterRegions
+      sectionBlocks = [];
+      const laterBlocks = laterRegions
         .slice(0, blockCount < 0 ? undefined : blockCount)
         .flatMap((region) => region.block ?? []);
       groupPrice =
-        findSectionPrice(segment, sectionBlocks, layout) ?? (continuesHeading ? groupPrice : null);
+        findSectionPrice(segment, laterBlocks, layout) ?? (continuesHeading ? groupPrice : null);
     }
     previousSegment = segment;
     for (const member of [segment, ...(block?.members ?? [])]) sections.set(member, section);

@@ -108,6 +108,21 @@ describe("a photo's title", () => {
   });
 });
 
+describe("a heading's claim", () => {
+  it.each([
+    ['a gap', ['', '', 'Roast potatoes\t9.00']],
+    ['its column', ['Olives\t4.00\tRoast potatoes\t9.00']],
+  ])('ends with %s, where a heading may have been missed', (_case, rows) => {
+    const page = buildTextPage(['# Vegan', ...SECTIONS.Mains, ...rows], {
+      tabStopsEm: [14, 24, 38],
+    });
+    const { items } = parseTextPages([page]);
+    expect(items.filter(({ section }) => section !== 'Vegan')).toMatchObject([
+      { name: 'Roast potatoes' },
+    ]);
+  });
+});
+
 describe("a web page's title", () => {
   it('covers every section', () => {
     expect(listSections(readMenu(renderPage('<h1>Gluten Free Menu</h1>')))).toEqual([

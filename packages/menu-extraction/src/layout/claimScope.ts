@@ -1,11 +1,14 @@
 import { type DietClaim, isLimitedClaim, readDietClaim } from '../text/dietClaim';
 import type { PageLayout } from './analyzePage';
-import { getCenterX, getCenterY, getOverlapY, getUnionBox } from './geometry';
+import { getCenterX, getCenterY, getOverlapX, getOverlapY, getUnionBox } from './geometry';
 import type { ItemBlock } from './itemBlocks';
 import type { Segment } from './segments';
 
 /** A title is at least this many times the size of the headings below it. */
 const MIN_TITLE_SIZE_RATIO = 1.2;
+/** A gap that exceeds the list's earlier ones by this much has room for a heading. */
+const MAX_EXTRA_GAP_EM = 1.3;
+const MAX_FIRST_GAP_EM = 3;
 
 function isBesideUnreadLine({ box, line }: Segment, segments: readonly Segment[]): boolean {
   return segments.some(
@@ -45,4 +48,18 @@ export function findPageClaims(layout: PageLayout): Map<ItemBlock, DietClaim> {
     ({ box }) => box.left < mirrorX(left) && box.right > mirrorX(right)
   );
   return new Map(coveredBlocks.map((block) => [block, claim]));
+}
+
+/** Returns whether `block` follows `earlierBlocks` in their column and at their spacing. */
+export function continuesList(block: ItemBlock, earlierBlocks: readonly ItemBlock[]): boolean {
+  const previous = earlierBlocks.at(-1);
+  if (!previous) return true;
+  const gapsEm = [...earlierBlocks, block]
+    .slice(1)
+    .map(
+      ({ box, name }, index) => -getOverlapY(box, earlierBlocks[index]!.box) / name.line.fontSize
+    );
+  const gapEm = gapsEm.pop()!;
+  const maxGapEm = gapsEm.length > 0 ? Math.max(0, ...gapsEm) + MAX_EXTRA_GAP_EM : MAX_FIRST_GAP_EM;
+  return getOverlapX(block.box, previous.box) > 0 && gapEm <= maxGapEm;
 }
