@@ -12,6 +12,8 @@ import { findStatementItems, findSubjectItems } from './statementScope';
 
 const MAX_NOTICE_COUNT = 8;
 const MAX_STATEMENT_COUNT = 40;
+/** A section with more sentences is an article, and analyzing each would take seconds. */
+const MAX_SECTION_SENTENCE_COUNT = 40;
 const MAX_SENTENCE_LENGTH = 400;
 const MIN_NOTICE_LETTER_COUNT = 14;
 const FOOTNOTE_SIGN_PATTERN = new RegExp(`[${FOOTNOTE_SIGNS}]`);
@@ -45,6 +47,7 @@ function mentionsAllergenUse(text: string): boolean {
 export function interpretNotes(notes: readonly DraftNote[], items: readonly DraftItem[]) {
   const notices = new Set<string>();
   const statements: DraftNote[] = [];
+  const sentenceCounts = new Map<DraftNote['section'], number>();
   const hasMarkedItem = items.some(({ name, description }) =>
     FOOTNOTE_SIGN_PATTERN.test(`${name}${description}`)
   );
@@ -60,7 +63,10 @@ export function interpretNotes(notes: readonly DraftNote[], items: readonly Draf
     for (const text of splitSentences(note.text)) {
       if (isLegendText(text) || isFootnote(text)) continue;
       const sentence = { ...note, text };
-      const statement = readStatement(sentence);
+      const sentenceCount = (sentenceCounts.get(note.section) ?? 0) + 1;
+      sentenceCounts.set(note.section, sentenceCount);
+      const isArticle = note.section !== null && sentenceCount > MAX_SECTION_SENTENCE_COUNT;
+      const statement = isArticle ? undefined : readStatement(sentence);
       if (statement) statements.push({ ...note, text: statement });
       if (isWarning(sentence)) warnings.push(text);
       else if (!statement && mentionsAllergenUse(text)) {

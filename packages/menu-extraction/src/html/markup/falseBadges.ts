@@ -2,6 +2,8 @@ import { isDietMark, isQualifiedMark } from '../../text/annotations';
 import type { Field } from './fields';
 import { COHESION_PER_LEVEL } from './textRuns';
 
+/** Bounds the quadratic comparison. A longer record is no single dish. */
+const MAX_MEMBER_COUNT = 60;
 const CONTROL_PATTERN = /^(?:label|button|select)\b/;
 const NEGATION_PATTERN = /[✗✘❌🚫]/u;
 
@@ -35,6 +37,8 @@ function isFalseBadge(members: readonly Field[], index: number, name: Field): bo
 /** Removes the diet badges among the `members` of a record that make no claim about its dish. */
 export function removeFalseBadges(members: readonly Field[], name: Field): Field[] {
   return members.filter(
-    (field, index) => !isDietBadge(field) || !isFalseBadge(members, index, name)
+    (field, index) =>
+      !isDietBadge(field) ||
+      (members.length <= MAX_MEMBER_COUNT && !isFalseBadge(members, index, name))
   );
 }
