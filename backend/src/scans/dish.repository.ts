@@ -2,6 +2,7 @@ import type { Dish, DishSnapshot } from '@dishvane/core';
 
 import { serializeJsonb } from '../database/jsonb';
 import type { Database } from '../database/schema';
+import { escapeNonAscii } from './escapeNonAscii';
 
 /** Returns the dishes of a scan in menu order, as the text of a JSON array. */
 export async function getDishesJson(database: Database, scanId: string): Promise<string> {
@@ -33,7 +34,7 @@ export async function insertDishes(database: Database, dishes: Dish[]): Promise<
     id: dish.id,
     scanId: dish.scanId,
     menuIndex,
-    data: serializeJsonb(dish),
+    data: escapeNonAscii(serializeJsonb(dish)),
   }));
   await database.insertInto('dishes').values(rows).execute();
 }

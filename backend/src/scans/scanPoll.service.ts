@@ -4,6 +4,7 @@ import type { Database } from '../database/schema';
 import { ApiError } from '../http/apiError';
 import type { RouteContext } from '../http/routePlugin';
 import { getDishesJson } from './dish.repository';
+import { escapeNonAscii } from './escapeNonAscii';
 import { findScansWithoutDishes } from './scan.repository';
 
 const scanFieldsSchema = scanSchema.omit({ dishes: true });
@@ -41,7 +42,7 @@ export async function pollScan(
  * and serializing a large menu again would block the event loop for tens of milliseconds.
  */
 export async function serializeScan(database: Database, scan: Scan): Promise<string> {
-  const fieldsJson = JSON.stringify(scanFieldsSchema.parse(scan));
+  const fieldsJson = escapeNonAscii(JSON.stringify(scanFieldsSchema.parse(scan)));
   const dishesJson = scan.status === 'done' ? await getDishesJson(database, scan.id) : '[]';
   return `${fieldsJson.slice(0, -1)},"dishes":${dishesJson}}`;
 }

@@ -92,6 +92,18 @@ describe('a scan', () => {
     });
   });
 
+  it('is sent as ASCII JSON that parses to the menu text', async () => {
+    const { scanId, analysis } = await startHeldScan();
+    const name = '“Crème” \\麻婆 🍜';
+    analysis.finish({ restaurantName: name, dishes: [buildAnalyzedDish({ name })] });
+    await client.waitForScan(scanId);
+
+    const headers = { authorization: `Bearer ${client.token}` };
+    const json = await (await fetch(`${client.url}/scans/${scanId}`, { headers })).text();
+    expect(json).toMatch(/^\p{ASCII}+$/u);
+    expect(JSON.parse(json)).toMatchObject({ restaurantName: name, dishes: [{ name }] });
+  });
+
   it.each([
     [
       new ScanError('no_menu_detected', NO_MENU_MESSAGE),
