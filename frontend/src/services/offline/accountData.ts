@@ -1,4 +1,5 @@
 import type { Account, Favorite, Feedback, MyOrder } from '@dishvane/core';
+import isDeepEqual from 'fast-deep-equal';
 
 import type { ScanEntry } from './scanEntry';
 
@@ -42,9 +43,9 @@ export function mergeRecords<Value>(
   return mergedRecords;
 }
 
-/** Returns `previous` if `next` has the same JSON, so that selectors see no change. */
+/** Returns `previous` if `next` is deeply equal, so that selectors see no change. */
 export function reuseIfEqual<Value>(previous: Value, next: Value): Value {
-  return previous === next || JSON.stringify(previous) === JSON.stringify(next) ? previous : next;
+  return isDeepEqual(previous, next) ? previous : next;
 }
 
 export function applyChanges(data: AccountData, changes: AccountChanges): AccountData {

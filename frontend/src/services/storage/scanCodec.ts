@@ -1,5 +1,7 @@
-import { scanSchema, type Scan } from '@dishvane/core';
+import type { Scan } from '@dishvane/core';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+
+import { receivedScanSchema } from '../receivedScanSchema';
 
 /** Android cannot read an AsyncStorage row of 2 MB or more. */
 const MAX_UNCOMPRESSED_BYTES = 1.75 * 2 ** 20;
@@ -18,5 +20,5 @@ export function encodeScan(scan: Scan): string {
 /** Inverts `encodeScan`. Throws if `text` is corrupt. */
 export function decodeScan(text: string): Scan {
   const json = text.startsWith('{') ? text : strFromU8(inflateSync(strToU8(atob(text), true)));
-  return scanSchema.parse(JSON.parse(json));
+  return receivedScanSchema.parse(JSON.parse(json));
 }

@@ -2,12 +2,12 @@ import {
   cancelledUploadSchema,
   createdScanSchema,
   SCAN_TIMEOUT_MS,
-  scanSchema,
   type Scan,
   type ScanStage,
 } from '@dishvane/core';
 import { z } from 'zod';
 
+import { receivedScanSchema } from '../../receivedScanSchema';
 import type { ApiClient } from '../client';
 import { API_ROUTES } from '../routes';
 
@@ -46,7 +46,7 @@ export function pollScan(
   return client.request({
     method: 'GET',
     url: API_ROUTES.scan(scanId),
-    schema: scanSchema,
+    schema: receivedScanSchema,
     params: { stage },
     timeout: POLL_TIMEOUT_MS,
     signal,

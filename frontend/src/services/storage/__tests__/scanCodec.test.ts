@@ -13,3 +13,9 @@ test.each([1, 600])('a scan of %i dishes fits in a row and decodes unchanged', (
   expect(new TextEncoder().encode(text).length).toBeLessThan(ANDROID_MAX_ROW_BYTES);
   expect(decodeScan(text)).toEqual(scan);
 });
+
+test('a scan with an invalid dish does not decode', () => {
+  const dishes = [buildDish(), { ...buildDish(), allergens: ['pea'] }];
+
+  expect(() => decodeScan(JSON.stringify({ ...buildScan(), dishes }))).toThrow();
+});
