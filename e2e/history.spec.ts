@@ -116,6 +116,28 @@ test('History is searched by restaurant or dish, and a swipe deletes with Undo',
   await expect.poll(async () => (await diner.request('GET', `/scans/${scanId}`)).status).toBe(404);
 });
 
+test('a search with many matches updates every row', async ({ page, createDiner, openApp }) => {
+  const diner = await createDiner();
+  await diner.buyPremium();
+  const names = ['Cafe 1', 'Cafe 2', 'Cafe 3', 'Cafe 4', 'Bistro 5', 'Bistro 6'];
+  for (const restaurantName of names) {
+    const { id } = await scanSampleMenu(diner, 'casa-lola');
+    await diner.request('PATCH', `/scans/${id}`, { restaurantName });
+  }
+  await openApp(diner);
+  await selectTab(page, 'History');
+  const rows = getButton(page, /Today, Spanish/);
+  await expect(rows).toContainText(names.toReversed());
+
+  await page.getByRole('searchbox').fill('cafe');
+  await expect(rows).toHaveText([/Cafe 4/, /Cafe 3/, /Cafe 2/, /Cafe 1/]);
+  await getButton(page, /^Cafe 3,/).click();
+  await expect(getButton(page, /^Cafe 3,.*Edit restaurant name/)).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Clear search').click();
+  await expect(rows).toContainText(names.toReversed());
+});
+
 test('a new phone shows no recent scans until the newest have downloaded', async ({
   page,
   createDiner,

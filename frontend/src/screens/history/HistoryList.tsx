@@ -6,10 +6,11 @@ import { Button, EmptyState, SearchField } from '@/components/base';
 import { getRecycledRowKey } from '@/components/layout';
 import { SyncedSectionList } from '@/components/sync/SyncedSectionList';
 import { useScanGuard } from '@/hooks/useScanGuard';
+import { useValueAfterFrame } from '@/hooks/useValueAfterFrame';
 import { useScanStore, type ScanSummary } from '@/store';
 import { useStyles, type Theme } from '@/theme';
 
-import { HistoryRow } from './HistoryRow';
+import { HistoryRow, MatchingScansContext, UNCOVERED_ROW_COUNT } from './HistoryRow';
 import { groupScansByDate, searchScans } from './historySections';
 
 function NoScansState() {
@@ -40,43 +41,54 @@ function NoMatchesState() {
   );
 }
 
-/** The search field and the scans that match it. */
-export function HistoryList({
-  summaries,
-  isEditing,
-}: {
+interface HistoryListProps {
   summaries: ScanSummary[];
   isEditing: boolean;
-}) {
-  const styles = useStyles(createStyles);
+}
+
+function ScanSections({ summaries, query, isEditing }: HistoryListProps & { query: string }) {
   const navigation = useNavigation();
   const today = useScanStore((state) => state.today);
   const deleteScan = useScanStore((state) => state.deleteScan);
-  const [query, setQuery] = useState('');
-  const hasScans = summaries.length > 0;
+  const matches = searchScans(summaries, query);
   const openScan = (scanId: string) => navigation.navigate('Results', { scanId });
+  return (
+    <SyncedSectionList
+      sections={groupScansByDate(matches, today)}
+      keyExtractor={getRecycledRowKey}
+      renderItem={({ item }) => (
+        <HistoryRow
+          summary={item}
+          index={matches.indexOf(item)}
+          isEditing={isEditing}
+          onOpen={openScan}
+          onDelete={deleteScan}
+        />
+      )}
+      emptyState={summaries.length > 0 ? <NoMatchesState /> : <NoScansState />}
+    />
+  );
+}
+
+/** The search field and the scans that match it. */
+export function HistoryList({ summaries, isEditing }: HistoryListProps) {
+  const styles = useStyles(createStyles);
+  const [query, setQuery] = useState('');
+  const delayedQuery = useValueAfterFrame(query);
+  const matches = searchScans(summaries, query);
+  // A keystroke renders only the uncovered rows, unless the list must remove one of them.
+  const listQuery = matches.length < UNCOVERED_ROW_COUNT ? query : delayedQuery;
 
   return (
     <>
-      {hasScans && (
+      {summaries.length > 0 && (
         <View style={styles.search}>
           <SearchField label="Search restaurants or dishes" value={query} onChangeText={setQuery} />
         </View>
       )}
-      <SyncedSectionList
-        sections={groupScansByDate(searchScans(summaries, query), today)}
-        keyExtractor={getRecycledRowKey}
-        renderItem={({ item, index }) => (
-          <HistoryRow
-            summary={item}
-            index={index}
-            isEditing={isEditing}
-            onOpen={openScan}
-            onDelete={deleteScan}
-          />
-        )}
-        emptyState={hasScans ? <NoMatchesState /> : <NoScansState />}
-      />
+      <MatchingScansContext value={matches}>
+        <ScanSections summaries={summaries} query={listQuery} isEditing={isEditing} />
+      </MatchingScansContext>
     </>
   );
 }

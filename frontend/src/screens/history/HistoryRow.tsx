@@ -1,8 +1,7 @@
-import { memo } from 'react';
+import { createContext, memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/base';
-import { RecycledRow } from '@/components/layout';
 import { getRestaurantLabel } from '@/components/scan/scanLabels';
 import { ScanRow } from '@/components/scan/ScanRow';
 import type { ScanSummary } from '@/store';
@@ -11,8 +10,11 @@ import { useStyles, type Theme } from '@/theme';
 import { SwipeToDelete } from './SwipeToDelete';
 
 /** The rows that show above the keyboard. */
-const UNCOVERED_ROW_COUNT = 3;
+export const UNCOVERED_ROW_COUNT = 3;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+/** The scans that match the current query. The list's own data follows after the frame. */
+export const MatchingScansContext = createContext<ScanSummary[]>([]);
 
 interface HistoryRowProps {
   summary: ScanSummary;
@@ -51,14 +53,25 @@ function DeletableScanRow({ summary, isEditing, onOpen, onDelete }: HistoryRowPr
   );
 }
 
+/** An uncovered row shows the current match at `index`. Screen readers skip an outdated row. */
 export const HistoryRow = memo(function HistoryRow({
   index,
-  ...props
+  summary: listedSummary,
+  isEditing,
+  onOpen,
+  onDelete,
 }: HistoryRowProps & { index: number }) {
+  const match = use(MatchingScansContext)[index];
+  const summary = match && index < UNCOVERED_ROW_COUNT ? match : listedSummary;
   return (
-    <RecycledRow itemId={props.summary.id} isDeferred={index >= UNCOVERED_ROW_COUNT}>
-      <DeletableScanRow {...props} />
-    </RecycledRow>
+    <View collapsable={false} aria-hidden={summary !== match}>
+      <DeletableScanRow
+        summary={summary}
+        isEditing={isEditing}
+        onOpen={onOpen}
+        onDelete={onDelete}
+      />
+    </View>
   );
 });
 
