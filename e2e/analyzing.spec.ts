@@ -156,3 +156,29 @@ test('a long menu scrolls to its last dish, and another tab starts at its top', 
   await expect(getButton(page, /, Score /)).toHaveCount(5);
   expect(await getScansUsed(diner)).toBe(2);
 });
+
+for (const [expectedTitle, extraItems] of [
+  ['No top pick on this menu', []],
+  ['Want something else?', [{ section: 'Entrantes', name: 'Gazpacho' }]],
+]) {
+  test(`"${expectedTitle}" leads to the question for the staff`, async ({
+    page,
+    createDiner,
+    openApp,
+    scripts,
+  }) => {
+    const items = [{ name: 'Pizza de queso' }, { name: 'Zxqwv' }, ...extraItems];
+    scripts.push({ menu: { language: 'es', items } });
+    await openApp(await createDiner({ allergens: ['milk'] }));
+    await analyzeSampleMenu(page, 'casa-lola');
+    await expect(page.getByRole('heading', { name: expectedTitle })).toBeVisible();
+    await expect(page.getByText('1 dish is marked Ask staff.')).toBeVisible();
+    await expectAccessible(page);
+
+    await getButton(page, 'Show the staff').click();
+    await expect(page.getByRole('dialog')).toContainText('Tengo alergia a la leche.');
+    await getButton(page, 'Close').click();
+    await getButton(page, 'See all dishes').click();
+    await expect(getDishCard(page, 'Zxqwv')).toContainText('Ask staff');
+  });
+}

@@ -1,15 +1,25 @@
+import type { Scan } from '@dishvane/core';
+
 import { Button, EmptyState } from '@/components/base';
 
+import { NextSteps } from './NextSteps';
 import type { ResultTab } from './resultRows';
 
 interface EmptyResultsProps {
   tab: ResultTab;
+  scan: Scan;
   isFiltered: boolean;
   onResetFilter: () => void;
   onShowAll: () => void;
 }
 
-export function EmptyResults({ tab, isFiltered, onResetFilter, onShowAll }: EmptyResultsProps) {
+export function EmptyResults({
+  tab,
+  scan,
+  isFiltered,
+  onResetFilter,
+  onShowAll,
+}: EmptyResultsProps) {
   if (isFiltered) {
     return (
       <EmptyState icon="options-outline" title="No dishes here match your filter">
@@ -35,14 +45,6 @@ export function EmptyResults({ tab, isFiltered, onResetFilter, onShowAll }: Empt
         />
       );
     case 'topPicks':
-      return (
-        <EmptyState
-          icon="restaurant-outline"
-          title="No top pick on this menu"
-          message="Nothing here clearly suits you. Open any dish and use Show the staff to ask what the kitchen can do."
-        >
-          <Button label="See all dishes" variant="secondary" onPress={onShowAll} />
-        </EmptyState>
-      );
+      return <NextSteps title="No top pick on this menu" scan={scan} onShowAll={onShowAll} />;
   }
 }

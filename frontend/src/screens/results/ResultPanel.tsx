@@ -9,6 +9,7 @@ import { useValueAfterFrame } from '@/hooks/useValueAfterFrame';
 import { Combinations } from './Combinations';
 import { DishList } from './DishList';
 import { EmptyResults } from './EmptyResults';
+import { NextSteps } from './NextSteps';
 import {
   countActiveFilters,
   createSectionRows,
@@ -54,6 +55,7 @@ export const ResultPanel = memo(function ResultPanel({
       : dishesByTab[showsNearest ? 'nearest' : tab].map((dish) => ({ dish }));
   const openDish = ({ id, scanId }: Dish) =>
     navigation.navigate('DishDetail', { dishId: id, scanId });
+  const showAllDishes = () => onTabChange('all');
 
   const header = (
     <>
@@ -65,21 +67,18 @@ export const ResultPanel = memo(function ResultPanel({
         <Notice
           tone="primary"
           title={isFiltered ? 'No top meal matches your filter' : 'No full meal is a top pick'}
-          message="These dishes come closest."
+          message={rows.length === 1 ? 'This dish comes closest.' : 'These dishes come closest.'}
         />
       )}
     </>
   );
-  const footer =
-    tab === 'topPicks' && dishesByTab.topPicks.length > 0 && !isFirstFrame ? (
-      <Deferred>
-        <Combinations
-          dishes={dishesByTab.all}
-          profile={scan.scoredProfile}
-          onDishPress={openDish}
-        />
-      </Deferred>
-    ) : null;
+  const footer = showsNearest ? (
+    <NextSteps title="Want something else?" scan={scan} onShowAll={showAllDishes} />
+  ) : tab === 'topPicks' && rows.length > 0 ? (
+    <Deferred>
+      <Combinations dishes={dishesByTab.all} profile={scan.scoredProfile} onDishPress={openDish} />
+    </Deferred>
+  ) : null;
 
   return (
     <DishList
@@ -92,12 +91,13 @@ export const ResultPanel = memo(function ResultPanel({
       ListEmptyComponent={
         <EmptyResults
           tab={tab}
+          scan={scan}
           isFiltered={isFiltered}
           onResetFilter={() => onFilterChange(EMPTY_FILTER)}
-          onShowAll={() => onTabChange('all')}
+          onShowAll={showAllDishes}
         />
       }
-      ListFooterComponent={footer}
+      ListFooterComponent={isFirstFrame ? null : footer}
     />
   );
 });
