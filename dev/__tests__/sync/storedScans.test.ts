@@ -38,6 +38,28 @@ describe('stored scans', () => {
     for (const scan of scans) expect(await openScan(phone, scan.id)).toEqual(scan);
   });
 
+  it('are read once by overlapping requests', async () => {
+    const { client, scans } = await createAccount(1);
+    const phone = await startPhone(client);
+    await restartOffline(phone);
+
+    await Promise.all([1, 2].map(() => phone.scans.prefetchScan(scans[0].id)));
+
+    expect(phone.readKeys.filter((key) => key.includes('scanBodies'))).toHaveLength(1);
+  });
+
+  it('keep their identity when a sync delivers the fields in another order', async () => {
+    const { client } = await createAccount();
+    const phone = await startPhone(client);
+    const { id } = await client.runScan('https://menu.example/');
+    const polledScan = await client.fetchBody('GET', `/scans/${id}`);
+
+    phone.scans.saveScan(polledScan);
+    await phone.synchronize();
+
+    expect(await phone.readScan(id)).toBe(polledScan);
+  });
+
   it('count a saved scan once, and keep an allergy that only the scan has delivered', async () => {
     const { client } = await createAccount();
     const phone = await startPhone(client);

@@ -39,6 +39,7 @@ export async function openAccountSession(options: AccountSessionOptions): Promis
   const { apiClient, isOnline, onMessage } = options;
   const abortController = new AbortController();
   const { signal } = abortController;
+  const pendingReads = new Map<string, Promise<Scan | undefined>>();
   let hasReportedWriteError = false;
   const storage = new AccountStorage(options.keyValueStorage, options.userId, () => {
     if (!hasReportedWriteError) onMessage(STORAGE_FULL_MESSAGE);
@@ -61,6 +62,15 @@ export async function openAccountSession(options: AccountSessionOptions): Promis
     return isOnline() ? fetchScan(apiClient, scanId, signal).catch(() => undefined) : undefined;
   }
 
+  /** Overlapping calls, such as those at the start and the end of a tap, share one read. */
+  function readScan(scanId: string): Promise<Scan | undefined> {
+    const read =
+      pendingReads.get(scanId) ??
+      replica.readScan(scanId, downloadScan).finally(() => pendingReads.delete(scanId));
+    pendingReads.set(scanId, read);
+    return read;
+  }
+
   return {
     ...createSyncEngine({
       apiClient,
@@ -70,7 +80,7 @@ export async function openAccountSession(options: AccountSessionOptions): Promis
       onEditRejected: (edit, error) => onMessage(getRejectionMessage(edit, error)),
     }),
     replica,
-    readScan: (scanId) => replica.readScan(scanId, downloadScan),
+    readScan,
     close(closeOptions) {
       abortController.abort();
       return eraseReplicaRows(storage, closeOptions);

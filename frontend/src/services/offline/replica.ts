@@ -150,8 +150,7 @@ export class Replica {
 
     const storedScan = await this.storage
       .readRows([getRowKey('scanBodies', scanId)])
-      // An overlapping read may have cached the scan by now.
-      .then(([row]) => this.state.cachedScans[scanId] ?? decodeScan(row?.[1] ?? ''))
+      .then(([row]) => decodeScan(row?.[1] ?? ''))
       .catch(() => undefined);
     const scan = storedScan ?? (await downloadScan(scanId));
     // A sync can replace or delete the scan during the read.
