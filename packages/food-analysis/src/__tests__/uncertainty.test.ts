@@ -193,3 +193,12 @@ it.each([
   );
   expect(allergens.some(({ allergen }) => allergen === 'milk')).toBe(expected);
 });
+
+it('makes a pizza base possible for a salad between two pizzas', () => {
+  const items = ['Roma', 'Salad', 'Milano', 'Torino'].map((name) => ({
+    name,
+    description: name === 'Salad' ? 'lettuce, onion' : 'ham, mozzarella',
+  }));
+  const { analysis } = analyzeMenu({ items, language: 'en' }).dishes[1];
+  expect(analysis.possibleRecipeIds).toContain('pizza');
+});

@@ -105,6 +105,10 @@ function isPizzaList(dishes: readonly ComposedDish[]): boolean {
   );
 }
 
+function hasOwnBase({ head }: ComposedDish): boolean {
+  return head !== undefined && hasBase(head.food);
+}
+
 function hasStarchSide({ head, parts }: ComposedDish): boolean {
   return (
     head !== undefined &&
@@ -162,12 +166,17 @@ export function composeMenu(
   const getSection = memoizeByKey((heading: string) =>
     readSection(dishes.filter(({ item }) => (item.section ?? '') === heading))
   );
-  const dishesInContext = dishes.map((dish) => {
+  const dishesInContext = dishes.map((dish, index) => {
     const { item, head, course, unknownWords } = dish;
     if (course === 'drink' || course === 'dessert') return dish;
     const { base, hasStarchSides, isMixed: hasMixedSection } = getSection(item.section ?? '');
     const isPizzaPie = base?.id === 'pizza' && head?.food.id === 'pie';
-    const possibleBase = isPizzaPie || lacksOwnDish(head) ? base : undefined;
+    // A "Salad" between two pizzas may be a topping too.
+    const isBetweenFillings = [dishes[index - 1], dishes[index + 1]].every(
+      (other) => other && other.item.section === item.section && lacksOwnDish(other.head)
+    );
+    const mayBeFilling = lacksOwnDish(head) || (isBetweenFillings && !hasOwnBase(dish));
+    const possibleBase = isPizzaPie || mayBeFilling ? base : undefined;
     if (possibleBase && (isPizzaPie || isToppingList(dish))) {
       const section = `${possibleBase.name} - ${item.section ?? ''}`;
       const basedDish = composeDish({ ...item, section }, language, { cuisine });

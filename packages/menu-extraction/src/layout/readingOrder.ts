@@ -1,5 +1,10 @@
-import { findMinimum } from '../collections';
+import { calculateMedian, findMinimum } from '../collections';
 import type { Box } from '../textPage';
+import { getCenterX, getHeight, getUnionBox, getWidth } from './geometry';
+
+const MAX_CENTRE_OFFSET_SHARE = 0.08;
+/** Fewer gaps do not show a column's usual spacing. */
+const MIN_GAP_COUNT = 3;
 
 interface Region {
   box: Box;
@@ -30,15 +35,37 @@ function findCuts<T extends Region>(
   return cuts;
 }
 
-/** Returns the cut above or below a heading that has its row to itself and so spans all columns. */
-function findHeadingCut<T extends Region>(rowCuts: Cut<T>[]): Cut<T> | undefined {
-  return rowCuts.find(({ sortedRegions, index }, cutIndex) => {
-    const startsWithHeading = index === 1 && sortedRegions[0]?.isHeading;
-    return (
-      startsWithHeading ||
-      (sortedRegions[index]?.isHeading && rowCuts[cutIndex + 1]?.index === index + 1)
-    );
-  });
+/** Returns whether `heading` has its row to itself only by chance, and belongs to one column. */
+function isColumnHeading<T extends Region>(heading: T, { sortedRegions, index }: Cut<T>): boolean {
+  const { box } = heading;
+  const pageBox = getUnionBox(sortedRegions.map((region) => region.box));
+  const isInFirstColumn = sortedRegions.indexOf(heading) < index;
+  const isCentred =
+    Math.abs(getCenterX(box) - getCenterX(pageBox)) < MAX_CENTRE_OFFSET_SHARE * getWidth(pageBox);
+  if (!isInFirstColumn && !isCentred) return true;
+
+  const otherRegions = isInFirstColumn ? sortedRegions.slice(index) : sortedRegions.slice(0, index);
+  const otherCuts = findCuts(otherRegions, 'top', 'bottom', 0);
+  const crossing = otherCuts.find((cut) => cut.sortedRegions[cut.index]!.box.top > box.top);
+  if (!crossing || crossing.sortedRegions[0]!.box.top > box.top) return false;
+  return (
+    crossing.gap < calculateMedian(otherCuts.map(({ gap }) => gap)) + getHeight(box) / 2 &&
+    otherCuts.length >= MIN_GAP_COUNT
+  );
+}
+
+/** Returns the cut above or below a heading that has its row to itself and spans all columns. */
+function findHeadingCut<T extends Region>(
+  rowCuts: Cut<T>[],
+  columnCut: Cut<T> | undefined
+): Cut<T> | undefined {
+  const isSpanning = (region: T | undefined) =>
+    region?.isHeading === true && !(columnCut && isColumnHeading(region, columnCut));
+  return rowCuts.find(
+    ({ sortedRegions, index }, cutIndex) =>
+      (index === 1 && isSpanning(sortedRegions[0])) ||
+      (rowCuts[cutIndex + 1]?.index === index + 1 && isSpanning(sortedRegions[index]))
+  );
 }
 
 /**
@@ -54,7 +81,8 @@ export function sortRegions<T extends Region>(regions: readonly T[], tolerance: 
         side.every((region) => region.isHeading)
       )
   );
-  const cut = findHeadingCut(rowCuts) ?? columnCut ?? findMinimum(rowCuts, ({ gap }) => -gap);
+  const cut =
+    findHeadingCut(rowCuts, columnCut) ?? columnCut ?? findMinimum(rowCuts, ({ gap }) => -gap);
   if (cut) {
     const { sortedRegions, index } = cut;
     return [sortedRegions.slice(0, index), sortedRegions.slice(index)].flatMap((side) =>
