@@ -39,6 +39,17 @@ const UNCOUNTED_RICE_CAVEAT: Caveat = {
   clause: 'not counting rice or bread',
   sentence: 'Rice or bread on the side could make it a lot for one meal.',
 };
+const FLOUR_CAVEAT: Caveat = {
+  clause: 'its flour adds carbs',
+  sentence: 'Its flour or breadcrumbs can add more carbs than we assume.',
+};
+
+function isFriedWithFlour({ methods, ingredients }: DishAnalysis): boolean {
+  return (
+    methods.includes('deep_fried') &&
+    ingredients.some((ingredient) => ingredient.weightG > 0 && isKindOf(ingredient, 'grain'))
+  );
+}
 
 /** Meat or fish with its vegetables hides few calories, so only half of its margin counts. */
 function getLikelyMaxKcal(nutrition: Nutrition): number {
@@ -102,6 +113,6 @@ export function findBorderlineCaveat(
     const clause = `could be over ${formatAmount(thresholds[0], nutrient)}`;
     return { clause, sentence: `A large portion ${clause}.` };
   }
-  if (nutrient !== 'kcal') return undefined;
+  if (nutrient !== 'kcal') return isFriedWithFlour(analysis) ? FLOUR_CAVEAT : undefined;
   return findSatietyCaveat(nutrition) ?? findServingCaveat(analysis, thresholds[0]);
 }

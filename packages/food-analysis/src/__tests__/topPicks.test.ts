@@ -333,3 +333,15 @@ describe('portions', () => {
     expect(analysis.ingredients.find(({ id }) => id === 'tomato_paste').weightG).toBeLessThan(60);
   });
 });
+
+describe('deep-frying', () => {
+  it('stays when only the filling is grilled', () => {
+    const { analysis } = scoreLine('en', 'Chicken taquitos | filled with grilled chicken');
+    expect(analysis.methods).toContain('deep_fried');
+  });
+
+  it('in a coating keeps a small plate out of the keto picks', () => {
+    const dish = scoreLine('en', 'Dynamite shrimp | crispy tempura shrimp | Snacks', KETO);
+    expect(getVerdictLabel(dish)).not.toBe('Top pick');
+  });
+});

@@ -2,7 +2,7 @@ import { clampValue, isPresent, type CookingMethod } from '@dishvane/core';
 
 import { removeDuplicates, sumBy } from '../collections';
 import { getFood, isKindOf, isRecipe } from '../knowledge/foods';
-import type { Phrase } from '../parsing/phrases';
+import { hasConnector, type Phrase } from '../parsing/phrases';
 import type { Word } from '../parsing/words';
 import { createPart, flattenParts, getWeightG, markPossible, type Part } from './parts';
 
@@ -55,6 +55,8 @@ export function applyModifiers(
     const phraseParts = printedParts.filter(({ mention }) => mention?.phrase === phrase);
     const targets = phraseParts.length > 0 ? phraseParts : parts.slice(0, 1);
     const isHead = targets.some((part) => part === parts[0]);
+    // Taquitos that are "filled with grilled chicken" are still fried.
+    const describesFilling = phrase.field === 'description' && hasConnector(phrase, 'with');
     for (const word of phrase.words) {
       if (!word.modifier || appliedModifiers.has(word.modifier)) continue;
       appliedModifiers.add(word.modifier);
@@ -62,7 +64,8 @@ export function applyModifiers(
       const { method } = word.modifier;
       if (method && (isHead || sumBy(targets, getWeightG) >= MIN_METHOD_WEIGHT_G))
         methods.push(method);
-      hasPrintedHeadMethod ||= isHead && ['grilled', 'baked', 'steamed'].includes(method ?? '');
+      hasPrintedHeadMethod ||=
+        isHead && !describesFilling && ['grilled', 'baked', 'steamed'].includes(method ?? '');
     }
   }
   const recipeMethods = allParts.flatMap((part) => {
