@@ -34,8 +34,11 @@ function printReport<Result extends { row: DishRow }>(
   worstInputs: string[]
 ): void {
   if (results.length === 0) return;
-  const shownInputs = worstInputs.slice(0, WORST_INPUT_COUNT);
-  printLanguageReport(title, results, ({ row }) => row.language, measureResults, shownInputs);
+  // Only its totals are shown, so that the validation set keeps predicting unseen menus.
+  const showsDetails = !title.startsWith(VALIDATION_SET);
+  const shownInputs = showsDetails ? worstInputs.slice(0, WORST_INPUT_COUNT) : [];
+  const getLanguage = ({ row }: Result) => (showsDetails ? row.language : undefined);
+  printLanguageReport(title, results, getLanguage, measureResults, shownInputs);
 }
 
 function scoreRows<Row extends DishRow>(rows: Row[]) {
@@ -110,7 +113,7 @@ function evaluateRecognition(dataDirectory: string, menuSet: string): void {
     (selected) => ({
       recognized: formatMeanPercent(selected.map(({ dish }) => dish.isRecognized)),
     }),
-    menuSet === VALIDATION_SET ? [] : unrecognizedNames
+    unrecognizedNames
   );
 }
 
