@@ -12,7 +12,7 @@ import { removeFinalCue, startsWithCue } from '../text/cues';
 import { parseLegend } from '../text/legend';
 import { removeStraySymbols } from '../text/straySymbols';
 import { detectLanguage } from './detectLanguage';
-import { findSectionClaims, interpretNotes } from './interpretNotes';
+import { interpretNotes } from './interpretNotes';
 import type { DraftItem, MenuDraft } from './menuDraft';
 import { type MarkContext, resolveMarks } from './resolveMarks';
 
@@ -101,7 +101,6 @@ export function finalizeMenu(draft: MenuDraft): ExtractedMenu {
   const language = detectLanguage(draft);
   const { notices, statements } = interpretNotes(draft.notes, draft.items);
   const numberedItems = findNumberedItems(draft.items);
-  const sectionClaims = findSectionClaims(draft.notes);
   const context: MarkContext = {
     language,
     legend: parseLegend(draft.notes.map((note) => note.text)),
@@ -119,11 +118,9 @@ export function finalizeMenu(draft: MenuDraft): ExtractedMenu {
   };
   const items = draft.items.map((item) => ({
     ...finalizeItem(
-      {
-        ...item,
-        name: numberedItems.has(item) ? item.name.replace(LEADING_NUMBER_PATTERN, '') : item.name,
-        dietClaim: item.dietClaim ?? sectionClaims.get(item.section),
-      },
+      numberedItems.has(item)
+        ? { ...item, name: item.name.replace(LEADING_NUMBER_PATTERN, '') }
+        : item,
       context
     ),
     sharedStatements: statements

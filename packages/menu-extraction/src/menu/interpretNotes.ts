@@ -3,7 +3,6 @@ import { findAllergensInText } from '@dishvane/food-analysis';
 
 import { countLetters, FOOTNOTE_SIGNS } from '../text/characters';
 import { hasCue } from '../text/cues';
-import { type DietClaim, readDietClaim } from '../text/dietClaim';
 import { isLegendText, parseLegend } from '../text/legend';
 import { isGeneralWarning } from '../text/warnings';
 import type { DraftItem, DraftNote } from './menuDraft';
@@ -83,15 +82,4 @@ export function interpretNotes(notes: readonly DraftNote[], items: readonly Draf
       .slice(0, MAX_STATEMENT_COUNT)
       .map((statement) => ({ text: statement.text, items: findStatementItems(statement, items) })),
   };
-}
-
-/** Returns the claims such as "All vegan" that stand directly below a heading, by heading. */
-export function findSectionClaims(notes: readonly DraftNote[]) {
-  const claims = new Map<DraftItem['section'], DietClaim>();
-  for (const { text, section, isIntroduction } of notes) {
-    const claim = section && isIntroduction ? readDietClaim(text) : undefined;
-    // "Vegan menu" may be a link, or the heading of the next column.
-    if (claim && !hasCue(foldText(text), 'menu')) claims.set(section, claim);
-  }
-  return claims;
 }

@@ -2,7 +2,7 @@ import { foldText } from '@dishvane/core';
 import { getFoodTextFeatures } from '@dishvane/food-analysis';
 
 import { type Cue, hasCue, startsWithCue } from '../text/cues';
-import { mentionsClaim } from '../text/dietClaim';
+import { mentionsClaim, readDietClaim } from '../text/dietClaim';
 import { listExcludedFoods } from '../text/impliedAllergens';
 import { isGeneralWarning, removeWarningLabel } from '../text/warnings';
 import type { DraftNote } from './menuDraft';
@@ -56,7 +56,8 @@ export function readStatement(note: DraftNote): string | undefined {
   const introducesSection = note.isIntroduction === true && note.section !== null;
   if (isGeneralWarning(sentence))
     return introducesSection && UNSUITABILITY_PATTERN.test(sentence) ? sentence : undefined;
-  if (introducesSection && sentence !== note.text) return sentence;
+  // "All vegan" adds the nuts and soy of substitutes.
+  if (introducesSection && (sentence !== note.text || readDietClaim(sentence))) return sentence;
 
   const statement = { ...note, text: removeOpeningHours(sentence) };
   const { dishTermCount, ingredientTermCount } = getFoodTextFeatures(statement.text);

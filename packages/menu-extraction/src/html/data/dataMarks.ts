@@ -14,7 +14,7 @@ const SWITCH_KEY = /value|enabled|active|selected|checked|present|suitable/i;
 const CODE_LIST_PATTERN = /^(?:(?:[A-Za-z]\d?|\d{1,2})(?:, ?|$))+$/;
 
 function convertToWords(identifier: string): string {
-  return splitIdentifiers(identifier.replace(/^.*\/|Diet$/g, ''))
+  return splitIdentifiers(identifier.replace(/^https?:.*\/|Diet$/g, ''))
     .replaceAll(',', '')
     .trim();
 }

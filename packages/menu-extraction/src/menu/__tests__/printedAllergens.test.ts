@@ -178,6 +178,8 @@ describe('the data of a web page', () => {
     [{ dietary: ['vegan'] }, false],
     [{ dietary: { vegan: false } }, true],
     [{ dietary: [{ name: 'Vegan', value: false }] }, true],
+    [{ suitableForDiet: 'https://schema.org/VeganDiet' }, false],
+    [{ note: 'not GF/vegan' }, true],
     [{ dietaryOptions: ['vegan'] }, true],
   ])('with %j has milk: %s', (properties, expected) => {
     expect(listAllergens(readDataPage(properties)).includes('milk')).toBe(expected);
