@@ -1,5 +1,5 @@
 import { removeDuplicates } from '../collections';
-import { getTypicalDietRank, hasBase } from '../knowledge/contents';
+import { getDietRank, getTypicalDietRank, hasBase } from '../knowledge/contents';
 import { hasRole, isKindOf, isRecipe } from '../knowledge/foods';
 import type { ParsedItem } from '../parsing/parseItem';
 import { hasConnector, type Field } from '../parsing/phrases';
@@ -48,7 +48,9 @@ function listUnattributedCuts(parsed: ParsedItem): Word[] {
   if (
     words.some(
       ({ food }) =>
-        food && (food.kind === 'dish' || hasRole(food, 'protein')) && getTypicalDietRank(food) > 1
+        food &&
+        (food.kind === 'dish' || hasRole(food, 'protein')) &&
+        getTypicalDietRank(food) === getDietRank('omnivore')
     )
   )
     return [];

@@ -21,7 +21,7 @@ interface PageEntry {
   segment: Segment;
 }
 
-interface Section {
+export interface Section {
   text: string | null;
   heading?: Segment;
   /** True when the heading is partly unread, or may not be the item's. */
@@ -81,8 +81,8 @@ export function assignSections(
   };
 
   const continueSection = (block: ItemBlock, index: number): Section => {
-    const { text, heading, isDoubtful } = section;
-    if (!text || !heading) return section;
+    const { text, isDoubtful } = section;
+    if (!text) return section;
     // Items under "Add-ons" are dropped, so that section ends where its plain list does.
     if (
       startsWithCue(foldText(text), 'addOnOnly') &&

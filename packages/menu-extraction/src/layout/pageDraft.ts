@@ -5,13 +5,13 @@ import type { DraftItem, DraftNote } from '../menu/menuDraft';
 import type { Box } from '../textPage';
 import type { PageLayout } from './analyzePage';
 import { assignSections } from './assignSections';
+import { findPageClaims } from './claimScope';
 import { findDoubtfulLines } from './doubtfulLines';
 import { createDraftItems } from './draftItems';
 import { getOverlapX, getUnionBox } from './geometry';
 import { findPagePrice } from './groupPrices';
 import type { ItemBlock } from './itemBlocks';
 import { isMisreadName } from './legibility';
-import { findPageClaims } from './claimScope';
 import { collectNotes } from './pageNotes';
 import { sortRegions } from './readingOrder';
 import { findRestaurantName } from './restaurantName';
@@ -77,9 +77,5 @@ export function createPageDraft(layout: PageLayout): PageDraft {
         findPagePrice(block, layout),
     }));
   });
-  const notes = collectNotes(
-    layout,
-    new Map(Array.from(sections, ([key, { text }]) => [key, text]))
-  );
-  return { title: findRestaurantName(layout), items, notes };
+  return { title: findRestaurantName(layout), items, notes: collectNotes(layout, sections) };
 }

@@ -1,6 +1,7 @@
 import type { DraftNote, NoteScope } from '../menu/menuDraft';
 import { joinLines } from '../text/joinLines';
 import type { PageLayout } from './analyzePage';
+import type { Section } from './assignSections';
 import { getGapEm, getStyleDistance } from './features/relations';
 import { sortByReadingOrder } from './itemBlocks';
 import type { Segment } from './segments';
@@ -10,7 +11,7 @@ const MAX_CODE_GAP_EM = 4;
 const MAX_STYLE_DISTANCE = 16;
 
 /** The section of each segment that is a heading or a part of an item. */
-type SectionMap = ReadonlyMap<Segment, string | null>;
+type SectionMap = ReadonlyMap<Segment, Section>;
 
 function findMenuSegment(segment: Segment, direction: 'above' | 'below', sections: SectionMap) {
   let next = segment[direction];
@@ -30,7 +31,7 @@ function findNoteScope(
   const isIntroduction =
     roles[above.index] === 'heading' && blocks.some(({ box }) => box.top > segment.box.top);
   const isInSection = isIntroduction || findMenuSegment(segment, 'below', sections);
-  return { section: isInSection ? (sections.get(above) ?? null) : null, isIntroduction };
+  return { section: isInSection ? (sections.get(above)?.text ?? null) : null, isIntroduction };
 }
 
 /** Returns the segment that `segment` continues: a legend's code to its left, or the line above. */

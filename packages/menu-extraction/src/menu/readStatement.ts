@@ -1,7 +1,7 @@
 import { foldText } from '@dishvane/core';
 import { getFoodTextFeatures } from '@dishvane/food-analysis';
 
-import { type Cue, hasCue, startsWithCue } from '../text/cues';
+import { type Cue, hasAnyCue, hasCue, startsWithCue } from '../text/cues';
 import { mentionsClaim, readDietClaim } from '../text/dietClaim';
 import { listExcludedFoods } from '../text/impliedAllergens';
 import { isGeneralWarning, removeWarningLabel } from '../text/warnings';
@@ -39,7 +39,7 @@ function addsExcludedFood({ text, section, isIntroduction }: DraftNote): boolean
   const foldedText = foldText(text);
   if (section === null && !startsWithCue(foldedText, 'universal')) return false;
   // "Try it with vegan cheese" is an offer.
-  if (mentionsClaim(text) && INVITATION_CUES.some((cue) => hasCue(foldedText, cue))) return false;
+  if (mentionsClaim(text) && hasAnyCue(foldedText, INVITATION_CUES)) return false;
   // Bare foods are more often links, or the name of an item that was missed.
   const isProse =
     hasCue(foldedText, 'connector') ||

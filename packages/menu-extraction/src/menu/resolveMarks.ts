@@ -70,6 +70,12 @@ function getConventionalAllergens(code: string, { legend, language }: MarkContex
   return [...annexAllergens, ...((language === 'en' && ENGLISH_INITIALS[letter]) || [])];
 }
 
+/** A legend with one code for "nuts" may count peanuts among them. */
+function mayIncludePeanuts(meaning: string, legend: Legend): boolean {
+  const hasPeanutCode = [...legend.values()].some(({ allergens }) => allergens.includes('peanuts'));
+  return !hasPeanutCode && !/tree/i.test(meaning);
+}
+
 /** Returns the weakest reading of the diet mark `code`, which is a part of `printedText`. */
 function readDietMark(code: string, printedText: string, meaning = code): string {
   const foldedMeaning = foldText(meaning);
@@ -88,10 +94,6 @@ export function resolveMarks(groups: readonly MarkGroup[], context: MarkContext)
   const allergens = new Map<AllergenId, PrintedAllergen>();
   const dietMarks = new Set<string>();
   const quantities: string[] = [];
-  // A legend with one code for "nuts" may count peanuts among them.
-  const hasPeanutCode = [...context.legend.values()].some((entry) =>
-    entry.allergens.includes('peanuts')
-  );
   for (const { codes, printedText } of groups) {
     const addAllergens = (ids: AllergenId[], level: PrintedAllergen['level']) => {
       for (const allergen of ids) {
@@ -110,7 +112,10 @@ export function resolveMarks(groups: readonly MarkGroup[], context: MarkContext)
         dietMarks.add(readDietMark(printedCode, printedText, entry?.meaning));
       else if (entry) {
         addAllergens(entry.allergens, 'stated');
-        if (entry.allergens.includes('tree_nuts') && !hasPeanutCode && !/tree/i.test(entry.meaning))
+        if (
+          entry.allergens.includes('tree_nuts') &&
+          mayIncludePeanuts(entry.meaning, context.legend)
+        )
           addAllergens(['peanuts'], 'possible');
       } else if (isAlone && /^\d+$/.test(code) && !context.hasNumberCodes)
         quantities.push(`${code} pcs`);

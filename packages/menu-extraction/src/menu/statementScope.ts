@@ -39,7 +39,7 @@ export function findStatementItems(
     section === null && subjectItems.length === 0
       ? items
       : [...subjectItems, ...items.filter((item) => section !== null && item.section === section)];
-  // "Our gluten-free crust contains egg" does not make every pizza gluten-free.
+  // "Our gluten-free crust contains egg" does not put egg in every pizza.
   const isAboutVariant = mentionsClaim(
     readWordsBefore(text, 'serving') ?? readWordsBefore(text, 'connector') ?? text
   );

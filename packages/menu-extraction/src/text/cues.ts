@@ -52,6 +52,10 @@ export function hasCue(foldedText: string, cue: Cue): boolean {
   return foldedText.search(getPatterns(cue).anywhere) >= 0;
 }
 
+export function hasAnyCue(foldedText: string, cues: readonly Cue[]): boolean {
+  return cues.some((cue) => hasCue(foldedText, cue));
+}
+
 export function startsWithCue(foldedText: string, cue: Cue): boolean {
   return getPatterns(cue).start.test(foldedText);
 }

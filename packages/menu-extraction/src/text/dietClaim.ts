@@ -1,6 +1,6 @@
 import { foldText } from '@dishvane/core';
 
-import { type Cue, hasCue, hasOnlyCues, removeCues } from './cues';
+import { type Cue, hasAnyCue, hasCue, hasOnlyCues, removeCues } from './cues';
 
 export type DietClaim = 'vegan' | 'vegetarian' | 'gluten-free';
 
@@ -40,12 +40,12 @@ export function isLimitedClaim(
   return (
     headings.some((text) => hasCue(foldText(text), 'menu')) ||
     [...headerTexts.filter((text) => readDietClaim(text) !== claim), ...headings].some((text) =>
-      LIMITING_CUES.some((cue) => hasCue(foldText(text), cue))
+      hasAnyCue(foldText(text), LIMITING_CUES)
     )
   );
 }
 
 /** Returns whether `text` names a vegan, vegetarian or free-from version of something. */
 export function mentionsClaim(text: string): boolean {
-  return VARIANT_CUES.some((cue) => hasCue(foldText(text), cue));
+  return hasAnyCue(foldText(text), VARIANT_CUES);
 }

@@ -1,6 +1,6 @@
 import { foldText } from '@dishvane/core';
 
-import { type Cue, hasCue, hasOnlyCues, removeCues } from './cues';
+import { type Cue, hasAnyCue, hasCue, hasOnlyCues, removeCues } from './cues';
 
 /** "Vegan (VG)", "Vegan = VG" and "Vegan VG". */
 const TRAILING_CODE_PATTERN =
@@ -12,7 +12,7 @@ const CODE_PATTERN = /(?<![\p{L}'’])(?:[A-Z]{1,2}|V[GE][NO]|[GD]F[AO]|[a-z])(?
 const FILLER_CUES: Cue[] = ['diet', 'offer', 'serving', 'claimSubject'];
 
 function mentionsCategory(text: string): boolean {
-  return hasCue(foldText(text), 'diet') || hasCue(foldText(text), 'allergenName');
+  return hasAnyCue(foldText(text), ['diet', 'allergenName']);
 }
 
 /** Returns whether `text` names a diet or an allergen, and no dish. */
